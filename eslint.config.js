@@ -1,0 +1,60 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const PRODUCTION_PATHS = ['App.js', 'index.js', 'constants', 'src', 'modules'];
+const UI_PATHS = ['src/components', 'src/context', 'src/hooks'];
+const SCREEN_PATHS = ['src/screens', 'src/navigation'];
+
+// Each zone forbids files under `target` to import files under `from`.
+const IMPORT_ZONES = [
+	{ target: PRODUCTION_PATHS, from: ['dev', 'test', 'benchmarks', 'functions'] },
+	{ target: 'functions', from: ['dev', 'test', 'benchmarks', ...PRODUCTION_PATHS] },
+	{ target: UI_PATHS, from: SCREEN_PATHS },
+	{ target: 'src/services', from: [...SCREEN_PATHS, ...UI_PATHS] },
+	{ target: 'src/domain', from: [...SCREEN_PATHS, ...UI_PATHS, 'src/services', 'src/config', 'src/styles'] },
+];
+
+export default defineConfig([
+	globalIgnores(['dist', 'screenshots', '**/.expo', 'ios', 'android', 'dev/ios', 'dev/android']),
+	expoConfig,
+	{
+		rules: {
+			curly: 'error',
+			eqeqeq: 'error',
+			'no-nested-ternary': 'error',
+			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+			'prefer-const': 'error',
+			'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+			// The plugin's resolver ignores the `exports` field. Knip reports unresolved imports.
+			'import/no-unresolved': 'off',
+			'no-restricted-syntax': [
+				'error',
+				{
+					selector: 'ImportDeclaration[source.value=/^\\.(?!.*\\.(js|json|png)$)/]',
+					message: 'A relative import needs its file extension.',
+				},
+			],
+		},
+	},
+	{
+		files: ['App.js', 'index.js', 'src/**'],
+		rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__', 'Buffer'] },
+	},
+	{
+		files: ['src/domain/**'],
+		rules: {
+			'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo|firebase)' }] }],
+			'no-restricted-properties': [
+				'error',
+				{ object: 'Date', property: 'now', message: 'Receive the time as an argument.' },
+				{ object: 'Math', property: 'random', message: 'Receive random numbers as an argument.' },
+			],
+		},
+	},
+	{
+		files: ['*.config.{js,cjs}', '{benchmarks,dev,functions,plugins,test}/**'],
+		languageOptions: { globals: globals.node },
+	},
+	{ files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);

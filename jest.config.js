@@ -1,0 +1,48 @@
+// The users' time zone. It has daylight-saving changes, which UTC would hide.
+process.env.TZ = 'Europe/Rome';
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+const ESM_ONLY_PACKAGES = ['jose', 'n2words', 'diff'];
+const REACT_NATIVE_PACKAGES = [
+	'@?react-native',
+	'@react-navigation',
+	'@?expo',
+	'@?firebase',
+	'standard-navigation',
+];
+
+function buildNodeProject(displayName, directories) {
+	return {
+		displayName,
+		testEnvironment: 'node',
+		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+		transform: {
+			'\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+		},
+		transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+	};
+}
+
+function buildPlatformProject(platform) {
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ['<rootDir>/test/(services|screens|acceptance)/**/*.test.js'],
+		setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.js'],
+		transform: { '\\.mjs$': 'babel-jest' },
+		transformIgnorePatterns: [
+			`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')})`,
+			'/node_modules/@react-native/babel-preset/',
+		],
+	};
+}
+
+export default {
+	testTimeout: 120_000,
+	projects: [
+		buildNodeProject('node', ['domain', 'storage', 'functions']),
+		buildNodeProject('emulators', ['emulators', 'e2e']),
+		buildPlatformProject('ios'),
+		buildPlatformProject('android'),
+	],
+};
