@@ -1,0 +1,49 @@
+/** All audio in the app is mono 16-bit PCM at this rate, in Hz. */
+export const SAMPLE_RATE = 16_000;
+
+const FULL_SCALE_AMPLITUDE = 32_768;
+const MIN_LEVEL_DBFS = -60;
+const MAX_LEVEL_DBFS = -20;
+const NORMALIZED_PEAK_AMPLITUDE = 0.9 * FULL_SCALE_AMPLITUDE;
+const MAX_GAIN = 30;
+
+export function convertSamplesToMs(sampleCount) {
+	return (sampleCount * 1000) / SAMPLE_RATE;
+}
+
+export function convertMsToSamples(durationMs) {
+	return Math.round((durationMs * SAMPLE_RATE) / 1000);
+}
+
+export function concatenateSamples(chunks) {
+	const samples = new Int16Array(chunks.reduce((sampleCount, chunk) => sampleCount + chunk.length, 0));
+	let offset = 0;
+	for (const chunk of chunks) {
+		samples.set(chunk, offset);
+		offset += chunk.length;
+	}
+	return samples;
+}
+
+/** Returns the mean energy in decibels relative to full scale: 0 is the maximum, -Infinity is digital silence. */
+export function measureEnergyDbfs(samples) {
+	let sumOfSquares = 0;
+	for (let index = 0; index < samples.length; index++) {
+		sumOfSquares += samples[index] * samples[index];
+	}
+	const rootMeanSquare = Math.sqrt(sumOfSquares / Math.max(1, samples.length));
+	return 20 * Math.log10(rootMeanSquare / FULL_SCALE_AMPLITUDE);
+}
+
+/** Returns the loudness of `samples` from 0 to 1, for the waveform. */
+export function measureLevel(samples) {
+	const level = (measureEnergyDbfs(samples) - MIN_LEVEL_DBFS) / (MAX_LEVEL_DBFS - MIN_LEVEL_DBFS);
+	return Math.min(1, Math.max(0, level));
+}
+
+/** Returns a copy that is loud enough to replay. MAX_GAIN keeps near-silence from becoming loud noise. */
+export function normalizeGain(samples) {
+	const peakAmplitude = samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+	const gain = Math.min(MAX_GAIN, NORMALIZED_PEAK_AMPLITUDE / peakAmplitude);
+	return samples.map((sample) => sample * gain);
+}

@@ -1,0 +1,16 @@
+// Thresholds that calls, repairs and drills share.
+
+/** A silence of this length inside a turn or an answer counts as a hesitation. */
+export const HESITATION_PAUSE_MS = 1200;
+
+/** Less speech than this is a cough or a knock, on which a transcriber invents text. */
+export const MIN_SPEECH_MS = 300;
+
+/** The stream sends no event when it loses the microphone; it only stops delivering buffers. */
+export const BUFFER_TIMEOUT_MS = 1000;
+
+/** From the request to the first buffer. Opening the microphone can take 1.5 s. */
+export const MICROPHONE_OPEN_TIMEOUT_MS = 4000;
+
+/** Audio kept on each side of detected speech, which holds weak consonants that the detector misses. */
+export const SPEECH_PADDING_MS = 200;

@@ -1,0 +1,33 @@
+import { createFrameAnalyzer } from './detector/frameAnalyzer.js';
+import { createFrameSplitter, FRAME_MS } from './detector/frames.js';
+import { createSpeechSegmenter } from './detector/speechSegmenter.js';
+
+/**
+ * Finds speech in a stream of mono 16-bit PCM; docs/voice-detection.md explains how.
+ * Both methods return `[{ type: 'speechStart' | 'speechEnd', timeMs }]`. `timeMs` counts from the first
+ * sample pushed and marks the boundary itself, which precedes the event by up to 200 ms.
+ */
+export function createVoiceDetector({ sampleRate }) {
+	if (!Number.isInteger(sampleRate) || sampleRate <= 0) {
+		throw new RangeError(`sampleRate must be a positive integer, received ${sampleRate}`);
+	}
+	const splitter = createFrameSplitter(sampleRate);
+	const analyzer = createFrameAnalyzer();
+	const segmenter = createSpeechSegmenter();
+	let frameEndMs = 0;
+
+	function pushSamples(samples) {
+		const events = [];
+		for (const frameSamples of splitter.splitFrames(samples)) {
+			frameEndMs += FRAME_MS;
+			events.push(...segmenter.pushFrame(analyzer.analyzeFrame(frameSamples), frameEndMs));
+		}
+		return events;
+	}
+
+	return {
+		pushSamples,
+		/** Closes any open speech when capture stops. The noise floor is kept for the next capture. */
+		endSpeech: segmenter.endSpeech,
+	};
+}
