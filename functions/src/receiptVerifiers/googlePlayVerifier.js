@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { createGooglePlayClient } from './googlePlayClient.js';
+import { findPlanId, resolveAccess } from './subscriptionTerms.js';
+
+// CANCELED means that renewal is off: access lasts until expiryTime.
+const GRANTED_STATES = [
+	'SUBSCRIPTION_STATE_ACTIVE',
+	'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
+	'SUBSCRIPTION_STATE_CANCELED',
+];
+const UNPAID_STATES = ['SUBSCRIPTION_STATE_PENDING', 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED'];
+
+/** The receipt verifier for Google Play purchase tokens. By default it uses the function's service account. */
+export function createGooglePlayVerifier({
+	packageName,
+	productIds,
+	now = Date.now,
+	baseUrl,
+	getAccessToken,
+	timeoutMs,
+}) {
+	const client = createGooglePlayClient({ packageName, baseUrl, getAccessToken, timeoutMs });
+
+	async function verifyReceipt(purchaseToken) {
+		const purchase = await client.fetchPurchase(purchaseToken);
+		if (!purchase) {
+			return null;
+		}
+		if (UNPAID_STATES.includes(purchase.subscriptionState)) {
+			// An unpaid plan change leaves the previous subscription in effect.
+			return purchase.linkedPurchaseToken ? verifyReceipt(purchase.linkedPurchaseToken) : null;
+		}
+		return buildSubscription(purchaseToken, purchase);
+	}
+
+	function buildSubscription(purchaseToken, purchase) {
+		const { lineItems, linkedPurchaseToken, acknowledgementState } = purchase;
+		// After a deferred plan change, the next plan's line item has no expiryTime until it starts.
+		const [lineItem] = lineItems
+			.filter((item) => item.expiryTime && findPlanId(productIds, item.productId))
+			.sort((first, second) => Date.parse(second.expiryTime) - Date.parse(first.expiryTime));
+		if (!lineItem) {
+			return null;
+		}
+		const { active, expiresAt } = resolveAccess({
+			isGranted: GRANTED_STATES.includes(purchase.subscriptionState),
+			startTimeMs: Date.parse(purchase.startTime),
+			endTimeMs: Date.parse(lineItem.expiryTime),
+			nowMs: now(),
+		});
+		return {
+			subscriptionId: deriveSubscriptionId(purchaseToken),
+			reference: { purchaseToken, productId: lineItem.productId },
+			active,
+			expiresAt,
+			plan: lineItem.offerPhase?.freeTrial ? 'trial' : findPlanId(productIds, lineItem.productId),
+			isSandbox: Boolean(purchase.testPurchase),
+			needsAcknowledgement: active && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
+			replacedSubscriptionId: linkedPurchaseToken ? deriveSubscriptionId(linkedPurchaseToken) : null,
+		};
+	}
+
+	return {
+		verifyReceipt,
+		refreshSubscription: (reference) => verifyReceipt(reference.purchaseToken),
+		acknowledgeSubscription: client.acknowledgePurchase,
+	};
+}
+
+function deriveSubscriptionId(purchaseToken) {
+	return `googlePlay-${createHash('sha256').update(purchaseToken).digest('hex')}`;
+}
