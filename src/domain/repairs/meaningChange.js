@@ -1,0 +1,68 @@
+import { CARDINAL, CURRENCY, MONTH, ORDINAL } from '../text/numberWords.js';
+import { joinTokens } from '../text/tokenizer.js';
+
+const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|point|minus|half)$`);
+const UNIT_PATTERN = new RegExp(
+	`^(?:${CURRENCY}|cent|percent|am|pm|minute|hour|week|month|quarter|year|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
+);
+const NEGATION_PATTERN = /^(?:not|no|never|none|nothing|nobody|nowhere|neither|nor|without)$/;
+const NEGATIVE_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non'];
+const SUBJECT_PATTERN = /^(?:i|you|he|she|it|we|they|that|this|there|the|our|my)$/;
+
+function filterTokens(tokens, pattern) {
+	return tokens.filter((token) => pattern.test(token.word));
+}
+
+// "We can't, we can't go lower". Repeated number words are excluded, because "twenty twenty" is 2020.
+function isRepetition({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
+	if (missingTokens.length > 0 || extraTokens.every((token) => NUMBER_PATTERN.test(token.word))) {
+		return false;
+	}
+	const precedingTokens = nativeTokens.slice(0, expectedIndex).slice(-extraTokens.length);
+	const followingTokens = nativeTokens.slice(expectedIndex, expectedIndex + extraTokens.length);
+	return [joinTokens(precedingTokens), joinTokens(followingTokens)].includes(joinTokens(extraTokens));
+}
+
+// In "No, we can't go lower", "no" answers the context line and negates nothing in the phrase.
+function isLeadingNo({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
+	const isPrefix = expectedIndex === 0 && missingTokens.length === 0 && nativeTokens.length > 0;
+	return isPrefix && joinTokens(extraTokens) === 'no' && SUBJECT_PATTERN.test(nativeTokens[0].word);
+}
+
+function changesNumber({ extraTokens, missingTokens }) {
+	const extraNumber = joinTokens(filterTokens(extraTokens, NUMBER_PATTERN));
+	const missingNumber = joinTokens(filterTokens(missingTokens, NUMBER_PATTERN));
+	return extraNumber !== missingNumber;
+}
+
+function listUnits(tokens) {
+	return filterTokens(tokens, UNIT_PATTERN).map((token) => token.word.replace(/s$/, ''));
+}
+
+// Only a replacement counts: omitting "euros" or "pm" leaves the amount as it is.
+function changesUnit({ extraTokens, missingTokens }) {
+	const missingUnits = listUnits(missingTokens);
+	return missingUnits.length > 0 && listUnits(extraTokens).some((unit) => !missingUnits.includes(unit));
+}
+
+function hasPrefixedAntonym(tokens, otherTokens) {
+	const words = new Set(tokens.map((token) => token.word));
+	return otherTokens.some((token) => NEGATIVE_PREFIXES.some((prefix) => words.has(prefix + token.word)));
+}
+
+function changesNegation({ extraTokens, missingTokens }) {
+	return (
+		filterTokens(extraTokens, NEGATION_PATTERN).length !==
+			filterTokens(missingTokens, NEGATION_PATTERN).length ||
+		hasPrefixedAntonym(extraTokens, missingTokens) ||
+		hasPrefixedAntonym(missingTokens, extraTokens)
+	);
+}
+
+/** Returns whether `difference`, between an attempt and `nativeTokens`, alters an amount, a date or a negation. */
+export function changesMeaning(difference, nativeTokens) {
+	if (isRepetition(difference, nativeTokens) || isLeadingNo(difference, nativeTokens)) {
+		return false;
+	}
+	return changesNumber(difference) || changesUnit(difference) || changesNegation(difference);
+}

@@ -1,0 +1,89 @@
+import { normalizeText } from '../text/normalizer.js';
+import { createSchedule, restartSchedule } from './spacedRepetition.js';
+
+// Each plan is a change list, ordered so that an interrupted write never leaves a card without its mistake.
+
+function buildMistakeChange(mistake, saved) {
+	return { collection: 'mistakes', id: mistake.id, record: { ...mistake, saved } };
+}
+
+function buildCardChange(card) {
+	return { collection: 'repairCards', id: card.id, record: card };
+}
+
+function buildDeletion(collection, id) {
+	return { collection, id, record: null };
+}
+
+function assignMistakeIds(card, mistakeIds) {
+	return { ...card, mistakeIds, mistakeId: mistakeIds.at(-1) };
+}
+
+// The mistake is not always the newest one, because it can be saved again from an old debrief.
+function attachMistake(card, mistake, mistakes) {
+	const newerIds = card.mistakeIds.filter((id) =>
+		mistakes.some((other) => other.id === id && other.createdAt > mistake.createdAt)
+	);
+	const olderIds = card.mistakeIds.filter((id) => !newerIds.includes(id));
+	return assignMistakeIds(card, [...olderIds, mistake.id, ...newerIds]);
+}
+
+function planMistakeDetachment(mistake, cards) {
+	const card = cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
+	if (!card) {
+		return [];
+	}
+	const remainingIds = card.mistakeIds.filter((id) => id !== mistake.id);
+	if (remainingIds.length === 0) {
+		return [buildDeletion('repairCards', card.id)];
+	}
+	return [buildCardChange(assignMistakeIds(card, remainingIds))];
+}
+
+/**
+ * Stores each of `mistakesToSave` as saved, and attaches it to the card with the same normalized native
+ * phrase or to a new card. A mistake that is already attached leaves its card unchanged.
+ * `mistakes` and `cards` are all the stored records.
+ */
+export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createId }) {
+	const allMistakes = mistakes.concat(mistakesToSave);
+	const changedCardsByPhrase = new Map();
+	for (const mistake of mistakesToSave) {
+		const normalizedNative = normalizeText(mistake.native);
+		const existingCard =
+			changedCardsByPhrase.get(normalizedNative) ??
+			cards.find(
+				(card) => card.normalizedNative === normalizedNative || card.mistakeIds.includes(mistake.id)
+			);
+		if (existingCard?.mistakeIds.includes(mistake.id)) {
+			continue;
+		}
+		const card = existingCard
+			? restartSchedule(existingCard, now)
+			: { id: createId(), normalizedNative, mistakeIds: [], ...createSchedule(now) };
+		changedCardsByPhrase.set(normalizedNative, attachMistake(card, mistake, allMistakes));
+	}
+	return [
+		...mistakesToSave.map((mistake) => buildMistakeChange(mistake, true)),
+		...Array.from(changedCardsByPhrase.values(), buildCardChange),
+	];
+}
+
+/** Stores `mistake` as not saved. Its card is deleted unless another mistake shares it. */
+export function planMistakeUnsave({ mistake, cards }) {
+	return [...planMistakeDetachment(mistake, cards), buildMistakeChange(mistake, false)];
+}
+
+/** Deletes `mistake`. Its card is deleted unless another mistake shares it. */
+export function planMistakeDeletion({ mistake, cards }) {
+	return [...planMistakeDetachment(mistake, cards), buildDeletion('mistakes', mistake.id)];
+}
+
+/** Deletes `card` and stores its mistakes as not saved. */
+export function planCardDeletion({ card, mistakes }) {
+	const cardMistakes = mistakes.filter((mistake) => card.mistakeIds.includes(mistake.id));
+	return [
+		...cardMistakes.map((mistake) => buildMistakeChange(mistake, false)),
+		buildDeletion('repairCards', card.id),
+	];
+}

@@ -1,0 +1,58 @@
+import { foldCharacters } from './characterFolding.js';
+import { FILLER_PATTERN } from './fillers.js';
+import { CONTRACTION_RULES } from './rules/contractions.js';
+import { NUMERAL_RULES } from './rules/numerals.js';
+import {
+	APOSTROPHE_RULES,
+	INITIALISM_RULES,
+	PUNCTUATION_RULES,
+	WHITESPACE_RULES,
+} from './rules/punctuation.js';
+import { SPELLING_RULES } from './rules/spelling.js';
+import { SPOKEN_NUMBER_RULES } from './rules/spokenNumbers.js';
+import { joinTokens, tokenizeText } from './tokenizer.js';
+
+const LITERAL_FORM_RULES = [...PUNCTUATION_RULES, ...APOSTROPHE_RULES];
+
+// The filler and numeral rules read punctuation, so they run before it is removed.
+const SPOKEN_FORM_RULES = [
+	[FILLER_PATTERN, ' '],
+	...WHITESPACE_RULES,
+	...INITIALISM_RULES,
+	...NUMERAL_RULES,
+	...PUNCTUATION_RULES,
+];
+
+const CANONICAL_FORM_RULES = [
+	...SPOKEN_FORM_RULES,
+	...CONTRACTION_RULES,
+	...APOSTROPHE_RULES,
+	...SPELLING_RULES,
+	...SPOKEN_NUMBER_RULES,
+];
+
+/** Returns the words of `text` as they are written, without case, accents or punctuation. */
+export function getLiteralTokens(text) {
+	return tokenizeText(text, LITERAL_FORM_RULES);
+}
+
+/** Returns the words of `text` as they are spoken: numerals are spelled out and fillers are removed. */
+export function getSpokenTokens(text) {
+	return tokenizeText(text, SPOKEN_FORM_RULES);
+}
+
+/**
+ * Returns the words of `text` in the form that all its equivalent spellings and readings share.
+ * `isAmbiguous` is true for a word that comes from "'s" or "'d", which have several expansions.
+ */
+export function getCanonicalTokens(text) {
+	return tokenizeText(text, CANONICAL_FORM_RULES).map((token) => ({
+		...token,
+		isAmbiguous: /^'[sd]$/.test(foldCharacters(text.slice(token.endIndex - 2, token.endIndex))),
+	}));
+}
+
+/** Returns the canonical words of `text`, separated by spaces. The result is for comparison, not display. */
+export function normalizeText(text) {
+	return joinTokens(tokenizeText(text, CANONICAL_FORM_RULES));
+}

@@ -1,0 +1,43 @@
+import { foldCharacters } from './characterFolding.js';
+import { getCanonicalTokens, getLiteralTokens } from './normalizer.js';
+import { joinTokens } from './tokenizer.js';
+
+// Words are compared without the spaces between them, so "follow-up" matches "followup" and "1,500" matches "1500".
+function findTokenRange(tokens, phraseTokens) {
+	const phraseLetters = joinTokens(phraseTokens, '');
+	for (let firstIndex = 0; firstIndex < tokens.length; firstIndex++) {
+		let matchedLength = 0;
+		for (let index = firstIndex; index < tokens.length; index++) {
+			if (!phraseLetters.startsWith(tokens[index].word, matchedLength)) {
+				break;
+			}
+			matchedLength += tokens[index].word.length;
+			if (matchedLength === phraseLetters.length) {
+				return { startIndex: tokens[firstIndex].startIndex, endIndex: tokens[index].endIndex };
+			}
+		}
+	}
+	return null;
+}
+
+/** Returns whether `text` contains the words of `phrase` consecutively, in any equivalent form. */
+export function containsPhrase(text, phrase) {
+	return findTokenRange(getCanonicalTokens(text), getCanonicalTokens(phrase)) !== null;
+}
+
+/**
+ * Returns `{ startIndex, endIndex }` of the first occurrence of `phrase` in `text`, or null.
+ * Matches whole words, ignoring case and punctuation. `endIndex` is exclusive.
+ */
+export function findPhraseRange(text, phrase) {
+	return findTokenRange(getLiteralTokens(text), getLiteralTokens(phrase));
+}
+
+/** Returns a predicate that is true for a text that contains every term of `query`, in any order. */
+export function createSearchMatcher(query) {
+	const terms = foldCharacters(query).split(/\s+/);
+	return (text) => {
+		const foldedText = foldCharacters(text);
+		return terms.every((term) => foldedText.includes(term));
+	};
+}

@@ -1,0 +1,111 @@
+import { CURRENCY, MONTH, SCALE, spellCardinal, spellDigits, spellOrdinal } from '../numberWords.js';
+import { matchWords } from './wordPattern.js';
+
+// A longer digit string is an identifier, which is read one digit at a time.
+const MAX_CARDINAL_DIGITS = 12;
+
+const CURRENCY_NAMES = {
+	'€': 'euros',
+	eur: 'euros',
+	$: 'dollars',
+	usd: 'dollars',
+	'£': 'pounds',
+	gbp: 'pounds',
+};
+const SCALE_NAMES = { k: 'thousand', m: 'million', mln: 'million', b: 'billion', bn: 'billion' };
+
+const NUMERAL = String.raw`\d+(?:[.,]\d+)*`;
+const AMOUNT = `${NUMERAL}(?: ${SCALE})?`;
+const CURRENCY_SIGN = '[€$£]|(?<![a-z])(?:eur|usd|gbp)(?![a-z])';
+const UNIT = `(?:percent|${SCALE}|${CURRENCY})`;
+const DAY = String.raw`0?([1-9]|[12]\d|3[01])`;
+const HOUR = String.raw`([01]?\d|2[0-4])`;
+
+function spellInteger(digits) {
+	return digits.startsWith('0') || digits.length > MAX_CARDINAL_DIGITS
+		? spellDigits(digits)
+		: spellCardinal(digits);
+}
+
+function spellNumeral([numeral]) {
+	const digitGroups = numeral.split(/[.,]/);
+	if (digitGroups.length === 2) {
+		return ` ${spellInteger(digitGroups[0])} point ${spellDigits(digitGroups[1])} `;
+	}
+	return ` ${digitGroups.map(spellInteger).join(' ')} `;
+}
+
+function spellTime([, hour, minutes]) {
+	return minutes === '00' ? spellCardinal(hour) : `${spellCardinal(hour)} ${spellInteger(minutes)}`;
+}
+
+function spellDecade([, century = '', decade]) {
+	return `${century} ${spellCardinal(decade).replace(/y$/, 'ie')}s`;
+}
+
+const ABBREVIATION_RULES = [
+	[/\b([bd])2([bc])\b/g, ([, seller, buyer]) => `${seller} to ${buyer}`],
+	[/(?<=\d) ?(k|m|mln|b|bn)\b/g, ([, abbreviation]) => ` ${SCALE_NAMES[abbreviation]}`],
+	[/(?<=\d)[ap]m\b/g, ([period]) => ` ${period}`],
+];
+
+const SYMBOL_RULES = [
+	// "10-15" is a range; "50-50" is not.
+	[/\b(\d+)-\1\b(?![.,]\d)/g, ([, digits]) => `${digits} ${digits}`],
+	[/(?<=[\d%]|\d thousand|\d million) ?[-–] ?(?=[€$£]?\d)/g, ' to '],
+	[/(?<=^| )[-−](?=[€$£]?\d)/g, 'minus '],
+	[/(?<=^|[ €$£])\.(?=\d)/g, '0.'],
+	// "€10 to 15" -> "10 to 15 euros"
+	[
+		new RegExp(
+			String.raw`(?<!\d)(${CURRENCY_SIGN}) ?(${AMOUNT}(?: to ${AMOUNT})?)(?: ${CURRENCY}s?\b)?`,
+			'g'
+		),
+		([, sign, amount]) => ` ${amount} ${CURRENCY_NAMES[sign]} `,
+	],
+	[new RegExp(CURRENCY_SIGN, 'g'), ([sign]) => ` ${CURRENCY_NAMES[sign]} `],
+	[/%/g, ' percent '],
+	[/&/g, ' and '],
+	[/\+/g, ' plus '],
+	[/\/(?=(?:hour|day|week|month|quarter|year|user|seat|unit|person)\b)/g, ' per '],
+];
+
+// English and Italian swap "," and ".", so a separator is identified by the three digits that follow it.
+const THOUSANDS_SEPARATOR_RULES = [
+	[
+		matchWords`(?<!\d[.,])[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?! +(?:percent|${SCALE}))`,
+		([numeral, separator]) => numeral.replaceAll(separator, ''),
+	],
+	[/(?<=\d) (?=000\b)/g, ''],
+];
+
+const TIME_RULES = [
+	[matchWords`${HOUR}:([0-5]\d)`, spellTime],
+	[matchWords`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime],
+	[matchWords`(?<=\b(?:at|until|till|before|after) )${HOUR}\.(00|15|30|45)(?! +${UNIT})`, spellTime],
+];
+
+const DATE_RULES = [
+	[matchWords`(?<=\b${MONTH} )${DAY}(?![.,]\d| +${UNIT})`, ([, day]) => spellOrdinal(day)],
+	[
+		matchWords`(?<!\d[.,])${DAY}(?= (?:of )?${MONTH}\b(?! (?:be|not|have)\b))`,
+		([, day]) => spellOrdinal(day),
+	],
+	[/\b(19|20)?([1-9]0)'?s\b/g, spellDecade],
+	[matchWords`(?<!\d[.,])(19|20)([1-9]\d)(?![.,]\d)`, ([, century, year]) => `${century} ${year}`],
+];
+
+const DIGIT_RULES = [
+	[/\b([1-9]\d{0,5})(?:st|nd|rd|th)\b/g, ([, digits]) => spellOrdinal(digits)],
+	[new RegExp(NUMERAL, 'g'), spellNumeral],
+];
+
+/** Replace digits and symbols with the words that a speaker says for them. */
+export const NUMERAL_RULES = [
+	...ABBREVIATION_RULES,
+	...SYMBOL_RULES,
+	...THOUSANDS_SEPARATOR_RULES,
+	...TIME_RULES,
+	...DATE_RULES,
+	...DIGIT_RULES,
+];
