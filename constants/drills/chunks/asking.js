@@ -17,6 +17,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Puoi dirmi di più?',
 		tiles: ['Can you', 'tell me', 'more?'],
 		calques: { 'tell me': ['say me'], 'more?': ['of more'] },
+		alternatives: ['Tell me more?'],
 		noteIt: '«Tell» regge direttamente la persona, «say» no.',
 	},
 	{
@@ -26,6 +27,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Puoi farmi un esempio?',
 		tiles: ['Can you', 'give me', 'an example?'],
 		calques: { 'give me': ['make me', 'do me'] },
+		alternatives: ['Give me an example?'],
 		noteIt: 'Un esempio si «dà»: «give an example».',
 	},
 	{
@@ -135,6 +137,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Che cosa servirebbe per chiudere l’accordo?',
 		tiles: ['What would it', 'take', 'to close', 'the deal?'],
 		calques: { take: ['serve'], 'to close': ['for close'] },
+		alternatives: ['What would it take to close?'],
 		noteIt: 'Lo scopo si esprime con «to» e il verbo, mai con «for close».',
 	},
 	{

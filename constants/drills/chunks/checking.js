@@ -8,6 +8,7 @@ export const CHECKING_CHUNKS = [
 		meaningIt: 'Me lo puoi ripetere?',
 		tiles: ['Could you', 'say', 'that again?'],
 		calques: { say: ['repeat me', 'tell'] },
+		alternatives: ['Say that again?'],
 		noteIt: '«Say that again» è la formula più comune; «repeat me» è un calco.',
 	},
 	{

@@ -36,6 +36,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Mi dai un minuto?',
 		tiles: ['Can you', 'give me', 'a minute?'],
 		calques: { 'Can you': ['Do you'], 'give me': ['to give me', 'give at me'] },
+		alternatives: ['Give me a minute?'],
 		noteIt: 'Per chiedere un favore il presente non basta: serve «Can you…?».',
 	},
 	{
@@ -45,6 +46,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Devo pensarci.',
 		tiles: ['I need', 'to think', 'about it.'],
 		calques: { 'I need': ['I have need'], 'about it.': ['at it'] },
+		alternatives: ['I need to think.'],
 		noteIt: '«Pensare a» una proposta è «think about», mai «think at».',
 	},
 	{
@@ -88,9 +90,10 @@ export const GAINING_TIME_CHUNKS = [
 		id: 'gaining-time-get-back',
 		minLevel: 'B1',
 		callTypes: CALL_TYPE_IDS,
-		meaningIt: 'Posso darti una risposta più avanti su questo?',
+		meaningIt: 'Su questo posso risponderti più avanti?',
 		tiles: ['Can I', 'get back', 'to you', 'on that?'],
 		calques: { 'get back': ['answer back'], 'to you': ['at you'] },
+		alternatives: ['Can I get back to you?'],
 		noteIt: '«Get back to you» prende tempo; «answer back» è rispondere male.',
 	},
 	{

@@ -1,11 +1,9 @@
+import { calculateMean } from '../records/statistics.js';
 import { SECOND_MS } from '../time/units.js';
 
 function calculateAverageLatencyMs(results) {
 	const latenciesMs = results.map((result) => result.latencyMs).filter(Number.isFinite);
-	if (latenciesMs.length === 0) {
-		return null;
-	}
-	return Math.round(latenciesMs.reduce((sum, latencyMs) => sum + latencyMs) / latenciesMs.length);
+	return latenciesMs.length === 0 ? null : Math.round(calculateMean(latenciesMs));
 }
 
 /** `results` has one `{ isCorrect, latencyMs }` per item; `latencyMs` is null or absent for an untimed item. */
