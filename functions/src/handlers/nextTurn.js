@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { requireEntitlement } from '../authorization.js';
+import { generateOutput } from '../modelOutput.js';
+import { buildCounterpartPrompt } from '../prompts/counterpartPrompt.js';
+import { conversationSchema } from '../schemas.js';
+
+const flagSchema = z.boolean().nullish().transform(Boolean);
+
+export const nextTurn = {
+	runtimeOptions: { timeoutSeconds: 11, maxInstances: 50 },
+	authorize: requireEntitlement,
+	inputSchema: conversationSchema.extend({ isWrappingUp: flagSchema, isInterrupting: flagSchema }),
+	getUsage: ({ history }) => (history.length === 0 ? { calls: 1, turnRequests: 1 } : { turnRequests: 1 }),
+	handleRequest: (input, { languageModel }) => generateOutput(languageModel, buildCounterpartPrompt(input)),
+};

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { requireAccount, requireSignIn } from '../authorization.js';
+import { buildTextSchema } from '../schemas.js';
+import { bindSubscription, buildEmptyEntitlement } from '../subscriptions/bindings.js';
+import { findSubscription } from '../subscriptions/findSubscription.js';
+
+function buildResponse({ active, plan, expiresAt, verifiedAt }) {
+	return { active, plan, expiresAt, verifiedAt };
+}
+
+async function acknowledgePurchase({ store, reference }, { receiptVerifiers, logger }) {
+	try {
+		await receiptVerifiers[store].acknowledgeSubscription(reference);
+	} catch (error) {
+		if (error.code !== 'unavailable') {
+			throw error;
+		}
+		logger.warn('Acknowledgement failed; the next verification retries it', { store, cause: error.message });
+	}
+}
+
+export const verifyEntitlement = {
+	runtimeOptions: { timeoutSeconds: 24 },
+	authorize: requireSignIn,
+	inputSchema: z.object({
+		receipt: z.object({ store: buildTextSchema(20), token: buildTextSchema(20_000) }).nullish(),
+		allowTransfer: z.boolean().nullish(),
+	}),
+
+	async handleRequest({ receipt, allowTransfer }, context) {
+		const subscription = await findSubscription(receipt, context);
+		// Checked after the store has answered, because the account can be deleted in the meantime.
+		await requireAccount(context);
+
+		const verifiedAt = new Date(context.clock.now()).toISOString();
+		if (!subscription) {
+			return buildResponse(buildEmptyEntitlement(verifiedAt));
+		}
+		const entitlement = await bindSubscription({ subscription, allowTransfer, verifiedAt }, context);
+		if (subscription.needsAcknowledgement) {
+			await acknowledgePurchase(subscription, context);
+		}
+		return buildResponse(entitlement);
+	},
+};

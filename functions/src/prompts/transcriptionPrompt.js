@@ -1,0 +1,4 @@
+// A speech model imitates the style of its prompt. This one has fillers and a grammar error, so that the
+// learner's are kept, and a subject that no learner will repeat, so that an echo can be recognized.
+export const TRANSCRIPTION_PROMPT =
+	'Um, our Lisbon warehouse, uh, it have, ehm, forty pallets of, er, blue folders.';

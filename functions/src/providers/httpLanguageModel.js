@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { ServiceError } from '../errors.js';
+import { parseJson, postToProvider } from './providerRequest.js';
+
+const INCOMPLETE_FINISH_REASONS = ['length', 'content_filter'];
+
+const choiceSchema = z.object({
+	finish_reason: z.string().nullish(),
+	message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
+});
+const responseSchema = z.object({ choices: z.array(choiceSchema).min(1) });
+
+/** Keeps the JSON Schema keywords that every server supports. `generateOutput` enforces lengths and ranges. */
+function selectPortableKeywords({ type, enum: values, items, properties }) {
+	if (type === 'array') {
+		return { type, items: selectPortableKeywords(items) };
+	}
+	if (type === 'object') {
+		const entries = Object.entries(properties).map(([name, schema]) => [
+			name,
+			selectPortableKeywords(schema),
+		]);
+		return {
+			type,
+			properties: Object.fromEntries(entries),
+			required: Object.keys(properties),
+			additionalProperties: false,
+		};
+	}
+	return { type, enum: values };
+}
+
+function buildRequestBody({ model, maxTokensField, extraBody }, prompt) {
+	const schema = selectPortableKeywords(z.toJSONSchema(prompt.outputSchema));
+	return {
+		...extraBody,
+		model,
+		messages: [
+			{ role: 'system', content: prompt.instructions },
+			{ role: 'user', content: JSON.stringify(prompt.input) },
+		],
+		response_format: { type: 'json_schema', json_schema: { name: prompt.name, strict: true, schema } },
+		[maxTokensField]: prompt.maxOutputTokens,
+	};
+}
+
+function parseChoice({ finish_reason: finishReason, message }, promptName) {
+	if (message.refusal) {
+		throw new ServiceError('internal', `The model refused the ${promptName} prompt`);
+	}
+	if (!message.content || INCOMPLETE_FINISH_REASONS.includes(finishReason)) {
+		throw new ServiceError(
+			'internal',
+			`The ${promptName} output is incomplete (finish_reason: ${finishReason})`
+		);
+	}
+	return parseJson(message.content, `The ${promptName} output`);
+}
+
+/** `readConfig` is called for each request, because secrets are not available when the module loads. */
+export function createHttpLanguageModel(readConfig) {
+	return {
+		async generateJson(prompt) {
+			const config = readConfig();
+			const { choices } = await postToProvider(config, {
+				path: '/chat/completions',
+				headers: { 'Content-Type': 'application/json' },
+				body: JSON.stringify(buildRequestBody(config, prompt)),
+				timeoutMs: prompt.timeoutMs,
+				responseSchema,
+			});
+			return parseChoice(choices[0], prompt.name);
+		},
+	};
+}

@@ -1,0 +1,71 @@
+import { getUserDocumentPath } from './documentPaths.js';
+import { ServiceError } from './errors.js';
+import { computeSha256 } from './sha256.js';
+
+const USAGE_RETENTION_MS = 48 * 60 * 60_000;
+// Quotas reset at midnight in the users' time zone. The sv-SE locale formats a date as YYYY-MM-DD.
+const QUOTA_DATE_FORMAT = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Rome' });
+
+/** Each factor exceeds what a 12-minute call can use, so `calls` is the first limit that calls reach. */
+function buildSubscriptionLimits(calls) {
+	return {
+		calls,
+		scenarios: calls * 3,
+		turnRequests: calls * 400,
+		hints: calls * 150,
+		callAudioSeconds: calls * 1800,
+		debriefs: calls * 5,
+		practiceAudioSeconds: calls * 240,
+	};
+}
+
+const PAID_LIMITS = buildSubscriptionLimits(30);
+const STORE_SANDBOX_LIMITS = buildSubscriptionLimits(8);
+const ACCOUNT_LIMITS = { reports: 20 };
+
+/** A subscription's usage document holds no uid, so neither a transfer nor a deletion resets it. */
+function selectQuota({ uid, entitlement, clock }) {
+	const date = QUOTA_DATE_FORMAT.format(clock.now());
+	if (!entitlement) {
+		return { path: getUserDocumentPath(uid, 'usage', date), limits: ACCOUNT_LIMITS };
+	}
+	return {
+		path: `usage/${computeSha256(entitlement.subscriptionPath)}_${date}`,
+		limits: entitlement.isSandbox ? STORE_SANDBOX_LIMITS : PAID_LIMITS,
+	};
+}
+
+function negateAmounts(usage) {
+	return Object.fromEntries(Object.entries(usage).map(([quota, amount]) => [quota, -amount]));
+}
+
+/**
+ * Adds `usage` ({ quota: amount }) to today's totals and runs `operation`. A refused request and a provider
+ * outage are not counted.
+ */
+export async function runWithinQuota(usage, context, operation) {
+	const { database, clock } = context;
+	const { path, limits } = selectQuota(context);
+	const deleteAt = new Date(clock.now() + USAGE_RETENTION_MS);
+	const addUsage = (amounts) => database.incrementFields(path, amounts, { deleteAt });
+
+	// Incrementing before reading keeps concurrent requests within the limit without a transaction's lock.
+	await addUsage(usage);
+	const totals = await database.getDocument(path);
+	const quota = Object.keys(usage).find((name) => totals[name] > limits[name]);
+	if (quota) {
+		await addUsage(negateAmounts(usage));
+		throw new ServiceError('resource-exhausted', `Daily quota ${quota} (${limits[quota]}) is exhausted`, {
+			quota,
+		});
+	}
+
+	try {
+		return await operation();
+	} catch (error) {
+		if (error.code === 'unavailable') {
+			await addUsage(negateAmounts(usage));
+		}
+		throw error;
+	}
+}

@@ -1,0 +1,57 @@
+import { getEntitlementPath, getSubscriptionPath } from '../documentPaths.js';
+import { ServiceError } from '../errors.js';
+
+/** Adds `store` and the paths of its bindings to a verifier's result. */
+function addBindingPaths(store, subscription) {
+	const { active, subscriptionId, replacedSubscriptionId } = subscription;
+	return {
+		...subscription,
+		store,
+		path: getSubscriptionPath(store, subscriptionId),
+		// A plan change whose payment is pending has not replaced anything yet.
+		replacedPath:
+			active && replacedSubscriptionId ? getSubscriptionPath(store, replacedSubscriptionId) : null,
+	};
+}
+
+async function verifyReceipt({ store, token }, { receiptVerifiers, database }) {
+	if (!Object.hasOwn(receiptVerifiers, store)) {
+		const stores = Object.keys(receiptVerifiers).join(', ');
+		throw new ServiceError('invalid-argument', `Invalid receipt.store: expected one of ${stores}`, {
+			field: 'receipt.store',
+		});
+	}
+	const result = await receiptVerifiers[store].verifyReceipt(token);
+	if (!result) {
+		return null;
+	}
+	const subscription = addBindingPaths(store, result);
+	const binding = await database.getDocument(subscription.path);
+	return binding?.isReplaced ? null : subscription;
+}
+
+async function refreshBinding(path, { receiptVerifiers, database }) {
+	const { store, reference } = await database.getDocument(path);
+	const result = await receiptVerifiers[store].refreshSubscription(reference);
+	// Google Play stops answering for a token 60 days after it expired.
+	return result
+		? addBindingPaths(store, result)
+		: { store, reference, path, active: false, expiresAt: null, isSandbox: false };
+}
+
+/**
+ * Asks the store for the subscription that decides the caller's entitlement: that of `receipt` when it is
+ * active, otherwise the one already bound to the caller. Resolves with null when there is neither.
+ */
+export async function findSubscription(receipt, context) {
+	const receiptSubscription = receipt ? await verifyReceipt(receipt, context) : null;
+	if (receiptSubscription?.active) {
+		return receiptSubscription;
+	}
+	const entitlement = await context.database.getDocument(getEntitlementPath(context.uid));
+	const boundPath = entitlement?.subscriptionPath;
+	if (!boundPath || boundPath === receiptSubscription?.path) {
+		return receiptSubscription;
+	}
+	return refreshBinding(boundPath, context);
+}

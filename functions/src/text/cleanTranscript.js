@@ -1,0 +1,33 @@
+import { includesSequence, splitWords } from './words.js';
+
+const ECHO_WORD_COUNT = 5;
+// More than anyone says in the longest accepted audio: the model is repeating itself.
+const MAX_TRANSCRIPT_LENGTH = 1200;
+
+const SOUND_TAG_PATTERN = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|[♪♫]/g;
+// Speech models trained on subtitles return these for silence. Each must match the whole transcript.
+const SIGN_OFF_PATTERNS = [
+	/^(thanks|thank you)( so much| very much)? for watching( (and )?(see you next time|please subscribe|bye))?$/,
+	/^(please |dont forget to )?(like and )?subscribe( to (my|our|the) channel)?$/,
+	/^(ill )?see you in the next video$/,
+	/^(subtitles|subtitled|captions|transcribed|transcription) by /,
+	/^sottotitoli /,
+];
+
+function isSignOff(words) {
+	return SIGN_OFF_PATTERNS.some((pattern) => pattern.test(words.join(' ')));
+}
+
+function isPromptEcho(words, promptWords) {
+	return promptWords
+		.map((_, index) => promptWords.slice(index, index + ECHO_WORD_COUNT))
+		.some((sequence) => sequence.length === ECHO_WORD_COUNT && includesSequence(words, sequence));
+}
+
+/** Returns `rawText` without sound tags, or '' when the transcriber invented it or echoed `prompt`. */
+export function cleanTranscript(rawText, prompt) {
+	const text = rawText.replace(SOUND_TAG_PATTERN, ' ').replace(/\s+/g, ' ').trim();
+	const words = splitWords(text);
+	const isInvented = words.length === 0 || text.length > MAX_TRANSCRIPT_LENGTH || isSignOff(words);
+	return isInvented || isPromptEcho(words, splitWords(prompt)) ? '' : text;
+}
