@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate } from '@peculiar/asn1-x509';
 
@@ -11,13 +12,13 @@ const DEVELOPER_RELATIONS_CA_OID = '1.2.840.113635.100.6.2.1';
  * Returns why `certificates` (X509Certificate objects, leaf first) were not a valid App Store signing chain
  * at `signedTimeMs`, or null when they were.
  */
-export function findChainError(certificates, { rootFingerprint, signedTimeMs }) {
+export function findChainError(certificates, { rootKeyFingerprint, signedTimeMs }) {
 	if (certificates.length !== CHAIN_LENGTH) {
 		return `Chain has ${certificates.length} certificates, expected ${CHAIN_LENGTH}`;
 	}
 	const [leaf, intermediate, root] = certificates;
-	if (root.fingerprint256 !== rootFingerprint) {
-		return 'Root certificate does not match rootFingerprint';
+	if (getKeyFingerprint(root) !== rootKeyFingerprint) {
+		return 'Root certificate does not match rootKeyFingerprint';
 	}
 	if (!isIssuedBy(intermediate, root)) {
 		return 'Intermediate certificate was not issued by the root';
@@ -38,6 +39,12 @@ export function findChainError(certificates, { rootFingerprint, signedTimeMs }) 
 		return `A certificate was not valid at signedTimeMs ${signedTimeMs}`;
 	}
 	return null;
+}
+
+// Pinning the key rather than the certificate accepts a root that is reissued with the same key.
+function getKeyFingerprint(certificate) {
+	const publicKeyDer = certificate.publicKey.export({ type: 'spki', format: 'der' });
+	return createHash('sha256').update(publicKeyDer).digest('hex');
 }
 
 function isIssuedBy(certificate, issuer) {

@@ -28,10 +28,9 @@ export function createAppStoreClient({
 	issuerId,
 	keyId,
 	privateKey,
-	rootFingerprint,
+	rootKeyFingerprint,
 	now,
 	baseUrls = DEFAULT_BASE_URLS,
-	timeoutMs,
 }) {
 	async function signAccessToken() {
 		const issuedAtSeconds = Math.floor(now() / 1000);
@@ -49,7 +48,7 @@ export function createAppStoreClient({
 		async fetchSubscriptionStatus({ environment, originalTransactionId }) {
 			const url = `${baseUrls[environment]}/inApps/v1/subscriptions/${originalTransactionId}`;
 			const accessToken = await signAccessToken();
-			const response = await sendStoreRequest(url, { apiName: API_NAME, accessToken, timeoutMs });
+			const response = await sendStoreRequest(url, { apiName: API_NAME, accessToken });
 			if (UNKNOWN_TRANSACTION_ERROR_CODES.includes(response.body?.errorCode)) {
 				return null;
 			}
@@ -60,17 +59,20 @@ export function createAppStoreClient({
 			const lastTransaction = groups
 				.flatMap((group) => group.lastTransactions)
 				.find((entry) => entry.originalTransactionId === originalTransactionId);
-			return lastTransaction ? decodeLastTransaction(lastTransaction, rootFingerprint) : null;
+			return lastTransaction ? decodeLastTransaction(lastTransaction, rootKeyFingerprint) : null;
 		},
 	};
 }
 
-async function decodeLastTransaction({ status, signedTransactionInfo, signedRenewalInfo }, rootFingerprint) {
+async function decodeLastTransaction(
+	{ status, signedTransactionInfo, signedRenewalInfo },
+	rootKeyFingerprint
+) {
 	try {
 		return {
 			status,
-			transaction: await verifySignedData(signedTransactionInfo, rootFingerprint),
-			renewalInfo: await verifySignedData(signedRenewalInfo, rootFingerprint),
+			transaction: await verifySignedData(signedTransactionInfo, rootKeyFingerprint),
+			renewalInfo: await verifySignedData(signedRenewalInfo, rootKeyFingerprint),
 		};
 	} catch (error) {
 		throw new ServiceError('unavailable', `${API_NAME} responded with invalid signed data: ${error.message}`);

@@ -7,10 +7,10 @@ export class InvalidSignedDataError extends Error {
 }
 
 /** Returns the payload of a JWS that the App Store signed, or throws InvalidSignedDataError. Does no I/O. */
-export async function verifySignedData(jws, rootFingerprint) {
+export async function verifySignedData(jws, rootKeyFingerprint) {
 	try {
 		const payload = decodeJwt(jws);
-		const chainOptions = { rootFingerprint, signedTimeMs: payload.signedDate };
+		const chainOptions = { rootKeyFingerprint, signedTimeMs: payload.signedDate };
 		await compactVerify(jws, (header) => getSigningKey(header, chainOptions), { algorithms: ['ES256'] });
 		return payload;
 	} catch (error) {

@@ -3,9 +3,8 @@ import { createAppStoreClient } from './appStoreClient.js';
 import { InvalidSignedDataError, verifySignedData } from './appStoreSignedData.js';
 import { findPlanId, resolveAccess } from './subscriptionTerms.js';
 
-// SHA-256 of "Apple Root CA - G3", which expires on 2039-04-30.
-const APPLE_ROOT_FINGERPRINT =
-	'63:34:3A:BF:B8:9A:6A:03:EB:B5:7E:9B:3F:5F:A7:BE:7C:4F:5C:75:6F:30:17:B3:A8:C4:88:C3:65:3E:91:79';
+// SHA-256 of the public key (SubjectPublicKeyInfo) of "Apple Root CA - G3", which expires on 2039-04-30.
+const APPLE_ROOT_KEY_FINGERPRINT = '9b219d0fbff36a5fb32090571906bceea68617c833a3f61b81e962a8e64db8af';
 const STATUS_ACTIVE = 1;
 const STATUS_GRACE_PERIOD = 4;
 const OFFER_TYPE_INTRODUCTORY = 1;
@@ -20,13 +19,12 @@ export function createAppStoreVerifier({
 	keyId,
 	privateKey,
 	productIds,
-	rootFingerprint = APPLE_ROOT_FINGERPRINT,
+	rootKeyFingerprint = APPLE_ROOT_KEY_FINGERPRINT,
 	now = Date.now,
 	baseUrls,
-	timeoutMs,
 }) {
 	const credentials = { bundleId, issuerId, keyId, privateKey };
-	const client = createAppStoreClient({ ...credentials, rootFingerprint, now, baseUrls, timeoutMs });
+	const client = createAppStoreClient({ ...credentials, rootKeyFingerprint, now, baseUrls });
 	const receiptSchema = z.object({
 		bundleId: z.literal(bundleId),
 		productId: z.enum(Object.values(productIds)),
@@ -37,7 +35,7 @@ export function createAppStoreVerifier({
 
 	// A signed transaction proves possession but shows no later renewal or refund, so the API decides the state.
 	async function verifyReceipt(token) {
-		const receipt = receiptSchema.safeParse(await decodeReceipt(token, rootFingerprint));
+		const receipt = receiptSchema.safeParse(await decodeReceipt(token, rootKeyFingerprint));
 		if (!receipt.success) {
 			return null;
 		}
@@ -67,9 +65,9 @@ export function createAppStoreVerifier({
 	return { verifyReceipt, refreshSubscription };
 }
 
-async function decodeReceipt(token, rootFingerprint) {
+async function decodeReceipt(token, rootKeyFingerprint) {
 	try {
-		return await verifySignedData(token, rootFingerprint);
+		return await verifySignedData(token, rootKeyFingerprint);
 	} catch (error) {
 		if (error instanceof InvalidSignedDataError) {
 			return null;

@@ -27,7 +27,6 @@ export function createGooglePlayClient({
 	packageName,
 	baseUrl = DEFAULT_BASE_URL,
 	getAccessToken = createServiceAccountTokenSource(),
-	timeoutMs,
 }) {
 	const purchasesUrl = `${baseUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
 
@@ -35,7 +34,7 @@ export function createGooglePlayClient({
 		const accessToken = await getAccessToken().catch((error) => {
 			throw new ServiceError('unavailable', `${API_NAME} access token request failed: ${error.message}`);
 		});
-		return sendStoreRequest(purchasesUrl + path, { apiName: API_NAME, accessToken, timeoutMs, ...options });
+		return sendStoreRequest(purchasesUrl + path, { apiName: API_NAME, accessToken, ...options });
 	}
 
 	return {

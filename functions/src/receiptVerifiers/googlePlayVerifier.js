@@ -17,9 +17,8 @@ export function createGooglePlayVerifier({
 	now = Date.now,
 	baseUrl,
 	getAccessToken,
-	timeoutMs,
 }) {
-	const client = createGooglePlayClient({ packageName, baseUrl, getAccessToken, timeoutMs });
+	const client = createGooglePlayClient({ packageName, baseUrl, getAccessToken });
 
 	async function verifyReceipt(purchaseToken) {
 		const purchase = await client.fetchPurchase(purchaseToken);
