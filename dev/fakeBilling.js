@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { createEmitter } from '../src/domain/events/emitter.js';
 import { waitForDelay } from '../src/domain/time/timeout.js';
 import { BillingError } from '../src/services/billing/billingError.js';
-import { APP_STORE_MANAGEMENT_URL } from '../src/services/billing.js';
+import { MANAGEMENT_URLS } from '../src/services/billing/managementUrls.js';
 
 const RECEIPT_STORAGE_KEY = 'dev/storeReceipt';
 const PURCHASE_DELAY_MS = 5000;
@@ -83,7 +83,7 @@ export function createFakeBilling({ clock, storage, createId }) {
 			finishedReceipts.push(receipt);
 		},
 		subscribeToPurchases: purchaseEmitter.subscribe,
-		getManagementUrl: () => APP_STORE_MANAGEMENT_URL,
+		getManagementUrl: () => MANAGEMENT_URLS.ios,
 
 		finishedReceipts,
 		/** The number of completed purchases. */

@@ -4,8 +4,6 @@ import { BillingError } from './billing/billingError.js';
 import { createGooglePlayAdapter } from './billing/googlePlayAdapter.js';
 import { createUnavailableAdapter } from './billing/unavailableAdapter.js';
 
-export const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
-const GOOGLE_PLAY_MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
 const PLAN_IDS = ['annual', 'monthly'];
 const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePlayAdapter };
 
@@ -15,8 +13,8 @@ const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePla
  */
 export function createBilling({ nativeModule, platform, productIds, packageName }) {
 	const store = nativeModule
-		? ADAPTER_FACTORIES[platform](nativeModule, Object.values(productIds))
-		: createUnavailableAdapter();
+		? ADAPTER_FACTORIES[platform]({ nativeModule, productIds: Object.values(productIds), packageName })
+		: createUnavailableAdapter(platform);
 	let isPurchasing = false;
 
 	async function getOffers() {
@@ -55,8 +53,7 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 		finishPurchase: applyErrorCode('store-unavailable', store.finishPurchase),
 		/** Reports receipts that arrive outside `purchase`, such as that of a completed pending payment. */
 		subscribeToPurchases: store.subscribeToPurchases,
-		getManagementUrl: () =>
-			platform === 'ios' ? APP_STORE_MANAGEMENT_URL : `${GOOGLE_PLAY_MANAGEMENT_URL}?package=${packageName}`,
+		getManagementUrl: store.getManagementUrl,
 	};
 }
 

@@ -1,5 +1,7 @@
+import { MANAGEMENT_URLS } from './managementUrls.js';
+
 /** The purchase rules for StoreKit 2. `productIds` lists the products that the app sells. */
-export function createAppStoreAdapter(nativeModule, productIds) {
+export function createAppStoreAdapter({ nativeModule, productIds }) {
 	const originalTransactionIdsByToken = new Map();
 
 	function isKnownProduct(transaction) {
@@ -67,5 +69,7 @@ export function createAppStoreAdapter(nativeModule, productIds) {
 			});
 			return () => eventSubscription.remove();
 		},
+
+		getManagementUrl: () => MANAGEMENT_URLS.ios,
 	};
 }

@@ -1,5 +1,7 @@
 import { createEmitter } from '../../domain/events/emitter.js';
 import { BillingError } from './billingError.js';
+import { selectOffer } from './googlePlayOffers.js';
+import { MANAGEMENT_URLS } from './managementUrls.js';
 
 // The values of BillingClient.BillingResponseCode and Purchase.PurchaseState.
 const RESPONSE_CODES = {
@@ -16,13 +18,13 @@ const CONNECTION_FAILURE_CODES = [
 	RESPONSE_CODES.serviceUnavailable,
 	RESPONSE_CODES.networkError,
 ];
-const MICROS_PER_CURRENCY_UNIT = 1_000_000;
 
 /** The purchase rules for Google Play Billing. `productIds` lists the products that the app sells. */
-export function createGooglePlayAdapter(nativeModule, productIds) {
+export function createGooglePlayAdapter({ nativeModule, productIds, packageName }) {
 	const purchaseEmitter = createEmitter();
 	let connectionAttempt = null;
 	let resolvePurchaseFlow = null;
+	let ownedProductId = null;
 
 	// One event carries both the result of a purchase flow and the purchases that complete outside one.
 	nativeModule.addListener('onPurchasesUpdated', (response) => {
@@ -49,13 +51,14 @@ export function createGooglePlayAdapter(nativeModule, productIds) {
 		await ensureConnection();
 		const response = await nativeModule.queryProducts(productIds);
 		assertResponseOk(response);
-		return response.products.filter((product) => product.offers.length > 0).map(describeProduct);
+		return response.products.filter((product) => product.offers.length > 0).map(selectOffer);
 	}
 
 	async function queryPurchases() {
 		await ensureConnection();
 		const response = await nativeModule.queryPurchases();
 		assertResponseOk(response);
+		ownedProductId = findPurchase(response.purchases, PURCHASE_STATES.purchased)?.productIds[0];
 		return response.purchases;
 	}
 
@@ -128,6 +131,11 @@ export function createGooglePlayAdapter(nativeModule, productIds) {
 		return selectReceipt(await queryPurchases());
 	}
 
+	function getManagementUrl() {
+		const query = ownedProductId ? `?sku=${ownedProductId}&package=${packageName}` : '';
+		return MANAGEMENT_URLS.android + query;
+	}
+
 	return {
 		fetchProducts,
 		purchaseProduct,
@@ -136,28 +144,8 @@ export function createGooglePlayAdapter(nativeModule, productIds) {
 		// The server acknowledges a Google Play purchase, so the device has nothing to finish.
 		finishPurchase: async () => {},
 		subscribeToPurchases: purchaseEmitter.subscribe,
+		getManagementUrl,
 	};
-}
-
-// Google Play returns only the offers that the store account is eligible for. The base plan has one phase.
-function describeProduct({ productId, offers }) {
-	const trialOffer = offers.find(isFreeTrialOffer);
-	const { offerToken, pricingPhases } =
-		trialOffer ?? offers.find((offer) => offer.pricingPhases.length === 1);
-	const recurringPhase = pricingPhases.at(-1);
-	return {
-		productId,
-		offerToken,
-		displayPrice: recurringPhase.formattedPrice,
-		price: recurringPhase.priceAmountMicros / MICROS_PER_CURRENCY_UNIT,
-		currencyCode: recurringPhase.priceCurrencyCode,
-		trialPeriod: trialOffer ? pricingPhases[0].billingPeriod : null,
-	};
-}
-
-// An offer with a discounted phase after the trial is excluded: the paywall discloses only the recurring price.
-function isFreeTrialOffer({ pricingPhases }) {
-	return pricingPhases.length === 2 && pricingPhases[0].priceAmountMicros === 0;
 }
 
 function assertResponseOk(response) {

@@ -1,7 +1,8 @@
 import { BillingError } from './billingError.js';
+import { MANAGEMENT_URLS } from './managementUrls.js';
 
 /** The store of a build that does not link the native module, such as Expo Go. */
-export function createUnavailableAdapter() {
+export function createUnavailableAdapter(platform) {
 	return {
 		fetchProducts: rejectAsUnavailable,
 		purchaseProduct: rejectAsUnavailable,
@@ -9,6 +10,7 @@ export function createUnavailableAdapter() {
 		finishPurchase: rejectAsUnavailable,
 		findReceipt: async () => null,
 		subscribeToPurchases: () => () => {},
+		getManagementUrl: () => MANAGEMENT_URLS[platform],
 	};
 }
 
