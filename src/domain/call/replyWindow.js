@@ -1,0 +1,48 @@
+/**
+ * The countdown in which the user must start to speak. Latency is the time for which windows have run since
+ * the last turn, so it adds up across prompts and excludes the counterpart's speech and held time.
+ */
+export function createReplyWindow({ durationMs, clock, store }) {
+	let remainingMs = durationMs;
+	let startedAtMs = null;
+	let latencyMs = 0;
+
+	function stopCountdown(stoppedAtMs) {
+		if (startedAtMs !== null) {
+			const elapsedMs = Math.min(remainingMs, Math.max(0, stoppedAtMs - startedAtMs));
+			remainingMs -= elapsedMs;
+			latencyMs += elapsedMs;
+			startedAtMs = null;
+		}
+	}
+
+	/** Starts or continues the countdown. */
+	function runWindow() {
+		startedAtMs = clock.now();
+		store.updateSnapshot({ replyWindow: { durationMs, remainingMs, deadlineMs: startedAtMs + remainingMs } });
+	}
+
+	function holdWindow() {
+		stopCountdown(clock.now());
+		store.updateSnapshot({ replyWindow: { durationMs, remainingMs, deadlineMs: null } });
+	}
+
+	function closeWindow(closedAtMs = clock.now()) {
+		stopCountdown(closedAtMs);
+		remainingMs = durationMs;
+		store.updateSnapshot({ replyWindow: null });
+	}
+
+	function resetLatency() {
+		latencyMs = 0;
+	}
+
+	return {
+		runWindow,
+		holdWindow,
+		closeWindow,
+		resetLatency,
+		getRemainingMs: () => remainingMs,
+		getLatencyMs: () => latencyMs,
+	};
+}

@@ -1,0 +1,49 @@
+import { buildSegment } from './segments.js';
+import { buildTurnFields } from './turnFields.js';
+import { createTurnTranscriber } from './turnTranscriber.js';
+
+/** Starts the turn whose first sound is at `onsetMs` in audio time, and releases all earlier PCM. */
+export function startUserTurn(call, onsetMs) {
+	const { capture, callTime, replyWindow, turnLog, endOfTurnTimeoutMs } = call;
+	const transcriber = createTurnTranscriber(call);
+	const onset = {
+		timeMs: onsetMs,
+		callTimeMs: callTime.getElapsedMs() - getElapsedMs(),
+		latencyMs: replyWindow.getLatencyMs(),
+	};
+	// A turn that a pause of the call cut short may still be waiting for its text.
+	const precedingHistory = turnLog.waitForPendingTurns().then(turnLog.getHistory);
+	let finalTranscription = null;
+	capture.discardSpeechBefore(onsetMs);
+
+	function getElapsedMs() {
+		return capture.getAudioTimeMs() - onsetMs;
+	}
+
+	/** Returns the time since the last speech. Valid only during a silence or after `finishTurn`. */
+	function getSilenceMs() {
+		return capture.getAudioTimeMs() - capture.getIntervals().at(-1).endMs;
+	}
+
+	/** Resolves to the text of the speech so far. */
+	function transcribeSpeech() {
+		return finalTranscription ?? transcriber.transcribeIntervals(capture.getIntervals());
+	}
+
+	function buildFields() {
+		return buildTurnFields({ transcript: transcriber.getTranscript(), onset, endOfTurnTimeoutMs });
+	}
+
+	/** Stops capture and queues the turn, which is saved in whatever state its text arrives. Idempotent. */
+	function finishTurn() {
+		if (finalTranscription) {
+			return;
+		}
+		capture.stopCapture();
+		finalTranscription = transcribeSpeech();
+		const samples = capture.readSpeech(buildSegment(capture.getIntervals()));
+		turnLog.queueUserTurn({ transcription: finalTranscription, buildFields, samples });
+	}
+
+	return { precedingHistory, getElapsedMs, getSilenceMs, transcribeSpeech, finishTurn };
+}
