@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createAppStoreClient } from './appStoreClient.js';
 import { InvalidSignedDataError, verifySignedData } from './appStoreSignedData.js';
-import { findPlanId, resolveAccess } from './subscriptionTerms.js';
+import { findPlanId } from './plans.js';
 
 // SHA-256 of the public key (SubjectPublicKeyInfo) of "Apple Root CA - G3", which expires on 2039-04-30.
 const APPLE_ROOT_KEY_FINGERPRINT = '9b219d0fbff36a5fb32090571906bceea68617c833a3f61b81e962a8e64db8af';
@@ -50,7 +50,7 @@ export function createAppStoreVerifier({
 			return null;
 		}
 		return {
-			subscriptionId: `appStore-${reference.environment}-${reference.originalTransactionId}`,
+			subscriptionId: `${reference.environment}-${reference.originalTransactionId}`,
 			reference,
 			...getAccess(subscriptionStatus, now()),
 			plan: isFreeTrial(subscriptionStatus.transaction) ? 'trial' : planId,
@@ -79,12 +79,9 @@ async function decodeReceipt(token, rootKeyFingerprint) {
 function getAccess({ status, transaction, renewalInfo }, nowMs) {
 	const isInGracePeriod = status === STATUS_GRACE_PERIOD;
 	const periodEndTimeMs = isInGracePeriod ? renewalInfo.gracePeriodExpiresDate : transaction.expiresDate;
-	return resolveAccess({
-		isGranted: (status === STATUS_ACTIVE || isInGracePeriod) && !transaction.revocationDate,
-		startTimeMs: transaction.purchaseDate,
-		endTimeMs: transaction.revocationDate ?? periodEndTimeMs,
-		nowMs,
-	});
+	const isGranted = (status === STATUS_ACTIVE || isInGracePeriod) && !transaction.revocationDate;
+	const expiresAtMs = transaction.revocationDate ?? periodEndTimeMs;
+	return { active: isGranted && expiresAtMs > nowMs, expiresAt: new Date(expiresAtMs).toISOString() };
 }
 
 function isFreeTrial({ offerType, offerDiscountType }) {

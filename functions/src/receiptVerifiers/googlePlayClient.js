@@ -13,11 +13,9 @@ const lineItemSchema = z.object({
 	expiryTime: z.iso.datetime({ offset: true }).optional(),
 	offerPhase: z.object({ freeTrial: z.object({}).optional() }).optional(),
 });
-// startTime and expiryTime are absent until the first payment completes.
 const purchaseSchema = z.object({
 	subscriptionState: z.string(),
 	acknowledgementState: z.string().optional(),
-	startTime: z.iso.datetime({ offset: true }).optional(),
 	linkedPurchaseToken: z.string().optional(),
 	testPurchase: z.object({}).optional(),
 	lineItems: z.array(lineItemSchema),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createGooglePlayClient } from './googlePlayClient.js';
-import { findPlanId, resolveAccess } from './subscriptionTerms.js';
+import { findPlanId } from './plans.js';
 
 // CANCELED means that renewal is off: access lasts until expiryTime.
 const GRANTED_STATES = [
@@ -41,17 +41,13 @@ export function createGooglePlayVerifier({
 		if (!lineItem) {
 			return null;
 		}
-		const { active, expiresAt } = resolveAccess({
-			isGranted: GRANTED_STATES.includes(purchase.subscriptionState),
-			startTimeMs: Date.parse(purchase.startTime),
-			endTimeMs: Date.parse(lineItem.expiryTime),
-			nowMs: now(),
-		});
+		const expiresAtMs = Date.parse(lineItem.expiryTime);
+		const active = GRANTED_STATES.includes(purchase.subscriptionState) && expiresAtMs > now();
 		return {
 			subscriptionId: deriveSubscriptionId(purchaseToken),
 			reference: { purchaseToken, productId: lineItem.productId },
 			active,
-			expiresAt,
+			expiresAt: new Date(expiresAtMs).toISOString(),
 			plan: lineItem.offerPhase?.freeTrial ? 'trial' : findPlanId(productIds, lineItem.productId),
 			isSandbox: Boolean(purchase.testPurchase),
 			needsAcknowledgement: active && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
@@ -67,5 +63,5 @@ export function createGooglePlayVerifier({
 }
 
 function deriveSubscriptionId(purchaseToken) {
-	return `googlePlay-${createHash('sha256').update(purchaseToken).digest('hex')}`;
+	return createHash('sha256').update(purchaseToken).digest('hex');
 }
