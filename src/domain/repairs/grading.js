@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { getCanonicalTokens, getLiteralTokens } from '../text/normalizer.js';
+import { getCanonicalTokens, getSpokenTokens } from '../text/normalizer.js';
 import { findDifferences } from '../text/tokenDiff.js';
 import { joinTokens } from '../text/tokenizer.js';
 import { changesMeaning } from './meaningChange.js';
@@ -44,12 +44,27 @@ function undoesCorrection(deviation, corrections) {
 	);
 }
 
-// Detects the mistakes that normalization erases, such as "gonna" corrected to "going to".
-function repeatsMistakeVerbatim({ transcript, native, said }) {
-	const [attemptText, nativeText, saidText] = [transcript, native, said].map((text) =>
-		joinTokens(getLiteralTokens(text))
+function isCloserToSaid({ transcript, native, said }, getTokens) {
+	const attemptTokens = getTokens(transcript);
+	return (
+		calculateSimilarity(attemptTokens, getTokens(said)) >
+		calculateSimilarity(attemptTokens, getTokens(native))
 	);
-	return attemptText === saidText && attemptText !== nativeText;
+}
+
+function repeatsMistake(attempt, deviations, nativeTokens) {
+	const corrections = findDifferences(getCanonicalTokens(attempt.said), nativeTokens);
+	if (corrections.length === 0) {
+		// The canonical form erases this correction, as it does for "gonna" and "going to".
+		return isCloserToSaid(attempt, getSpokenTokens);
+	}
+	if (deviations.length === 0) {
+		return false;
+	}
+	return (
+		deviations.some((deviation) => undoesCorrection(deviation, corrections)) ||
+		isCloserToSaid(attempt, getCanonicalTokens)
+	);
 }
 
 /**
@@ -65,19 +80,9 @@ export function gradeAttempt({ transcript, native, said }) {
 	const deviations = findDifferences(attemptTokens, nativeTokens);
 	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, nativeTokens);
 
-	if (deviations.some((deviation) => changesMeaning(deviation, nativeTokens))) {
+	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, nativeTokens));
+	if (isMeaningChanged || (said && repeatsMistake({ transcript, native, said }, deviations, nativeTokens))) {
 		return { grade: 'again', similarity };
-	}
-	if (said) {
-		const saidTokens = getCanonicalTokens(said);
-		const corrections = findDifferences(saidTokens, nativeTokens);
-		const isMistakeRepeated =
-			deviations.some((deviation) => undoesCorrection(deviation, corrections)) ||
-			calculateSimilarity(attemptTokens, saidTokens) > similarity ||
-			repeatsMistakeVerbatim({ transcript, native, said });
-		if (isMistakeRepeated) {
-			return { grade: 'again', similarity };
-		}
 	}
 	return { grade: gradeSimilarity(similarity), similarity };
 }

@@ -1,7 +1,7 @@
 import { CARDINAL, CURRENCY, MONTH, ORDINAL } from '../text/numberWords.js';
 import { joinTokens } from '../text/tokenizer.js';
 
-const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|point|minus|half)$`);
+const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|minus|half)$`);
 const UNIT_PATTERN = new RegExp(
 	`^(?:${CURRENCY}|cent|percent|am|pm|minute|hour|week|month|quarter|year|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
 );
@@ -35,6 +35,12 @@ function changesNumber({ extraTokens, missingTokens }) {
 	return extraNumber !== missingNumber;
 }
 
+// "Point" is a decimal separator only after a number word; elsewhere it is a noun.
+function changesDecimalPoint({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
+	const followsNumber = expectedIndex > 0 && NUMBER_PATTERN.test(nativeTokens[expectedIndex - 1].word);
+	return followsNumber && [...extraTokens, ...missingTokens].some((token) => token.word === 'point');
+}
+
 function listUnits(tokens) {
 	return filterTokens(tokens, UNIT_PATTERN).map((token) => token.word.replace(/s$/, ''));
 }
@@ -64,5 +70,10 @@ export function changesMeaning(difference, nativeTokens) {
 	if (isRepetition(difference, nativeTokens) || isLeadingNo(difference, nativeTokens)) {
 		return false;
 	}
-	return changesNumber(difference) || changesUnit(difference) || changesNegation(difference);
+	return (
+		changesNumber(difference) ||
+		changesDecimalPoint(difference, nativeTokens) ||
+		changesUnit(difference) ||
+		changesNegation(difference)
+	);
 }

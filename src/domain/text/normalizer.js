@@ -9,6 +9,7 @@ import {
 	WHITESPACE_RULES,
 } from './rules/punctuation.js';
 import { SPELLING_RULES } from './rules/spelling.js';
+import { SPOKEN_DATE_RULES, SPOKEN_TIME_RULES } from './rules/spokenDateTimes.js';
 import { SPOKEN_NUMBER_RULES } from './rules/spokenNumbers.js';
 import { joinTokens, tokenizeText } from './tokenizer.js';
 
@@ -16,6 +17,7 @@ const LITERAL_FORM_RULES = [...PUNCTUATION_RULES, ...APOSTROPHE_RULES];
 
 // The filler and numeral rules read punctuation, so they run before it is removed.
 const SPOKEN_FORM_RULES = [
+	...WHITESPACE_RULES,
 	[FILLER_PATTERN, ' '],
 	...WHITESPACE_RULES,
 	...INITIALISM_RULES,
@@ -29,6 +31,8 @@ const CANONICAL_FORM_RULES = [
 	...APOSTROPHE_RULES,
 	...SPELLING_RULES,
 	...SPOKEN_NUMBER_RULES,
+	...SPOKEN_TIME_RULES,
+	...SPOKEN_DATE_RULES,
 ];
 
 /** Returns the words of `text` as they are written, without case, accents or punctuation. */

@@ -6,6 +6,21 @@ const TENS_VALUES = [20, 30, 40, 50, 60, 70, 80, 90];
 const SINGLE_WORD_VALUES = [...DIGIT_VALUES, ...TEEN_VALUES, ...TENS_VALUES];
 const VALUE_BY_WORD = new Map([0, ...SINGLE_WORD_VALUES].map((value) => [toCardinal(value), value]));
 
+export const MONTH_NAMES = [
+	'january',
+	'february',
+	'march',
+	'april',
+	'may',
+	'june',
+	'july',
+	'august',
+	'september',
+	'october',
+	'november',
+	'december',
+];
+
 function buildAlternation(values, spellValue) {
 	return `(?:${values.map((value) => spellValue(value)).join('|')})\\b`;
 }
@@ -19,8 +34,7 @@ export const SCALE = '(?:thousand|million|billion)\\b';
 export const CARDINAL = `(?:zero\\b|${buildAlternation(SINGLE_WORD_VALUES, toCardinal)}|hundred\\b|${SCALE})`;
 export const ORDINAL = buildAlternation(SINGLE_WORD_VALUES, toOrdinal);
 export const CURRENCY = '(?:euro|dollar|pound)';
-export const MONTH =
-	'(?:january|february|march|april|may|june|july|august|september|october|november|december)';
+export const MONTH = `(?:${MONTH_NAMES.join('|')})`;
 
 /** Returns the value of `words`, a cardinal from "zero" to "ninety nine". */
 export function parseSmallNumber(words) {

@@ -2,6 +2,11 @@ import { foldCharacters } from './characterFolding.js';
 import { getCanonicalTokens, getLiteralTokens } from './normalizer.js';
 import { joinTokens } from './tokenizer.js';
 
+// False for the "can" that comes from "can't", which must not complete the phrase "we can".
+function endsSourceWord(tokens, index) {
+	return tokens[index].endIndex !== tokens[index + 1]?.endIndex;
+}
+
 // Words are compared without the spaces between them, so "follow-up" matches "followup" and "1,500" matches "1500".
 function findTokenRange(tokens, phraseTokens) {
 	const phraseLetters = joinTokens(phraseTokens, '');
@@ -12,7 +17,7 @@ function findTokenRange(tokens, phraseTokens) {
 				break;
 			}
 			matchedLength += tokens[index].word.length;
-			if (matchedLength === phraseLetters.length) {
+			if (matchedLength === phraseLetters.length && endsSourceWord(tokens, index)) {
 				return { startIndex: tokens[firstIndex].startIndex, endIndex: tokens[index].endIndex };
 			}
 		}

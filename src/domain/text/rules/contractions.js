@@ -1,4 +1,4 @@
-import { matchWords } from './wordPattern.js';
+import { buildWordPattern } from './wordPattern.js';
 
 const IRREGULAR_EXPANSIONS = {
 	"can't": 'can not',
@@ -10,6 +10,7 @@ const IRREGULAR_EXPANSIONS = {
 	"let's": 'let us',
 	im: 'i am',
 	ive: 'i have',
+	em: 'them',
 	gonna: 'going to',
 	wanna: 'want to',
 	gotta: 'got to',
@@ -26,19 +27,24 @@ const AUXILIARY = 'do|does|did|is|are|was|were|has|have|had|would|could|should|m
 const PRONOUN = 'it|he|she|that|there|here|what|who|where|when|why|how';
 const OPTIONAL_ADVERB = '(?: (?:not|never|already|just|always|also|really|only))?';
 
-/** Expand contractions. Where "'s" and "'d" are ambiguous, they become "is" and "would". */
+/** Expand contractions. "'s" and "'d" become "is" and "would" unless the next word requires "has" or "had". */
 export const CONTRACTION_RULES = [
-	[matchWords`${Object.keys(IRREGULAR_EXPANSIONS).join('|')}`, ([word]) => IRREGULAR_EXPANSIONS[word]],
+	[buildWordPattern`${Object.keys(IRREGULAR_EXPANSIONS).join('|')}`, ([word]) => IRREGULAR_EXPANSIONS[word]],
 	[/\b(?:cuz|(?<=^| just )cause|cause(?= (?:i|we|he|she|they|it's|you're)\b))\b/g, 'because'],
-	[matchWords`(${AUXILIARY})n'?t`, ([, auxiliary]) => `${auxiliary} not`],
+	[buildWordPattern`(${AUXILIARY})n'?t`, ([, auxiliary]) => `${auxiliary} not`],
 	[
-		matchWords`(${PRONOUN})'s(?=${OPTIONAL_ADVERB} (?:been|got|had|become|happened)\b)`,
+		buildWordPattern`(${PRONOUN})'s(?=${OPTIONAL_ADVERB} (?:been|got|had|become|happened)\b)`,
 		([, subject]) => `${subject} has`,
 	],
 	[
-		matchWords`([a-z]+)'d(?=${OPTIONAL_ADVERB} (?:been|got|had|better|agreed|[a-z]+[^e ]ed)\b)`,
+		buildWordPattern`([a-z]+)'d(?=${OPTIONAL_ADVERB} (?:been|got|had|better|agreed|[a-z]+[^e ]ed)\b)`,
 		([, subject]) => `${subject} had`,
 	],
-	[matchWords`(${PRONOUN})'s`, ([, subject]) => `${subject} is`],
+	[buildWordPattern`(${PRONOUN})'s`, ([, subject]) => `${subject} is`],
 	[/\b([a-z]+)'(m|re|ve|ll|d)\b/g, ([, word, suffix]) => `${word} ${SUFFIX_EXPANSIONS[suffix]}`],
+	// "do not you" -> "do you not"
+	[
+		buildWordPattern`(${AUXILIARY}|can|will) not (i|you|he|she|it|we|they)`,
+		([, auxiliary, subject]) => `${auxiliary} ${subject} not`,
+	],
 ];

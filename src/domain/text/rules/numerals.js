@@ -1,5 +1,13 @@
-import { CURRENCY, MONTH, SCALE, spellCardinal, spellDigits, spellOrdinal } from '../numberWords.js';
-import { matchWords } from './wordPattern.js';
+import {
+	CURRENCY,
+	MONTH,
+	MONTH_NAMES,
+	SCALE,
+	spellCardinal,
+	spellDigits,
+	spellOrdinal,
+} from '../numberWords.js';
+import { buildWordPattern } from './wordPattern.js';
 
 // A longer digit string is an identifier, which is read one digit at a time.
 const MAX_CARDINAL_DIGITS = 12;
@@ -19,6 +27,7 @@ const AMOUNT = `${NUMERAL}(?: ${SCALE})?`;
 const CURRENCY_SIGN = '[€$£]|(?<![a-z])(?:eur|usd|gbp)(?![a-z])';
 const UNIT = `(?:percent|${SCALE}|${CURRENCY})`;
 const DAY = String.raw`0?([1-9]|[12]\d|3[01])`;
+const SHORT_MONTH = String.raw`(?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\b\.?`;
 const HOUR = String.raw`([01]?\d|2[0-4])`;
 
 function spellInteger(digits) {
@@ -43,6 +52,10 @@ function spellDecade([, century = '', decade]) {
 	return `${century} ${spellCardinal(decade).replace(/y$/, 'ie')}s`;
 }
 
+function expandMonth([abbreviation]) {
+	return MONTH_NAMES.find((name) => name.startsWith(abbreviation.replace('.', '')));
+}
+
 const ABBREVIATION_RULES = [
 	[/\b([bd])2([bc])\b/g, ([, seller, buyer]) => `${seller} to ${buyer}`],
 	[/(?<=\d) ?(k|m|mln|b|bn)\b/g, ([, abbreviation]) => ` ${SCALE_NAMES[abbreviation]}`],
@@ -58,7 +71,7 @@ const SYMBOL_RULES = [
 	// "€10 to 15" -> "10 to 15 euros"
 	[
 		new RegExp(
-			String.raw`(?<!\d)(${CURRENCY_SIGN}) ?(${AMOUNT}(?: to ${AMOUNT})?)(?: ${CURRENCY}s?\b)?`,
+			String.raw`(?<!\d)(${CURRENCY_SIGN}) ?(${AMOUNT}(?: to ${AMOUNT})?)(?: (?:${CURRENCY}|cent)s?\b)?`,
 			'g'
 		),
 		([, sign, amount]) => ` ${amount} ${CURRENCY_NAMES[sign]} `,
@@ -73,26 +86,31 @@ const SYMBOL_RULES = [
 // English and Italian swap "," and ".", so a separator is identified by the three digits that follow it.
 const THOUSANDS_SEPARATOR_RULES = [
 	[
-		matchWords`(?<!\d[.,])[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?! +(?:percent|${SCALE}))`,
+		buildWordPattern`(?<!\d[.,])[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?! +(?:percent|${SCALE}))`,
 		([numeral, separator]) => numeral.replaceAll(separator, ''),
 	],
 	[/(?<=\d) (?=000\b)/g, ''],
 ];
 
 const TIME_RULES = [
-	[matchWords`${HOUR}:([0-5]\d)`, spellTime],
-	[matchWords`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime],
-	[matchWords`(?<=\b(?:at|until|till|before|after) )${HOUR}\.(00|15|30|45)(?! +${UNIT})`, spellTime],
+	[buildWordPattern`${HOUR}:([0-5]\d)`, spellTime],
+	// A dot separates the minutes before "pm", after a preposition of time, and in "3.30" without a unit.
+	[buildWordPattern`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime],
+	[buildWordPattern`(?<=\b(?:at|until|till|before|after) )${HOUR}\.(00|15|45)(?! +${UNIT})`, spellTime],
+	[buildWordPattern`${HOUR}\.(30)(?! +${UNIT})`, spellTime],
 ];
 
 const DATE_RULES = [
-	[matchWords`(?<=\b${MONTH} )${DAY}(?![.,]\d| +${UNIT})`, ([, day]) => spellOrdinal(day)],
+	[new RegExp(String.raw`\b${SHORT_MONTH}(?= \d)|(?<=\d(?:st|nd|rd|th)? )${SHORT_MONTH}`, 'g'), expandMonth],
+	// The day comes first, as in Italy and the UK.
 	[
-		matchWords`(?<!\d[.,])${DAY}(?= (?:of )?${MONTH}\b(?! (?:be|not|have)\b))`,
-		([, day]) => spellOrdinal(day),
+		buildWordPattern`${DAY}/0?([1-9]|1[0-2])(?=/\d{4}\b)`,
+		([, day, month]) => `${MONTH_NAMES[month - 1]} ${day}`,
 	],
+	[buildWordPattern`(?<=\b${MONTH} )${DAY}(?![.,]\d| +${UNIT})`, ([, day]) => spellOrdinal(day)],
+	[buildWordPattern`(?<!\d[.,])${DAY}(?= ${MONTH}\b(?! (?:be|not|have)\b))`, ([, day]) => spellOrdinal(day)],
 	[/\b(19|20)?([1-9]0)'?s\b/g, spellDecade],
-	[matchWords`(?<!\d[.,])(19|20)([1-9]\d)(?![.,]\d)`, ([, century, year]) => `${century} ${year}`],
+	[buildWordPattern`(?<!\d[.,])(19|20)([1-9]\d)(?![.,]\d)`, ([, century, year]) => `${century} ${year}`],
 ];
 
 const DIGIT_RULES = [

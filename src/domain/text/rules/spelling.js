@@ -1,4 +1,4 @@
-import { matchWords } from './wordPattern.js';
+import { buildWordPattern } from './wordPattern.js';
 
 const WORD_VARIANTS = {
 	acknowledgement: 'acknowledgment',
@@ -27,17 +27,17 @@ const WORD_VARIANTS = {
 /** Give the UK and US spellings of a word one form. */
 export const SPELLING_RULES = [
 	[
-		matchWords`(${Object.keys(WORD_VARIANTS).join('|')})(s?)`,
+		buildWordPattern`(${Object.keys(WORD_VARIANTS).join('|')})(s?)`,
 		([, word, plural]) => WORD_VARIANTS[word] + plural,
 	],
 	// The UK form is canonical here, because "promise" and "advise" have no form with "z".
-	[/z(?<=[a-z]{3}[iy]z)(?=e|ing|ation|able)/g, 's'],
-	[/our(?<=(?:behavi|col|endeav|fav|flav|harb|hon|hum|lab|neighb|rum)our)/g, 'or'],
-	[/re(?<=(?:calib|cent|fib|lit|met|theat)re)(?=s?\b)/g, 'er'],
-	[/ll(?<=(?:cance|channe|counse|dia|fue|labe|leve|mode|riva|signa|tota|trave)ll)(?=ed|ing|er|or)/g, 'l'],
-	[/l(?<=\b(?:enro|fulfi|insta)l)(?=s?\b|ment)/g, 'll'],
-	[/ence(?<=\b(?:def|lic|off)ence)/g, 'ense'],
-	[/logue(?<=\b(?:ana|cata|dia)logue)(?=s?\b)/g, 'log'],
+	[/(?<=[a-z]{3}[iy])z(?=e|ing|ation|able)/g, 's'],
+	[/(?<=behavi|col|endeav|fav|flav|harb|hon|hum|lab|neighb|rum)our/g, 'or'],
+	[/(?<=calib|cent|fib|lit|met|theat)re(?=s?\b)/g, 'er'],
+	[/(?<=cance|channe|counse|dia|fue|labe|leve|mode|riva|signa|tota|trave)ll(?=ed|ing|er|or|ation)/g, 'l'],
+	[/(?<=\b(?:enro|fulfi|insta))l(?=s?\b|ment)/g, 'll'],
+	[/(?<=\b(?:def|lic|off))ence/g, 'ense'],
+	[/(?<=\b(?:ana|cata|dia))logue(?=s?\b)/g, 'log'],
 	[/\bpractis(?=e|ing)/g, 'practic'],
 	[/\benquir/g, 'inquir'],
 	[/ae(?=sth|di|mi)/g, 'e'],

@@ -1,0 +1,175 @@
+import { gradeAttempt } from '../../../src/domain/repairs/grading.js';
+
+const PREPOSITION_MISTAKE = {
+	said: 'It depends of the size of the order.',
+	native: 'It depends on the size of the order.',
+};
+
+function getGrade(transcript, phrases) {
+	return gradeAttempt({ transcript, ...phrases }).grade;
+}
+
+describe('gradeAttempt', () => {
+	describe('similarity', () => {
+		it.each([
+			[0.85, 'good', 15],
+			[0.84, 'hard', 16],
+			[0.6, 'hard', 40],
+			[0.59, 'again', 41],
+		])('grades a similarity of %d as %s', (similarity, grade, editCount) => {
+			const transcript = 'x'.repeat(editCount).padEnd(100, 'b');
+
+			expect(gradeAttempt({ transcript, native: 'b'.repeat(100) })).toEqual({
+				grade,
+				similarity: expect.closeTo(similarity, 5),
+			});
+		});
+
+		it.each(['', ' … ', 'Um, uh.'])('grades the wordless transcript %j as again', (transcript) => {
+			expect(gradeAttempt({ transcript, ...PREPOSITION_MISTAKE })).toEqual({ grade: 'again', similarity: 0 });
+		});
+
+		it.each([
+			['um we can offer fifteen hundred euros', 'We can offer 1.500 €.'],
+			["He's left", 'He has left.'],
+			["We'd sent it", 'We had sent it.'],
+			["The contract's ready", 'The contract is ready.'],
+			['its fine', "It's fine."],
+			['a followup', 'A follow-up.'],
+		])('gives %j a similarity of 1 to %j', (transcript, native) => {
+			expect(gradeAttempt({ transcript, native })).toEqual({ grade: 'good', similarity: 1 });
+		});
+	});
+
+	describe('a mistake that is still present', () => {
+		it.each([
+			['It depends of the budget.', 'It depends on the budget.'],
+			['Let us discuss about the delivery terms.', 'Let us discuss the delivery terms.'],
+			['I am account manager at Norvale.', 'I am an account manager at Norvale.'],
+			['Can you tell me what is the price?', 'Can you tell me what the price is?'],
+			['I need more informations about the plan.', 'I need more information about the plan.'],
+			['We start on the 5 of May.', 'We start on the 5th of May.'],
+			['We are gonna send the offer.', 'We are going to send the offer.'],
+			['It costs fifty euro a month.', 'It costs fifty euros a month.'],
+		])('grades the unchanged %j as again', (said, native) => {
+			expect(getGrade(said, { said, native })).toBe('again');
+		});
+
+		it('grades as again when a removed word is kept beside its replacement', () => {
+			expect(getGrade('It depends of on the size of the order', PREPOSITION_MISTAKE)).toBe('again');
+		});
+
+		it('grades as again when another wrong word replaces the mistake', () => {
+			expect(getGrade('It depends from the size of the order', PREPOSITION_MISTAKE)).toBe('again');
+		});
+
+		it('grades as again when only one of two mistakes is corrected', () => {
+			const said = 'We work with them since three years in the retail.';
+			const native = 'We have been working with them for three years in retail.';
+
+			expect(getGrade('We have been working with them for three years in the retail', { said, native })).toBe(
+				'again'
+			);
+		});
+
+		it('grades as again when the word order is kept and another word is misrecognized', () => {
+			const said = 'We deliver always the orders within the week.';
+			const native = 'We always deliver the orders within the week.';
+
+			expect(getGrade('We deliver always the order within the week', { said, native })).toBe('again');
+		});
+
+		it('grades as again when an informal form is repeated with a filler', () => {
+			expect(getGrade('Um, we wanna sign', { said: 'We wanna sign.', native: 'We want to sign.' })).toBe(
+				'again'
+			);
+		});
+	});
+
+	describe('a corrected mistake', () => {
+		it('grades the native phrase as good although it contains the removed word elsewhere', () => {
+			expect(getGrade('it depends on the size of the order', PREPOSITION_MISTAKE)).toBe('good');
+		});
+
+		it('grades as good when the adjacent word is misrecognized', () => {
+			expect(getGrade('It depend on the size of the order', PREPOSITION_MISTAKE)).toBe('good');
+		});
+
+		it('grades as good when the removed word is repeated elsewhere', () => {
+			expect(getGrade('It depends on the size of, of the order', PREPOSITION_MISTAKE)).toBe('good');
+		});
+
+		it('grades as good when "\'s" stands for the added "has"', () => {
+			expect(
+				getGrade("It's increased a lot", {
+					said: 'It is increased a lot.',
+					native: 'It has increased a lot.',
+				})
+			).toBe('good');
+		});
+
+		it('grades as good when a symbol hides the corrected word', () => {
+			expect(getGrade('It costs €50.', { said: 'It costs 50 euro.', native: 'It costs 50 euros.' })).toBe(
+				'good'
+			);
+		});
+
+		it('grades as hard when the rest of the phrase differs', () => {
+			expect(getGrade('It depends on the size of your contract', PREPOSITION_MISTAKE)).toBe('hard');
+		});
+	});
+
+	describe('amounts', () => {
+		it.each([
+			['We can offer a fifty percent discount', 'We can offer a 15% discount.'],
+			['The annual fee would be €15 million', 'The annual fee would be €1.5 million.'],
+			['The price per seat is going to be €325', 'The price per seat is going to be €3.25.'],
+			['The price for the whole team is $900', 'The price for the whole team is €900.'],
+			['Our standard payment term is thirty weeks', 'Our standard payment term is 30 days.'],
+			['We can deliver everything by May 30th', 'We can deliver everything by May 13th.'],
+			['We can deliver everything by Thursday', 'We can deliver everything by Tuesday.'],
+			['Shall we schedule the demo at 8 a.m.', 'Shall we schedule the demo at 8 p.m.?'],
+			['Our gross margin last year was 25%', 'Our gross margin last year was 20.5%.'],
+			['The rollout is planned for Q2', 'The rollout is planned for Q3.'],
+			['We have been their supplier since twenty', 'We have been their supplier since 2020.'],
+		])('grades %j for %j as again', (transcript, native) => {
+			expect(getGrade(transcript, { native })).toBe('again');
+		});
+
+		it.each([
+			['The price for the whole team is nine hundred', 'The price for the whole team is €900.'],
+			['Our standard payment term is thirty day', 'Our standard payment term is 30 days.'],
+			['I see your points about the budget', 'I see your point about the budget.'],
+		])('grades %j for %j as good', (transcript, native) => {
+			expect(getGrade(transcript, { native })).toBe('good');
+		});
+	});
+
+	describe('negations', () => {
+		it.each([
+			['We can go any lower than that', "We can't go any lower than that."],
+			["We can't include the training", 'We can include the training.'],
+			['We have ever missed a deadline', 'We have never missed a deadline.'],
+			['There is now room in the budget', 'There is no room in the budget.'],
+			['That deadline is possible for us', 'That deadline is impossible for us.'],
+			[
+				"We can't change the date but we can change the total price",
+				"We can change the date but we can't change the total price.",
+			],
+		])('grades %j for %j as again', (transcript, native) => {
+			expect(getGrade(transcript, { native })).toBe('again');
+		});
+
+		it('does not treat a leading "no" as a negation', () => {
+			expect(
+				getGrade("No, we can't go any lower than that", { native: "We can't go any lower than that." })
+			).toBe('good');
+		});
+
+		it('does not treat a false start as a second negation', () => {
+			expect(
+				getGrade("We can't, we can't go any lower than that", { native: "We can't go any lower than that." })
+			).toBe('hard');
+		});
+	});
+});
