@@ -13,7 +13,6 @@ const NOISE_BUFFER = synthesizeNoise(BUFFER_MS);
 
 function synthesizeLine(text, durationMs) {
 	const samples = synthesizeSpeech(durationMs);
-	samples.fill(0, 0, 320);
 	embedTranscript(samples, convertMsToSamples(Math.min(TRANSCRIPT_OFFSET_MS, durationMs / 2)), text);
 	return samples;
 }

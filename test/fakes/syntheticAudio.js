@@ -4,7 +4,7 @@ import { createSeededRandom } from './seededRandom.js';
 const PITCH_HZ = 125;
 const HARMONIC_NUMBERS = [1, 2, 3, 4, 5];
 const GAP_INTERVAL_MS = 1000;
-const GAP_MS = 60;
+const GAP_MS = 140;
 const MIN_FINAL_VOWEL_MS = 100;
 const NOISE_PATTERN_SAMPLE_COUNT = 4800;
 

@@ -14,9 +14,11 @@ export function createVoiceDetector({ sampleRate }) {
 	const splitter = createFrameSplitter(sampleRate);
 	const analyzer = createFrameAnalyzer();
 	const segmenter = createSpeechSegmenter();
+	let sampleCount = 0;
 	let frameEndMs = 0;
 
 	function pushSamples(samples) {
+		sampleCount += samples.length;
 		const events = [];
 		for (const frameSamples of splitter.splitFrames(samples)) {
 			frameEndMs += FRAME_MS;
@@ -25,9 +27,10 @@ export function createVoiceDetector({ sampleRate }) {
 		return events;
 	}
 
-	return {
-		pushSamples,
-		/** Closes any open speech when capture stops. The noise floor is kept for the next capture. */
-		endSpeech: segmenter.endSpeech,
-	};
+	/** Closes any open speech at the current sample, when capture stops. The noise floor is kept. */
+	function endSpeech() {
+		return segmenter.endSpeech((sampleCount * 1000) / sampleRate);
+	}
+
+	return { pushSamples, endSpeech };
 }

@@ -3,15 +3,25 @@ import { ANALYSIS_SAMPLE_RATE, FRAME_MS, FRAME_SAMPLE_COUNT } from './frames.js'
 import { createNoiseFloorTracker } from './noiseFloor.js';
 import { measurePeriodicity } from './periodicity.js';
 
-const MIN_AUDIBLE_DB_ABOVE_NOISE = 3;
+const MIN_AUDIBLE_DB_ABOVE_NOISE = 2;
+const MIN_VOICED_DB_ABOVE_NOISE = 6;
+const MAX_VOICED_DB_BELOW_SPEECH = 30;
 const MIN_VOICED_PERIODICITY = 0.5;
-const SPEECH_LEVEL_DECAY_DB_PER_FRAME = FRAME_MS / 1000;
+const INITIAL_SPEECH_LEVEL_DBFS = -33;
+const SPEECH_LEVEL_DECAY_DB_PER_SECOND = 1;
 
+/**
+ * Describes each frame for the segmenter:
+ * - `isAudible`: it is louder than the noise floor, as a consonant is.
+ * - `isVoiced`: it is loud and periodic, as a vowel is.
+ * - `periodicity`: from 0 to 1; 0 when the frame is too quiet to be voiced.
+ * - `dbBelowSpeech`: its distance under the speech level, which is the energy of the loudest recent vowel.
+ */
 export function createFrameAnalyzer() {
 	const noiseFloorTracker = createNoiseFloorTracker();
 	// One frame is too short to hold two periods of a low voice.
 	const lastTwoFrames = new Float32Array(2 * FRAME_SAMPLE_COUNT);
-	let speechLevelDbfs = -Infinity;
+	let speechLevelDbfs = INITIAL_SPEECH_LEVEL_DBFS;
 
 	function analyzeFrame(samples) {
 		lastTwoFrames.copyWithin(0, FRAME_SAMPLE_COUNT);
@@ -19,15 +29,17 @@ export function createFrameAnalyzer() {
 
 		const energyDbfs = measureEnergyDbfs(samples);
 		const dbAboveNoise = energyDbfs - noiseFloorTracker.updateNoiseFloor(energyDbfs);
+		const dbBelowSpeech = speechLevelDbfs - energyDbfs;
 		const isAudible = dbAboveNoise > MIN_AUDIBLE_DB_ABOVE_NOISE;
-		const periodicity = isAudible ? measurePeriodicity(lastTwoFrames, ANALYSIS_SAMPLE_RATE) : 0;
+		const isLoud = dbAboveNoise > MIN_VOICED_DB_ABOVE_NOISE && dbBelowSpeech < MAX_VOICED_DB_BELOW_SPEECH;
+		const periodicity = isLoud ? measurePeriodicity(lastTwoFrames, ANALYSIS_SAMPLE_RATE) : 0;
 		const isVoiced = periodicity > MIN_VOICED_PERIODICITY;
 
-		speechLevelDbfs -= SPEECH_LEVEL_DECAY_DB_PER_FRAME;
+		speechLevelDbfs -= (SPEECH_LEVEL_DECAY_DB_PER_SECOND * FRAME_MS) / 1000;
 		if (isVoiced) {
 			speechLevelDbfs = Math.max(speechLevelDbfs, energyDbfs);
 		}
-		return { isAudible, isVoiced, periodicity, dbAboveNoise, dbBelowSpeech: speechLevelDbfs - energyDbfs };
+		return { isAudible, isVoiced, periodicity, dbBelowSpeech };
 	}
 
 	return { analyzeFrame };

@@ -1,22 +1,33 @@
 import { FRAME_MS } from './frames.js';
 
+// Without a lower limit, any sound after digital zeros would be infinitely far above the floor.
 const MIN_NOISE_FLOOR_DBFS = -78;
-const WINDOW_FRAME_COUNT = 5000 / FRAME_MS;
-const SMOOTHING_FACTOR = 0.3;
+const PEAK_WINDOW_MS = 100;
+const FLOOR_WINDOW_MS = 5000;
+const WARM_UP_MS = 1000;
 
-/** Estimates the background noise as the quietest moment of the last 5 s, since even fluent speech has gaps. */
+function appendToWindow(values, value, windowMs) {
+	values.push(value);
+	if (values.length * FRAME_MS > windowMs) {
+		values.shift();
+	}
+}
+
+/**
+ * Estimates the background noise as the quietest 100 ms of the last 5 s, since even fluent speech has gaps.
+ * Each 100 ms is rated by its loudest frame, so that the pulses of an engine stay under the floor.
+ */
 export function createNoiseFloorTracker() {
-	const recentEnergiesDbfs = [];
+	const energiesDbfs = [];
+	const peaksDbfs = [];
 
+	/** Returns the noise floor in dBFS. */
 	function updateNoiseFloor(frameEnergyDbfs) {
-		const energyDbfs = Math.max(MIN_NOISE_FLOOR_DBFS, frameEnergyDbfs);
-		const previousDbfs = recentEnergiesDbfs.at(-1) ?? energyDbfs;
-		// Without smoothing, one unusually quiet frame would set the floor below the noise.
-		recentEnergiesDbfs.push(previousDbfs + SMOOTHING_FACTOR * (energyDbfs - previousDbfs));
-		if (recentEnergiesDbfs.length > WINDOW_FRAME_COUNT) {
-			recentEnergiesDbfs.shift();
-		}
-		return Math.min(...recentEnergiesDbfs);
+		appendToWindow(energiesDbfs, frameEnergyDbfs, PEAK_WINDOW_MS);
+		appendToWindow(peaksDbfs, Math.max(MIN_NOISE_FLOOR_DBFS, ...energiesDbfs), FLOOR_WINDOW_MS);
+		// A stream can start in the middle of a word, which must not be taken for the noise.
+		const isWarmingUp = peaksDbfs.length * FRAME_MS <= WARM_UP_MS;
+		return isWarmingUp ? MIN_NOISE_FLOOR_DBFS : Math.min(...peaksDbfs);
 	}
 
 	return { updateNoiseFloor };

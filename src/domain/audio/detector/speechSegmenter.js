@@ -1,60 +1,67 @@
 import { FRAME_MS } from './frames.js';
 
-const ONSET_RULES = [
-	{ frameCount: 3, minPeriodicity: 0.65, maxDbBelowSpeech: 22 },
-	{ frameCount: 2, minPeriodicity: 0.5, maxDbBelowSpeech: 10 },
-];
-const MIN_ONSET_DB_ABOVE_NOISE = 6;
-const HISTORY_FRAME_COUNT = 180 / FRAME_MS;
-const MAX_UNVOICED_MS = 200;
+const CLEAR_VOWEL_RULE = { frameCount: 3, minPeriodicity: 0.65, maxDbBelowSpeech: 22 };
+const LOUD_VOWEL_RULE = { frameCount: 2, minPeriodicity: 0.5, maxDbBelowSpeech: 10 };
+const MAX_BACKDATE_MS = 180;
+const MAX_CONSONANT_MS = 200;
 const END_SILENCE_MS = 200;
 
-function matchesOnsetRule(frames, { frameCount, minPeriodicity, maxDbBelowSpeech }) {
-	const isMatch = (frame) =>
-		frame.periodicity > minPeriodicity &&
-		frame.dbAboveNoise > MIN_ONSET_DB_ABOVE_NOISE &&
-		frame.dbBelowSpeech < maxDbBelowSpeech;
+function endsWithVowel(frames, { frameCount, minPeriodicity, maxDbBelowSpeech }) {
+	const isMatch = (frame) => frame.periodicity > minPeriodicity && frame.dbBelowSpeech < maxDbBelowSpeech;
 	return frames.length >= frameCount && frames.slice(-frameCount).every(isMatch);
 }
 
+/** Turns analyzed frames into events. Speech is a series of vowels with the audible frames next to them. */
 export function createSpeechSegmenter() {
 	let isSpeaking = false;
+	let hasDetectedSpeech = false;
 	let audibleFrames = [];
+	let earliestStartMs = 0;
 	let lastVoicedMs = 0;
 	let lastSpeechMs = 0;
 
+	function isOnset() {
+		// The second rule relies on the speech level, which is only assumed until the user has spoken.
+		return (
+			endsWithVowel(audibleFrames, CLEAR_VOWEL_RULE) ||
+			(hasDetectedSpeech && endsWithVowel(audibleFrames, LOUD_VOWEL_RULE))
+		);
+	}
+
 	function detectStart(frame, frameEndMs) {
-		audibleFrames = frame.isAudible ? [...audibleFrames, frame].slice(-HISTORY_FRAME_COUNT) : [];
-		if (!ONSET_RULES.some((rule) => matchesOnsetRule(audibleFrames, rule))) {
+		audibleFrames = frame.isAudible ? [...audibleFrames, frame].slice(-MAX_BACKDATE_MS / FRAME_MS) : [];
+		if (!isOnset()) {
 			return [];
 		}
-		const timeMs = Math.max(lastSpeechMs, frameEndMs - audibleFrames.length * FRAME_MS);
 		isSpeaking = true;
+		hasDetectedSpeech = true;
 		lastVoicedMs = frameEndMs;
 		lastSpeechMs = frameEndMs;
-		return [{ type: 'speechStart', timeMs }];
+		const firstAudibleMs = frameEndMs - audibleFrames.length * FRAME_MS;
+		return [{ type: 'speechStart', timeMs: Math.max(earliestStartMs, firstAudibleMs) }];
 	}
 
 	function detectEnd(frame, frameEndMs) {
 		if (frame.isVoiced) {
 			lastVoicedMs = frameEndMs;
 		}
-		if (frame.isAudible && frameEndMs - lastVoicedMs <= MAX_UNVOICED_MS) {
+		if (frame.isAudible && frameEndMs - lastVoicedMs <= MAX_CONSONANT_MS) {
 			lastSpeechMs = frameEndMs;
 		}
-		return frameEndMs - lastSpeechMs >= END_SILENCE_MS ? endSpeech() : [];
+		return frameEndMs - lastSpeechMs >= END_SILENCE_MS ? endSpeech(lastSpeechMs) : [];
 	}
 
-	function endSpeech() {
-		const events = isSpeaking ? [{ type: 'speechEnd', timeMs: lastSpeechMs }] : [];
+	function endSpeech(timeMs) {
+		const events = isSpeaking ? [{ type: 'speechEnd', timeMs }] : [];
 		isSpeaking = false;
 		audibleFrames = [];
+		earliestStartMs = timeMs;
 		return events;
 	}
 
-	return {
-		pushFrame: (frame, frameEndMs) =>
-			isSpeaking ? detectEnd(frame, frameEndMs) : detectStart(frame, frameEndMs),
-		endSpeech,
-	};
+	function pushFrame(frame, frameEndMs) {
+		return isSpeaking ? detectEnd(frame, frameEndMs) : detectStart(frame, frameEndMs);
+	}
+
+	return { pushFrame, endSpeech };
 }
