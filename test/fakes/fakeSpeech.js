@@ -1,3 +1,4 @@
+import { createExclusivePlayback } from '../../src/domain/audio/exclusivePlayback.js';
 import { estimateSpeechMs } from './speechDuration.js';
 
 const START_DELAY_MS = 150;
@@ -11,43 +12,34 @@ const DEFAULT_VOICES = [
 
 /** A silent `speech` service whose utterances last as long as real ones. */
 export function createFakeSpeech({ clock, voices = DEFAULT_VOICES }) {
+	const { startPlayback, stopPlayback } = createExclusivePlayback();
 	const utterances = [];
 	let installedVoices = voices;
-	let activeUtterance = null;
+	let lastPlayback = null;
 	let shouldFailNextUtterance = false;
 
-	function settleUtterance(outcome) {
-		if (activeUtterance) {
-			activeUtterance.timerIds.forEach((timerId) => clock.clearTimeout(timerId));
-			activeUtterance.resolve(outcome);
-			activeUtterance = null;
-		}
-	}
-
-	function playUtterance({ text, voiceId, speed = 1, onStart }) {
-		settleUtterance('stopped');
+	async function startUtterance(playback, { text, voiceId, speed = 1, onStart }) {
+		lastPlayback = playback;
 		utterances.push({ text, voiceId, speed });
 		if (shouldFailNextUtterance) {
 			shouldFailNextUtterance = false;
-			return Promise.reject(new Error(`The fake speech failed to start (voiceId: ${voiceId})`));
+			throw new Error(`The fake speech failed to start (voiceId: ${voiceId})`);
 		}
 		const durationMs = estimateSpeechMs(text, WORDS_PER_MINUTE * speed);
-		return new Promise((resolve) => {
-			const timerIds = [
-				clock.setTimeout(() => onStart?.(), START_DELAY_MS),
-				clock.setTimeout(() => settleUtterance('finished'), START_DELAY_MS + durationMs),
-			];
-			activeUtterance = { resolve, timerIds };
-		});
+		const timerIds = [
+			clock.setTimeout(() => onStart?.(), START_DELAY_MS),
+			clock.setTimeout(playback.finish, START_DELAY_MS + durationMs),
+		];
+		playback.addCleanup(() => timerIds.forEach((timerId) => clock.clearTimeout(timerId)));
 	}
 
 	return {
 		listVoices: async () => installedVoices,
-		playUtterance,
-		stopUtterance: async () => settleUtterance('stopped'),
+		playUtterance: (request) => startPlayback((playback) => startUtterance(playback, request)),
+		stopUtterance: stopPlayback,
 
 		utterances,
-		isSpeaking: () => activeUtterance !== null,
+		isSpeaking: () => lastPlayback?.isActive() ?? false,
 		setVoices(newVoices) {
 			installedVoices = newVoices;
 		},

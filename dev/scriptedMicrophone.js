@@ -1,0 +1,58 @@
+import { createFakeMicrophone } from '../test/fakes/fakeMicrophone.js';
+
+/** The dev entry's microphone: the device's, until `speakLine` or `setSource` switches to the fake one. */
+export function createScriptedMicrophone({ deviceMicrophone, clock }) {
+	const microphones = { device: deviceMicrophone, fake: createFakeMicrophone({ clock }) };
+	let source = 'device';
+	let activeListener = null;
+
+	async function startCapture(onSamples) {
+		const startedSource = source;
+		activeListener = onSamples;
+		try {
+			await microphones[startedSource].startCapture(onSamples);
+		} catch (error) {
+			// After a switch the capture continues on the other source, so this failure no longer matters.
+			if (source === startedSource) {
+				activeListener = null;
+				throw error;
+			}
+		}
+	}
+
+	async function stopCapture() {
+		activeListener = null;
+		await microphones[source].stopCapture();
+	}
+
+	function setSource(newSource) {
+		if (!Object.keys(microphones).includes(newSource)) {
+			throw new Error(`source must be 'device' or 'fake', received '${newSource}'`);
+		}
+		if (newSource === source) {
+			return;
+		}
+		microphones[source].stopCapture();
+		source = newSource;
+		if (activeListener) {
+			startCapture(activeListener).catch((error) => {
+				console.warn(`Capture did not continue on source '${newSource}'`, error);
+			});
+		}
+	}
+
+	return {
+		...microphones.fake,
+		getPermission: () => microphones[source].getPermission(),
+		requestPermission: () => microphones[source].requestPermission(),
+		startCapture,
+		stopCapture,
+		isCapturing: () => activeListener !== null,
+		speakLine(text, options) {
+			setSource('fake');
+			return microphones.fake.speakLine(text, options);
+		},
+		setSource,
+		getSource: () => source,
+	};
+}

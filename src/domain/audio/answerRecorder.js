@@ -1,0 +1,73 @@
+import { concatenateSamples, convertMsToSamples, convertSamplesToMs, SAMPLE_RATE } from './pcm.js';
+import { HESITATION_PAUSE_MS, MIN_SPEECH_MS, SPEECH_PADDING_MS } from './speechTiming.js';
+import { createVoiceDetector } from './voiceDetector.js';
+
+const MAX_ANSWER_MS = 30_000;
+
+function countPauses(intervals) {
+	return intervals
+		.slice(1)
+		.filter(({ startMs }, previousIndex) => startMs - intervals[previousIndex].endMs >= HESITATION_PAUSE_MS)
+		.length;
+}
+
+/** Holds the audio of one answer and its speech intervals. Times count from the first sample pushed. */
+export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
+	const detector = createVoiceDetector({ sampleRate: SAMPLE_RATE });
+	const chunks = [];
+	let recordedMs = 0;
+	let intervals = [];
+
+	function getEndMs(interval) {
+		return interval.endMs ?? recordedMs;
+	}
+
+	function pushSamples(samples) {
+		chunks.push(samples);
+		recordedMs += convertSamplesToMs(samples.length);
+		for (const { type, timeMs } of detector.pushSamples(samples)) {
+			if (type === 'speechStart') {
+				intervals.push({ startMs: timeMs, endMs: null });
+			} else {
+				intervals.at(-1).endMs = timeMs;
+			}
+		}
+		// A cough is discarded, so that the user can still answer.
+		if (isComplete() && !hasEnoughSpeech()) {
+			intervals = [];
+		}
+	}
+
+	function hasSpeech() {
+		return intervals.length > 0;
+	}
+
+	function hasEnoughSpeech() {
+		const speechMs = intervals.reduce((sumMs, interval) => sumMs + getEndMs(interval) - interval.startMs, 0);
+		return speechMs >= MIN_SPEECH_MS;
+	}
+
+	function isComplete() {
+		if (!hasSpeech()) {
+			return false;
+		}
+		const silenceMs = recordedMs - getEndMs(intervals.at(-1));
+		return silenceMs >= endOfAnswerTimeoutMs || recordedMs - intervals[0].startMs >= MAX_ANSWER_MS;
+	}
+
+	/** Returns null when there is too little speech. */
+	function buildAnswer() {
+		if (!hasEnoughSpeech()) {
+			return null;
+		}
+		const onsetMs = intervals[0].startMs;
+		const endMs = Math.min(getEndMs(intervals.at(-1)), onsetMs + MAX_ANSWER_MS);
+		const samples = concatenateSamples(chunks).slice(
+			convertMsToSamples(Math.max(0, onsetMs - SPEECH_PADDING_MS)),
+			convertMsToSamples(endMs + SPEECH_PADDING_MS)
+		);
+		return { samples, onsetMs, speakingMs: Math.round(endMs - onsetMs), pauseCount: countPauses(intervals) };
+	}
+
+	return { pushSamples, hasSpeech, isComplete, buildAnswer };
+}

@@ -1,0 +1,46 @@
+/**
+ * Builds a microphone's `startCapture` and `stopCapture` over `openStream(onSamples)`, which resolves to
+ * the function that closes the stream. The two run in order, because a stream ignores a stop while it is
+ * still starting and would stay open.
+ */
+export function createSerialCapture(openStream) {
+	let lastOperation = Promise.resolve();
+	let closeStream = null;
+	let activeCaptureId = 0;
+
+	function enqueueOperation(operation) {
+		lastOperation = lastOperation.then(operation, operation);
+		return lastOperation;
+	}
+
+	async function closeOpenStream() {
+		try {
+			await closeStream?.();
+		} catch {
+			// iOS can refuse to restore the audio session during a phone call. Playback retries it and reports.
+		}
+		closeStream = null;
+	}
+
+	/** Replaces any previous capture. `onSamples` receives Int16Array buffers, mono, at SAMPLE_RATE. */
+	function startCapture(onSamples) {
+		activeCaptureId += 1;
+		const captureId = activeCaptureId;
+		return enqueueOperation(async () => {
+			await closeOpenStream();
+			closeStream = await openStream((samples) => {
+				if (captureId === activeCaptureId) {
+					onSamples(samples);
+				}
+			});
+		});
+	}
+
+	/** Stops the buffers at once, and resolves when the stream is closed. Never rejects. */
+	function stopCapture() {
+		activeCaptureId += 1;
+		return enqueueOperation(closeOpenStream);
+	}
+
+	return { startCapture, stopCapture };
+}
