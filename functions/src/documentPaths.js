@@ -10,6 +10,6 @@ export function getEntitlementPath(uid) {
 	return `entitlements/${uid}`;
 }
 
-export function getSubscriptionPath(store, subscriptionId) {
-	return `subscriptions/${store}_${subscriptionId}`;
+export function getSubscriptionPath(subscriptionId) {
+	return `subscriptions/${subscriptionId}`;
 }

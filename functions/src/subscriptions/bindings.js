@@ -18,16 +18,7 @@ export function buildEmptyEntitlement(verifiedAt) {
 }
 
 function buildEntitlement({ active, plan, expiresAt, path, isSandbox }, verifiedAt) {
-	// Access depends on `expiresAt`, so a suspended subscription must not keep one that is in the future.
-	const isSuspended = !active && Date.parse(expiresAt) > Date.parse(verifiedAt);
-	return {
-		active,
-		plan: active ? plan : 'none',
-		expiresAt: isSuspended ? null : expiresAt,
-		verifiedAt,
-		subscriptionPath: path,
-		isSandbox,
-	};
+	return { active, plan: active ? plan : 'none', expiresAt, verifiedAt, subscriptionPath: path, isSandbox };
 }
 
 async function findOtherOwners(transaction, { path, replacedPath }, uid) {

@@ -3,14 +3,12 @@ import { ServiceError } from '../errors.js';
 
 /** Adds `store` and the paths of its bindings to a verifier's result. */
 function addBindingPaths(store, subscription) {
-	const { active, subscriptionId, replacedSubscriptionId } = subscription;
+	const { subscriptionId, replacedSubscriptionId } = subscription;
 	return {
 		...subscription,
 		store,
-		path: getSubscriptionPath(store, subscriptionId),
-		// A plan change whose payment is pending has not replaced anything yet.
-		replacedPath:
-			active && replacedSubscriptionId ? getSubscriptionPath(store, replacedSubscriptionId) : null,
+		path: getSubscriptionPath(subscriptionId),
+		replacedPath: replacedSubscriptionId ? getSubscriptionPath(replacedSubscriptionId) : null,
 	};
 }
 
