@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+/** A loopback provider. It records each request as a fetch Request, and does not answer until `setReply`. */
+export async function startProviderServer() {
+	const requests = [];
+	let reply = null;
+
+	const server = createServer(async (message, response) => {
+		const { method, headers, url } = message;
+		requests.push(
+			new Request(`http://${headers.host}${url}`, { method, headers, body: await buffer(message) })
+		);
+		if (reply) {
+			response.writeHead(reply.status).end(JSON.stringify(reply.body));
+		}
+	}).listen(0, '127.0.0.1');
+	await once(server, 'listening');
+
+	return {
+		baseUrl: `http://127.0.0.1:${server.address().port}/v1`,
+		requests,
+		setReply(body, status = 200) {
+			reply = { body, status };
+		},
+		close: () => server.close().closeAllConnections(),
+	};
+}
