@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext.js';
+import { MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
+import { RADIUS } from '../../styles/tokens.js';
+
+/** Decorative: the caller shows `level` as text. */
+export default function DifficultyMeter({ level, tone }) {
+	const colors = usePalette();
+
+	return (
+		<View aria-hidden style={styles.meter}>
+			{Array.from({ length: MAX_DIFFICULTY }, (_, index) => (
+				<View
+					key={index}
+					style={[styles.segment, { backgroundColor: colors[tone] }, index >= level && styles.emptySegment]}
+				/>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	meter: { flexDirection: 'row', gap: 3 },
+	segment: { flex: 1, height: 5, borderRadius: RADIUS.pill },
+	emptySegment: { opacity: 0.16 },
+});

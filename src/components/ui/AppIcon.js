@@ -1,0 +1,9 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { usePalette } from '../../context/PaletteContext.js';
+
+/** A decorative icon, hidden from screen readers. `color` is a key of the palette. */
+export default function AppIcon({ name, size = 20, color = 'text' }) {
+	const colors = usePalette();
+
+	return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useServices } from '../../context/ServicesContext.js';
+import Ring from './Ring.js';
+
+/** A ring that is empty at `deadlineMs` (epoch) and full `durationMs` before. It stays full while `deadlineMs` is null. */
+export default function CountdownRing({ deadlineMs, durationMs, ...ringProps }) {
+	const { clock } = useServices();
+	const animatedProgress = useSharedValue(1);
+
+	useEffect(() => {
+		if (deadlineMs === null) {
+			animatedProgress.set(1);
+			return;
+		}
+		const remainingMs = Math.max(0, deadlineMs - clock.now());
+		animatedProgress.set(remainingMs / durationMs);
+		// The ring reports the remaining time. Under Reduce Motion the default would empty it at once.
+		animatedProgress.set(
+			withTiming(0, { duration: remainingMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never })
+		);
+	}, [animatedProgress, clock, deadlineMs, durationMs]);
+
+	return <Ring animatedProgress={animatedProgress} {...ringProps} />;
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { layouts } from '../../styles/layouts.js';
+import AppText from './AppText.js';
+import PlayButton from './PlayButton.js';
+
+/** A captioned English phrase with a play button. `children` replaces the plain `text`, to mark words in it. */
+export default function PhraseRow({ caption, text, children }) {
+	return (
+		<View style={layouts.row}>
+			<View style={layouts.fill}>
+				<AppText variant="caption" color="textMuted">
+					{caption}
+				</AppText>
+				{children ?? (
+					<AppText variant="label" isEnglish>
+						{text}
+					</AppText>
+				)}
+			</View>
+			<PlayButton text={text} />
+		</View>
+	);
+}

@@ -1,0 +1,34 @@
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { layouts } from '../../styles/layouts.js';
+import { createStyleHook } from '../../styles/styleHook.js';
+import { SPACING } from '../../styles/tokens.js';
+
+/**
+ * Places `header` below the status bar and pins `footer` above the bottom inset or the keyboard.
+ * `children` is the scrolling content: use this with a virtualized list, and ScrollScreen otherwise.
+ */
+export default function ScreenFrame({ header, footer, children }) {
+	const styles = useFrameStyles();
+	const { top: topInset } = useSafeAreaInsets();
+	const bottomInset = useBottomInset();
+
+	return (
+		// The keyboard covers the bottom inset, so the offset removes that part of the footer's padding.
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={-bottomInset}
+			style={[styles.frame, { paddingTop: topInset }]}
+		>
+			{header}
+			<View style={layouts.fill}>{children}</View>
+			{footer && <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>{footer}</View>}
+		</KeyboardAvoidingView>
+	);
+}
+
+const useFrameStyles = createStyleHook((colors) => ({
+	frame: { flex: 1, backgroundColor: colors.background },
+	footer: { gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingTop: SPACING.sm },
+}));

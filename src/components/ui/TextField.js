@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext.js';
+import { layouts } from '../../styles/layouts.js';
+import { createStyleHook } from '../../styles/styleHook.js';
+import { FONTS, RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
+import AppText from './AppText.js';
+import FieldError from './FieldError.js';
+
+export default function TextField({ label, errorMessage, style, ...inputProps }) {
+	const colors = usePalette();
+	const styles = useTextFieldStyles();
+	const [isFocused, setIsFocused] = useState(false);
+
+	return (
+		<View style={layouts.tightStack}>
+			<AppText variant="secondaryStrong">{label}</AppText>
+			<TextInput
+				aria-label={label}
+				keyboardAppearance={colors.colorScheme}
+				placeholderTextColor={colors.textMuted}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
+				style={[
+					styles.input,
+					inputProps.multiline && styles.multilineInput,
+					isFocused && styles.focusedInput,
+					errorMessage && styles.invalidInput,
+					style,
+				]}
+				{...inputProps}
+			/>
+			{errorMessage && <FieldError message={errorMessage} />}
+		</View>
+	);
+}
+
+const useTextFieldStyles = createStyleHook((colors) => ({
+	input: {
+		minHeight: SIZES.button,
+		paddingHorizontal: SPACING.lg - SIZES.selectionBorder,
+		paddingVertical: SPACING.md,
+		borderWidth: SIZES.selectionBorder,
+		borderColor: colors.card,
+		borderRadius: RADIUS.control,
+		backgroundColor: colors.card,
+		color: colors.text,
+		fontFamily: FONTS.regular,
+		fontSize: 17,
+	},
+	multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+	focusedInput: { borderColor: colors.accent, backgroundColor: colors.background },
+	invalidInput: { borderColor: colors.danger },
+}));

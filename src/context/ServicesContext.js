@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+const ServicesContext = createContext(null);
+
+export function ServicesProvider({ services, children }) {
+	return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices() {
+	return useContext(ServicesContext);
+}

@@ -1,0 +1,9 @@
+// A change list is applied in order by the record store.
+
+export function buildSave(collection, record) {
+	return { collection, id: record.id, record };
+}
+
+export function buildDeletion(collection, id) {
+	return { collection, id, record: null };
+}

@@ -1,0 +1,29 @@
+import { layouts } from '../layouts.js';
+import { createStyleHook } from '../styleHook.js';
+import { RADIUS, SPACING } from '../tokens.js';
+
+export const useHomeStyles = createStyleHook((colors) => ({
+	header: { ...layouts.spreadRow, flexWrap: 'wrap', gap: SPACING.xs },
+	streak: {
+		...layouts.tightRow,
+		gap: SPACING.xs,
+		paddingHorizontal: SPACING.md,
+		paddingVertical: SPACING.sm,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.warningTint,
+	},
+	callCard: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADIUS.hero },
+	callCardText: { ...layouts.textStack, flex: 1 },
+	callCardWaveform: { opacity: 0.3 },
+	drillTiles: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
+	drillTile: {
+		flexGrow: 1,
+		gap: SPACING.sm,
+		padding: SPACING.md,
+		paddingRight: SPACING.xs,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.card,
+	},
+	sectionLink: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
+	rehearsalCard: { gap: 0, paddingTop: SPACING.xs },
+}));

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { layouts } from '../layouts.js';
+import { SPACING } from '../tokens.js';
+
+export const scenarioStyles = StyleSheet.create({
+	callTypeGrid: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
+	callTypeTile: { flexGrow: 1, gap: SPACING.sm },
+	callTypeLevel: { ...layouts.tightStack, marginTop: 'auto' },
+	counterpart: { ...layouts.tightStack, alignItems: 'center' },
+	tags: { ...layouts.wrappingRow, justifyContent: 'center', marginBottom: SPACING.xs },
+	dayScroller: { flexGrow: 0, marginHorizontal: -SPACING.page },
+	dayChips: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
+});

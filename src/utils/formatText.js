@@ -1,0 +1,8 @@
+export function capitalizeText(text) {
+	return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** ['a', 'b', 'c'] -> "a, b e c". Hermes has no Intl.ListFormat. */
+export function formatList(items) {
+	return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} e ${items.at(-1)}`;
+}
