@@ -1,0 +1,46 @@
+import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
+import { getAccessStatus } from '../domain/access/entitlement.js';
+import { MINUTE_MS } from '../domain/time/units.js';
+import { useForegroundListener } from '../hooks/useAppStateListener.js';
+import { useAsyncAction } from '../hooks/useAsyncAction.js';
+import { useClockValue } from '../hooks/useClockValue.js';
+import { useIsOnline } from '../hooks/useIsOnline.js';
+import { useRecord } from '../hooks/useRecords.js';
+import { createEntitlementManager, ENTITLEMENT_RECORD_ID } from '../services/entitlementManager.js';
+import { useServices } from './ServicesContext.js';
+import { useSession } from './SessionContext.js';
+
+const EntitlementContext = createContext(null);
+
+/** Verifies at launch, in the foreground and when the network returns. After a failure the cache applies. */
+export function EntitlementProvider({ children }) {
+	const { billing, clock } = useServices();
+	const { api, store } = useSession().account;
+	const [manager] = useState(() => createEntitlementManager({ api, billing, clock, store }));
+	const entitlement = useRecord('entitlements', ENTITLEMENT_RECORD_ID);
+	const accessStatus = useClockValue((nowMs) => getAccessStatus(entitlement, nowMs), MINUTE_MS);
+	const isOnline = useIsOnline();
+	const refresh = useAsyncAction(manager.refreshEntitlement);
+	const handleOnline = useEffectEvent(refresh.runAction);
+
+	useEffect(() => {
+		if (isOnline) {
+			handleOnline();
+		}
+	}, [isOnline]);
+	useForegroundListener(refresh.runAction);
+
+	const value = {
+		entitlement,
+		accessStatus,
+		isRefreshing: refresh.isPending,
+		refreshEntitlement: refresh.runAction,
+		verifyReceipt: manager.verifyReceipt,
+		paidApi: manager.paidApi,
+	};
+	return <EntitlementContext value={value}>{children}</EntitlementContext>;
+}
+
+export function useEntitlement() {
+	return useContext(EntitlementContext);
+}

@@ -1,0 +1,60 @@
+const MIN_TEXT_LENGTH = 2;
+const MAX_TEXT_LENGTH = 60;
+
+export const DAILY_GOAL_RANGE = { min: 5, max: 30, step: 5 };
+export const SPEECH_RATE_RANGE = { min: 0.8, max: 1.2, step: 0.1 };
+
+// Increment it when the data that is sent or its recipients change. Every user is then asked again.
+export const AI_CONSENT_VERSION = 1;
+
+export const DEFAULT_PROFILE_FORM = { industry: '', role: '', level: 'B1', focusTypes: [], dailyGoalMin: 10 };
+
+export function hasAiConsent(profile) {
+	return profile?.aiConsentVersion === AI_CONSENT_VERSION;
+}
+
+function collapseWhitespace(text) {
+	return text.trim().replace(/\s+/g, ' ');
+}
+
+function validateText(text) {
+	const { length } = collapseWhitespace(text);
+	if (length < MIN_TEXT_LENGTH) {
+		return `Scrivi almeno ${MIN_TEXT_LENGTH} caratteri.`;
+	}
+	return length > MAX_TEXT_LENGTH ? `Usa al massimo ${MAX_TEXT_LENGTH} caratteri.` : null;
+}
+
+/** Returns the error message of each field that can be invalid, or null where it is valid. */
+export function validateProfileForm(form) {
+	return {
+		industry: validateText(form.industry),
+		role: validateText(form.role),
+		focusTypes: form.focusTypes.length === 0 ? 'Scegli almeno un tipo di call.' : null,
+	};
+}
+
+/** Returns the profile fields that a valid form sets. */
+export function parseProfileForm({ industry, role, level, focusTypes, dailyGoalMin }) {
+	return {
+		industry: collapseWhitespace(industry),
+		role: collapseWhitespace(role),
+		level,
+		focusTypes,
+		dailyGoalMin,
+	};
+}
+
+export function createProfile({ id, now }) {
+	return {
+		id,
+		...DEFAULT_PROFILE_FORM,
+		voiceId: null,
+		speechRate: 1,
+		reminderTime: null,
+		aiConsentVersion: null,
+		areCaptionsEnabled: true,
+		hasSeenRecoveryPrompt: false,
+		createdAt: now.toISOString(),
+	};
+}

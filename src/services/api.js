@@ -1,0 +1,32 @@
+import { applyTimeout } from '../domain/time/timeout.js';
+
+// Each is longer than the function's own timeout.
+const CALLABLE_TIMEOUTS_MS = {
+	createSignInToken: 25_000,
+	verifyEntitlement: 25_000,
+	generateScenario: 45_000,
+	nextTurn: 12_000,
+	transcribe: 12_000,
+	suggestReply: 12_000,
+	buildDebrief: 100_000,
+	reportContent: 25_000,
+	deleteAllData: 60_000,
+};
+
+function buildApi(buildMethod) {
+	return Object.fromEntries(Object.keys(CALLABLE_TIMEOUTS_MS).map((name) => [name, buildMethod(name)]));
+}
+
+/** One method per callable. A method rejects with an error that has `code` and, from the server, `details`. */
+export function createApi({ callFunction, clock }) {
+	return buildApi((name) => (request) => {
+		const timeoutMs = CALLABLE_TIMEOUTS_MS[name];
+		// The timeout of a Firebase callable excludes the token refresh, so the request needs an outer one.
+		return applyTimeout(callFunction(name, request, timeoutMs), { clock, timeoutMs, operationName: name });
+	});
+}
+
+/** Returns an API whose every request goes through `interceptRequest(sendRequest)`. */
+export function wrapApi(api, interceptRequest) {
+	return buildApi((name) => (request) => interceptRequest(() => api[name](request)));
+}
