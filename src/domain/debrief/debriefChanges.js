@@ -1,0 +1,64 @@
+// In both plans, `records` is the stored `{ profile, calls, difficulties, mistakes, cards }`.
+import { buildSave } from '../records/changes.js';
+import { planMistakeDeletion, planMistakeSaves } from '../repairs/repairCards.js';
+import { getDifficulty, getNextLevel } from './difficulty.js';
+import { calculateScore } from './score.js';
+
+// The call's summary is last: its status 'done' marks the whole change list as stored.
+function planScoring({ call, detail, debrief, records, now }) {
+	const mistakeCount = debrief.mistakeIds.length;
+	const { total: score, ...scoreParts } = calculateScore({
+		...call.metrics,
+		goalProgress: debrief.goalProgress,
+		mistakeCount,
+	});
+	const scoredCall = { ...call, status: 'done', score, mistakeCount };
+
+	const difficulty = getDifficulty({ ...records, callType: call.callType });
+	const calls = records.calls.map((other) => (other.id === call.id ? scoredCall : other));
+	const level = getNextLevel({ difficulty, call: scoredCall, calls });
+	const hasLevelChanged = level !== difficulty.level;
+	const newDifficulty = hasLevelChanged ? level : (detail.debrief?.newDifficulty ?? null);
+
+	return [
+		buildSave('callDetails', { ...detail, debrief: { ...debrief, score, scoreParts, newDifficulty } }),
+		...(hasLevelChanged
+			? [buildSave('difficulties', { ...difficulty, level, lastChangedAt: now.toISOString() })]
+			: []),
+		buildSave('calls', scoredCall),
+	];
+}
+
+/** Stores `analysis`, the response of `buildDebrief`: its mistakes and their cards, the score and the difficulty. */
+export function planDebrief({ call, detail, analysis, records, now, createId }) {
+	const { mistakes: reportedMistakes, ...assessment } = analysis;
+	const mistakesToSave = reportedMistakes.map((mistake) => ({
+		...mistake,
+		callId: call.id,
+		createdAt: call.endedAt,
+	}));
+	const debrief = {
+		callId: call.id,
+		...call.metrics,
+		...assessment,
+		mistakeIds: mistakesToSave.map((mistake) => mistake.id),
+	};
+
+	return [
+		...planMistakeSaves({ mistakesToSave, mistakes: records.mistakes, cards: records.cards, now, createId }),
+		...planScoring({ call: { ...call, isDebriefUnread: true }, detail, debrief, records, now }),
+	];
+}
+
+/** Removes a misrecognized `mistake` and scores the call again. */
+export function planMistakeDismissal({ call, detail, mistake, records, now }) {
+	const debrief = {
+		...detail.debrief,
+		mistakeIds: detail.debrief.mistakeIds.filter((id) => id !== mistake.id),
+	};
+
+	return [
+		...planMistakeDeletion({ mistake, cards: records.cards }),
+		...planScoring({ call, detail, debrief, records, now }),
+	];
+}

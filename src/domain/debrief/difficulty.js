@@ -1,0 +1,41 @@
+import { getScoredCalls } from './callRecords.js';
+
+const MIN_DIFFICULTY = 1;
+export const MAX_DIFFICULTY = 10;
+export const PROMOTION_MIN_SCORE = 75;
+export const DEMOTION_SCORE_THRESHOLD = 45;
+
+const STARTING_DIFFICULTIES = { A2: 1, B1: 2, B2: 3, C1: 5 };
+const PROMOTION_MAX_MISTAKE_COUNT = 3;
+const DEMOTION_CALL_COUNT = 2;
+
+/** Returns the stored Difficulty of `callType`, or the starting one for the profile's English level. */
+export function getDifficulty({ difficulties, callType, profile }) {
+	const storedDifficulty = difficulties.find((difficulty) => difficulty.callType === callType);
+	return (
+		storedDifficulty ?? {
+			id: callType,
+			callType,
+			level: STARTING_DIFFICULTIES[profile.level],
+			lastChangedAt: profile.createdAt,
+		}
+	);
+}
+
+/** Returns the level after `call`. `calls` holds every call, including `call` with its score. */
+export function getNextLevel({ difficulty, call, calls }) {
+	const { callType, level, lastChangedAt } = difficulty;
+	const countedCalls = getScoredCalls(calls).filter(
+		(other) => other.callType === callType && other.difficulty === level && other.startedAt >= lastChangedAt
+	);
+	if (!countedCalls.includes(call)) {
+		return level;
+	}
+	if (call.score >= PROMOTION_MIN_SCORE && call.mistakeCount <= PROMOTION_MAX_MISTAKE_COUNT) {
+		return Math.min(MAX_DIFFICULTY, level + 1);
+	}
+	const lowScoringCalls = countedCalls
+		.slice(-DEMOTION_CALL_COUNT)
+		.filter((other) => other.score < DEMOTION_SCORE_THRESHOLD);
+	return lowScoringCalls.length === DEMOTION_CALL_COUNT ? Math.max(MIN_DIFFICULTY, level - 1) : level;
+}

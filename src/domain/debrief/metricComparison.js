@@ -1,0 +1,34 @@
+import { TARGET_WPM_RANGE } from './score.js';
+
+// Values are compared at the precision at which they are shown.
+const DISPLAY_PRECISIONS = { wpm: 1, hesitations: 1, hesitationsPerMin: 0.1, avgLatencyMs: 100 };
+
+function roundMetric(metricName, value) {
+	const precision = DISPLAY_PRECISIONS[metricName];
+	return Math.round(value / precision) * precision;
+}
+
+// The target of every metric except wpm is 0.
+function getDistanceFromTarget(metricName, value) {
+	return metricName === 'wpm'
+		? Math.max(0, TARGET_WPM_RANGE.min - value, value - TARGET_WPM_RANGE.max)
+		: value;
+}
+
+function getTrend(distance, previousDistance) {
+	if (distance === previousDistance) {
+		return 'equal';
+	}
+	return distance < previousDistance ? 'better' : 'worse';
+}
+
+/** Returns the signed `difference` and a `trend` of 'better', 'worse' or 'equal'. */
+export function compareMetric(metricName, value, previousValue) {
+	const current = roundMetric(metricName, value);
+	const previous = roundMetric(metricName, previousValue);
+
+	return {
+		difference: current - previous,
+		trend: getTrend(getDistanceFromTarget(metricName, current), getDistanceFromTarget(metricName, previous)),
+	};
+}

@@ -1,0 +1,29 @@
+import { calculateMean, calculateSum } from '../records/statistics.js';
+import { countFillers } from '../text/fillers.js';
+import { countWords } from '../text/wordCount.js';
+import { MINUTE_MS } from '../time/units.js';
+
+function calculateRatePerMinute(count, durationMs) {
+	return durationMs === 0 ? 0 : (count * MINUTE_MS) / durationMs;
+}
+
+export function countHesitations({ text, pauseCount }) {
+	return countFillers(text) + pauseCount;
+}
+
+/** Rates are per minute of the user's speaking time. Each silence prompt is one hesitation. */
+export function calculateMetrics({ turns, silencePromptCount }) {
+	const userTurns = turns.filter((turn) => turn.speaker === 'user');
+	const speakingMs = calculateSum(userTurns.map((turn) => turn.speakingMs));
+	const wordCount = calculateSum(userTurns.map((turn) => countWords(turn.text)));
+	const hesitations = calculateSum(userTurns.map(countHesitations)) + silencePromptCount;
+	const latenciesMs = userTurns.map((turn) => turn.latencyMs).filter((latencyMs) => latencyMs !== null);
+
+	return {
+		wordCount,
+		wpm: calculateRatePerMinute(wordCount, speakingMs),
+		hesitations,
+		hesitationsPerMin: calculateRatePerMinute(hesitations, speakingMs),
+		avgLatencyMs: Math.round(calculateMean(latenciesMs)),
+	};
+}

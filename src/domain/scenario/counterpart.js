@@ -1,0 +1,3 @@
+export function getCounterpartFirstName(scenario) {
+	return scenario.counterpartName.split(' ')[0];
+}
