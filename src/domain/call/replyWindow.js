@@ -33,6 +33,10 @@ export function createReplyWindow({ durationMs, clock, store }) {
 		store.updateSnapshot({ replyWindow: null });
 	}
 
+	function addLatency(additionalMs) {
+		latencyMs += additionalMs;
+	}
+
 	function resetLatency() {
 		latencyMs = 0;
 	}
@@ -41,6 +45,7 @@ export function createReplyWindow({ durationMs, clock, store }) {
 		runWindow,
 		holdWindow,
 		closeWindow,
+		addLatency,
 		resetLatency,
 		getRemainingMs: () => remainingMs,
 		getLatencyMs: () => latencyMs,

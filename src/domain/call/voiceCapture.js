@@ -1,5 +1,6 @@
 import { measureLevel } from '../audio/pcm.js';
 import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS, SPEECH_PADDING_MS } from '../audio/speechTiming.js';
+import { createEmitter } from '../events/emitter.js';
 import { createNamedTimers } from './namedTimers.js';
 import { createSampleBuffer } from './sampleBuffer.js';
 
@@ -14,6 +15,7 @@ const CAPTURE_EDGE_MS = 60;
 export function createVoiceCapture({ microphone, detector, clock, store, dispatchEvent, onLevel }) {
 	const timers = createNamedTimers(clock);
 	const buffer = createSampleBuffer();
+	const audioTimeEmitter = createEmitter();
 	let intervals = [];
 	let speechStartMs = null;
 	let session = null;
@@ -53,6 +55,7 @@ export function createVoiceCapture({ microphone, detector, clock, store, dispatc
 			recordBoundary(boundary);
 			dispatchBoundary(boundary, session.epochOffsetMs);
 		}
+		audioTimeEmitter.emit();
 		onLevel(measureLevel(samples));
 	}
 
@@ -101,5 +104,6 @@ export function createVoiceCapture({ microphone, detector, clock, store, dispatc
 		discardSpeechBefore,
 		getIntervals: () => intervals,
 		getAudioTimeMs: buffer.getEndMs,
+		subscribeToAudioTime: audioTimeEmitter.subscribe,
 	};
 }

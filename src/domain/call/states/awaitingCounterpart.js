@@ -20,6 +20,8 @@ export function enterAwaitingCounterpart(call, scope, { userTurn, pendingReply }
 
 	function applyOutcome({ line, error }) {
 		if (line === null) {
+			// Sound without words is not an answer, so its duration counts as latency.
+			call.replyWindow.addLatency(userTurn.getElapsedMs());
 			scope.enterState('awaitingReply');
 			return;
 		}

@@ -1,14 +1,14 @@
 const CLOSING_TIMEOUT_MS = 5000;
 
 /** The final state. `result` stays null while the call closes, which is while the last speech is transcribed. */
-export function enterEnded(call, scope, { error = null, durationMs = call.callTime.getElapsedMs() }) {
+export function enterEnded(call, scope, { error = null, hasPauseExpired = false }) {
 	const { callTime, capture, hints, store, turnLog } = call;
-	const result = { outcome: error ? 'failed' : 'completed', durationMs, error };
 
 	function publishResult() {
 		scope.cancelTimer('closing');
 		turnLog.flushPendingTurns();
-		store.updateSnapshot({ result });
+		const durationMs = hasPauseExpired ? turnLog.getLastTurnEndMs() : callTime.getElapsedMs();
+		store.updateSnapshot({ result: { outcome: error ? 'failed' : 'completed', durationMs, error } });
 	}
 
 	callTime.stopCounting();

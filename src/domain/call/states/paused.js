@@ -11,7 +11,7 @@ export function enterPaused(call, scope, { reason, isReplyDue = false }) {
 	}
 
 	function endExpiredCall() {
-		scope.enterState('ended', { durationMs: turnLog.getLastTurnEndMs() });
+		scope.enterState('ended', { hasPauseExpired: true });
 	}
 
 	callTime.stopCounting();
@@ -31,6 +31,6 @@ export function enterPaused(call, scope, { reason, isReplyDue = false }) {
 				scope.enterState('counterpartSpeaking', { text: turnLog.getLastLine() });
 			}
 		},
-		endCall: () => (hasPauseExpired() ? endExpiredCall() : scope.enterState('ended')),
+		endCall: () => scope.enterState('ended', { hasPauseExpired: hasPauseExpired() }),
 	};
 }

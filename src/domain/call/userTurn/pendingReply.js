@@ -1,4 +1,3 @@
-import { createNamedTimers } from '../namedTimers.js';
 import { MIN_PAUSE_MS } from './segments.js';
 import { isSentenceUnfinished, UNFINISHED_SENTENCE_EXTENSION_MS } from './unfinishedSentence.js';
 
@@ -8,32 +7,31 @@ import { isSentenceUnfinished, UNFINISHED_SENTENCE_EXTENSION_MS } from './unfini
  * to `{ line }` or `{ error }`; `line` is null when the turn has no words.
  */
 export function prepareReply(call, userTurn, { isInterrupting = false } = {}) {
-	const { clock, requests, endOfTurnTimeoutMs } = call;
-	const timers = createNamedTimers(clock);
-	const timeoutResolvers = [];
+	const { capture, requests, endOfTurnTimeoutMs } = call;
+	const timeouts = [];
 	let isTimeoutExtended = false;
 	let isDiscarded = false;
 
-	function waitForSilence(timerName, durationMs) {
-		return new Promise((resolve) => {
-			timeoutResolvers.push(resolve);
-			timers.startTimer(timerName, durationMs - userTurn.getSilenceMs(), resolve);
-		});
+	// Silence is counted in samples. A clock timer could expire while speech is in an undelivered buffer.
+	const unsubscribe = capture.subscribeToAudioTime(() => expireTimeouts(userTurn.getSilenceMs()));
+	const transcriptionTimeout = waitForSilence(MIN_PAUSE_MS);
+	const baseTimeout = waitForSilence(endOfTurnTimeoutMs);
+	const extendedTimeout = waitForSilence(endOfTurnTimeoutMs + UNFINISHED_SENTENCE_EXTENSION_MS);
+
+	function waitForSilence(durationMs) {
+		return new Promise((resolve) => timeouts.push({ durationMs, resolve }));
 	}
 
-	const minPause = waitForSilence('transcription', MIN_PAUSE_MS);
-	const baseTimeout = waitForSilence('endOfTurn', endOfTurnTimeoutMs);
-	const extendedTimeout = waitForSilence(
-		'extendedEndOfTurn',
-		endOfTurnTimeoutMs + UNFINISHED_SENTENCE_EXTENSION_MS
-	);
+	function expireTimeouts(silenceMs) {
+		timeouts.filter(({ durationMs }) => durationMs <= silenceMs).forEach(({ resolve }) => resolve());
+	}
 
 	function waitForEndOfTurn() {
 		return isTimeoutExtended ? extendedTimeout : baseTimeout;
 	}
 
 	async function generateLine() {
-		await minPause;
+		await transcriptionTimeout;
 		const text = await userTurn.transcribeSpeech();
 		if (text === '') {
 			return null;
@@ -47,22 +45,26 @@ export function prepareReply(call, userTurn, { isInterrupting = false } = {}) {
 		return requests.requestLine({ history, isInterrupting, isCancelled: () => isDiscarded });
 	}
 
-	function skipTimeouts() {
-		timers.cancelAllTimers();
-		timeoutResolvers.forEach((resolve) => resolve());
+	async function waitForOutcome() {
+		try {
+			return { line: await generateLine() };
+		} catch (error) {
+			return { error };
+		} finally {
+			await waitForEndOfTurn();
+			unsubscribe();
+		}
 	}
 
 	function discardReply() {
-		timers.cancelAllTimers();
+		unsubscribe();
 		isDiscarded = true;
 	}
 
-	const outcome = generateLine()
-		.finally(waitForEndOfTurn)
-		.then(
-			(line) => ({ line }),
-			(error) => ({ error })
-		);
-
-	return { endOfTurn: baseTimeout.then(waitForEndOfTurn), outcome, skipTimeouts, discardReply };
+	return {
+		endOfTurn: baseTimeout.then(waitForEndOfTurn),
+		outcome: waitForOutcome(),
+		skipTimeouts: () => expireTimeouts(Infinity),
+		discardReply,
+	};
 }

@@ -34,7 +34,7 @@ export function startUserTurn(call, onsetMs) {
 		return buildTurnFields({ transcript: transcriber.getTranscript(), onset, endOfTurnTimeoutMs });
 	}
 
-	/** Stops capture and queues the turn, which is saved in whatever state its text arrives. Idempotent. */
+	/** Stops capture and queues the turn, which is saved when its text arrives, in any state. Idempotent. */
 	function finishTurn() {
 		if (finalTranscription) {
 			return;

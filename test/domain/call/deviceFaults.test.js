@@ -1,0 +1,95 @@
+import { applyTimeout, waitForDelay } from '../../../src/domain/time/timeout.js';
+import {
+	connectCall,
+	createCall,
+	createPendingPromise,
+	GREETING,
+	matchDuration,
+	USER_LINE,
+} from './callHarness.js';
+
+describe('speech that fails', () => {
+	it('shows the line as text for its reading time, then awaits the reply', async () => {
+		const call = createCall({ voiceId: 'uninstalled-voice' });
+		call.speech.failNextUtterance();
+
+		call.startCall();
+		await call.waitUntil((snapshot) => snapshot.hasSpeechFailed);
+
+		expect(await call.waitForState('awaitingReply')).toBe(1200);
+		expect(call.getSnapshot()).toMatchObject({ caption: GREETING, hasSpeechFailed: true });
+	});
+
+	it('keeps the turn when the utterance never starts or ends', async () => {
+		const call = createCall();
+		call.speech.playUtterance = () =>
+			applyTimeout(createPendingPromise(), { clock: call.clock, timeoutMs: 5000, operationName: 'Speech' });
+
+		call.startCall();
+		await call.waitForState('awaitingReply');
+
+		expect(call.getTurnTexts()).toEqual([GREETING]);
+	});
+
+	it('clears hasSpeechFailed when a later utterance starts', async () => {
+		const call = createCall();
+		call.speech.failNextUtterance();
+		call.startCall();
+		await call.waitForState('awaitingReply');
+
+		call.repeatLastLine();
+		await call.waitForState('awaitingReply');
+
+		expect(call.getSnapshot().hasSpeechFailed).toBe(false);
+	});
+});
+
+describe('the microphone', () => {
+	it('pauses the call when it fails to open', async () => {
+		const call = createCall();
+		call.microphone.failNextStart();
+
+		call.startCall();
+		await call.waitUntil(() => call.turns.length === 1);
+
+		expect(call.getSnapshot().pause.reason).toBe('microphone');
+	});
+
+	it('pauses the call when no first buffer arrives within 4 s', async () => {
+		const call = await connectCall({ silenceMs: 0 });
+
+		call.microphone.stallBuffers();
+
+		expect(await call.waitForState('paused')).toEqual(matchDuration(4000));
+	});
+
+	it('pauses the call when buffers stop for 1 s', async () => {
+		const call = await connectCall();
+
+		call.microphone.stallBuffers();
+
+		expect(await call.waitForState('paused')).toEqual(matchDuration(1000));
+		expect(call.getSnapshot().pause.reason).toBe('microphone');
+	});
+
+	it('loses none of the speech before a stall', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+
+		call.microphone.stallBuffers();
+		await call.advanceTime(2000);
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE]);
+	});
+
+	it('delays speech until stopCapture has resolved', async () => {
+		const call = await connectCall();
+		const { stopCapture } = call.microphone;
+		call.microphone.stopCapture = () => stopCapture().then(() => waitForDelay(call.clock, 400));
+
+		call.setMuted(true);
+		call.repeatLastLine();
+
+		expect(await call.waitUntil(call.speech.isSpeaking)).toBe(400);
+	});
+});

@@ -1,0 +1,156 @@
+import { FILLER_LINES } from '../../../constants/counterpartLines.js';
+import {
+	connectCall,
+	createApiError,
+	createCall,
+	createPendingPromise,
+	GREETING,
+	matchDuration,
+	REPLY,
+	USER_LINE,
+} from './callHarness.js';
+
+describe.each([
+	['transcribe', USER_LINE],
+	['nextTurn', REPLY],
+])('a slow or failing %s', (operationName, responseText) => {
+	it('starts a filler line after 6 s, with the microphone closed', async () => {
+		const call = await connectCall();
+		call.api[operationName].mockImplementation(createPendingPromise);
+
+		await call.speakLine();
+
+		expect(await call.waitUntil(call.speech.isSpeaking)).toEqual(matchDuration(6000));
+		expect(call.microphone.isCapturing()).toBe(false);
+	});
+
+	it('gets one filler line, which is not a turn', async () => {
+		const call = await connectCall();
+		call.api[operationName]
+			.mockImplementationOnce(createPendingPromise)
+			.mockImplementationOnce(() => call.respondAfter(11_000, responseText));
+
+		await call.speakLine();
+		await call.waitForState('awaitingReply');
+
+		expect(call.getSpokenTexts()).toEqual([GREETING, FILLER_LINES[0], REPLY]);
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
+	});
+
+	it('recovers on the third attempt', async () => {
+		const call = await connectCall();
+		const error = createApiError('unavailable');
+		call.api[operationName].mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+
+		await call.speakLine();
+		await call.waitForState('awaitingReply');
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
+	});
+
+	it('fails the call after three attempts that time out', async () => {
+		const call = await connectCall();
+		call.api[operationName].mockImplementation(createPendingPromise);
+
+		await call.speakLine();
+		await call.waitForResult();
+
+		expect(call.api[operationName]).toHaveBeenCalledTimes(3);
+		expect(call.getSnapshot().result).toMatchObject({
+			outcome: 'failed',
+			error: { code: 'deadline-exceeded' },
+		});
+	});
+
+	it.each(['invalid-argument', 'permission-denied', 'resource-exhausted', 'failed-precondition'])(
+		'is not retried after %s',
+		async (code) => {
+			const call = await connectCall();
+			call.api[operationName].mockRejectedValue(createApiError(code));
+
+			await call.speakLine();
+			await call.waitForResult();
+
+			expect(call.api[operationName]).toHaveBeenCalledTimes(1);
+			expect(call.getSnapshot().result).toMatchObject({ outcome: 'failed', error: { code } });
+		}
+	);
+});
+
+describe('a reply that arrives during the filler line', () => {
+	it('waits for that line to finish', async () => {
+		const call = await connectCall();
+		const playUtterance = jest.spyOn(call.speech, 'playUtterance');
+		call.api.nextTurn.mockImplementation(() => call.respondAfter(6000, REPLY));
+
+		await call.speakLine();
+		await call.waitForState('awaitingReply');
+
+		const outcomes = await Promise.all(playUtterance.mock.results.map((result) => result.value));
+		expect(outcomes).toEqual(['finished', 'finished']);
+	});
+});
+
+describe('a discarded reply', () => {
+	it('is not retried', async () => {
+		const call = await connectCall();
+		call.api.nextTurn.mockRejectedValue(createApiError('unavailable'));
+
+		await call.speakLine('We can offer', { silenceMs: 700 });
+		await call.speakLine('ten percent.', { durationMs: 5000 });
+
+		expect(call.api.nextTurn).toHaveBeenCalledTimes(1);
+	});
+
+	it('does not fail the call', async () => {
+		const call = await connectCall();
+		call.api.nextTurn.mockRejectedValueOnce(createApiError('failed-precondition'));
+
+		await call.speakLine('We can offer', { silenceMs: 1000 });
+		await call.speakLine('ten percent.');
+		await call.waitForState('awaitingReply');
+
+		expect(call.getTurnTexts()).toEqual([GREETING, 'We can offer ten percent.', REPLY]);
+	});
+});
+
+describe('a failed call', () => {
+	it('has no turns when the greeting fails', async () => {
+		const call = createCall();
+		call.api.nextTurn.mockRejectedValue(createApiError('unavailable'));
+
+		call.startCall();
+		await call.waitForResult();
+
+		expect(call.getSnapshot().result.outcome).toBe('failed');
+		expect(call.turns).toEqual([]);
+	});
+
+	it('keeps the turn that got no reply', async () => {
+		const call = await connectCall();
+		call.api.nextTurn.mockRejectedValue(createApiError('unavailable'));
+
+		await call.speakLine();
+		await call.waitForResult();
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE]);
+	});
+
+	it.each([
+		['an open', 700],
+		['a closed', 1500],
+	])('keeps the text of %s segment when a later transcription fails', async (_, silenceMs) => {
+		const call = await connectCall();
+		await call.speakLine('We can offer', { durationMs: 2000, silenceMs });
+		call.api.transcribe.mockRejectedValue(createApiError('unavailable'));
+
+		await call.speakLine('ten percent.');
+		await call.waitForResult();
+
+		expect(call.getUserTurn()).toMatchObject({
+			text: 'We can offer',
+			speakingMs: matchDuration(2000),
+			isTruncated: true,
+		});
+	});
+});
