@@ -22,7 +22,7 @@ export function createPendingPromise() {
 	return new Promise(() => {});
 }
 
-export function decodeUpload({ audio }) {
+function decodeUpload({ audio }) {
 	return extractTranscripts(Buffer.from(audio, 'base64')).join(' ');
 }
 

@@ -1,4 +1,5 @@
 import { applyTimeout, waitForDelay } from '../../../src/domain/time/timeout.js';
+import { synthesizeNoise, synthesizeSpeech } from '../../fakes/syntheticAudio.js';
 import {
 	connectCall,
 	createCall,
@@ -80,6 +81,20 @@ describe('the microphone', () => {
 		await call.advanceTime(2000);
 
 		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE]);
+	});
+
+	it('continues the turn when the timeout and further speech arrive in one burst of buffers', async () => {
+		const call = createCall();
+		const startCapture = jest.spyOn(call.microphone, 'startCapture');
+		call.startCall();
+		await call.speakLine(USER_LINE, { silenceMs: 1500 });
+		const [onSamples] = startCapture.mock.lastCall;
+
+		onSamples(synthesizeNoise(700));
+		onSamples(synthesizeSpeech(200));
+		await call.advanceTime(0);
+
+		expect(call.getState()).toBe('userSpeaking');
 	});
 
 	it('delays speech until stopCapture has resolved', async () => {

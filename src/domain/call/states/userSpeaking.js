@@ -24,8 +24,14 @@ export function enterUserSpeaking(call, scope, { userTurn }) {
 		speechEnded() {
 			const spokenMs = userTurn.getElapsedMs() - userTurn.getSilenceMs();
 			const isInterrupting = spokenMs >= call.interruptionThresholdMs;
-			pendingReply = prepareReply(call, userTurn, { isInterrupting });
-			scope.awaitResult(pendingReply.endOfTurn, awaitCounterpart);
+			const reply = prepareReply(call, userTurn, { isInterrupting });
+			pendingReply = reply;
+			scope.awaitResult(reply.endOfTurn, () => {
+				// One burst of buffers can hold both the end of the timeout and further speech.
+				if (reply === pendingReply) {
+					awaitCounterpart();
+				}
+			});
 			if (isInterrupting) {
 				scope.startTimer('interruption', MIN_PAUSE_MS - userTurn.getSilenceMs(), finishTurn);
 			}

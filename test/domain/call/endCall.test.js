@@ -1,0 +1,131 @@
+import { connectCall, createCall, createPendingPromise, GREETING, REPLY, USER_LINE } from './callHarness.js';
+
+describe('endCall', () => {
+	it('completes the call with its call time, a jump of the clock included', async () => {
+		const call = await connectCall();
+		const elapsedMs = call.getElapsedMs();
+		call.skipTime(120_000);
+
+		call.endCall();
+		await call.waitForResult();
+
+		expect(call.getSnapshot().result).toEqual({
+			outcome: 'completed',
+			durationMs: elapsedMs + 120_000,
+			error: null,
+		});
+	});
+
+	it('closes the microphone at once, and has no result while it transcribes', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+
+		call.endCall();
+
+		expect(call.microphone.isCapturing()).toBe(false);
+		expect(call.getSnapshot()).toMatchObject({ state: 'ended', result: null });
+	});
+
+	it('saves speech in progress once on a double tap', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+
+		call.endCall();
+		call.endCall();
+		await call.waitForResult();
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE]);
+	});
+
+	it('waits 5 s for a transcript, then saves the text that is known', async () => {
+		const call = await connectCall();
+		await call.speakLine('We can offer', { silenceMs: 1500 });
+		call.api.transcribe.mockImplementation(createPendingPromise);
+		await call.speakLine('ten percent.');
+
+		call.endCall();
+
+		expect(await call.waitForResult()).toBe(5000);
+		expect(call.getTurnTexts()).toEqual([GREETING, 'We can offer']);
+	});
+
+	it('ignores a transcript that arrives after the result', async () => {
+		const call = await connectCall();
+		call.api.transcribe.mockImplementation(() => call.respondAfter(6000, USER_LINE));
+		await call.speakLine();
+
+		call.endCall();
+		await call.advanceTime(10_000);
+
+		expect(call.getTurnTexts()).toEqual([GREETING]);
+	});
+
+	it('does not speak a late reply', async () => {
+		const call = await connectCall();
+		call.api.nextTurn.mockImplementation(() => call.respondAfter(4000, REPLY));
+		await call.speakLine();
+		await call.waitForState('awaitingCounterpart');
+
+		call.endCall();
+		await call.advanceTime(10_000);
+
+		expect(call.getSpokenTexts()).toEqual([GREETING]);
+	});
+
+	it('prevents a later startCall', async () => {
+		const call = createCall();
+
+		call.endCall();
+		call.startCall();
+		await call.waitForResult();
+
+		expect(call.api.nextTurn).not.toHaveBeenCalled();
+	});
+
+	it('closes a microphone that is still opening', async () => {
+		const call = await connectCall({ silenceMs: 0 });
+
+		call.endCall();
+		await call.advanceTime(1000);
+
+		expect(call.microphone.isCapturing()).toBe(false);
+	});
+});
+
+describe('the call limit', () => {
+	it.each([
+		[659_999, false],
+		[660_000, true],
+	])('at %i ms sends isWrappingUp: %s', async (requestTimeMs, isWrappingUp) => {
+		const call = await connectCall();
+		call.api.transcribe.mockResolvedValue({ text: USER_LINE });
+		await call.speakLine();
+		call.skipTime(requestTimeMs - call.getElapsedMs());
+
+		call.finishTurn();
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.api.nextTurn).toHaveBeenCalledWith(expect.objectContaining({ isWrappingUp }));
+	});
+
+	it.each([
+		[719_999, 'awaitingReply'],
+		[720_000, 'ended'],
+	])('at %i ms leaves a muted call in state %s', async (elapsedMs, expectedState) => {
+		const call = await connectCall();
+		call.setMuted(true);
+
+		await call.advanceTime(elapsedMs - call.getElapsedMs());
+
+		expect(call.getState()).toBe(expectedState);
+	});
+
+	it('ends the call at 12 minutes of call time when the clock jumps past them', async () => {
+		const call = await connectCall();
+
+		call.skipTime(900_000);
+		await call.waitForResult();
+
+		expect(call.getSnapshot().result.durationMs).toBe(720_000);
+	});
+});
