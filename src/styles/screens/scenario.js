@@ -8,6 +8,6 @@ export const scenarioStyles = StyleSheet.create({
 	callTypeLevel: { ...layouts.tightStack, marginTop: 'auto' },
 	counterpart: { ...layouts.tightStack, alignItems: 'center' },
 	tags: { ...layouts.wrappingRow, justifyContent: 'center', marginBottom: SPACING.xs },
-	dayScroller: { flexGrow: 0, marginHorizontal: -SPACING.page },
-	dayChips: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
+	chipScroller: { flexGrow: 0, marginHorizontal: -SPACING.page },
+	chips: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
 });

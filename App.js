@@ -1,0 +1,44 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './src/components/system/ErrorBoundary.js';
+import { AppearanceProvider } from './src/context/AppearanceContext.js';
+import { ServicesProvider } from './src/context/ServicesContext.js';
+import { SessionProvider } from './src/context/SessionContext.js';
+import { ToastProvider } from './src/context/ToastContext.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import FatalErrorScreen from './src/screens/system/FatalErrorScreen.js';
+import { layouts } from './src/styles/layouts.js';
+
+const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+export default function App({ services }) {
+	const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+
+	// After a fontError the text renders in the system font.
+	if (!areFontsLoaded && !fontError) {
+		return null;
+	}
+	return (
+		<GestureHandlerRootView style={layouts.fill}>
+			<SafeAreaProvider>
+				<ServicesProvider services={services}>
+					<AppearanceProvider>
+						<ErrorBoundary renderFallback={(resetError) => <FatalErrorScreen onRetry={resetError} />}>
+							<ToastProvider>
+								<SessionProvider>
+									<RootNavigator />
+								</SessionProvider>
+							</ToastProvider>
+						</ErrorBoundary>
+					</AppearanceProvider>
+				</ServicesProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

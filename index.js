@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { getReactNativePersistence } from 'firebase/auth';
+import { AppState, Platform } from 'react-native';
+import App from './App.js';
+import { storeBillingModule } from './modules/store-billing/index.js';
+import { readAppConfig } from './src/config/appConfig.js';
+import { initializeFirebase } from './src/config/firebase.js';
+import { createApi } from './src/services/api.js';
+import { createAuth } from './src/services/auth.js';
+import { createBilling } from './src/services/billing.js';
+import { createCallableTransport } from './src/services/callableTransport.js';
+import { systemClock as clock } from './src/services/clock.js';
+import { createDeviceServices } from './src/services/deviceServices.js';
+import { createNetwork } from './src/services/network.js';
+import { systemRandom } from './src/services/random.js';
+
+const config = readAppConfig();
+const firebase = initializeFirebase({
+	firebaseOptions: config.firebaseOptions,
+	persistence: getReactNativePersistence(AsyncStorage),
+});
+
+const services = {
+	...createDeviceServices({ clock }),
+	api: createApi({ callFunction: createCallableTransport(firebase.functions), clock }),
+	appState: AppState,
+	auth: createAuth({ firebaseAuth: firebase.auth, clock }),
+	billing: createBilling({
+		nativeModule: storeBillingModule,
+		platform: Platform.OS,
+		productIds: config.productIds,
+		packageName: config.packageName,
+	}),
+	clock,
+	config,
+	network: createNetwork(),
+	random: systemRandom,
+	storage: AsyncStorage,
+};
+
+preventAutoHideAsync();
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,72 @@
+import { ActivityIndicator, View } from 'react-native';
+import { usePalette } from '../../context/PaletteContext.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { layouts } from '../../styles/layouts.js';
+import { createStyleHook } from '../../styles/styleHook.js';
+import { RADIUS, SPACING } from '../../styles/tokens.js';
+import AppIcon from '../ui/AppIcon.js';
+import AppText from '../ui/AppText.js';
+import ScalePressable from '../ui/ScalePressable.js';
+import Waveform from '../ui/Waveform.js';
+
+const STATUS_LABELS = {
+	idle: 'Tocca e parla',
+	opening: 'Un attimo…',
+	awaitingSpeech: 'Ti ascolto…',
+	speaking: 'Tocca quando hai finito',
+	transcribing: 'Controllo la risposta…',
+};
+
+function StatusIndicator({ status, level }) {
+	const colors = usePalette();
+	const styles = useAnswerControlStyles();
+
+	if (status === 'idle') {
+		return (
+			<View style={styles.halo}>
+				<View style={styles.microphone}>
+					<AppIcon name="mic" size={32} color="onFill" />
+				</View>
+			</View>
+		);
+	}
+	return status === 'transcribing' ? (
+		<ActivityIndicator size="large" color={colors.accent} />
+	) : (
+		<Waveform level={level} />
+	);
+}
+
+/** The microphone button of `answerCapture`, the result of useAnswerCapture. */
+export default function AnswerControl({ answerCapture, onStart }) {
+	const { status, level, finishCapture } = answerCapture;
+	const styles = useAnswerControlStyles();
+	const indicatorHeight = useIsCompactLayout() ? 76 : 104;
+
+	return (
+		<ScalePressable
+			disabled={status === 'opening' || status === 'transcribing'}
+			onPress={() => (status === 'idle' ? onStart() : finishCapture())}
+			style={styles.control}
+		>
+			<View style={[layouts.centered, { height: indicatorHeight }]}>
+				<StatusIndicator status={status} level={level} />
+			</View>
+			<AppText variant="secondary" color="textMuted" align="center">
+				{STATUS_LABELS[status]}
+			</AppText>
+		</ScalePressable>
+	);
+}
+
+const useAnswerControlStyles = createStyleHook((colors) => ({
+	control: { alignItems: 'center', alignSelf: 'center', gap: SPACING.sm },
+	halo: {
+		height: '100%',
+		aspectRatio: 1,
+		padding: 10,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.accentTint,
+	},
+	microphone: { ...layouts.centered, flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.buttonFill },
+}));

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { playLightHaptic } from '../../services/haptics.js';
+import { SPACING } from '../../styles/tokens.js';
+import AppText from '../ui/AppText.js';
+import IconBadge from '../ui/IconBadge.js';
+
+/** The heading of a graded answer. It is announced and plays a haptic when it appears. */
+export default function AnswerVerdict({ icon, tone, title, subtitle }) {
+	const badgeSize = useIsCompactLayout() ? 56 : 88;
+	useAnnouncement(title);
+	useEffect(playLightHaptic, []);
+
+	return (
+		<View style={styles.verdict}>
+			<IconBadge icon={icon} tone={tone} size={badgeSize} />
+			<AppText role="heading" variant="title" align="center" style={styles.title}>
+				{title}
+			</AppText>
+			<AppText color="textMuted" align="center">
+				{subtitle}
+			</AppText>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	verdict: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+	title: { marginTop: SPACING.sm },
+});

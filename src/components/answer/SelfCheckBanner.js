@@ -1,0 +1,16 @@
+import NoticeBanner from '../ui/NoticeBanner.js';
+
+const REASONS = {
+	offline: { icon: 'cloud-offline', cause: 'Sei offline' },
+	noEntitlement: { icon: 'lock-closed', cause: 'La trascrizione fa parte dell’abbonamento' },
+	noConsent: { icon: 'shield-checkmark', cause: 'Senza il tuo consenso non inviamo l’audio' },
+	quotaReached: { icon: 'hourglass', cause: 'Hai finito le trascrizioni di oggi' },
+	transcriptionFailed: { icon: 'alert-circle', cause: 'La trascrizione non è arrivata' },
+};
+
+/** `reason` is a `selfCheckReason` of useAnswerCapture. */
+export default function SelfCheckBanner({ reason }) {
+	const { icon, cause } = REASONS[reason];
+
+	return <NoticeBanner icon={icon} tone="warning" message={`${cause}: valuta tu la risposta.`} />;
+}

@@ -1,0 +1,37 @@
+import { useWindowDimensions, View } from 'react-native';
+import { CALL_TYPES } from '../../../constants/callTypes.js';
+import { MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
+import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
+import DifficultyMeter from '../metrics/DifficultyMeter.js';
+import AppText from '../ui/AppText.js';
+import IconBadge from '../ui/IconBadge.js';
+import SelectableCard from '../ui/SelectableCard.js';
+
+const MIN_TILE_WIDTH = 132;
+
+export default function CallTypeTile({ callType, level, isSelected, onPress }) {
+	const { label, description, icon, tone } = CALL_TYPES[callType];
+	const { fontScale } = useWindowDimensions();
+
+	return (
+		<SelectableCard
+			isSelected={isSelected}
+			onPress={onPress}
+			style={[styles.callTypeTile, { flexBasis: MIN_TILE_WIDTH * Math.max(1, fontScale) }]}
+		>
+			<IconBadge icon={icon} tone={tone} isFilled={isSelected} />
+			<View>
+				<AppText variant="label">{label}</AppText>
+				<AppText variant="secondary" color="textMuted">
+					{description}
+				</AppText>
+			</View>
+			<View style={styles.callTypeLevel}>
+				<AppText variant="caption" color="textMuted">
+					Livello {level} di {MAX_DIFFICULTY}
+				</AppText>
+				<DifficultyMeter level={level} tone={tone} />
+			</View>
+		</SelectableCard>
+	);
+}

@@ -1,0 +1,27 @@
+import ListGroup from '../ui/ListGroup.js';
+import ListRow from '../ui/ListRow.js';
+import PlayButton from '../ui/PlayButton.js';
+import SectionTitle from '../ui/SectionTitle.js';
+
+/** `phrases` is `[{ english, italian? }]`. Renders nothing when it is empty. */
+export default function PhraseSection({ title, phrases }) {
+	if (phrases.length === 0) {
+		return null;
+	}
+	return (
+		<>
+			<SectionTitle title={title} />
+			<ListGroup>
+				{phrases.map(({ english, italian }, index) => (
+					<ListRow
+						key={index}
+						title={english}
+						description={italian}
+						isEnglish
+						trailing={<PlayButton text={english} />}
+					/>
+				))}
+			</ListGroup>
+		</>
+	);
+}

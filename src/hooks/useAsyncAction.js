@@ -1,0 +1,25 @@
+import { useRef, useState } from 'react';
+
+/** Tracks an action that the user starts. `runAction` ignores a call made while the action is pending. */
+export function useAsyncAction(action) {
+	const [state, setState] = useState({ isPending: false, error: null });
+	const isPendingRef = useRef(false);
+
+	async function runAction(...args) {
+		if (isPendingRef.current) {
+			return;
+		}
+		isPendingRef.current = true;
+		setState({ isPending: true, error: null });
+		try {
+			await action(...args);
+			setState({ isPending: false, error: null });
+		} catch (error) {
+			setState({ isPending: false, error });
+		} finally {
+			isPendingRef.current = false;
+		}
+	}
+
+	return { ...state, runAction };
+}

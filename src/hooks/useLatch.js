@@ -1,0 +1,11 @@
+import { useState } from 'react';
+
+/** Returns true from the first render in which `condition` is true. */
+export function useLatch(condition) {
+	const [isLatched, setIsLatched] = useState(condition);
+
+	if (condition && !isLatched) {
+		setIsLatched(true);
+	}
+	return isLatched || condition;
+}

@@ -1,0 +1,46 @@
+// Values for a screen's `layout` prop. A gate renders the screen once its requirement is met, and until then
+// shows what is missing. It then stays open, so that a call in progress is never unmounted.
+import NightBackdrop from '../components/ui/NightBackdrop.js';
+import ConsentGate from './gates/ConsentGate.js';
+import EntitlementGate from './gates/EntitlementGate.js';
+import MicrophoneGate from './gates/MicrophoneGate.js';
+import NetworkGate from './gates/NetworkGate.js';
+import ProfileGate from './gates/ProfileGate.js';
+
+export function requireCallAccess({ children }) {
+	return (
+		<NetworkGate>
+			<MicrophoneGate>
+				<EntitlementGate>
+					<ProfileGate>
+						<ConsentGate>{children}</ConsentGate>
+					</ProfileGate>
+				</EntitlementGate>
+			</MicrophoneGate>
+		</NetworkGate>
+	);
+}
+
+export function requireRepairAccess({ children }) {
+	return (
+		<MicrophoneGate>
+			<EntitlementGate>{children}</EntitlementGate>
+		</MicrophoneGate>
+	);
+}
+
+export function requireMicrophone({ children }) {
+	return <MicrophoneGate>{children}</MicrophoneGate>;
+}
+
+export function requireProfile({ children }) {
+	return <ProfileGate>{children}</ProfileGate>;
+}
+
+export function renderNightLayout({ children }) {
+	return <NightBackdrop>{children}</NightBackdrop>;
+}
+
+export function renderCallLayout({ children }) {
+	return requireCallAccess({ children: <NightBackdrop>{children}</NightBackdrop> });
+}

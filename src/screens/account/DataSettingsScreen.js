@@ -1,0 +1,4 @@
+// UNBUILT
+export default function DataSettingsScreen() {
+	return null;
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export default function ProgressScreen() {
+	return null;
+}

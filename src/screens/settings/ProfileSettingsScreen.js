@@ -1,0 +1,4 @@
+// UNBUILT
+export default function ProfileSettingsScreen() {
+	return null;
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
+import BrandMark from '../../components/ui/BrandMark.js';
+import ErrorBanner from '../../components/ui/ErrorBanner.js';
+import LegalLinks from '../../components/ui/LegalLinks.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import SampleConversation from '../../components/welcome/SampleConversation.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useWelcomeStyles } from '../../styles/screens/welcome.js';
+
+export default function WelcomeScreen({ navigation }) {
+	const styles = useWelcomeStyles();
+	const isCompactLayout = useIsCompactLayout();
+	const signIn = useAsyncAction(useSession().signIn);
+
+	const footer = (
+		<>
+			{signIn.error && <ErrorBanner message="Accesso non riuscito. Controlla la connessione e riprova." />}
+			<AppButton
+				label={signIn.error ? 'Riprova' : 'Continua'}
+				isLoading={signIn.isPending}
+				onPress={signIn.runAction}
+			/>
+			<View style={styles.legalRow}>
+				<AppText variant="caption" color="textMuted">
+					Niente nome, niente e-mail.
+				</AppText>
+				<LegalLinks />
+			</View>
+		</>
+	);
+
+	return (
+		<ScrollScreen footer={footer}>
+			<View style={styles.brand}>
+				<BrandMark />
+				<AppText variant="heading">Sciolto</AppText>
+				<AppButton
+					label="Ho un codice"
+					variant="text"
+					onPress={() => navigation.navigate('RecoverySignIn')}
+					style={styles.recoveryLink}
+				/>
+			</View>
+			{!isCompactLayout && <SampleConversation />}
+			<View style={styles.pitch}>
+				<AppText role="heading" variant="display">
+					Le tue call in inglese, senza bloccarti.
+				</AppText>
+				<AppText color="textMuted">
+					Allenati a voce con un cliente AI che fa sul serio. Dopo ogni call scopri che cosa dire meglio.
+				</AppText>
+			</View>
+		</ScrollScreen>
+	);
+}
