@@ -16,6 +16,7 @@ export function createBrowserSpeech({ clock }) {
 
 	return {
 		listVoices: () => selectSpeech().listVoices(),
+		setVoices: silentSpeech.setVoices,
 		playUtterance: (request) => selectSpeech().playUtterance(request),
 		stopUtterance: () => Promise.all([audibleSpeech.stopUtterance(), silentSpeech.stopUtterance()]),
 	};

@@ -64,6 +64,7 @@ export function buildCall(overrides) {
 		metrics: buildMetrics(),
 		score: 70,
 		mistakeCount: 1,
+		isDebriefUnread: false,
 		...overrides,
 	};
 }
@@ -120,6 +121,7 @@ export function buildRepairCard({ mistakeId = 'mistake-1', ...overrides } = {}) 
 		id: 'card-1',
 		mistakeId,
 		mistakeIds: [mistakeId],
+		normalizedNative: 'it depends on the volume',
 		ease: 2.5,
 		intervalDays: 0,
 		repetitions: 0,

@@ -8,3 +8,14 @@ jest.mock(
 );
 
 setUpTests();
+
+// A warning fails its test. A test that expects one calls mockClear() on the spy.
+beforeEach(() => {
+	jest.spyOn(console, 'error').mockClear();
+	jest.spyOn(console, 'warn').mockClear();
+});
+
+afterEach(() => {
+	expect(console.error).not.toHaveBeenCalled();
+	expect(console.warn).not.toHaveBeenCalled();
+});

@@ -1,0 +1,14 @@
+import { systemClock } from '../src/services/clock.js';
+
+/** The system clock plus an offset, which lasts until the app reloads. Timers still run in real time. */
+export function createAdjustableClock() {
+	let offsetMs = 0;
+
+	return {
+		...systemClock,
+		now: () => systemClock.now() + offsetMs,
+		addOffset(durationMs) {
+			offsetMs += durationMs;
+		},
+	};
+}

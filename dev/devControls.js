@@ -1,0 +1,38 @@
+import { createEmitter } from '../src/domain/events/emitter.js';
+import { eraseDevice, installTestLogin } from './testLogins.js';
+
+/** What the developer menu, the screenshot flows and the end-to-end test can do to the running app. */
+export function createDevControls(services) {
+	const emitter = createEmitter();
+	let isAppMounted = true;
+
+	function setAppMounted(nextIsAppMounted) {
+		isAppMounted = nextIsAppMounted;
+		emitter.emit();
+	}
+
+	/** Unmounts the app, runs `prepareLaunch` and mounts the app again. */
+	async function relaunchApp(prepareLaunch) {
+		setAppMounted(false);
+		try {
+			await prepareLaunch?.();
+		} finally {
+			setAppMounted(true);
+		}
+	}
+
+	return {
+		services,
+		subscribe: emitter.subscribe,
+		isAppMounted: () => isAppMounted,
+		relaunchApp,
+		reinstallApp: () => relaunchApp(() => eraseDevice(services)),
+		/** `loginName` is a key of TEST_LOGINS. `changes` is a change list, applied after the login's own records. */
+		logIn: (loginName, changes = []) => relaunchApp(() => installTestLogin(services, loginName, changes)),
+		advanceClock(durationMs) {
+			services.clock.addOffset(durationMs);
+			// The app reads the clock again when it returns to the foreground.
+			services.appState.setState('active');
+		},
+	};
+}

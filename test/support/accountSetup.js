@@ -1,0 +1,17 @@
+import { createSessionManager } from '../../src/services/account/sessionManager.js';
+import { createEntitlementManager } from '../../src/services/entitlementManager.js';
+
+/**
+ * Leaves `services` as an earlier launch would have: signed in, with `changes` stored and `subscription`
+ * (`{ plan, expiresAt }` or null) verified. Resolves with the uid.
+ */
+export async function installAccount(services, { subscription, changes }) {
+	const sessionManager = createSessionManager(services);
+	await sessionManager.signIn();
+	const { uid, api, store } = sessionManager.getSnapshot().account;
+
+	await services.billing.setSubscription(subscription);
+	await createEntitlementManager({ ...services, api, store }).refreshEntitlement();
+	await store.applyChanges(changes);
+	return uid;
+}
