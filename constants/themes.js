@@ -1,0 +1,1 @@
+export const THEME_LABELS = { system: 'Sistema', light: 'Chiaro', dark: 'Scuro', dimmed: 'Attenuato' };
