@@ -1,5 +1,6 @@
-import { concatenateSamples, convertMsToSamples, convertSamplesToMs, SAMPLE_RATE } from './pcm.js';
-import { HESITATION_PAUSE_MS, MIN_SPEECH_MS, SPEECH_PADDING_MS } from './speechTiming.js';
+import { SAMPLE_RATE } from './pcm.js';
+import { createSampleBuffer } from './sampleBuffer.js';
+import { HESITATION_PAUSE_MS, MIN_SPEECH_MS, SPEECH_PADDING_MS, sumDurationsMs } from './speechTiming.js';
 import { createVoiceDetector } from './voiceDetector.js';
 
 const MAX_ANSWER_MS = 30_000;
@@ -14,17 +15,15 @@ function countPauses(intervals) {
 /** Holds the audio of one answer and its speech intervals. Times count from the first sample pushed. */
 export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 	const detector = createVoiceDetector({ sampleRate: SAMPLE_RATE });
-	const chunks = [];
-	let recordedMs = 0;
+	const buffer = createSampleBuffer();
 	let intervals = [];
 
 	function getEndMs(interval) {
-		return interval.endMs ?? recordedMs;
+		return interval.endMs ?? buffer.getEndMs();
 	}
 
 	function pushSamples(samples) {
-		chunks.push(samples);
-		recordedMs += convertSamplesToMs(samples.length);
+		buffer.appendSamples(samples);
 		for (const { type, timeMs } of detector.pushSamples(samples)) {
 			if (type === 'speechStart') {
 				intervals.push({ startMs: timeMs, endMs: null });
@@ -43,16 +42,16 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 	}
 
 	function hasEnoughSpeech() {
-		const speechMs = intervals.reduce((sumMs, interval) => sumMs + getEndMs(interval) - interval.startMs, 0);
-		return speechMs >= MIN_SPEECH_MS;
+		const closedIntervals = intervals.map((interval) => ({ ...interval, endMs: getEndMs(interval) }));
+		return sumDurationsMs(closedIntervals) >= MIN_SPEECH_MS;
 	}
 
 	function isComplete() {
 		if (!hasSpeech()) {
 			return false;
 		}
-		const silenceMs = recordedMs - getEndMs(intervals.at(-1));
-		return silenceMs >= endOfAnswerTimeoutMs || recordedMs - intervals[0].startMs >= MAX_ANSWER_MS;
+		const silenceMs = buffer.getEndMs() - getEndMs(intervals.at(-1));
+		return silenceMs >= endOfAnswerTimeoutMs || buffer.getEndMs() - intervals[0].startMs >= MAX_ANSWER_MS;
 	}
 
 	/** Returns null when there is too little speech. */
@@ -62,10 +61,7 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 		}
 		const onsetMs = intervals[0].startMs;
 		const endMs = Math.min(getEndMs(intervals.at(-1)), onsetMs + MAX_ANSWER_MS);
-		const samples = concatenateSamples(chunks).slice(
-			convertMsToSamples(Math.max(0, onsetMs - SPEECH_PADDING_MS)),
-			convertMsToSamples(endMs + SPEECH_PADDING_MS)
-		);
+		const samples = buffer.readSamples(onsetMs - SPEECH_PADDING_MS, endMs + SPEECH_PADDING_MS);
 		return { samples, onsetMs, speakingMs: Math.round(endMs - onsetMs), pauseCount: countPauses(intervals) };
 	}
 

@@ -14,3 +14,8 @@ export const MICROPHONE_OPEN_TIMEOUT_MS = 4000;
 
 /** Audio kept on each side of detected speech, which holds weak consonants that the detector misses. */
 export const SPEECH_PADDING_MS = 200;
+
+/** `intervals` is `[{ startMs, endMs }]`. */
+export function sumDurationsMs(intervals) {
+	return intervals.reduce((sumMs, interval) => sumMs + interval.endMs - interval.startMs, 0);
+}

@@ -1,8 +1,8 @@
 import { measureLevel } from '../audio/pcm.js';
+import { createSampleBuffer } from '../audio/sampleBuffer.js';
 import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS, SPEECH_PADDING_MS } from '../audio/speechTiming.js';
 import { createEmitter } from '../events/emitter.js';
 import { createNamedTimers } from './namedTimers.js';
-import { createSampleBuffer } from './sampleBuffer.js';
 
 // Speech this close to the start or the end of a capture probably continues beyond it.
 const CAPTURE_EDGE_MS = 60;

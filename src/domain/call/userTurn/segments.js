@@ -1,14 +1,10 @@
-import { HESITATION_PAUSE_MS, MIN_SPEECH_MS } from '../../audio/speechTiming.js';
+import { HESITATION_PAUSE_MS, MIN_SPEECH_MS, sumDurationsMs } from '../../audio/speechTiming.js';
 
 /** A shorter silence is a gap between words: it starts no transcription and closes no segment. */
 export const MIN_PAUSE_MS = 250;
 
 const TARGET_SEGMENT_MS = 5000;
 const MAX_SEGMENT_MS = 30_000;
-
-export function sumDurationsMs(intervals) {
-	return intervals.reduce((sumMs, interval) => sumMs + interval.endMs - interval.startMs, 0);
-}
 
 export function buildSegment(intervals) {
 	return { startMs: intervals[0].startMs, endMs: intervals.at(-1).endMs, intervals };

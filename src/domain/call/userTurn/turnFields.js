@@ -1,5 +1,4 @@
-import { HESITATION_PAUSE_MS } from '../../audio/speechTiming.js';
-import { sumDurationsMs } from './segments.js';
+import { HESITATION_PAUSE_MS, sumDurationsMs } from '../../audio/speechTiming.js';
 import { isSentenceUnfinished, UNFINISHED_SENTENCE_EXTENSION_MS } from './unfinishedSentence.js';
 
 /** A transcript has no word times, so inside a segment the words are spread evenly over its speech. */

@@ -1,4 +1,4 @@
-import { createSampleBuffer } from '../../../src/domain/call/sampleBuffer.js';
+import { createSampleBuffer } from '../../../src/domain/audio/sampleBuffer.js';
 
 /** Three chunks of 1 ms, in which each sample's value is its index. */
 function createFilledBuffer() {

@@ -1,4 +1,4 @@
-import { concatenateSamples, convertMsToSamples, convertSamplesToMs } from '../audio/pcm.js';
+import { concatenateSamples, convertMsToSamples, convertSamplesToMs } from './pcm.js';
 
 /** Holds the recent part of a PCM stream. Times count from the first sample appended, as the detector's do. */
 export function createSampleBuffer() {
