@@ -4,7 +4,7 @@ import AppText from './AppText.js';
 import PlayButton from './PlayButton.js';
 
 /** A captioned English phrase with a play button. `children` replaces the plain `text`, to mark words in it. */
-export default function PhraseRow({ caption, text, children }) {
+export default function PhraseRow({ caption, text, children, ...playButtonProps }) {
 	return (
 		<View style={layouts.row}>
 			<View style={layouts.fill}>
@@ -17,7 +17,7 @@ export default function PhraseRow({ caption, text, children }) {
 					</AppText>
 				)}
 			</View>
-			<PlayButton text={text} />
+			<PlayButton text={text} {...playButtonProps} />
 		</View>
 	);
 }
