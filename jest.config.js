@@ -40,7 +40,7 @@ function buildPlatformProject(platform) {
 export default {
 	testTimeout: 120_000,
 	projects: [
-		buildNodeProject('node', ['domain', 'storage', 'functions']),
+		buildNodeProject('node', ['domain', 'utils', 'storage', 'functions']),
 		buildNodeProject('emulators', ['emulators', 'e2e']),
 		buildPlatformProject('ios'),
 		buildPlatformProject('android'),

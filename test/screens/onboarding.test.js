@@ -49,6 +49,18 @@ describe('Onboarding', () => {
 		expect(screen.getByText('Scegli almeno un tipo di call.')).toBeOnTheScreen();
 	});
 
+	it('limits the daily goal to 5 through 30 minutes', async () => {
+		await openOnboarding();
+		await completeProfileSteps();
+
+		await pressText('Indietro');
+
+		expect(screen.getByLabelText('Obiettivo giornaliero').props).toMatchObject({
+			minimumValue: 5,
+			maximumValue: 30,
+		});
+	});
+
 	it('names the configured AI providers on the consent step', async () => {
 		await openOnboarding();
 

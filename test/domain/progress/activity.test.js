@@ -1,0 +1,64 @@
+import { countPracticeMinutes, countStreakDays } from '../../../src/domain/progress/activity.js';
+import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
+
+const TODAY = '2027-01-08';
+const NO_RECORDS = { calls: [], repairSessions: [], drillSessions: [] };
+
+function buildDrillRecords(...startTimes) {
+	return {
+		...NO_RECORDS,
+		drillSessions: startTimes.map((startTime) =>
+			buildDrillSession({ startedAt: new Date(startTime).toISOString() })
+		),
+	};
+}
+
+describe('countStreakDays', () => {
+	it('counts debriefed calls, reviews and drills', () => {
+		const records = {
+			calls: [buildCall({ startedAt: '2027-01-08T08:00:00.000Z' })],
+			repairSessions: [buildRepairSession({ startedAt: '2027-01-07T08:00:00.000Z' })],
+			drillSessions: [buildDrillSession({ startedAt: '2027-01-06T08:00:00.000Z' })],
+		};
+
+		expect(countStreakDays(records, TODAY)).toBe(3);
+	});
+
+	it('ignores a call without a debrief', () => {
+		expect(countStreakDays({ ...NO_RECORDS, calls: [buildCall({ status: 'abandoned' })] }, TODAY)).toBe(0);
+	});
+
+	it('keeps the streak while today has no activity yet', () => {
+		expect(countStreakDays(buildDrillRecords('2027-01-07T10:00', '2027-01-06T10:00'), TODAY)).toBe(2);
+	});
+
+	it('stops at a day without activity', () => {
+		expect(countStreakDays(buildDrillRecords('2027-01-08T10:00', '2027-01-06T10:00'), TODAY)).toBe(1);
+	});
+
+	it('separates days at local midnight', () => {
+		expect(countStreakDays(buildDrillRecords('2027-01-07T23:50', '2027-01-08T00:10'), TODAY)).toBe(2);
+	});
+
+	it('continues across a daylight-saving change', () => {
+		const records = buildDrillRecords('2027-03-27T23:30', '2027-03-28T23:30', '2027-03-29T00:30');
+
+		expect(countStreakDays(records, '2027-03-29')).toBe(3);
+	});
+});
+
+describe('countPracticeMinutes', () => {
+	it('adds the whole minutes of calls, repairs and drills', () => {
+		const records = {
+			calls: [buildCall({ durationSec: 150 })],
+			repairSessions: [buildRepairSession({ durationSec: 45 })],
+			drillSessions: [buildDrillSession({ durationSec: 100 })],
+		};
+
+		expect(countPracticeMinutes(records, TODAY)).toBe(4);
+	});
+
+	it('ignores other days', () => {
+		expect(countPracticeMinutes(buildDrillRecords('2027-01-07T23:59', '2027-01-09T00:00'), TODAY)).toBe(0);
+	});
+});
