@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useEntitlement } from '../context/EntitlementContext.js';
 import { useServices } from '../context/ServicesContext.js';
@@ -12,6 +12,7 @@ import { useProfile } from './useProfile.js';
 
 const DEFAULT_START_TIMEOUT_MS = 10_000;
 const END_OF_ANSWER_TIMEOUT_MS = 1800;
+const REASONS_BY_ERROR_CODE = { 'permission-denied': 'noEntitlement', 'resource-exhausted': 'quotaReached' };
 
 /** Returns why answers cannot be transcribed now: 'offline', 'noEntitlement' or 'noConsent'. Otherwise null. */
 function useSelfCheckReason() {
@@ -34,22 +35,27 @@ function useSelfCheckReason() {
  */
 export function useAnswerCapture() {
 	const { clock, microphone, speech } = useServices();
+	const navigation = useNavigation();
 	const { paidApi } = useEntitlement();
 	const selfCheckReason = useSelfCheckReason();
 	const { level, setLevel } = useMicrophoneLevel();
 	const [status, setStatus] = useState('idle');
 	const activeCaptureRef = useRef(null);
+	const isBackgroundedRef = useRef(false);
 
+	/** Await the result before playing speech: on iOS, output is inaudible until the microphone has closed. */
 	const cancelCapture = useCallback(() => {
 		const capture = activeCaptureRef.current;
 		activeCaptureRef.current = null;
 		capture?.cancel();
 		setStatus('idle');
+		return capture?.result;
 	}, []);
 
 	useFocusEffect(useCallback(() => cancelCapture, [cancelCapture]));
 	useAppStateListener((state) => {
-		if (state === 'background') {
+		isBackgroundedRef.current = state === 'background';
+		if (isBackgroundedRef.current) {
 			cancelCapture();
 		}
 	});
@@ -63,7 +69,7 @@ export function useAnswerCapture() {
 			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(samples) });
 			return text === '' ? { outcome: 'noSpeech' } : { ...answer, transcript: text, selfCheckReason: null };
 		} catch (error) {
-			const reason = error.code === 'resource-exhausted' ? 'quotaReached' : 'transcriptionFailed';
+			const reason = REASONS_BY_ERROR_CODE[error.code] ?? 'transcriptionFailed';
 			return { ...answer, transcript: null, selfCheckReason: reason };
 		}
 	}
@@ -77,7 +83,12 @@ export function useAnswerCapture() {
 		startTimeoutMs = DEFAULT_START_TIMEOUT_MS,
 		endOfAnswerTimeoutMs = END_OF_ANSWER_TIMEOUT_MS,
 	} = {}) {
+		// A caller that starts capture after a spoken prompt can get here after the user has left.
+		if (isBackgroundedRef.current || !navigation.isFocused()) {
+			return { outcome: 'cancelled' };
+		}
 		cancelCapture();
+		setLevel(0);
 		// There is no echo cancellation, so the detector would treat the phone's own speech as the answer.
 		speech.stopUtterance();
 		const capture = startAnswerCapture({
