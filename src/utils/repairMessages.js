@@ -1,5 +1,5 @@
 import { formatLongDate, prefixArticle } from './formatDate.js';
-import { formatCount } from './formatNumber.js';
+import { formatCount, formatNumber } from './formatNumber.js';
 
 const CARDS_PER_MINUTE = 3;
 
@@ -11,6 +11,12 @@ export function describeDueCount(dueCount) {
 
 export function describeReviewDuration(dueCount) {
 	return `Circa ${formatCount(Math.ceil(dueCount / CARDS_PER_MINUTE), 'minuto', 'minuti')}`;
+}
+
+export function describeCarryOver(cardCount) {
+	return cardCount === 1
+		? 'Un’altra frase ti aspetta domani'
+		: `Altre ${formatNumber(cardCount)} frasi ti aspettano da domani`;
 }
 
 /** `nextReviewDate` is null when there is no active card. */

@@ -12,13 +12,22 @@ function compareLocalDates(date, otherDate) {
 	return date < otherDate ? -1 : 1;
 }
 
+function isDue(card, today) {
+	return !card.suspended && card.dueAt <= today && card.lastReviewedOn !== today;
+}
+
 /** Returns the cards left to review on the local date `today`, longest overdue first, within the daily limit. */
 export function getDueCards(cards, today) {
 	const reviewedCount = cards.filter((card) => card.lastReviewedOn === today).length;
 	return cards
-		.filter((card) => !card.suspended && card.dueAt <= today && card.lastReviewedOn !== today)
+		.filter((card) => isDue(card, today))
 		.sort((card, otherCard) => compareLocalDates(card.dueAt, otherCard.dueAt))
 		.slice(0, Math.max(0, DAILY_REVIEW_LIMIT - reviewedCount));
+}
+
+/** Counts the due cards that exceed the daily limit. */
+export function countCarriedOverCards(cards, today) {
+	return cards.filter((card) => isDue(card, today)).length - getDueCards(cards, today).length;
 }
 
 /** Returns the first local date from `today` that has a card to review, or null when no card is active. */

@@ -1,19 +1,8 @@
+import { buildDeletion, buildSave } from '../records/changes.js';
 import { normalizeText } from '../text/normalizer.js';
 import { createSchedule, restartSchedule } from './spacedRepetition.js';
 
 // Each plan is a change list, ordered so that an interrupted write never leaves a card without its mistake.
-
-function buildMistakeChange(mistake, saved) {
-	return { collection: 'mistakes', id: mistake.id, record: { ...mistake, saved } };
-}
-
-function buildCardChange(card) {
-	return { collection: 'repairCards', id: card.id, record: card };
-}
-
-function buildDeletion(collection, id) {
-	return { collection, id, record: null };
-}
 
 function assignMistakeIds(card, mistakeIds) {
 	return { ...card, mistakeIds, mistakeId: mistakeIds.at(-1) };
@@ -37,7 +26,7 @@ function planMistakeDetachment(mistake, cards) {
 	if (remainingIds.length === 0) {
 		return [buildDeletion('repairCards', card.id)];
 	}
-	return [buildCardChange(assignMistakeIds(card, remainingIds))];
+	return [buildSave('repairCards', assignMistakeIds(card, remainingIds))];
 }
 
 /**
@@ -64,14 +53,14 @@ export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createI
 		changedCardsByPhrase.set(normalizedNative, attachMistake(card, mistake, allMistakes));
 	}
 	return [
-		...mistakesToSave.map((mistake) => buildMistakeChange(mistake, true)),
-		...Array.from(changedCardsByPhrase.values(), buildCardChange),
+		...mistakesToSave.map((mistake) => buildSave('mistakes', { ...mistake, saved: true })),
+		...Array.from(changedCardsByPhrase.values(), (card) => buildSave('repairCards', card)),
 	];
 }
 
 /** Stores `mistake` as not saved. Its card is deleted unless another mistake shares it. */
 export function planMistakeUnsave({ mistake, cards }) {
-	return [...planMistakeDetachment(mistake, cards), buildMistakeChange(mistake, false)];
+	return [...planMistakeDetachment(mistake, cards), buildSave('mistakes', { ...mistake, saved: false })];
 }
 
 /** Deletes `mistake`. Its card is deleted unless another mistake shares it. */
@@ -83,7 +72,7 @@ export function planMistakeDeletion({ mistake, cards }) {
 export function planCardDeletion({ card, mistakes }) {
 	const cardMistakes = mistakes.filter((mistake) => card.mistakeIds.includes(mistake.id));
 	return [
-		...cardMistakes.map((mistake) => buildMistakeChange(mistake, false)),
+		...cardMistakes.map((mistake) => buildSave('mistakes', { ...mistake, saved: false })),
 		buildDeletion('repairCards', card.id),
 	];
 }

@@ -49,14 +49,17 @@ function applyGrade(card, grade) {
 	}
 }
 
+export function getNextIntervalDays(card, grade) {
+	return Math.min(MAX_INTERVAL_DAYS, applyGrade(card, grade).intervalDays);
+}
+
 /** Returns `card` after a review with `grade` at the Date `now`. */
 export function scheduleReview(card, grade, now) {
 	const today = getLocalDate(now);
-	const schedule = applyGrade(card, grade);
-	const intervalDays = Math.min(MAX_INTERVAL_DAYS, schedule.intervalDays);
+	const intervalDays = getNextIntervalDays(card, grade);
 	return {
 		...card,
-		...schedule,
+		...applyGrade(card, grade),
 		intervalDays,
 		dueAt: addDays(today, intervalDays),
 		lastGrade: grade,

@@ -36,7 +36,7 @@ export default function HomeScreen() {
 			{getUpcomingRehearsals(rehearsals, today).map((rehearsal) => (
 				<RehearsalCard key={rehearsal.id} rehearsal={rehearsal} today={today} />
 			))}
-			<DueRepairsRow today={today} />
+			<DueRepairsRow />
 			<SectionTitle title="Allenamenti rapidi" />
 			<DrillTiles />
 			{calls.length > 0 && <LatestCallSection calls={calls} />}

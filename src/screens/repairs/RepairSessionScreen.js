@@ -1,4 +1,71 @@
-// UNBUILT
-export default function RepairSessionScreen() {
-	return null;
+import { useWindowDimensions } from 'react-native';
+import GradePicker from '../../components/repairs/GradePicker.js';
+import PromptActions from '../../components/repairs/PromptActions.js';
+import RepairPrompt from '../../components/repairs/RepairPrompt.js';
+import RepairResult from '../../components/repairs/RepairResult.js';
+import RepairSummary from '../../components/repairs/RepairSummary.js';
+import AppButton from '../../components/ui/AppButton.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import StatusScreen from '../../components/ui/StatusScreen.js';
+import StepBar from '../../components/ui/StepBar.js';
+import { useAnswerCapture } from '../../hooks/useAnswerCapture.js';
+import { useRepairSession } from '../../hooks/useRepairSession.js';
+
+// Above this the grades need two rows, and scroll with the content instead of covering it.
+const MAX_PINNED_GRADES_FONT_SCALE = 1.15;
+
+export default function RepairSessionScreen({ route }) {
+	const mistakeIds = route.params?.mistakeIds;
+	const isPractice = mistakeIds !== undefined;
+	const { reviews, review, reviewIndex, ...session } = useRepairSession(mistakeIds);
+	const answerCapture = useAnswerCapture();
+	const hasLargeText = useWindowDimensions().fontScale > MAX_PINNED_GRADES_FONT_SCALE;
+
+	if (reviews.length === 0) {
+		return (
+			<StatusScreen
+				icon="checkmark-done"
+				tone="success"
+				title="Niente da ripassare"
+				description="Per ora non ci sono frasi da ridire."
+				dismissLabel="Torna indietro"
+			/>
+		);
+	}
+	if (review === null) {
+		return <RepairSummary reviews={reviews} isPractice={isPractice} />;
+	}
+
+	const header = <StepBar exitType="close" stepNumber={reviewIndex + 1} stepCount={reviews.length} />;
+	if (review.answer === null) {
+		const promptActions = (
+			<PromptActions
+				answerCapture={answerCapture}
+				onAnswer={session.submitAnswer}
+				onSkip={session.skipAnswer}
+			/>
+		);
+		return (
+			<ScrollScreen header={header} footer={promptActions} contentKey="prompt">
+				<RepairPrompt mistake={review.mistake} isCapturing={answerCapture.status !== 'idle'} />
+			</ScrollScreen>
+		);
+	}
+
+	const gradePicker = (
+		<GradePicker review={review} hasTwoColumns={hasLargeText} onSelect={session.selectGrade} />
+	);
+	const resultActions = (
+		<>
+			{!hasLargeText && gradePicker}
+			<AppButton label="Avanti" isDisabled={review.grade === null} onPress={session.advanceSession} />
+			{isPractice && <AppButton label="Riprova" variant="text" onPress={session.retryReview} />}
+		</>
+	);
+	return (
+		<ScrollScreen header={header} footer={resultActions} contentKey="result">
+			<RepairResult mistake={review.mistake} answer={review.answer} />
+			{hasLargeText && gradePicker}
+		</ScrollScreen>
+	);
 }

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import Divider from '../ui/Divider.js';
+import MarkedPhrase from '../ui/MarkedPhrase.js';
+import PhraseRow from '../ui/PhraseRow.js';
+
+/** Compares the native phrase with `transcript` or, without one, with what was said in the call. */
+export default function CorrectionCard({ mistake, transcript, shouldAutoPlay }) {
+	const nativeVariant = useIsCompactLayout() ? 'label' : 'heading';
+	const correction = diffPhrases(mistake.said, mistake.native);
+	const { saidParts, nativeParts } = transcript ? diffPhrases(transcript, mistake.native) : correction;
+	const hasDifference = [...saidParts, ...nativeParts].some((part) => part.isChanged);
+
+	return (
+		<Card>
+			<PhraseRow caption="Un madrelingua direbbe" text={mistake.native} shouldAutoPlay={shouldAutoPlay}>
+				<MarkedPhrase
+					parts={hasDifference ? nativeParts : correction.nativeParts}
+					mark="added"
+					variant={nativeVariant}
+				/>
+			</PhraseRow>
+			<Divider />
+			<View>
+				<AppText variant="caption" color="textMuted">
+					{transcript ? 'Abbiamo sentito' : 'In call avevi detto'}
+				</AppText>
+				<MarkedPhrase parts={saidParts} mark="removed" />
+			</View>
+			<AppText variant="secondary" color="textMuted">
+				{mistake.explanationIt}
+			</AppText>
+		</Card>
+	);
+}

@@ -1,0 +1,43 @@
+import { createSearchMatcher } from '../text/phraseSearch.js';
+import { countCarriedOverCards, getDueCards, getNextReviewDate } from './dueQueue.js';
+
+// An item is `{ card, mistake }`: a card's schedule with the text that it reviews.
+
+function compareNewestFirst({ mistake }, { mistake: otherMistake }) {
+	if (mistake.createdAt === otherMistake.createdAt) {
+		return mistake.native < otherMistake.native ? -1 : 1;
+	}
+	return mistake.createdAt > otherMistake.createdAt ? -1 : 1;
+}
+
+/** Pairs each card with its newest stored mistake. A card whose mistakes are all missing is omitted. */
+function buildItems(cards, mistakesById) {
+	return cards
+		.map((card) => ({
+			card,
+			mistake: mistakesById.get(card.mistakeIds.findLast((id) => mistakesById.has(id))),
+		}))
+		.filter((item) => item.mistake !== undefined);
+}
+
+export function buildRepairQueue({ cards, mistakes, today }) {
+	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
+	const items = buildItems(cards, mistakesById);
+	const reviewableCards = items.map((item) => item.card);
+
+	return {
+		items,
+		dueItems: buildItems(getDueCards(reviewableCards, today), mistakesById),
+		carriedOverCount: countCarriedOverCards(reviewableCards, today),
+		nextReviewDate: getNextReviewDate(reviewableCards, today),
+	};
+}
+
+export function searchRepairItems(items, query) {
+	const isMatch = createSearchMatcher(query);
+	return items.filter(({ mistake }) => isMatch(`${mistake.native} ${mistake.intentIt} ${mistake.said}`));
+}
+
+export function sortRepairItems(items) {
+	return [...items].sort(compareNewestFirst);
+}

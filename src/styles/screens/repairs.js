@@ -1,0 +1,42 @@
+import { layouts } from '../layouts.js';
+import { createStyleHook } from '../styleHook.js';
+import { FONTS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens.js';
+
+export const useRepairStyles = createStyleHook((colors) => ({
+	list: { paddingHorizontal: SPACING.page, paddingTop: SPACING.sm, paddingBottom: SPACING.page },
+	listHeader: { ...layouts.stack, marginBottom: SPACING.md },
+	dueCard: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADIUS.hero },
+	dueCardText: { ...layouts.textStack, flex: 1 },
+	dueCardIcon: { opacity: 0.3 },
+	nothingDueCard: { padding: SPACING.md },
+	searchField: {
+		...layouts.tightRow,
+		paddingLeft: SPACING.md,
+		borderRadius: RADIUS.control,
+		backgroundColor: colors.card,
+	},
+	searchInput: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: SIZES.touchTarget,
+		color: colors.text,
+		fontFamily: FONTS.regular,
+		fontSize: TYPOGRAPHY.body.fontSize,
+	},
+	phraseButton: { ...layouts.row, flex: 1, paddingVertical: SPACING.md },
+	prompt: { ...layouts.stack, flexGrow: 1 },
+	// A long context line would push the intent out of view.
+	compactPrompt: { flexDirection: 'column-reverse' },
+	intent: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, paddingVertical: SPACING.sm },
+	grades: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 6 },
+	gradeTile: {
+		...layouts.centered,
+		flexGrow: 1,
+		flexBasis: '20%',
+		minHeight: SIZES.button,
+		paddingHorizontal: 0,
+		paddingVertical: SPACING.sm,
+		borderRadius: RADIUS.control,
+	},
+	halfWidthTile: { flexBasis: '40%' },
+}));
