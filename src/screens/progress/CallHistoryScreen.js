@@ -1,4 +1,55 @@
-// UNBUILT
+import { useMemo } from 'react';
+import { SectionList } from 'react-native';
+import CallHistoryRow from '../../components/progress/CallHistoryRow.js';
+import GroupTitle from '../../components/ui/GroupTitle.js';
+import ScreenFrame from '../../components/ui/ScreenFrame.js';
+import TopBar from '../../components/ui/TopBar.js';
+import { sortCalls } from '../../domain/debrief/callRecords.js';
+import { groupCallsByDate } from '../../domain/progress/callGroups.js';
+import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useToday } from '../../hooks/useClockValue.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { progressStyles as styles } from '../../styles/screens/progress.js';
+import { SPACING } from '../../styles/tokens.js';
+import { formatRelativeDate, formatWeekdayDate } from '../../utils/formatDate.js';
+
+// SectionList counts each section's header and footer as items, so its default of 10 fills half a screen.
+const INITIAL_ITEM_COUNT = 24;
+
+function buildSections(calls) {
+	return groupCallsByDate(sortCalls(calls).reverse()).map((group) => ({
+		key: group.date,
+		data: group.calls,
+	}));
+}
+
+function formatSectionDate(date, today) {
+	const [year] = date.split('-');
+	return today.startsWith(year) ? formatRelativeDate(date, today) : `${formatWeekdayDate(date)} ${year}`;
+}
+
+function renderCall({ item, index, section }) {
+	return <CallHistoryRow call={item} index={index} itemCount={section.data.length} />;
+}
+
 export default function CallHistoryScreen() {
-	return null;
+	const today = useToday();
+	const bottomInset = useBottomInset();
+	const calls = useRecords('calls');
+	const sections = useMemo(() => buildSections(calls), [calls]);
+
+	return (
+		<ScreenFrame header={<TopBar title="Le tue call" />}>
+			<SectionList
+				sections={sections}
+				renderItem={renderCall}
+				renderSectionHeader={({ section }) => (
+					<GroupTitle title={formatSectionDate(section.key, today)} style={styles.historyDate} />
+				)}
+				initialNumToRender={INITIAL_ITEM_COUNT}
+				stickySectionHeadersEnabled={false}
+				contentContainerStyle={[styles.historyList, { paddingBottom: bottomInset + SPACING.page }]}
+			/>
+		</ScreenFrame>
+	);
 }

@@ -1,4 +1,56 @@
-// UNBUILT
-export default function ProgressScreen() {
-	return null;
+import { useState } from 'react';
+import { View } from 'react-native';
+import DifficultySection from '../../components/progress/DifficultySection.js';
+import MetricCharts from '../../components/progress/MetricCharts.js';
+import MistakeCategorySection from '../../components/progress/MistakeCategorySection.js';
+import ProgressIntroduction from '../../components/progress/ProgressIntroduction.js';
+import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
+import { getScoredCalls } from '../../domain/debrief/callRecords.js';
+import { useToday } from '../../hooks/useClockValue.js';
+import { useProfile } from '../../hooks/useProfile.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { progressStyles as styles } from '../../styles/screens/progress.js';
+
+const PERIOD_OPTIONS = [7, 30, 90].map((dayCount) => ({ value: dayCount, label: `${dayCount} giorni` }));
+const DEFAULT_DAY_COUNT = 30;
+
+export default function ProgressScreen({ navigation }) {
+	const today = useToday();
+	const { profile } = useProfile();
+	const calls = useRecords('calls');
+	const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+	const period = { today, dayCount };
+	const hasScoredCalls = getScoredCalls(calls).length > 0;
+
+	return (
+		<ScrollScreen>
+			<View style={styles.header}>
+				<AppText role="heading" variant="title">
+					Progressi
+				</AppText>
+				{calls.length > 0 && (
+					<AppButton
+						label="Tutte le call"
+						variant="text"
+						onPress={() => navigation.navigate('CallHistory')}
+						style={styles.historyLink}
+					/>
+				)}
+			</View>
+			{hasScoredCalls ? (
+				<>
+					<SegmentedTabs options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+					{/* The key clears the selected points and replays the reveal animation. */}
+					<MetricCharts key={dayCount} calls={calls} period={period} />
+				</>
+			) : (
+				<ProgressIntroduction />
+			)}
+			{profile && <DifficultySection profile={profile} />}
+			{hasScoredCalls && <MistakeCategorySection period={period} />}
+		</ScrollScreen>
+	);
 }

@@ -1,0 +1,56 @@
+import { buildSave } from '../../../src/domain/records/changes.js';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units.js';
+import { buildCall } from '../../../test/support/recordBuilders.js';
+import { LONG_SCENARIO_FIELDS } from '../longText.js';
+
+function planCall(id, ageMs, overrides) {
+	const startedAt = new Date(Date.now() - ageMs).toISOString();
+	return buildSave('calls', buildCall({ id, startedAt, ...overrides }));
+}
+
+export async function captureProgress(app) {
+	await app.logIn('subscriber');
+	await app.pressText('Progressi');
+	await app.waitForText(/^Parole al minuto:/);
+	await app.captureScreenshot('progress');
+
+	await app.pressText('7 giorni');
+	await app.pressText(/^Parole al minuto:/);
+	await app.captureScreenshot('progress-selected-point');
+
+	await app.pressText('90 giorni');
+	await app.captureScreenshot('progress-90-days');
+
+	await app.scrollToText('Difficoltà per tipo di call');
+	await app.captureScreenshot('progress-categories');
+}
+
+export async function captureSparseProgress(app) {
+	await app.logIn('newSubscriber');
+	await app.pressText('Progressi');
+	await app.captureScreenshot('progress-empty');
+
+	await app.logIn('newSubscriber', [planCall('only-call', 10 * DAY_MS)]);
+	await app.pressText('Progressi');
+	await app.captureScreenshot('progress-single-point');
+
+	await app.pressText('7 giorni');
+	await app.captureScreenshot('progress-empty-period');
+}
+
+export async function captureCallHistory(app) {
+	const title = app.hasLongText ? LONG_SCENARIO_FIELDS.title : 'Pitch al CFO';
+	await app.logIn('subscriber', [
+		planCall('processing-call', 90 * MINUTE_MS, { status: 'processing', callType: 'pitch', title }),
+		planCall('abandoned-call', DAY_MS, {
+			status: 'abandoned',
+			callType: 'objection',
+			title: '«Non c’è budget»',
+			durationSec: 48,
+		}),
+		planCall('failed-call', 2 * DAY_MS, { status: 'failed', durationSec: 75 }),
+	]);
+	await app.pressText('Progressi');
+	await app.pressText('Tutte le call');
+	await app.captureScreenshot('call-history');
+}

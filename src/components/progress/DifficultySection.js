@@ -1,0 +1,33 @@
+import { CALL_TYPES } from '../../../constants/callTypes.js';
+import { getDifficulty, MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import DifficultyMeter from '../metrics/DifficultyMeter.js';
+import IconBadge from '../ui/IconBadge.js';
+import ListGroup from '../ui/ListGroup.js';
+import SectionTitle from '../ui/SectionTitle.js';
+import MeterRow from './MeterRow.js';
+
+export default function DifficultySection({ profile }) {
+	const difficulties = useRecords('difficulties');
+
+	return (
+		<>
+			<SectionTitle title="Difficoltà per tipo di call" />
+			<ListGroup>
+				{Object.entries(CALL_TYPES).map(([callType, { label, icon, tone }]) => {
+					const { level } = getDifficulty({ difficulties, callType, profile });
+					return (
+						<MeterRow
+							key={callType}
+							leading={<IconBadge icon={icon} tone={tone} />}
+							label={label}
+							valueText={`Livello ${level} di ${MAX_DIFFICULTY}`}
+						>
+							<DifficultyMeter level={level} tone={tone} />
+						</MeterRow>
+					);
+				})}
+			</ListGroup>
+		</>
+	);
+}

@@ -1,0 +1,29 @@
+import { buildDailySeries } from '../../domain/progress/dailySeries.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
+import { CHART_METRICS } from './chartMetrics.js';
+import MetricChartCard from './MetricChartCard.js';
+import NoCallsCard from './NoCallsCard.js';
+
+export default function MetricCharts({ calls, period }) {
+	const series = buildDailySeries(calls, period);
+
+	if (series.length === 0) {
+		return (
+			<NoCallsCard
+				icon="calendar-clear"
+				title={`Nessun dato negli ultimi ${period.dayCount} giorni`}
+				description="I grafici ripartono dal tuo prossimo debrief."
+			/>
+		);
+	}
+	return (
+		<>
+			{series.length === 1 && (
+				<NoticeBanner icon="trending-up" message="Con un altro giorno di call vedrai l’andamento." />
+			)}
+			{CHART_METRICS.map((metric) => (
+				<MetricChartCard key={metric.name} metric={metric} series={series} period={period} />
+			))}
+		</>
+	);
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { layouts } from '../layouts.js';
+import { SPACING } from '../tokens.js';
+
+export const CHART_HEIGHT = 128;
+
+/** The space around a chart's plot area, for the axis labels and the point markers. */
+export const CHART_INSETS = { top: 10, right: 10, bottom: 24, left: 32 };
+
+export const progressStyles = StyleSheet.create({
+	header: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0 },
+	historyLink: { marginVertical: -5, paddingHorizontal: 0 },
+	chartCard: { gap: SPACING.xs, paddingBottom: SPACING.md },
+	chartValueRow: { ...layouts.spreadRow, gap: SPACING.sm },
+	chart: { height: CHART_HEIGHT },
+	chartReveal: { position: 'absolute', height: CHART_HEIGHT, overflow: 'hidden' },
+	meterRow: { ...layouts.row, paddingVertical: SPACING.md },
+	meterLabels: { ...layouts.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
+	categoryCard: { gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+	historyList: { paddingHorizontal: SPACING.page },
+	historyDate: { marginVertical: SPACING.md },
+});
