@@ -11,6 +11,7 @@ export default function MarkedText({ mark, children }) {
 
 const useMarkStyles = createStyleHook((colors) => ({
 	removed: { color: colors.danger, backgroundColor: colors.dangerTint, textDecorationLine: 'line-through' },
+	incomplete: { color: colors.danger, textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
 	added: { color: colors.success, backgroundColor: colors.successTint, textDecorationLine: 'underline' },
 	hesitation: { color: colors.warning, backgroundColor: colors.warningTint, fontFamily: FONTS.semibold },
 }));
