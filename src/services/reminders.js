@@ -19,8 +19,9 @@ async function createChannel() {
 	}
 }
 
-function getPermissionStatus({ granted, canAskAgain }) {
-	if (granted) {
+// On Android 13, `granted` reflects only the runtime permission. `status` also reflects disabled notifications.
+function getPermissionStatus({ status, canAskAgain }) {
+	if (status === 'granted') {
 		return 'granted';
 	}
 	return canAskAgain ? 'undetermined' : 'denied';
@@ -43,8 +44,8 @@ export function createReminders() {
 		getPermission: async () => getPermissionStatus(await Notifications.getPermissionsAsync()),
 		async requestPermission() {
 			await createChannel();
-			const { granted } = await Notifications.requestPermissionsAsync();
-			return granted ? 'granted' : 'denied';
+			const { status } = await Notifications.requestPermissionsAsync();
+			return status === 'granted' ? 'granted' : 'denied';
 		},
 		scheduleDailyReminder: ({ hour, minute, ...reminder }) =>
 			scheduleWithTrigger(reminder, { type: 'daily', hour, minute }),

@@ -1,4 +1,45 @@
-// UNBUILT
+import ReminderPreview from '../../components/settings/ReminderPreview.js';
+import TimeWheel from '../../components/settings/TimeWheel.js';
+import AppButton from '../../components/ui/AppButton.js';
+import ErrorBanner from '../../components/ui/ErrorBanner.js';
+import GroupTitle from '../../components/ui/GroupTitle.js';
+import IconBadge from '../../components/ui/IconBadge.js';
+import ListGroup from '../../components/ui/ListGroup.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import ToggleRow from '../../components/ui/ToggleRow.js';
+import TopBar from '../../components/ui/TopBar.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useReminderSettings } from '../../hooks/useReminderSettings.js';
+
 export default function ReminderSettingsScreen() {
-	return null;
+	const { linking } = useServices();
+	const { isEnabled, isBlocked, reminderTime, setEnabled, setReminderTime } = useReminderSettings();
+
+	return (
+		<ScrollScreen
+			header={<TopBar title="Promemoria" />}
+			footer={isBlocked && <AppButton label="Apri impostazioni" onPress={() => linking.openSettings()} />}
+		>
+			<ListGroup>
+				<ToggleRow
+					leading={<IconBadge icon="notifications" tone="warning" />}
+					title="Avvisami ogni giorno"
+					description="Una notifica che apre i ripassi"
+					isOn={isEnabled}
+					onChange={setEnabled}
+				/>
+			</ListGroup>
+			{isBlocked && (
+				<ErrorBanner message="Le notifiche di Sciolto sono disattivate. Consentile nelle impostazioni del telefono, poi torna qui." />
+			)}
+			{isEnabled && (
+				<>
+					<GroupTitle title="A che ora?" />
+					<TimeWheel time={reminderTime} onChange={setReminderTime} />
+				</>
+			)}
+			<GroupTitle title="Anteprima" />
+			<ReminderPreview time={reminderTime} />
+		</ScrollScreen>
+	);
 }

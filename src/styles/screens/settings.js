@@ -16,16 +16,14 @@ export const useSettingsStyles = createStyleHook((colors) => ({
 		borderColor: colors.divider,
 		borderRadius: RADIUS.badge,
 	},
-	timePicker: {
-		flex: 1,
-		minHeight: SIZES.button,
-		borderWidth: 0,
+	timePicker: { minHeight: SIZES.button, borderWidth: 0, textAlign: 'center' },
+	timePickerText: {
 		backgroundColor: colors.card,
 		color: colors.text,
+		fontFamily: FONTS.semibold,
+		fontSize: 22,
 	},
-	timePickerText: { color: colors.text, fontFamily: FONTS.semibold, fontSize: 22 },
 	appIdentity: { ...layouts.centered, gap: SPACING.sm, paddingVertical: SPACING.page },
-	legalSection: { ...layouts.tightStack, marginTop: SPACING.xs },
 }));
 
 export const useThemePreviewStyles = createStyleHook((colors) => ({
