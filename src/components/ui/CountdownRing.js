@@ -3,14 +3,17 @@ import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-r
 import { useServices } from '../../context/ServicesContext.js';
 import Ring from './Ring.js';
 
-/** A ring that is empty at `deadlineMs` (epoch) and full `durationMs` before. It stays full while `deadlineMs` is null. */
-export default function CountdownRing({ deadlineMs, durationMs, ...ringProps }) {
+/**
+ * A ring that is empty at `deadlineMs` (epoch) and full `durationMs` before.
+ * While `deadlineMs` is null it stays at `heldProgress`, from 0 to 1.
+ */
+export default function CountdownRing({ deadlineMs, durationMs, heldProgress = 1, ...ringProps }) {
 	const { clock } = useServices();
 	const animatedProgress = useSharedValue(1);
 
 	useEffect(() => {
 		if (deadlineMs === null) {
-			animatedProgress.set(1);
+			animatedProgress.set(heldProgress);
 			return;
 		}
 		const remainingMs = Math.max(0, deadlineMs - clock.now());
@@ -19,7 +22,7 @@ export default function CountdownRing({ deadlineMs, durationMs, ...ringProps }) 
 		animatedProgress.set(
 			withTiming(0, { duration: remainingMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never })
 		);
-	}, [animatedProgress, clock, deadlineMs, durationMs]);
+	}, [animatedProgress, clock, deadlineMs, durationMs, heldProgress]);
 
 	return <Ring animatedProgress={animatedProgress} {...ringProps} />;
 }
