@@ -22,6 +22,7 @@ export function createFakeBilling({ clock, storage, createId }) {
 	const finishedReceipts = [];
 	let purchaseOutcome = 'purchased';
 	let isStoreAvailable = true;
+	let offersDelayMs = 0;
 	let pendingPlanId = null;
 	let purchaseCount = 0;
 
@@ -57,6 +58,9 @@ export function createFakeBilling({ clock, storage, createId }) {
 
 	return {
 		async getOffers() {
+			if (offersDelayMs > 0) {
+				await waitForDelay(clock, offersDelayMs);
+			}
 			const trialDays = (await queryReceipt()) ? 0 : TRIAL_DAYS;
 			return OFFERS.map((offer) => ({ ...offer, trialDays }));
 		},
@@ -91,6 +95,9 @@ export function createFakeBilling({ clock, storage, createId }) {
 		/** `outcome` is 'purchased', 'cancelled', 'pending', 'failed' or 'delayed', and applies until it is set again. */
 		setPurchaseOutcome(outcome) {
 			purchaseOutcome = outcome;
+		},
+		setOffersDelay(delayMs) {
+			offersDelayMs = delayMs;
 		},
 		setStoreAvailable(isAvailable) {
 			isStoreAvailable = isAvailable;

@@ -12,7 +12,10 @@ import { useSession } from './SessionContext.js';
 
 const EntitlementContext = createContext(null);
 
-/** Verifies at launch, in the foreground and when the network returns. After a failure the cache applies. */
+/**
+ * Verifies at launch, in the foreground, when the network returns and when the store reports a purchase.
+ * After a failure the cache applies.
+ */
 export function EntitlementProvider({ children }) {
 	const { billing, clock } = useServices();
 	const { api, store } = useSession().account;
@@ -21,21 +24,26 @@ export function EntitlementProvider({ children }) {
 	const accessStatus = useClockValue((nowMs) => getAccessStatus(entitlement, nowMs), MINUTE_MS);
 	const isOnline = useIsOnline();
 	const refresh = useAsyncAction(manager.refreshEntitlement);
+	const purchaseUpdate = useAsyncAction(manager.verifyReceipt);
 	const handleOnline = useEffectEvent(refresh.runAction);
+	const handlePurchaseUpdate = useEffectEvent(purchaseUpdate.runAction);
 
 	useEffect(() => {
 		if (isOnline) {
 			handleOnline();
 		}
 	}, [isOnline]);
+	useEffect(() => billing.subscribeToPurchases((receipt) => handlePurchaseUpdate({ receipt })), [billing]);
 	useForegroundListener(refresh.runAction);
 
 	const value = {
 		entitlement,
 		accessStatus,
-		isRefreshing: refresh.isPending,
+		isRefreshing: refresh.isPending || purchaseUpdate.isPending,
+		refreshError: refresh.error,
 		refreshEntitlement: refresh.runAction,
 		verifyReceipt: manager.verifyReceipt,
+		purchasePlan: manager.purchasePlan,
 		paidApi: manager.paidApi,
 	};
 	return <EntitlementContext value={value}>{children}</EntitlementContext>;

@@ -1,0 +1,96 @@
+import { DAY_MS } from '../../../src/domain/time/units.js';
+
+const TRIAL_BUTTON = 'Inizia la prova gratuita';
+
+function setVerificationFault(app, fault) {
+	return app.callService('transport', 'setFault', 'verifyEntitlement', fault);
+}
+
+async function openPaywall(app, loginName = 'nonSubscriber') {
+	await app.logIn(loginName);
+	await app.pressText('Inizia una call');
+	await app.waitForText('Annuale');
+}
+
+async function startTrial(app, purchaseOutcome) {
+	await app.callService('billing', 'setPurchaseOutcome', purchaseOutcome);
+	await app.pressText(TRIAL_BUTTON);
+}
+
+export async function capturePurchase(app) {
+	await openPaywall(app);
+	await app.captureScreenshot('paywall');
+
+	await startTrial(app, 'cancelled');
+	await app.captureScreenshot('paywall-cancelled');
+
+	await startTrial(app, 'failed');
+	await app.captureScreenshot('paywall-error');
+
+	await startTrial(app, 'pending');
+	await app.captureScreenshot('paywall-pending');
+
+	await app.pressText('Torna ai piani');
+	await setVerificationFault(app, { code: 'unavailable' });
+	await startTrial(app, 'purchased');
+	await app.captureScreenshot('paywall-verifying');
+
+	await app.advanceClock(30_000);
+	await app.waitForText('Riprova');
+	await app.captureScreenshot('paywall-verification-slow');
+}
+
+export async function captureRestore(app) {
+	await openPaywall(app, 'expiredSubscriber');
+	await app.captureScreenshot('paywall-no-trial');
+
+	await app.pressText('Ripristina acquisti');
+	await app.waitForText(/^Nessun abbonamento attivo/);
+	await app.captureScreenshot('paywall-nothing-to-restore');
+
+	await setVerificationFault(app, {
+		code: 'failed-precondition',
+		details: { reason: 'subscriptionBoundElsewhere' },
+	});
+	await app.pressText('Ripristina acquisti');
+	await app.captureScreenshot('paywall-transfer');
+}
+
+export async function captureStoreOutage(app) {
+	await app.logIn('nonSubscriber');
+	await app.callService('billing', 'setStoreAvailable', false);
+	await app.pressText('Inizia una call');
+	await app.waitForText('Lo store non è disponibile');
+	await app.captureScreenshot('paywall-store-unavailable');
+
+	await app.callService('billing', 'setOffersDelay', 15_000);
+	await app.pressText('Riprova');
+	await app.captureScreenshot('paywall-loading');
+}
+
+export async function captureSubscription(app) {
+	await app.logIn('newSubscriber');
+	await app.advanceClock(6 * DAY_MS);
+	await app.waitForText(/^La prova gratuita finisce/);
+	await app.captureScreenshot('home-trial-ending');
+
+	await app.pressText(/^La prova gratuita finisce/);
+	await app.waitForText('Prova gratuita');
+	await app.captureScreenshot('settings-subscription');
+
+	await setVerificationFault(app, { code: 'unavailable' });
+	await app.advanceClock(2 * DAY_MS);
+	await app.captureScreenshot('settings-subscription-unverified');
+
+	await setVerificationFault(app, { delayMs: 20_000 });
+	await app.pressText('Indietro');
+	await app.pressText('Inizia una call');
+	await app.captureScreenshot('entitlement-checking');
+}
+
+export async function captureExpiredSubscription(app) {
+	await app.logIn('expiredSubscriber');
+	await app.pressText('Impostazioni');
+	await app.pressText('Abbonamento');
+	await app.captureScreenshot('settings-subscription-expired');
+}

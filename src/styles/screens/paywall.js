@@ -1,0 +1,18 @@
+import { layouts } from '../layouts.js';
+import { createStyleHook } from '../styleHook.js';
+import { RADIUS, SIZES, SPACING } from '../tokens.js';
+
+const CONNECTOR_WIDTH = 2;
+
+export const usePaywallStyles = createStyleHook((colors) => ({
+	featureRow: { flexDirection: 'row', gap: SPACING.md },
+	featureRail: { alignItems: 'center' },
+	featureGap: { flexGrow: 1, width: CONNECTOR_WIDTH, minHeight: SPACING.lg },
+	timelineConnector: { backgroundColor: colors.divider },
+	featureText: { ...layouts.row, flex: 1, alignSelf: 'flex-start', minHeight: SIZES.touchTarget },
+	plans: { gap: 10, marginVertical: SPACING.sm },
+	planPrice: { alignItems: 'flex-end' },
+	stackedPlanPrice: { ...layouts.wrappingRow, alignItems: 'baseline', rowGap: 0 },
+	links: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0 },
+	statusCard: { gap: SPACING.sm, padding: SPACING.page, borderRadius: RADIUS.hero },
+}));
