@@ -1,4 +1,5 @@
 import { planDebrief, planMistakeDismissal } from '../domain/debrief/debriefChanges.js';
+import { planMistakeSaves, planMistakeUnsave } from '../domain/repairs/repairCards.js';
 
 /** Returns the stored records that scoring the call `callId` depends on. */
 export function readCallRecords(store, callId) {
@@ -33,5 +34,15 @@ export function dismissMistake({ store, clock, mistake }) {
 	const now = new Date(clock.now());
 	return store.applyChanges(
 		planMistakeDismissal({ ...readCallRecords(store, mistake.callId), mistake, now })
+	);
+}
+
+export function setMistakeSaved({ store, clock, random, mistake, isSaved }) {
+	const { mistakes, cards } = readCallRecords(store, mistake.callId).records;
+	const now = new Date(clock.now());
+	return store.applyChanges(
+		isSaved
+			? planMistakeSaves({ mistakesToSave: [mistake], mistakes, cards, now, createId: random.createId })
+			: planMistakeUnsave({ mistake, cards })
 	);
 }

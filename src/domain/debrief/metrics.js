@@ -7,14 +7,22 @@ function calculateRatePerMinute(count, durationMs) {
 	return durationMs === 0 ? 0 : (count * MINUTE_MS) / durationMs;
 }
 
+export function getUserTurns(turns) {
+	return turns.filter((turn) => turn.speaker === 'user');
+}
+
+export function sumSpeakingMs(turns) {
+	return calculateSum(turns.map((turn) => turn.speakingMs));
+}
+
 export function countHesitations({ text, pauseCount }) {
 	return countFillers(text) + pauseCount;
 }
 
 /** Rates are per minute of the user's speaking time. Each silence prompt is one hesitation. */
 export function calculateMetrics({ turns, silencePromptCount }) {
-	const userTurns = turns.filter((turn) => turn.speaker === 'user');
-	const speakingMs = calculateSum(userTurns.map((turn) => turn.speakingMs));
+	const userTurns = getUserTurns(turns);
+	const speakingMs = sumSpeakingMs(userTurns);
 	const wordCount = calculateSum(userTurns.map((turn) => countWords(turn.text)));
 	const hesitations = calculateSum(userTurns.map(countHesitations)) + silencePromptCount;
 	const latenciesMs = userTurns.map((turn) => turn.latencyMs).filter((latencyMs) => latencyMs !== null);

@@ -1,3 +1,4 @@
+export const MAX_SCORE = 100;
 export const MAX_POINTS = { goal: 40, accuracy: 30, fluency: 30 };
 export const TARGET_WPM_RANGE = { min: 110, max: 150 };
 

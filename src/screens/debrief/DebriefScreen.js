@@ -1,4 +1,40 @@
-// UNBUILT
-export default function DebriefScreen() {
-	return null;
+import DebriefSkeleton from '../../components/debrief/DebriefSkeleton.js';
+import AppButton from '../../components/ui/AppButton.js';
+import StatusScreen from '../../components/ui/StatusScreen.js';
+import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
+import { useCallDetail } from '../../hooks/useCallDetail.js';
+import { useDebriefReadMarker } from '../../hooks/useDebriefReadMarker.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import FinishedDebriefView from './FinishedDebriefView.js';
+import PendingDebriefView from './PendingDebriefView.js';
+import ShortCallView from './ShortCallView.js';
+
+export default function DebriefScreen({ route }) {
+	const { callId } = route.params;
+	const call = useRecord('calls', callId);
+	const { detail, isLoading, reloadDetail } = useCallDetail(callId);
+	useDebriefReadMarker(call);
+
+	if (isLoading) {
+		return <DebriefSkeleton call={call} />;
+	}
+	// A backup that was interrupted can hold a finished call with the detail from before its debrief.
+	if (detail === null || (call.status === 'done' && detail.debrief === null)) {
+		return (
+			<StatusScreen
+				icon="document-text"
+				tone="warning"
+				title="Non riusciamo ad aprire questa call"
+				description="I suoi dettagli non si leggono su questo telefono. I tuoi progressi e i ripassi restano."
+				action={<AppButton label="Riprova" icon="refresh" onPress={reloadDetail} />}
+			/>
+		);
+	}
+	if (call.status === 'done') {
+		return <FinishedDebriefView call={call} detail={detail} />;
+	}
+	if (isAwaitingDebrief(call)) {
+		return <PendingDebriefView call={call} detail={detail} />;
+	}
+	return <ShortCallView call={call} detail={detail} />;
 }

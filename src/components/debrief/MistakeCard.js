@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { useMistakeActions } from '../../hooks/useMistakeActions.js';
+import { useDebriefStyles } from '../../styles/screens/debrief.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import ConfirmDialog from '../ui/ConfirmDialog.js';
+import Divider from '../ui/Divider.js';
+import MarkedPhrase from '../ui/MarkedPhrase.js';
+import PhraseRow from '../ui/PhraseRow.js';
+import Tag from '../ui/Tag.js';
+import TextLink from '../ui/TextLink.js';
+import ToggleRow from '../ui/ToggleRow.js';
+
+export default function MistakeCard({ mistake }) {
+	const styles = useDebriefStyles();
+	const { setSaved, confirmDismissal } = useMistakeActions(mistake);
+	const [isDialogOpen, setIsDialogOpen] = useState(false);
+	const { saidParts, nativeParts } = diffPhrases(mistake.said, mistake.native);
+
+	return (
+		<Card style={styles.mistakeCard}>
+			<View style={styles.mistakeHeader}>
+				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
+				<TextLink label="Non l’ho detto" onPress={() => setIsDialogOpen(true)} />
+			</View>
+			<View>
+				<AppText variant="caption" color="textMuted">
+					Hai detto
+				</AppText>
+				<MarkedPhrase parts={saidParts} mark="removed" />
+			</View>
+			<PhraseRow caption="Un madrelingua direbbe" text={mistake.native}>
+				<MarkedPhrase parts={nativeParts} mark="added" variant="label" />
+			</PhraseRow>
+			<AppText variant="secondary" color="textMuted">
+				{mistake.explanationIt}
+			</AppText>
+			<View style={styles.mistakeFooter}>
+				<Divider />
+				<ToggleRow
+					title="Salva nei ripassi"
+					switchLabel={`Salva nei ripassi: ${mistake.native}`}
+					isOn={mistake.saved}
+					onChange={setSaved}
+				/>
+			</View>
+			{isDialogOpen && (
+				<ConfirmDialog
+					title="Abbiamo sentito male?"
+					message={`Se non hai detto «${mistake.said}», togliamo l’errore dal debrief, dai ripassi e dai tuoi punti deboli, e ricalcoliamo il punteggio.`}
+					confirmLabel="Togli l’errore"
+					isDestructive
+					onConfirm={confirmDismissal}
+					onCancel={() => setIsDialogOpen(false)}
+				/>
+			)}
+		</Card>
+	);
+}

@@ -1,0 +1,34 @@
+import { calculateSum } from '../records/statistics.js';
+import { containsPhrase } from '../text/phraseSearch.js';
+import { countWords } from '../text/wordCount.js';
+import { getUserTurns, sumSpeakingMs } from './metrics.js';
+
+const QUESTION_PATTERN = /[^.!?]+\?/g;
+
+// A filler with a question mark ("Eh?") has no words, and is not a question.
+function countQuestions(text) {
+	return (text.match(QUESTION_PATTERN) ?? []).filter((sentence) => countWords(sentence) > 0).length;
+}
+
+/** `userTalkPercent` is an integer: the user's share of both speakers' speaking time. */
+export function calculateConversationStats(turns) {
+	const userTurns = getUserTurns(turns);
+	const totalSpeakingMs = sumSpeakingMs(turns);
+
+	return {
+		userTalkPercent:
+			totalSpeakingMs === 0 ? 0 : Math.round((100 * sumSpeakingMs(userTurns)) / totalSpeakingMs),
+		questionCount: calculateSum(userTurns.map((turn) => countQuestions(turn.text))),
+		longestTurnMs: Math.max(0, ...userTurns.map((turn) => turn.speakingMs)),
+	};
+}
+
+/** Returns `[{ phrase, isUsed }]` for the scenario's practice phrases. */
+export function checkPracticePhrases({ scenario, turns }) {
+	const userTurns = getUserTurns(turns);
+
+	return scenario.practicePhrases.map((phrase) => ({
+		phrase,
+		isUsed: userTurns.some((turn) => containsPhrase(turn.text, phrase)),
+	}));
+}

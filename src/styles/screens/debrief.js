@@ -1,0 +1,48 @@
+import { layouts } from '../layouts.js';
+import { createStyleHook } from '../styleHook.js';
+import { RADIUS, SIZES, SPACING } from '../tokens.js';
+
+const BUBBLE = {
+	flexShrink: 1,
+	paddingHorizontal: SPACING.lg,
+	paddingVertical: SPACING.md,
+	borderRadius: RADIUS.card,
+};
+const BUBBLE_TAIL_RADIUS = 6;
+
+export const useDebriefStyles = createStyleHook((colors) => ({
+	listContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
+	overview: { gap: SPACING.md, paddingVertical: SPACING.xs },
+	tabBar: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, backgroundColor: colors.background },
+	hero: { ...layouts.wrappingRow, justifyContent: 'center', gap: SPACING.lg },
+	heroText: { ...layouts.textStack, flexGrow: 1, flexShrink: 1 },
+	scorePart: { ...layouts.tightRow, minHeight: 20 },
+	pair: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
+	pairItem: { flexGrow: 1, flexShrink: 1 },
+
+	mistakeCard: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 0 },
+	mistakeHeader: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, marginBottom: -SPACING.sm },
+	mistakeFooter: { marginTop: SPACING.xs, paddingBottom: SPACING.xs, gap: SPACING.xs },
+	statTiles: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.sm },
+
+	transcriptHeader: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+	counterpartTurn: {
+		flexDirection: 'row',
+		alignItems: 'flex-end',
+		maxWidth: '94%',
+		marginBottom: SPACING.md,
+	},
+	counterpartBubble: { ...BUBBLE, borderBottomLeftRadius: BUBBLE_TAIL_RADIUS, backgroundColor: colors.card },
+	userTurn: { alignItems: 'flex-end' },
+	userBubble: {
+		...BUBBLE,
+		maxWidth: '84%',
+		borderBottomRightRadius: BUBBLE_TAIL_RADIUS,
+		backgroundColor: colors.accentTint,
+	},
+	turnFooter: { ...layouts.wrappingRow, justifyContent: 'flex-end', columnGap: SPACING.md, rowGap: 0 },
+	turnTiming: { paddingVertical: SPACING.xs },
+	turnAction: { ...layouts.tightRow, gap: SPACING.xs, minHeight: SIZES.touchTarget },
+
+	retryPrompt: { ...layouts.centered, flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.md },
+}));
