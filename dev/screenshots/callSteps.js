@@ -1,0 +1,40 @@
+import { MIN_DEBRIEF_DURATION_MS } from '../../src/domain/call/callRules.js';
+
+/** Goes from Home to the Call screen of a negotiation. */
+export async function dialCall(app) {
+	await app.pressText('Inizia una call');
+	await app.pressText('Negoziazione');
+	await app.pressText('Genera per me');
+	await app.pressText(/^Chiama /);
+}
+
+/** Goes from Home to the user's first turn. */
+export async function startCall(app) {
+	await dialCall(app);
+	await app.waitForText('Tocca a te');
+}
+
+/** Says `text` in the user's turn and waits for the reply, which it interrupts because it plays in real time. */
+export async function speakLine(app, text) {
+	await app.callService('microphone', 'speakLine', text);
+	await app.waitForText('Sta parlando');
+	await app.pressText('Prendi la parola');
+	await app.waitForText('Tocca a te');
+}
+
+/** Adds `durationMs` to the call. The call is muted meanwhile, so its turns and metrics do not change. */
+export async function fillCallTime(app, durationMs) {
+	await app.pressText('Muto');
+	await app.advanceClock(durationMs);
+	await app.pressText('Muto');
+}
+
+/** Goes from Home to the Debrief screen of a call in which the user says `lines`. */
+export async function completeCall(app, lines) {
+	await startCall(app);
+	for (const line of lines) {
+		await speakLine(app, line);
+	}
+	await fillCallTime(app, MIN_DEBRIEF_DURATION_MS);
+	await app.pressText('Termina');
+}

@@ -1,0 +1,46 @@
+import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
+import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
+import { useCallSizes } from '../../hooks/useCallSizes.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { formatTimer } from '../../utils/formatNumber.js';
+import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
+import Ring from '../ui/Ring.js';
+import CallMessage from './CallMessage.js';
+import CallResultFrame from './CallResultFrame.js';
+import RedialButton from './RedialButton.js';
+
+function DurationRing({ durationMs }) {
+	const sizes = useCallSizes();
+	const isCompact = useIsCompactLayout();
+	const animatedProgress = useAnimatedProgress(durationMs / MIN_DEBRIEF_DURATION_MS);
+
+	return (
+		<Ring animatedProgress={animatedProgress} size={sizes.ring} strokeWidth={sizes.ringStroke}>
+			<AppText variant={isCompact ? 'heading' : 'display'} allowFontScaling={false}>
+				{formatTimer(durationMs)}
+			</AppText>
+			<AppText variant="secondary" color="textMuted" allowFontScaling={false}>
+				su {formatTimer(MIN_DEBRIEF_DURATION_MS)}
+			</AppText>
+		</Ring>
+	);
+}
+
+/** `call` is the stored call, or null when nothing was said. */
+export default function AbandonedCallView({ scenario, call, durationMs, onOpenCall }) {
+	const actions = (
+		<>
+			<RedialButton scenario={scenario} />
+			{call && <AppButton label="Leggi la trascrizione" variant="secondary" onPress={onOpenCall} />}
+		</>
+	);
+
+	return (
+		<CallResultFrame actions={actions}>
+			<CallMessage illustration={<DurationRing durationMs={durationMs} />} title="Call troppo breve">
+				Per il debrief servono almeno 2 minuti. Il tuo livello resta com’era.
+			</CallMessage>
+		</CallResultFrame>
+	);
+}

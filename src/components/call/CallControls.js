@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import { useCallSizes } from '../../hooks/useCallSizes.js';
+import { useCallStyles } from '../../styles/screens/call.js';
+import AppIcon from '../ui/AppIcon.js';
+import AppText from '../ui/AppText.js';
+import ScalePressable from '../ui/ScalePressable.js';
+import ControlCircle from './ControlCircle.js';
+
+// The engine states that handle each command.
+const REPEAT_STATES = ['counterpartSpeaking', 'awaitingReply'];
+const HINT_STATES = [...REPEAT_STATES, 'userSpeaking'];
+
+// Four labels must fit side by side on a narrow phone.
+const MAX_LABEL_SCALE = 1.4;
+
+function CallControl({
+	icon,
+	iconStyle,
+	label,
+	fill,
+	isActive,
+	isDisabled = false,
+	onPress,
+	...pressableProps
+}) {
+	const styles = useCallStyles();
+	const sizes = useCallSizes();
+
+	return (
+		<ScalePressable
+			aria-label={label}
+			disabled={isDisabled}
+			onPress={() => onPress()}
+			style={styles.control}
+			{...pressableProps}
+		>
+			<View style={isDisabled && styles.disabledControl}>
+				<ControlCircle size={sizes.control} fill={fill} isActive={isActive}>
+					<View style={iconStyle}>
+						<AppIcon name={icon} size={28} />
+					</View>
+				</ControlCircle>
+			</View>
+			<AppText
+				variant="captionStrong"
+				color={isDisabled ? 'textMuted' : 'text'}
+				maxFontSizeMultiplier={MAX_LABEL_SCALE}
+			>
+				{label}
+			</AppText>
+		</ScalePressable>
+	);
+}
+
+export default function CallControls({ session, snapshot, onEnd }) {
+	const styles = useCallStyles();
+	const { state, isMuted, hint } = snapshot;
+
+	return (
+		<View style={styles.controls}>
+			<CallControl
+				role="switch"
+				aria-checked={isMuted}
+				icon="mic-off"
+				label="Muto"
+				isActive={isMuted}
+				onPress={() => session.setMuted(!isMuted)}
+			/>
+			<CallControl
+				icon="refresh"
+				label="Ripeti"
+				isDisabled={!REPEAT_STATES.includes(state)}
+				onPress={session.repeatLastLine}
+			/>
+			<CallControl
+				icon="bulb"
+				label="Spunto"
+				isActive={hint !== null}
+				isDisabled={!HINT_STATES.includes(state)}
+				onPress={session.requestHint}
+			/>
+			<CallControl icon="call" iconStyle={styles.endIcon} label="Termina" fill="dangerFill" onPress={onEnd} />
+		</View>
+	);
+}

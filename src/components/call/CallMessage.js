@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useCallStyles } from '../../styles/screens/call.js';
+import AppText from '../ui/AppText.js';
+
+/** The content of a paused or ended call. It announces `title`, so render it only while the microphone is closed. */
+export default function CallMessage({ illustration, title, children }) {
+	const styles = useCallStyles();
+	const isCompact = useIsCompactLayout();
+	useAnnouncement(title);
+
+	return (
+		<View style={styles.message}>
+			{illustration}
+			<AppText
+				role="heading"
+				variant={isCompact ? 'heading' : 'title'}
+				align="center"
+				style={styles.messageTitle}
+			>
+				{title}
+			</AppText>
+			<AppText color="textMuted" align="center" style={styles.tabularFigures}>
+				{children}
+			</AppText>
+		</View>
+	);
+}

@@ -1,0 +1,17 @@
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import LoadingRing from '../ui/LoadingRing.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import CallMessage from './CallMessage.js';
+
+export default function ClosingCallView() {
+	// Going back would skip the call's result, which arrives within seconds.
+	useHardwareBack(() => {});
+
+	return (
+		<ScrollScreen>
+			<CallMessage illustration={<LoadingRing icon="call" />} title="Chiudiamo la call">
+				Salviamo le tue ultime parole.
+			</CallMessage>
+		</ScrollScreen>
+	);
+}

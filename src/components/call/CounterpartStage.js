@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { useCallSizes } from '../../hooks/useCallSizes.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { layouts } from '../../styles/layouts.js';
+import { useCallStyles } from '../../styles/screens/call.js';
+import AppText from '../ui/AppText.js';
+import CountdownRing from '../ui/CountdownRing.js';
+import CounterpartAvatar from '../ui/CounterpartAvatar.js';
+import ScalePressable from '../ui/ScalePressable.js';
+import PulsingHalo from './PulsingHalo.js';
+
+function ReplyRing({ replyWindow }) {
+	const sizes = useCallSizes();
+	const { deadlineMs, durationMs, remainingMs } = replyWindow;
+
+	return (
+		<View style={StyleSheet.absoluteFill}>
+			<CountdownRing
+				deadlineMs={deadlineMs}
+				durationMs={durationMs}
+				heldProgress={remainingMs / durationMs}
+				tone={deadlineMs === null ? 'warning' : 'success'}
+				size={sizes.ring}
+				strokeWidth={sizes.ringStroke}
+			/>
+		</View>
+	);
+}
+
+export default function CounterpartStage({ scenario, snapshot, onInterrupt }) {
+	const styles = useCallStyles();
+	const sizes = useCallSizes();
+	const isCompact = useIsCompactLayout();
+
+	return (
+		<View style={[styles.stage, !isCompact && styles.regularStage]}>
+			<ScalePressable
+				aria-label="Prendi la parola"
+				onPress={() => onInterrupt()}
+				style={[layouts.centered, { width: sizes.ring, height: sizes.ring }]}
+			>
+				{snapshot.state === 'counterpartSpeaking' && <PulsingHalo size={sizes.ring} />}
+				{snapshot.replyWindow && <ReplyRing replyWindow={snapshot.replyWindow} />}
+				<CounterpartAvatar name={scenario.counterpartName} size={sizes.avatar} />
+			</ScalePressable>
+			<View style={styles.identity}>
+				<AppText
+					role="heading"
+					variant={isCompact ? 'heading' : 'title'}
+					align="center"
+					numberOfLines={1}
+					isEnglish
+				>
+					{scenario.counterpartName}
+				</AppText>
+				<View style={styles.roleLine}>
+					<AppText variant="secondary" color="textMuted" numberOfLines={1} isEnglish style={layouts.shrink}>
+						{scenario.counterpartRole}, {scenario.company}
+					</AppText>
+					<AppText variant="secondary" color="textMuted">
+						· voce AI
+					</AppText>
+				</View>
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,95 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useRemainingSeconds } from '../../hooks/useTimerSeconds.js';
+import { playLightHaptic } from '../../services/haptics.js';
+import { layouts } from '../../styles/layouts.js';
+import { STATUS_HEIGHT, useCallStyles } from '../../styles/screens/call.js';
+import AppIcon from '../ui/AppIcon.js';
+import AppText from '../ui/AppText.js';
+import Waveform from '../ui/Waveform.js';
+import PulsingDots from './PulsingDots.js';
+
+const USER_TURN_TEXT = 'Tocca a te';
+
+function StatusLine({ indicator, text, label = text, color = 'textMuted', instruction }) {
+	const styles = useCallStyles();
+
+	return (
+		<>
+			<View style={layouts.tightRow}>
+				{indicator ?? <PulsingDots />}
+				<AppText
+					variant="bodyStrong"
+					color={color}
+					aria-label={label}
+					style={[layouts.shrink, styles.tabularFigures]}
+				>
+					{text}
+				</AppText>
+			</View>
+			{instruction && (
+				<AppText variant="caption" color="textMuted" align="center">
+					{instruction}
+				</AppText>
+			)}
+		</>
+	);
+}
+
+function UserTurnLine({ text }) {
+	const indicator = <AppIcon name="mic" color="success" />;
+
+	return <StatusLine indicator={indicator} color="success" text={text} label={USER_TURN_TEXT} />;
+}
+
+function ReplyCountdown({ deadlineMs }) {
+	const remainingSeconds = useRemainingSeconds(deadlineMs);
+
+	return <UserTurnLine text={`${USER_TURN_TEXT} · ${remainingSeconds} s`} />;
+}
+
+function ReplyWindowStatus({ snapshot }) {
+	const { isMuted, isMicrophoneOpen, replyWindow } = snapshot;
+	// iOS suppresses haptics during capture, so this one does not wait for the first buffer.
+	useEffect(playLightHaptic, []);
+
+	if (isMuted) {
+		return (
+			<StatusLine
+				indicator={<AppIcon name="mic-off" color="warning" />}
+				color="warning"
+				text="Microfono spento"
+				instruction="Tocca Muto per rispondere"
+			/>
+		);
+	}
+	if (!isMicrophoneOpen) {
+		return <StatusLine text="Un attimo" />;
+	}
+	if (replyWindow.deadlineMs === null) {
+		return <UserTurnLine text={USER_TURN_TEXT} />;
+	}
+	return <ReplyCountdown deadlineMs={replyWindow.deadlineMs} />;
+}
+
+/** Shows whose turn it is. `level` is the microphone level, a shared value. */
+export default function TurnStatus({ snapshot, level }) {
+	switch (snapshot.state) {
+		case 'counterpartSpeaking':
+			return (
+				<StatusLine
+					indicator={<Waveform height={22} barWidth={4} barCount={5} color="violet" />}
+					color="violet"
+					text="Sta parlando"
+					instruction="Tocca l’avatar per interrompere"
+				/>
+			);
+		case 'awaitingReply':
+			return <ReplyWindowStatus snapshot={snapshot} />;
+		case 'userSpeaking':
+			return <Waveform level={level} height={STATUS_HEIGHT} color="success" />;
+		default:
+			// The caption is null until the counterpart has answered the call.
+			return <StatusLine text={snapshot.caption === null ? 'Sta squillando' : 'Sta pensando'} />;
+	}
+}

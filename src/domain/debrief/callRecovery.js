@@ -1,0 +1,12 @@
+import { buildDeletion } from '../records/changes.js';
+import { planCallEnd } from './callRecords.js';
+
+/** Ends a call that was live when the app was terminated, at its last stored turn. `detail` can be null. */
+export function planCallRecovery({ call, detail }) {
+	const lastTurn = detail?.turns.at(-1);
+	if (!lastTurn) {
+		return [buildDeletion('callDetails', call.id), buildDeletion('calls', call.id)];
+	}
+	const endTime = new Date(Date.parse(call.startedAt) + lastTurn.endMs);
+	return planCallEnd({ call, detail, durationMs: lastTurn.endMs, hasFailed: false, now: endTime });
+}

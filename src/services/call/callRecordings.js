@@ -1,0 +1,31 @@
+import { normalizeGain } from '../../domain/audio/pcm.js';
+import { encodeWav } from '../../domain/audio/wav.js';
+import { sortCalls } from '../../domain/debrief/callRecords.js';
+
+const RECORDED_CALL_LIMIT = 10;
+
+/** Resolves with the recording's path, or with null when the file cannot be written, as on a full disk. */
+export async function saveTurnRecording({ store, recordings, turn, samples }) {
+	const audioPath = `${store.uid}/${turn.callId}/${turn.id}.wav`;
+	const wavBytes = encodeWav(normalizeGain(samples));
+	try {
+		await recordings.saveRecording(audioPath, wavBytes);
+		return audioPath;
+	} catch {
+		return null;
+	}
+}
+
+/** Deletes the recordings of all but the latest calls. */
+export async function pruneRecordings({ store, recordings }) {
+	const retainedCallIds = sortCalls(store.getRecords('calls'))
+		.slice(-RECORDED_CALL_LIMIT)
+		.map((call) => call.id);
+	try {
+		const recordedCallIds = await recordings.listEntries(store.uid);
+		const expiredCallIds = recordedCallIds.filter((callId) => !retainedCallIds.includes(callId));
+		await Promise.all(expiredCallIds.map((callId) => recordings.deleteDirectory(`${store.uid}/${callId}`)));
+	} catch {
+		// A directory that cannot be deleted now is deleted after the next call.
+	}
+}

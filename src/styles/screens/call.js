@@ -1,0 +1,49 @@
+import { layouts } from '../layouts.js';
+import { createStyleHook } from '../styleHook.js';
+import { FONTS, RADIUS, SIZES, SPACING } from '../tokens.js';
+
+export const CALL_SIZES = {
+	regular: { ring: 212, ringStroke: 8, avatar: 148, control: 68 },
+	compact: { ring: 112, ringStroke: 6, avatar: 80, control: 54 },
+};
+
+export const STATUS_HEIGHT = 48;
+
+export const useCallStyles = createStyleHook((colors) => ({
+	header: {
+		...layouts.spreadRow,
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.page,
+		paddingVertical: SPACING.xs,
+	},
+	headerTag: { flex: 1, flexDirection: 'row' },
+	tabularFigures: { fontVariant: ['tabular-nums'] },
+	timerLimit: { fontFamily: FONTS.regular, color: colors.textMuted },
+	stage: { alignItems: 'center', gap: SPACING.sm },
+	regularStage: { marginTop: SPACING.page },
+	halo: { position: 'absolute', borderRadius: RADIUS.pill, backgroundColor: colors.violet },
+	identity: { alignSelf: 'stretch', gap: SPACING.xs },
+	roleLine: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+	// Every status has this height, so that a hint does not move while the user reads it aloud.
+	status: { ...layouts.centered, gap: 2, minHeight: STATUS_HEIGHT },
+	dots: { flexDirection: 'row', gap: SPACING.xs },
+	dot: { width: 7, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.textMuted },
+	lineCard: { gap: SPACING.xs },
+	regularLine: { fontSize: 18, lineHeight: 25 },
+	guidance: { ...layouts.centered, minHeight: SPACING.xl },
+	finishButton: {
+		...layouts.tightRow,
+		minHeight: SIZES.touchTarget,
+		marginBottom: SPACING.sm,
+		paddingHorizontal: SPACING.xl,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.raised,
+	},
+	controls: { flexDirection: 'row' },
+	control: { flex: 1, alignItems: 'center', gap: 6 },
+	controlCircle: { ...layouts.centered, borderRadius: RADIUS.pill },
+	disabledControl: { opacity: 0.45 },
+	endIcon: { transform: [{ rotate: '135deg' }] },
+	message: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+	messageTitle: { marginTop: SPACING.md },
+}));
