@@ -4,6 +4,7 @@ export function createFakeReminders() {
 	const remindersById = new Map();
 	const openingEmitter = createEmitter();
 	let permission = 'undetermined';
+	let unhandledOpeningId = null;
 
 	async function storeReminder(reminder) {
 		remindersById.set(reminder.id, reminder);
@@ -23,11 +24,23 @@ export function createFakeReminders() {
 		async cancelAllReminders() {
 			remindersById.clear();
 		},
-		subscribeToOpening: (id, listener) =>
-			openingEmitter.subscribe((openedId) => openedId === id && listener()),
+		subscribeToOpening(id, listener) {
+			function handleOpening() {
+				if (unhandledOpeningId === id) {
+					unhandledOpeningId = null;
+					listener();
+				}
+			}
+			handleOpening();
+			return openingEmitter.subscribe(handleOpening);
+		},
 
 		listReminders: () => [...remindersById.values()],
-		openReminder: openingEmitter.emit,
+		/** Called before the app is rendered, it simulates a launch from the notification. */
+		openReminder(id) {
+			unhandledOpeningId = id;
+			openingEmitter.emit();
+		},
 		setPermission(nextPermission) {
 			permission = nextPermission;
 		},
