@@ -1,0 +1,31 @@
+import { compareAttempts } from '../../../src/domain/debrief/attemptComparison.js';
+import { buildTurn } from '../../support/recordBuilders.js';
+
+const TURN = buildTurn({ text: 'Ehm, I agree.', pauseCount: 1, latencyMs: 2000 });
+
+describe('compareAttempts', () => {
+	it('counts fillers and pauses in both attempts', () => {
+		const comparison = compareAttempts(TURN, { transcript: 'Um, I agree.', pauseCount: 0, latencyMs: 900 });
+
+		expect(comparison).toMatchObject({
+			original: { latencyMs: 2000, hesitations: 2 },
+			retry: { latencyMs: 900, hesitations: 1 },
+		});
+	});
+
+	it('counts only pauses in both attempts when the answer has no transcript', () => {
+		const comparison = compareAttempts(TURN, { transcript: null, pauseCount: 1, latencyMs: 900 });
+
+		expect(comparison).toMatchObject({ original: { hesitations: 1 }, retry: { hesitations: 1 } });
+	});
+
+	it.each([
+		{ latencyMs: 1000, pauseCount: 2, expected: 'better' },
+		{ latencyMs: 2000, pauseCount: 1, expected: 'better' },
+		{ latencyMs: 2040, pauseCount: 2, expected: 'equal' },
+		{ latencyMs: 1000, pauseCount: 3, expected: 'mixed' },
+		{ latencyMs: 3000, pauseCount: 2, expected: 'worse' },
+	])('rates $latencyMs ms with $pauseCount hesitations as $expected', ({ expected, ...answer }) => {
+		expect(compareAttempts(TURN, { transcript: 'I agree.', ...answer }).overallTrend).toBe(expected);
+	});
+});

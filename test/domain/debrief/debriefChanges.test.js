@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { planDebrief, planMistakeDismissal } from '../../../src/domain/debrief/debriefChanges.js';
+import { readCallRecords } from '../../../src/services/debriefs.js';
+import { createRecordStore } from '../../../src/services/storage/recordStore.js';
+import { createInMemoryStorage } from '../../fakes/inMemoryStorage.js';
+import { buildCall, buildCallDetail, buildMistake, buildProfile } from '../../support/recordBuilders.js';
+
+const NOW = new Date('2027-01-08T09:00:00.000Z');
+const MISTAKES = [buildMistake(), buildMistake({ id: 'mistake-2', said: 'I am agree.', native: 'I agree.' })];
+
+/** Holds a call at level 3 with full fluency points. With MISTAKES it scores 54 plus its goal points. */
+async function createStore() {
+	const store = createRecordStore({ storage: createInMemoryStorage(), uid: 'user-1' });
+	await store.saveRecord('profiles', buildProfile());
+	await store.saveRecord('callDetails', buildCallDetail());
+	await store.saveRecord('calls', buildCall({ status: 'processing', score: null, mistakeCount: null }));
+	return store;
+}
+
+function planAnalysis(store, { goalProgress }) {
+	const analysis = {
+		summaryIt: 'Bene.',
+		goalAchieved: false,
+		goalProgress,
+		mistakes: MISTAKES,
+		objections: [],
+	};
+	return planDebrief({ ...readCallRecords(store, 'call-1'), analysis, now: NOW, createId: randomUUID });
+}
+
+async function createDebriefedStore(analysisFields) {
+	const store = await createStore();
+	await store.applyChanges(planAnalysis(store, analysisFields));
+	return store;
+}
+
+function dismissFirstMistake(store) {
+	return store.applyChanges(
+		planMistakeDismissal({ ...readCallRecords(store, 'call-1'), mistake: MISTAKES[0], now: NOW })
+	);
+}
+
+describe('planDebrief', () => {
+	it('writes the scored, unread call last', async () => {
+		const changes = planAnalysis(await createStore(), { goalProgress: 0.65 });
+
+		expect(changes.at(-1)).toMatchObject({
+			collection: 'calls',
+			record: { status: 'done', score: 80, mistakeCount: 2, isDebriefUnread: true },
+		});
+	});
+
+	it('stores the parts of the score in the debrief', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0.5 });
+
+		expect(store.getRecord('callDetails', 'call-1').debrief).toMatchObject({
+			score: 74,
+			scoreParts: { goal: 20, accuracy: 24, fluency: 30 },
+			newDifficulty: null,
+		});
+	});
+
+	it('creates a repair card for each mistake, due the next day', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0.5 });
+
+		expect(store.getRecords('repairCards')).toMatchObject([
+			{ mistakeId: 'mistake-1', dueAt: '2027-01-09' },
+			{ mistakeId: 'mistake-2', dueAt: '2027-01-09' },
+		]);
+	});
+
+	it('stores a change of level with its time', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0.65 });
+
+		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4, lastChangedAt: NOW.toISOString() }]);
+	});
+
+	it('changes nothing twice when it is repeated after an interrupted write', async () => {
+		const store = await createStore();
+		await store.applyChanges(planAnalysis(store, { goalProgress: 0.65 }).slice(0, -1));
+
+		await store.applyChanges(planAnalysis(store, { goalProgress: 0.65 }));
+
+		expect(store.getRecords('repairCards')).toHaveLength(2);
+		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+		expect(store.getRecord('callDetails', 'call-1').debrief.newDifficulty).toBe(4);
+	});
+});
+
+describe('planMistakeDismissal', () => {
+	it('deletes the mistake and its card', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0 });
+
+		await dismissFirstMistake(store);
+
+		expect(store.getRecords('mistakes')).toMatchObject([{ id: 'mistake-2' }]);
+		expect(store.getRecords('repairCards')).toMatchObject([{ mistakeId: 'mistake-2' }]);
+	});
+
+	it('adds 3 points to the score', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0 });
+
+		await dismissFirstMistake(store);
+
+		expect(store.getRecord('calls', 'call-1')).toMatchObject({ score: 57, mistakeCount: 1 });
+	});
+
+	it('raises the level when the new score qualifies', async () => {
+		const store = await createDebriefedStore({ goalProgress: 0.5 });
+
+		await dismissFirstMistake(store);
+
+		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+	});
+
+	it('does not raise the level a second time', async () => {
+		const store = await createDebriefedStore({ goalProgress: 1 });
+
+		await dismissFirstMistake(store);
+
+		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+	});
+});
