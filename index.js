@@ -9,6 +9,7 @@ import { readAppConfig } from './src/config/appConfig.js';
 import { initializeFirebase } from './src/config/firebase.js';
 import { createApi } from './src/services/api.js';
 import { createAuth } from './src/services/auth.js';
+import { createFirestoreBackup } from './src/services/backup/firestoreBackup.js';
 import { createBilling } from './src/services/billing.js';
 import { createCallableTransport } from './src/services/callableTransport.js';
 import { systemClock as clock } from './src/services/clock.js';
@@ -27,6 +28,7 @@ const services = {
 	api: createApi({ callFunction: createCallableTransport(firebase.functions), clock }),
 	appState: AppState,
 	auth: createAuth({ firebaseAuth: firebase.auth, clock }),
+	backup: createFirestoreBackup({ firestore: firebase.firestore, clock }),
 	billing: createBilling({
 		nativeModule: storeBillingModule,
 		platform: Platform.OS,

@@ -3,12 +3,14 @@ import { AppState, Platform } from 'react-native';
 import { readAppConfig } from '../src/config/appConfig.js';
 import { createApi } from '../src/services/api.js';
 import { createAuth } from '../src/services/auth.js';
+import { createFirestoreBackup } from '../src/services/backup/firestoreBackup.js';
 import { createCallableTransport } from '../src/services/callableTransport.js';
 import { createDeviceServices } from '../src/services/deviceServices.js';
 import { createNetwork } from '../src/services/network.js';
 import { systemRandom } from '../src/services/random.js';
 import { createFakeAppState } from '../test/fakes/fakeAppState.js';
 import { createFakeNetwork } from '../test/fakes/fakeNetwork.js';
+import { createFaultyBackup } from '../test/fakes/faultyBackup.js';
 import { createFaultyTransport } from '../test/fakes/faultyTransport.js';
 import { createAdjustableClock } from './adjustableClock.js';
 import { createBrowserServices } from './browser/browserServices.js';
@@ -50,6 +52,11 @@ export function createDevServices() {
 		api: createApi({ callFunction: transport.callFunction, clock }),
 		appState: createAdjustableAppState(),
 		auth: createAuth({ firebaseAuth: firebase.auth, clock }),
+		backup: createFaultyBackup({
+			backup: createFirestoreBackup({ firestore: firebase.firestore, clock }),
+			clock,
+			network,
+		}),
 		billing: createFakeBilling({ clock, storage, createId: systemRandom.createId }),
 		clock,
 		config,

@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { useAsyncValue } from '../hooks/useAsyncValue.js';
 import { createSessionManager } from '../services/account/sessionManager.js';
 import { useServices } from './ServicesContext.js';
@@ -12,10 +12,12 @@ export function SessionProvider({ children }) {
 	const snapshot = useSyncExternalStore(sessionManager.subscribe, sessionManager.getSnapshot);
 	const launch = useAsyncValue(sessionManager.resumeSession);
 
+	useEffect(() => sessionManager.stopSession, [sessionManager]);
+
 	if (launch.error) {
 		throw launch.error;
 	}
-	if (launch.isLoading) {
+	if (launch.isLoading && !snapshot.task) {
 		return null;
 	}
 	return <SessionContext value={{ ...sessionManager, ...snapshot }}>{children}</SessionContext>;

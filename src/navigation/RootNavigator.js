@@ -5,6 +5,7 @@ import { DebriefRequestsProvider } from '../context/DebriefRequestsContext.js';
 import { EntitlementProvider } from '../context/EntitlementContext.js';
 import { usePalette } from '../context/PaletteContext.js';
 import { useSession } from '../context/SessionContext.js';
+import AccountTaskScreen from '../screens/account/AccountTaskScreen.js';
 import AccountStack from './AccountStack.js';
 import SignedOutStack from './SignedOutStack.js';
 
@@ -25,8 +26,11 @@ function buildNavigationTheme(colors) {
 
 export default function RootNavigator() {
 	const colors = usePalette();
-	const { account } = useSession();
+	const { account, task } = useSession();
 
+	if (task) {
+		return <AccountTaskScreen task={task} />;
+	}
 	return (
 		// The key discards the navigation state and every provider's state when the account changes.
 		<NavigationContainer key={account?.uid} theme={buildNavigationTheme(colors)} onReady={hideSplashScreen}>

@@ -15,6 +15,9 @@ export function createInMemoryStorage() {
 		getItem: async (key) => valuesByKey.get(key) ?? null,
 		multiGet: async (keys) => keys.map((key) => [key, valuesByKey.get(key) ?? null]),
 		setItem,
+		async multiSet(keyValuePairs) {
+			await Promise.all(keyValuePairs.map(([key, value]) => setItem(key, value)));
+		},
 		async removeItem(key) {
 			valuesByKey.delete(key);
 		},

@@ -13,5 +13,6 @@ export async function installAccount(services, { subscription, changes }) {
 	await services.billing.setSubscription(subscription);
 	await createEntitlementManager({ ...services, api, store }).refreshEntitlement();
 	await store.applyChanges(changes);
+	await sessionManager.stopSession();
 	return uid;
 }

@@ -4,6 +4,7 @@ import { createApi } from '../../src/services/api.js';
 import { systemClock as clock } from '../../src/services/clock.js';
 import { createFakeAppState } from '../fakes/fakeAppState.js';
 import { createFakeAuth } from '../fakes/fakeAuth.js';
+import { createFakeBackup } from '../fakes/fakeBackup.js';
 import { createFakeMicrophone } from '../fakes/fakeMicrophone.js';
 import { createFakeNetwork } from '../fakes/fakeNetwork.js';
 import { createFakeRecordings } from '../fakes/fakeRecordings.js';
@@ -11,6 +12,7 @@ import { createFakeReminders } from '../fakes/fakeReminders.js';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage.js';
 import { createFakeSharing } from '../fakes/fakeSharing.js';
 import { createFakeSpeech } from '../fakes/fakeSpeech.js';
+import { createFaultyBackup } from '../fakes/faultyBackup.js';
 import { createFaultyTransport } from '../fakes/faultyTransport.js';
 import { createInMemoryStorage } from '../fakes/inMemoryStorage.js';
 import { createInProcessBackend } from '../fakes/inProcessBackend.js';
@@ -26,11 +28,13 @@ const CONFIG = {
 	version: '1.0.0',
 };
 
-/** The services of a phone with a fresh install. It switches Jest to fake timers, starting at START_TIME. */
-export function createTestServices() {
+/**
+ * The services of a phone with a fresh install. It switches Jest to fake timers, starting at START_TIME.
+ * A second phone takes the `backend` of the first.
+ */
+export function createTestServices({ backend = createInProcessBackend({ clock }) } = {}) {
 	jest.useFakeTimers({ now: START_TIME });
 	const auth = createFakeAuth();
-	const backend = createInProcessBackend({ clock });
 	const network = createFakeNetwork();
 	const transport = createFaultyTransport({
 		callFunction: async (name, request) => backend.callFunction(name, request, await auth.getCurrentUid()),
@@ -43,6 +47,11 @@ export function createTestServices() {
 		appState: createFakeAppState(),
 		auth,
 		backend,
+		backup: createFaultyBackup({
+			backup: createFakeBackup({ auth, database: backend.database }),
+			clock,
+			network,
+		}),
 		billing: createFakeBilling({ clock, storage: createInMemoryStorage(), createId: randomUUID }),
 		clock,
 		config: CONFIG,

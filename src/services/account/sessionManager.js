@@ -1,46 +1,137 @@
+import { planDuplicateProfileDeletions } from '../../domain/account/duplicateProfiles.js';
+import { EMPTY_SESSION, getPendingTaskName } from '../../domain/account/session.js';
 import { createEmitter } from '../../domain/events/emitter.js';
+import { startBackupSync } from '../backup/backupSync.js';
+import { DAILY_REMINDER } from '../dailyReminder.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../storage/storedFormat.js';
 import { createAuthenticator } from './authenticator.js';
+import { SESSION_TASKS } from './sessionTasks.js';
 
 /**
- * Decides which account is open. Its snapshot is `{ account }`, null while signed out.
- * The stored session decides this, not Firebase, whose first auth state can take 60 s on a stalled network.
+ * Decides which account is open. The stored session decides this, not Firebase, whose first auth state can take
+ * 60 s on a stalled network. Every action stores a new session and then runs its pending tasks, as a launch does.
+ *
+ * The snapshot is `{ account, task }`, both null while signed out. `task` is `{ name, recordCount, error }`.
  */
 export function createSessionManager(services) {
-	const { storage } = services;
+	const { auth, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
-	let snapshot = { account: null };
+	let session = EMPTY_SESSION;
+	let snapshot = { account: null, task: null };
+	let isStopped = false;
 
-	function setAccount(account) {
-		snapshot = { account };
+	function setSnapshot({ account = null, task = null }) {
+		snapshot = { account, task };
 		emitter.emit();
 	}
 
-	async function openAccount(uid) {
-		const store = createRecordStore({ storage, uid });
-		await store.loadLaunchRecords();
-		setAccount({ uid, store, api: authenticator.createAccountApi(uid), isOnboardingDeferred: false });
+	function updateTask(changedFields) {
+		setSnapshot({ task: { ...snapshot.task, ...changedFields } });
 	}
 
-	function saveSession(session) {
-		return storage.setItem(DEVICE_KEYS.session, serializeValue(session));
+	function assertRunning() {
+		if (isStopped) {
+			throw new Error('The session manager is stopped');
+		}
+	}
+
+	async function saveSession(nextSession) {
+		assertRunning();
+		await storage.setItem(DEVICE_KEYS.session, serializeValue(nextSession));
+		session = nextSession;
+	}
+
+	async function openAccount({ uid, isOnboardingDeferred }) {
+		const store = createRecordStore({ storage, uid });
+		await store.loadLaunchRecords();
+		await store.applyChanges(planDuplicateProfileDeletions(store.getRecords('profiles')));
+		assertRunning();
+		const { api, backup } = authenticator.openConnection({
+			uid,
+			onAccountNotFound: (error) => closeAccount({ name: 'renewSignIn', recordCount: 0, error }),
+		});
+		return { uid, store, api, sync: startBackupSync({ ...services, backup, store }), isOnboardingDeferred };
+	}
+
+	/** Shows `task`, or Welcome when it is null. Resolves once nothing of the account can write or sign in. */
+	async function closeAccount(task) {
+		const { account } = snapshot;
+		account?.sync.stopSync();
+		setSnapshot({ task });
+		await Promise.all([account?.store.closeStore(), authenticator.closeConnection()]);
+	}
+
+	async function runTask(name) {
+		await closeAccount({ name, recordCount: 0, error: null });
+		assertRunning();
+		const onProgress = (recordCount) => updateTask({ recordCount });
+		await saveSession(await SESSION_TASKS[name](session, { ...services, authenticator, onProgress }));
+	}
+
+	/** A failure goes to the task on screen. When there is none, it rejects. */
+	async function runPendingTasks() {
+		try {
+			while (getPendingTaskName(session) !== null) {
+				await runTask(getPendingTaskName(session));
+			}
+			setSnapshot({ account: session.isSignedIn ? await openAccount(session) : null });
+		} catch (error) {
+			if (snapshot.task === null) {
+				throw error;
+			}
+			updateTask({ error });
+		}
+	}
+
+	async function changeSession(nextSession) {
+		await saveSession(nextSession);
+		await runPendingTasks();
+	}
+
+	async function signIn() {
+		if (await authenticator.createAccountKeyIfMissing()) {
+			await saveSession({ ...EMPTY_SESSION, restoreComplete: true });
+		}
+		// After a sign-out the uid is known, so the account opens without the network.
+		const uid = session.uid ?? (await authenticator.signIn());
+		await changeSession({ ...session, uid, isSignedIn: true });
+	}
+
+	/** Replaces the account on this phone, if there is another. Rejects with code 'account-not-found' and changes nothing. */
+	async function recoverAccount(accountKey) {
+		const { uid } = await authenticator.findAccount(accountKey);
+		const uidToErase = session.uid === uid ? null : session.uid;
+		// The session is cleared first, so that an interruption cannot pair the previous uid with the new key.
+		await storage.setItem(DEVICE_KEYS.session, serializeValue(EMPTY_SESSION));
+		await authenticator.saveAccountKey(accountKey);
+		await changeSession({ ...EMPTY_SESSION, uid, isSignedIn: true, uidToErase });
 	}
 
 	return {
 		getSnapshot: () => snapshot,
 		subscribe: emitter.subscribe,
 		async resumeSession() {
-			const session = parseValue(await storage.getItem(DEVICE_KEYS.session));
-			if (session?.isSignedIn) {
-				await openAccount(session.uid);
-			}
+			isStopped = false;
+			session = { ...EMPTY_SESSION, ...parseValue(await storage.getItem(DEVICE_KEYS.session)) };
+			await runPendingTasks();
 		},
-		async signIn() {
-			const uid = await authenticator.signIn();
-			await saveSession({ uid, isSignedIn: true });
-			await openAccount(uid);
+		/** Ends the sync and any task without changing the stored session, so the next launch resumes them. */
+		stopSession() {
+			isStopped = true;
+			return closeAccount(null);
 		},
+		retryTask: runPendingTasks,
+		readAccountKey: authenticator.readAccountKey,
+		signIn,
+		recoverAccount,
+		async signOut() {
+			await saveSession({ ...session, isSignedIn: false });
+			await closeAccount(null);
+			await Promise.all([auth.signOut(), reminders.cancelReminder(DAILY_REMINDER.id)]);
+		},
+		signOutAndErase: () => changeSession({ ...EMPTY_SESSION, uidToErase: session.uid }),
+		deleteAllData: () => changeSession({ ...session, deletionPending: true }),
 	};
 }

@@ -1,26 +1,38 @@
-// The keys and values that the app keeps in AsyncStorage.
+// The keys and values that the app keeps in AsyncStorage, and their form in the backup.
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 const KEY_ROOT = 'sciolto';
 
 export const DEVICE_KEYS = { session: `${KEY_ROOT}/session`, theme: `${KEY_ROOT}/theme` };
 
+// In upload order: a record follows those that it refers to, and a call's summary marks its debrief as complete.
 export const COLLECTIONS = {
-	profiles: { isLoadedAtLaunch: true },
-	difficulties: { isLoadedAtLaunch: true },
-	calls: { isLoadedAtLaunch: true },
-	callDetails: { isLoadedAtLaunch: false },
-	mistakes: { isLoadedAtLaunch: true },
-	repairCards: { isLoadedAtLaunch: true },
-	repairSessions: { isLoadedAtLaunch: true },
-	drillSessions: { isLoadedAtLaunch: true },
-	drillPools: { isLoadedAtLaunch: true },
-	rehearsals: { isLoadedAtLaunch: true },
-	entitlements: { isLoadedAtLaunch: true },
+	profiles: { isLoadedAtLaunch: true, isBackedUp: true },
+	difficulties: { isLoadedAtLaunch: true, isBackedUp: true },
+	mistakes: { isLoadedAtLaunch: true, isBackedUp: true },
+	repairCards: { isLoadedAtLaunch: true, isBackedUp: true },
+	callDetails: { isLoadedAtLaunch: false, isBackedUp: true },
+	calls: { isLoadedAtLaunch: true, isBackedUp: true },
+	repairSessions: { isLoadedAtLaunch: true, isBackedUp: true },
+	drillSessions: { isLoadedAtLaunch: true, isBackedUp: true },
+	drillPools: { isLoadedAtLaunch: true, isBackedUp: true },
+	rehearsals: { isLoadedAtLaunch: true, isBackedUp: true },
+	entitlements: { isLoadedAtLaunch: true, isBackedUp: false },
+	flags: { isLoadedAtLaunch: true, isBackedUp: false },
 };
+
+export const BACKUP_COLLECTIONS = Object.keys(COLLECTIONS).filter((name) => COLLECTIONS[name].isBackedUp);
 
 export function getAccountKeyPrefix(uid) {
 	return `${KEY_ROOT}/${uid}/`;
+}
+
+export function getSyncKeyPrefix(uid) {
+	return `${getAccountKeyPrefix(uid)}sync/`;
+}
+
+export function getUnreadableKeyPrefix(uid) {
+	return `${getAccountKeyPrefix(uid)}unreadable/`;
 }
 
 export function getRecordKey(uid, collection, id) {
@@ -44,4 +56,19 @@ export function parseValue(text) {
 	} catch {
 		return null;
 	}
+}
+
+/** Returns null unless `text` holds the record `id`. */
+export function parseRecord(text, id) {
+	const record = parseValue(text);
+	return record?.id === id ? record : null;
+}
+
+export function buildBackupDocument(record) {
+	return { version: FORMAT_VERSION, json: JSON.stringify(record) };
+}
+
+/** Returns the value to store. `json` is not parsed, so a document that this version cannot read is kept. */
+export function serializeBackupDocument({ version, json }) {
+	return `{"version":${version},"data":${json}}`;
 }

@@ -1,0 +1,50 @@
+import Papa from 'papaparse';
+import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { getLocalDate } from '../time/localDate.js';
+
+const AI_NOTICE = 'Contiene testo generato da un’AI';
+
+// Without it Excel reads the file in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+// Anki maps the first three columns to a note's front, back and tags.
+const CSV_COLUMNS = ['Italiano', 'Inglese', 'Categoria', 'Avevi detto', 'Spiegazione', 'Origine'];
+const CSV_OPTIONS = {
+	// The comma is the decimal separator in Italy, so spreadsheets there expect a semicolon.
+	delimiter: ';',
+	newline: '\r\n',
+	quotes: true,
+	// The default pattern misses a formula that follows a space or contains a line break.
+	escapeFormulae: /^\s*[=+\-@]/,
+};
+
+/** `storedData` is `{ formatVersion, records, unreadableValues }`. */
+export function buildDataFile({ storedData, now }) {
+	return {
+		fileName: `sciolto-dati-${getLocalDate(now)}.json`,
+		mimeType: 'application/json',
+		content: JSON.stringify({
+			notice: AI_NOTICE,
+			containsAiGeneratedText: true,
+			exportedAt: now.toISOString(),
+			...storedData,
+		}),
+	};
+}
+
+function buildPhraseRow({ intentIt, native, said, explanationIt, category }) {
+	return [intentIt, native, MISTAKE_CATEGORIES[category].label, said, explanationIt, AI_NOTICE];
+}
+
+/** One row for each card whose mistake is readable. */
+export function buildPhrasesFile({ cards, mistakes, now }) {
+	const cardMistakeIds = new Set(cards.map((card) => card.mistakeId));
+	const rows = mistakes.filter((mistake) => cardMistakeIds.has(mistake.id)).map(buildPhraseRow);
+	// Anki ignores a line that starts with '#', so the header does not become a note.
+	const header = `#${CSV_COLUMNS.join(CSV_OPTIONS.delimiter)}`;
+
+	return {
+		fileName: `sciolto-frasi-${getLocalDate(now)}.csv`,
+		mimeType: 'text/csv',
+		content: BYTE_ORDER_MARK + header + CSV_OPTIONS.newline + Papa.unparse(rows, CSV_OPTIONS),
+	};
+}
