@@ -11,6 +11,7 @@ export default function ConfirmDialog({
 	confirmLabel,
 	cancelLabel = 'Annulla',
 	isDestructive = false,
+	isConfirmDisabled = false,
 	onConfirm,
 	onCancel,
 	children,
@@ -20,7 +21,12 @@ export default function ConfirmDialog({
 			<AppText color="textMuted">{message}</AppText>
 			{children}
 			<View style={styles.buttons}>
-				<AppButton label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+				<AppButton
+					label={confirmLabel}
+					variant={isDestructive ? 'danger' : 'primary'}
+					isDisabled={isConfirmDisabled}
+					onPress={onConfirm}
+				/>
 				<AppButton label={cancelLabel} variant="text" onPress={onCancel} />
 			</View>
 		</BottomSheet>
