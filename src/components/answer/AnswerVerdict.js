@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
-import { playLightHaptic } from '../../services/haptics.js';
+import { useVerdictFeedback } from '../../hooks/useVerdictFeedback.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 import IconBadge from '../ui/IconBadge.js';
@@ -10,8 +8,7 @@ import IconBadge from '../ui/IconBadge.js';
 /** The heading of a graded answer. It is announced and plays a haptic when it appears. */
 export default function AnswerVerdict({ icon, tone, title, subtitle }) {
 	const badgeSize = useIsCompactLayout() ? 56 : 88;
-	useAnnouncement(title);
-	useEffect(playLightHaptic, []);
+	useVerdictFeedback(title);
 
 	return (
 		<View style={styles.verdict}>

@@ -6,6 +6,11 @@ export function joinTiles(tiles) {
 	return tiles.join(' ');
 }
 
+/** Removes the final punctuation, which calques lack and which would therefore identify the correct tiles. */
+export function getTileLabel(tile) {
+	return tile.replace(/[.,?!]$/, '');
+}
+
 function isAcceptedPhrase(chunk, text) {
 	const acceptedPhrases = [joinTiles(chunk.tiles), ...chunk.alternatives];
 	return acceptedPhrases.some((phrase) => normalizeText(phrase) === normalizeText(text));

@@ -1,6 +1,7 @@
 import { buildVoiceRotation } from './earVoices.js';
 import { generatePair } from './generatedPairs.js';
 import { pickRandomValue, shuffleValues } from './sampling.js';
+import { isTypedAnswerCorrect } from './typedAnswer.js';
 
 const PAIR_PLACEHOLDER = '___';
 const TYPED_ITEM_INDEXES = [3, 6, 9];
@@ -47,4 +48,8 @@ export function buildEarQuestions({ items, voices, random }) {
 		...voiceRotation[index],
 		isTyped: TYPED_ITEM_INDEXES.includes(index),
 	}));
+}
+
+export function isEarAnswerCorrect(question, answerText) {
+	return question.isTyped ? isTypedAnswerCorrect(question, answerText) : answerText === question.sentence;
 }

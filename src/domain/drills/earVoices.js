@@ -13,6 +13,12 @@ export function listAccents(voices) {
 	return [...new Set(voices.map((voice) => voice.language))];
 }
 
+/** Returns the voice after `voice` in `voices`, wrapping around. */
+export function getNextVoice(voices, voice) {
+	const voiceIndex = voices.findIndex(({ id }) => id === voice.id);
+	return voices[(voiceIndex + 1) % voices.length];
+}
+
 // Cycles by accent, because a phone often has many voices of one accent and a single voice of another.
 function selectVoice(voices, accents, itemIndex) {
 	if (voices.length === 0) {

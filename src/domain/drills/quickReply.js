@@ -1,7 +1,12 @@
 import { countWords } from '../text/wordCount.js';
+import { SECOND_MS } from '../time/units.js';
 
 export const ANSWER_WINDOW_MS = 5000;
 const MIN_WORD_COUNT = 3;
+
+export function getRemainingSeconds(deadlineMs, nowMs) {
+	return Math.max(0, Math.ceil((deadlineMs - nowMs) / SECOND_MS));
+}
 
 /**
  * Returns 'correct', 'noAnswer', 'tooLate', 'tooShort' or 'needsSelfCheck'.

@@ -1,4 +1,22 @@
-// UNBUILT
+import ChunkItem from '../../components/drills/ChunkItem.js';
+import DrillFrame from '../../components/drills/DrillFrame.js';
+import DrillSummary from '../../components/drills/DrillSummary.js';
+import { joinTiles } from '../../domain/drills/chunks.js';
+import { useDrillSession } from '../../hooks/useDrillSession.js';
+
+function describeChunk({ tiles, meaningIt }) {
+	return { title: joinTiles(tiles), description: meaningIt };
+}
+
 export default function ChunkMachineScreen() {
-	return null;
+	const session = useDrillSession('chunk');
+
+	if (session.record) {
+		return <DrillSummary session={session} describeItem={describeChunk} />;
+	}
+	return (
+		<DrillFrame session={session}>
+			<ChunkItem session={session} />
+		</DrillFrame>
+	);
 }

@@ -1,0 +1,170 @@
+import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
+import { getTileLabel, joinTiles, listCalquePhrases } from '../../../src/domain/drills/chunks.js';
+
+const BRITISH_VOICE = { id: 'serena', name: 'Serena', language: 'en-GB', quality: 'premium' };
+
+// With a constant random number, a session has the first items of its pool in their original order.
+async function openDrill(app, label, loginName = 'newSubscriber') {
+	await app.logIn(loginName);
+	await app.page.evaluate(() => {
+		globalThis.devControls.services.random.createNumber = () => 0;
+	});
+	await app.pressText(label);
+}
+
+/** Returns a function that resolves with the text of the latest utterance. */
+async function spyOnSpeech(app) {
+	const utterances = await app.page.evaluateHandle(() => {
+		const { speech } = globalThis.devControls.services;
+		const { playUtterance } = speech;
+		const requests = [];
+		speech.playUtterance = (request) => {
+			requests.push(request);
+			return playUtterance(request);
+		};
+		return requests;
+	});
+	return () => utterances.evaluate((requests) => requests.at(-1).text);
+}
+
+async function addTiles(app, tiles) {
+	for (const tile of tiles) {
+		await app.pressText(`Aggiungi: ${getTileLabel(tile)}`);
+	}
+}
+
+async function speakAnswer(app, text) {
+	await app.callService('microphone', 'speakLine', text);
+	await app.pressText('Tocca e parla');
+}
+
+export async function captureQuickReply(app) {
+	await openDrill(app, 'Risposta lampo');
+	await app.captureScreenshot('quick-reply-intro');
+
+	await app.pressText('Inizia');
+	await app.captureScreenshot('quick-reply-prompt', { delayMs: 300 });
+	await app.waitForText('Rispondi subito');
+	await app.captureScreenshot('quick-reply', { delayMs: 1500 });
+	await app.waitForText('Nessuna risposta');
+	await app.captureScreenshot('quick-reply-timeout');
+
+	await app.callService('microphone', 'speakLine', 'Yes, I can hear you very well, thank you.');
+	await app.pressText('Avanti');
+	await app.waitForText('Vai così');
+	await app.captureScreenshot('quick-reply-speaking');
+	await app.waitForText('Al volo');
+	await app.captureScreenshot('quick-reply-result');
+}
+
+export async function captureQuickReplyFaults(app) {
+	await openDrill(app, 'Risposta lampo', 'nonSubscriber');
+	await app.callService('microphone', 'failNextStart');
+	await app.pressText('Inizia');
+	await app.waitForText('Il microfono non risponde');
+	await app.captureScreenshot('quick-reply-microphone-failed');
+
+	await app.pressText('Riprova');
+	await app.callService('appState', 'setState', 'background');
+	await app.callService('appState', 'setState', 'active');
+	await app.captureScreenshot('quick-reply-paused');
+
+	await app.callService('microphone', 'speakLine', 'Fine, thanks. And you?');
+	await app.pressText('Riprendi');
+	await app.waitForText('Com’è andata?');
+	await app.captureScreenshot('quick-reply-self-check');
+
+	await app.page.evaluate(() => {
+		globalThis.devControls.services.speech.playUtterance = () => Promise.reject(new Error('Injected fault'));
+	});
+	await app.pressText('Sì');
+	await app.captureScreenshot('quick-reply-voice-failed');
+}
+
+export async function captureChunkMachine(app) {
+	const [firstChunk, secondChunk] = CHUNK_ITEMS;
+	await openDrill(app, 'Frasi pronte');
+	await app.captureScreenshot('chunk-empty');
+
+	await addTiles(app, firstChunk.tiles.slice(0, -1));
+	await app.captureScreenshot('chunk-build');
+
+	await addTiles(app, firstChunk.tiles.slice(-1));
+	await app.pressText('Controlla');
+	await app.captureScreenshot('chunk-speak');
+
+	await speakAnswer(app, listCalquePhrases(firstChunk)[0]);
+	await app.waitForText('Non ancora');
+	await app.captureScreenshot('chunk-result-wrong');
+
+	await app.pressText('Dilla di nuovo');
+	await speakAnswer(app, joinTiles(firstChunk.tiles));
+	await app.waitForText('Ben detto');
+	await app.captureScreenshot('chunk-result');
+
+	await app.pressText('Avanti');
+	await addTiles(
+		app,
+		secondChunk.tiles.map((tile) => secondChunk.calques[tile]?.[0] ?? tile)
+	);
+	await app.pressText('Controlla');
+	await app.captureScreenshot('chunk-build-wrong');
+
+	await app.callService('microphone', 'failNextStart');
+	await app.pressText('Tocca e parla');
+	await app.captureScreenshot('chunk-microphone-failed');
+
+	await app.callService('network', 'setOnline', false);
+	await speakAnswer(app, joinTiles(secondChunk.tiles));
+	await app.waitForText('Com’è andata?');
+	await app.captureScreenshot('chunk-self-check');
+}
+
+export async function captureEarGym(app) {
+	const getSpokenText = await spyOnSpeech(app);
+
+	async function pickSpokenOptions(itemCount) {
+		for (let index = 0; index < itemCount; index += 1) {
+			await app.pressText('Avanti');
+			await app.waitForText('Che cosa hai sentito?');
+			await app.pressText(await getSpokenText());
+		}
+	}
+
+	async function typeNextAnswer(editText = (text) => text) {
+		await app.pressText('Avanti');
+		await app.waitForText('Scrivi quello che senti');
+		await app.fillField('La frase, in inglese', editText(await getSpokenText()));
+	}
+
+	await openDrill(app, 'Palestra d’ascolto');
+	await app.captureScreenshot('ear-choice');
+
+	await app.pressText('We need thirty licences.');
+	await app.captureScreenshot('ear-wrong');
+
+	await pickSpokenOptions(2);
+	await app.captureScreenshot('ear-correct');
+
+	await typeNextAnswer((text) => text.replace('teen', 'ty'));
+	await app.captureScreenshot('ear-typed');
+	await app.pressText('Controlla');
+
+	for (let roundIndex = 0; roundIndex < 2; roundIndex += 1) {
+		await pickSpokenOptions(2);
+		await typeNextAnswer();
+		await app.pressText('Controlla');
+	}
+	await app.pressText('Avanti');
+	await app.captureScreenshot('drill-summary');
+}
+
+export async function captureEarGymVoices(app) {
+	await app.callService('speech', 'setVoices', []);
+	await openDrill(app, 'Palestra d’ascolto');
+	await app.captureScreenshot('ear-no-voice');
+
+	await app.callService('speech', 'setVoices', [BRITISH_VOICE]);
+	await app.callService('appState', 'setState', 'active');
+	await app.captureScreenshot('ear-one-accent');
+}

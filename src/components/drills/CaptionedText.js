@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import AppText from '../ui/AppText.js';
+
+export default function CaptionedText({ caption, style, children }) {
+	return (
+		<View style={style}>
+			<AppText variant="caption" color="textMuted">
+				{caption}
+			</AppText>
+			{children}
+		</View>
+	);
+}

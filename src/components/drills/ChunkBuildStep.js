@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { CHUNK_FUNCTIONS } from '../../../constants/drills/chunkItems.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { shuffleTiles } from '../../domain/drills/chunks.js';
+import { layouts } from '../../styles/layouts.js';
+import { useDrillStyles } from '../../styles/screens/drills.js';
+import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import Tag from '../ui/Tag.js';
+import ChunkTile from './ChunkTile.js';
+import DrillTitle from './DrillTitle.js';
+
+export default function ChunkBuildStep({ chunk, onSubmit }) {
+	const styles = useDrillStyles();
+	const { random } = useServices();
+	const [tiles] = useState(() => shuffleTiles(chunk, random.createNumber));
+	const [selectedTiles, setSelectedTiles] = useState([]);
+	const isEmpty = selectedTiles.length === 0;
+	const { label, tone } = CHUNK_FUNCTIONS[chunk.functionId];
+
+	function toggleTile(tile) {
+		setSelectedTiles((currentTiles) =>
+			currentTiles.includes(tile)
+				? currentTiles.filter((currentTile) => currentTile !== tile)
+				: [...currentTiles, tile]
+		);
+	}
+
+	return (
+		<ScrollScreen
+			footer={<AppButton label="Controlla" isDisabled={isEmpty} onPress={() => onSubmit(selectedTiles)} />}
+		>
+			<View style={layouts.tightStack}>
+				<AppText variant="secondary" color="textMuted">
+					Componi la frase, poi dilla ad alta voce
+				</AppText>
+				<DrillTitle text={`«${chunk.meaningIt}»`} />
+				<View style={layouts.row}>
+					<Tag label={label} tone={tone} />
+				</View>
+			</View>
+			<Card style={[styles.tileTray, isEmpty && styles.emptyTileTray]}>
+				{isEmpty && (
+					<AppText variant="secondary" color="textMuted" align="center">
+						Tocca le tessere nell’ordine giusto.{'\n'}Non servono tutte.
+					</AppText>
+				)}
+				{selectedTiles.map((tile) => (
+					<ChunkTile key={tile} tile={tile} actionLabel="Togli" onPress={() => toggleTile(tile)} />
+				))}
+			</Card>
+			<View style={styles.tileBank}>
+				{tiles.map((tile) => (
+					<ChunkTile
+						key={tile}
+						tile={tile}
+						actionLabel="Aggiungi"
+						isPlaceholder={selectedTiles.includes(tile)}
+						onPress={() => toggleTile(tile)}
+					/>
+				))}
+			</View>
+		</ScrollScreen>
+	);
+}

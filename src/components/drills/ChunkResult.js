@@ -1,0 +1,39 @@
+import { formatSeconds } from '../../utils/formatNumber.js';
+import AnswerVerdict from '../answer/AnswerVerdict.js';
+import AppButton from '../ui/AppButton.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import ChunkComparison from './ChunkComparison.js';
+
+function getVerdict({ isBuiltCorrectly, isSpokenCorrectly, speakingMs }) {
+	if (!isSpokenCorrectly) {
+		return { icon: 'refresh', tone: 'danger', title: 'Non ancora', subtitle: 'Riascoltala e riprova.' };
+	}
+	return {
+		icon: 'checkmark-done',
+		tone: 'success',
+		title: 'Ben detto',
+		subtitle: isBuiltCorrectly
+			? `L’hai detta in ${formatSeconds(speakingMs)}`
+			: 'Le tessere non erano giuste: la ritrovi nel riepilogo.',
+	};
+}
+
+export default function ChunkResult({ chunk, result, onRetry, onContinue }) {
+	const { transcript, isSpokenCorrectly } = result;
+	const footer = (
+		<>
+			<AppButton label="Avanti" onPress={onContinue} />
+			{!isSpokenCorrectly && <AppButton label="Dilla di nuovo" variant="text" onPress={onRetry} />}
+		</>
+	);
+
+	return (
+		<ScrollScreen footer={footer}>
+			<AnswerVerdict {...getVerdict(result)} />
+			<ChunkComparison
+				chunk={chunk}
+				attempt={{ caption: 'Abbiamo sentito', text: transcript, isCorrect: isSpokenCorrectly }}
+			/>
+		</ScrollScreen>
+	);
+}

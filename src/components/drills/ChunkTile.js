@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { getTileLabel } from '../../domain/drills/chunks.js';
+import { useDrillStyles } from '../../styles/screens/drills.js';
+import AppText from '../ui/AppText.js';
+import ScalePressable from '../ui/ScalePressable.js';
+
+/** With `isPlaceholder` the tile is an empty shape of the same size, so that its neighbours do not move. */
+export default function ChunkTile({ tile, actionLabel, isPlaceholder = false, onPress }) {
+	const styles = useDrillStyles();
+	const label = getTileLabel(tile);
+	const content = (
+		<AppText variant="label" isEnglish style={isPlaceholder && styles.invisible}>
+			{label}
+		</AppText>
+	);
+
+	if (isPlaceholder) {
+		return (
+			<View aria-hidden style={[styles.tile, styles.tilePlaceholder]}>
+				{content}
+			</View>
+		);
+	}
+	return (
+		<ScalePressable aria-label={`${actionLabel}: ${label}`} onPress={() => onPress()} style={styles.tile}>
+			{content}
+		</ScalePressable>
+	);
+}

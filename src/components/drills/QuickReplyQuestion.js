@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useQuickReplyAttempt } from '../../hooks/useQuickReplyAttempt.js';
+import { layouts } from '../../styles/layouts.js';
+import { useDrillStyles } from '../../styles/screens/drills.js';
+import AnswerControl from '../answer/AnswerControl.js';
+import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import IconBadge from '../ui/IconBadge.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import CaptionedText from './CaptionedText.js';
+import QuickReplyInterruption from './QuickReplyInterruption.js';
+import ReplyCountdown from './ReplyCountdown.js';
+
+function getTitle({ isPlayingPrompt, hasReplyStarted }) {
+	if (isPlayingPrompt) {
+		return 'Ascolta';
+	}
+	return hasReplyStarted ? 'Vai così' : 'Rispondi subito';
+}
+
+export default function QuickReplyQuestion({ prompt, onReply, onNoReply, onSelfCheck }) {
+	const styles = useDrillStyles();
+	const attempt = useQuickReplyAttempt({ prompt, onReply, onNoReply });
+	const { phase, deadlineMs, answerCapture } = attempt;
+	const isPlayingPrompt = phase === 'playingPrompt';
+	const hasReplyStarted = ['speaking', 'transcribing'].includes(answerCapture.status);
+
+	if (!isPlayingPrompt && phase !== 'capturing') {
+		return <QuickReplyInterruption attempt={attempt} onSelfCheck={onSelfCheck} />;
+	}
+
+	// The controls keep their space while the prompt plays, so that the ring does not move when it starts.
+	const footer = (
+		<View aria-hidden={isPlayingPrompt} style={[layouts.tightStack, isPlayingPrompt && styles.invisible]}>
+			<AnswerControl answerCapture={answerCapture} onStart={attempt.captureReply} />
+			<AppButton label="Salta" variant="text" onPress={onNoReply} />
+		</View>
+	);
+
+	return (
+		<ScrollScreen footer={footer}>
+			<AppText role="heading" variant="heading" align="center">
+				{getTitle({ isPlayingPrompt, hasReplyStarted })}
+			</AppText>
+			<ReplyCountdown deadlineMs={deadlineMs} hasReplyStarted={hasReplyStarted} />
+			<Card style={layouts.row}>
+				<IconBadge icon="chatbubble-ellipses" />
+				<CaptionedText caption="Il cliente dice" style={layouts.fill}>
+					<AppText variant="label" isEnglish>
+						{prompt}
+					</AppText>
+				</CaptionedText>
+			</Card>
+		</ScrollScreen>
+	);
+}
