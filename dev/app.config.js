@@ -7,7 +7,6 @@ export default {
 	...config,
 	name: 'Sciolto Dev',
 	slug: 'sciolto-dev',
-	scheme: 'sciolto-dev',
 	platforms: [...config.platforms, 'web'],
 	ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
 	android: { ...config.android, package: `${config.android.package}.dev` },

@@ -1,16 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { browserLocalPersistence, connectAuthEmulator, getReactNativePersistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { initializeFirebase } from '../src/config/firebase.js';
 import { EMULATOR_PORTS } from './emulatorConfig.js';
+
+function getNativeBundleUrl() {
+	return NativeModules.SourceCode.getConstants().scriptURL;
+}
 
 /** The emulators run on the computer that serves the bundle. */
 export function initializeEmulatorFirebase(firebaseOptions) {
 	const isBrowser = Platform.OS === 'web';
-	const host = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+	const host = new URL(isBrowser ? window.location.href : getNativeBundleUrl()).hostname;
 	const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
 	const firebase = initializeFirebase({ firebaseOptions, persistence });
 

@@ -21,7 +21,7 @@ function runWithNewEmulators() {
 		'emulators:exec',
 		'--config=firebase.dev.json',
 		`--project=${PROJECT_ID}`,
-		'--log-verbosity=QUIET',
+		'--log-verbosity=SILENT',
 		quote([command, ...args]),
 	]);
 }

@@ -1,6 +1,7 @@
 // Starts the Firebase emulators and the Expo server with the development entry points.
 import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorConfig.js';
 import { EXPO_PORT, EXPO_URL, startExpo } from './expoServer.js';
@@ -9,6 +10,8 @@ import { isPortOpen, startProcess, stopProcess, waitForPort } from './processes.
 const CONFIG_PATH = 'firebase.dev.json';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const DATA_DIRECTORY = 'dev/.emulator-data';
+const READY_LOG_MARKER = 'All emulators ready';
+const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
 
 const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
 
@@ -31,7 +34,21 @@ function startEmulators() {
 		...(existsSync(DATA_DIRECTORY) ? [`--import=${DATA_DIRECTORY}`] : []),
 	];
 	// In its own process group it receives one SIGINT, from stopProcess. A second one would abort the export.
-	return startProcess('firebase', args, { detached: true, stdio: ['ignore', 'inherit', 'inherit'] });
+	return startProcess('firebase', args, { detached: true, stdio: ['ignore', 'pipe', 'inherit'] });
+}
+
+/** Omits the debug entry that firebase-functions writes for every request. Resolves once the emulators are ready. */
+function forwardOutput(emulators) {
+	return new Promise((resolve) => {
+		createInterface({ input: emulators.stdout }).on('line', (line) => {
+			if (!line.includes(DEBUG_LOG_MARKER)) {
+				console.log(line);
+			}
+			if (line.includes(READY_LOG_MARKER)) {
+				resolve();
+			}
+		});
+	});
 }
 
 function describeProvider(variableName) {
@@ -69,7 +86,7 @@ const stopRequest = Promise.race([
 ]);
 
 try {
-	const startup = Promise.all([waitForPort(EMULATOR_PORTS.auth, emulators), waitForPort(EXPO_PORT, expo)]);
+	const startup = forwardOutput(emulators).then(() => waitForPort(EXPO_PORT, expo));
 	await Promise.race([startup.then(printSummary), stopRequest]);
 	await stopRequest;
 } finally {
