@@ -1,4 +1,52 @@
-// UNBUILT
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { layouts } from '../../styles/layouts.js';
+import { useAccountStyles } from '../../styles/screens/account.js';
+import AppButton from '../ui/AppButton.js';
+import Card from '../ui/Card.js';
+import IconBadge from '../ui/IconBadge.js';
+import RowText from '../ui/RowText.js';
+
+/** Asks to save the recovery code, from the first debrief until the user answers. */
 export default function RecoveryPrompt() {
-	return null;
+	const styles = useAccountStyles();
+	const navigation = useNavigation();
+	const { profile, saveProfile } = useProfile();
+	const calls = useRecords('calls');
+
+	if (!profile || profile.hasSeenRecoveryPrompt || !calls.some((call) => call.status === 'done')) {
+		return null;
+	}
+
+	function dismissPrompt() {
+		saveProfile({ hasSeenRecoveryPrompt: true });
+	}
+
+	function openRecoveryCode() {
+		dismissPrompt();
+		navigation.navigate('RecoveryCode');
+	}
+
+	return (
+		<Card>
+			<View style={layouts.row}>
+				<IconBadge icon="key" />
+				<RowText
+					title="Salva il codice di recupero"
+					description="Se cambi telefono, è l’unico modo per ritrovare i tuoi progressi."
+				/>
+			</View>
+			<View style={layouts.wrappingRow}>
+				<AppButton
+					label="Vedi il codice"
+					variant="secondary"
+					onPress={openRecoveryCode}
+					style={styles.promptButton}
+				/>
+				<AppButton label="No, grazie" variant="text" onPress={dismissPrompt} style={styles.promptButton} />
+			</View>
+		</Card>
+	);
 }

@@ -10,8 +10,8 @@ export async function exportData({ clock, sharing, storage, store }) {
 	}
 }
 
-export function exportPhrases({ clock, sharing, store }) {
-	return sharing.shareFile(
+export async function exportPhrases({ clock, sharing, store }) {
+	await sharing.shareFile(
 		buildPhrasesFile({
 			cards: store.getRecords('repairCards'),
 			mistakes: store.getRecords('mistakes'),

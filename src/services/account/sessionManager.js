@@ -124,6 +124,7 @@ export function createSessionManager(services) {
 		},
 		retryTask: runPendingTasks,
 		readAccountKey: authenticator.readAccountKey,
+		findAccount: authenticator.findAccount,
 		signIn,
 		recoverAccount,
 		async signOut() {

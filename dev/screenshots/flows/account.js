@@ -1,0 +1,121 @@
+import { formatRecoveryCode } from '../../../src/domain/account/recoveryCode.js';
+import { buildSave } from '../../../src/domain/records/changes.js';
+import { ACCOUNT_KEY_NAME } from '../../../src/services/account/authenticator.js';
+import { DEVICE_KEYS, getRecordKey, parseValue } from '../../../src/services/storage/storedFormat.js';
+import { buildCall, buildMistake, buildRepairCard } from '../../../test/support/recordBuilders.js';
+
+const FIRST_DEBRIEF_CHANGES = [
+	buildSave('mistakes', buildMistake()),
+	buildSave('repairCards', buildRepairCard()),
+	buildSave('calls', buildCall()),
+];
+const SLOW_FAILURE = { delayMs: 4000, code: 'unavailable' };
+
+async function openDataSettings(app) {
+	await app.pressText('Impostazioni');
+	await app.pressText('Privacy e dati');
+}
+
+async function submitCode(app, code) {
+	await app.fillField('Codice di recupero', code);
+	await app.pressText('Recupera i dati');
+}
+
+export async function captureDataSettings(app) {
+	await app.logIn('newSubscriber', FIRST_DEBRIEF_CHANGES);
+	await app.waitForText('Vedi il codice');
+	await app.captureScreenshot('home-recovery-prompt');
+
+	await openDataSettings(app);
+	await app.waitForText('Backup aggiornato');
+	await app.captureScreenshot('settings-privacy');
+
+	await app.pressText('Codice di recupero');
+	await app.captureScreenshot('recovery-code');
+
+	const { uid } = parseValue(await app.callService('storage', 'getItem', DEVICE_KEYS.session));
+	await app.callService('storage', 'setItem', getRecordKey(uid, 'mistakes', 'truncated'), '{"version":1,"da');
+	await app.callService('backup', 'setFault', 'writeDocument', { code: 'unavailable' });
+	await app.relaunchApp();
+	await openDataSettings(app);
+	await app.page.getByRole('switch').click();
+	await app.pressText('Aggiorna il backup');
+	await app.captureScreenshot('settings-privacy-problems');
+
+	await app.logIn('nonSubscriber');
+	await openDataSettings(app);
+	await app.captureScreenshot('settings-privacy-no-backup');
+
+	await app.pressText('Codice di recupero');
+	await app.captureScreenshot('recovery-code-no-backup');
+}
+
+export async function captureRecovery(app) {
+	await app.logIn('newSubscriber', FIRST_DEBRIEF_CHANGES);
+	const code = formatRecoveryCode(await app.callService('secureStorage', 'getItemAsync', ACCOUNT_KEY_NAME));
+	await app.pressText('Impostazioni');
+	await app.pressText('Esci');
+	await app.captureScreenshot('settings-sign-out');
+
+	await app.pressText('Rimuovi anche i dati');
+	await app.waitForText('Il backup è aggiornato.');
+	await app.captureScreenshot('settings-sign-out-erase');
+
+	await app.pressText('Rimuovi ed esci');
+	await app.pressText('Ho un codice');
+	await app.captureScreenshot('recovery-sign-in');
+
+	await submitCode(app, [...code].reverse().join(''));
+	await app.captureScreenshot('recovery-sign-in-invalid');
+
+	await app.callService('backup', 'setFault', 'listDocuments', SLOW_FAILURE);
+	await submitCode(app, code);
+	await app.waitForText('Recuperiamo i tuoi dati');
+	await app.captureScreenshot('restore-progress');
+
+	await app.waitForText('Recupero non completato');
+	await app.captureScreenshot('restore-error');
+
+	await app.logIn('nonSubscriber');
+	await openDataSettings(app);
+	await app.pressText('Usa un altro codice');
+	await submitCode(app, code);
+	await app.waitForText('Sostituisci');
+	await app.captureScreenshot('recovery-replace-confirm');
+}
+
+export async function captureDeletion(app) {
+	await app.logIn('newSubscriber', FIRST_DEBRIEF_CHANGES);
+	await app.pressText('Impostazioni');
+	await app.pressText('Elimina tutti i dati');
+	await app.captureScreenshot('settings-delete-confirm');
+
+	await app.callService('network', 'setOnline', false);
+	await app.captureScreenshot('settings-delete-offline');
+
+	await app.callService('network', 'setOnline', true);
+	await app.callService('transport', 'setFault', 'deleteAllData', SLOW_FAILURE);
+	await app.pressText('Elimina per sempre');
+	await app.captureScreenshot('deletion-progress');
+
+	await app.waitForText('Eliminazione non completata');
+	await app.captureScreenshot('deletion-error');
+
+	await app.callService('transport', 'setFault', 'deleteAllData', null);
+	await app.pressText('Riprova');
+	await app.waitForText('Inizia una call');
+	// Deletes the account on the server only, as a deletion from another phone does.
+	await app.callService('api', 'deleteAllData');
+	await app.relaunchApp();
+	await app.waitForText('Questo account non esiste più');
+	await app.captureScreenshot('account-not-found');
+}
+
+export async function captureFatalError(app) {
+	// Home cannot render a debriefed call that has no metrics.
+	await app.logIn('newSubscriber', [buildSave('calls', buildCall({ metrics: null }))]);
+	await app.waitForText('Riapri Sciolto');
+	await app.captureScreenshot('fatal-error');
+	// React logs the error that this flow causes.
+	app.consoleProblems.length = 0;
+}

@@ -1,0 +1,42 @@
+import { useEntitlement } from '../../context/EntitlementContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useSession } from '../../context/SessionContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
+import { STORE_NAME } from '../../utils/subscriptionMessages.js';
+import ConfirmDialog from '../ui/ConfirmDialog.js';
+import ErrorBanner from '../ui/ErrorBanner.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
+import OfflineBanner from '../ui/OfflineBanner.js';
+
+export default function DeletionDialog({ onClose }) {
+	const { billing, linking } = useServices();
+	const isOnline = useIsOnline();
+	const deletion = useAsyncAction(useSession().deleteAllData);
+	const storeLink = useAsyncAction(() => linking.openURL(billing.getManagementUrl()));
+	const subject = useEntitlement().entitlement?.active ? 'L’abbonamento' : 'Un eventuale abbonamento';
+
+	return (
+		<ConfirmDialog
+			title="Eliminare tutti i dati?"
+			message="Profilo, call, registrazioni, ripassi e progressi spariscono da questo telefono e dai nostri server, e il codice di recupero non vale più. Non si può annullare."
+			confirmLabel="Elimina per sempre"
+			isDestructive
+			// A deletion that has started blocks the app until the server confirms it.
+			isConfirmDisabled={!isOnline}
+			onConfirm={deletion.runAction}
+			onCancel={onClose}
+		>
+			<NoticeBanner
+				icon="card"
+				tone="warning"
+				message={`${subject} continua a rinnovarsi. Puoi disdirlo su ${STORE_NAME}.`}
+				onPress={storeLink.runAction}
+			/>
+			<OfflineBanner message="Sei offline. Per eliminare i dati serve la rete." />
+			{storeLink.error && <ErrorBanner message={`Non riusciamo ad aprire ${STORE_NAME}.`} />}
+			{deletion.error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />}
+		</ConfirmDialog>
+	);
+}
