@@ -9,6 +9,7 @@ const DEFAULT_REMINDER_TIME = '08:30';
 export function useReminderSettings() {
 	const { reminders } = useServices();
 	const { profile, saveProfile } = useProfile();
+	const [selectedTime, setSelectedTime] = useState(profile.reminderTime ?? DEFAULT_REMINDER_TIME);
 	const [permission, setPermission] = useState(null);
 	const [wasRequestRefused, setWasRequestRefused] = useState(false);
 	const isEnabled = profile.reminderTime !== null;
@@ -19,7 +20,8 @@ export function useReminderSettings() {
 	}, [reminders]);
 	useForegroundListener(() => reminders.getPermission().then(setPermission));
 
-	function setReminderTime(reminderTime) {
+	function selectTime(reminderTime) {
+		setSelectedTime(reminderTime);
 		saveProfile({ reminderTime });
 	}
 
@@ -27,7 +29,7 @@ export function useReminderSettings() {
 		const requestResult = await reminders.requestPermission();
 		setPermission(requestResult);
 		if (requestResult === 'granted') {
-			setReminderTime(DEFAULT_REMINDER_TIME);
+			saveProfile({ reminderTime: selectedTime });
 		} else {
 			setWasRequestRefused(true);
 		}
@@ -36,8 +38,8 @@ export function useReminderSettings() {
 	return {
 		isEnabled,
 		isBlocked: isPermissionMissing && (isEnabled || wasRequestRefused),
-		reminderTime: profile.reminderTime ?? DEFAULT_REMINDER_TIME,
-		setEnabled: (isOn) => (isOn ? enableReminder() : setReminderTime(null)),
-		setReminderTime,
+		selectedTime,
+		setEnabled: (isOn) => (isOn ? enableReminder() : saveProfile({ reminderTime: null })),
+		selectTime,
 	};
 }

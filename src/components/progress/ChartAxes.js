@@ -35,7 +35,6 @@ function TargetBand({ band, scale }) {
 				y={top}
 				width={right - left}
 				height={scale.getY(band.min) - top}
-				rx={6}
 				fill={colors.successTint}
 			/>
 			<AxisLabel x={left + SPACING.sm} y={top + SPACING.md} color="success" fontFamily={FONTS.semibold}>

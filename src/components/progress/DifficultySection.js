@@ -21,7 +21,7 @@ export default function DifficultySection({ profile }) {
 							key={callType}
 							leading={<IconBadge icon={icon} tone={tone} />}
 							label={label}
-							valueText={`Livello ${level} di ${MAX_DIFFICULTY}`}
+							valueText={`${level} su ${MAX_DIFFICULTY}`}
 						>
 							<DifficultyMeter level={level} tone={tone} />
 						</MeterRow>

@@ -6,8 +6,8 @@ import { CHART_HEIGHT, CHART_INSETS, progressStyles as styles } from '../../styl
 import ChartAxes from './ChartAxes.js';
 import ChartLine from './ChartLine.js';
 
-// A drag that first leaves this range horizontally selects points. One that leaves it vertically scrolls the screen.
-const DRAG_THRESHOLD_RANGE = [-6, 6];
+// A touch that first moves this far horizontally selects points. One that does so vertically scrolls the screen.
+const DRAG_THRESHOLD = 6;
 
 function getPlotBounds(width) {
 	const { top, right, bottom, left } = CHART_INSETS;
@@ -35,11 +35,15 @@ export default function LineChart({ metric, series, period, summary, selectedPoi
 
 	const panGesture = Gesture.Pan()
 		.runOnJS(true)
-		.activeOffsetX(DRAG_THRESHOLD_RANGE)
-		.failOffsetY(DRAG_THRESHOLD_RANGE)
+		.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+		.failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
 		.onUpdate(selectPoint)
 		.withTestId(`${metric.name}-pan`);
-	const tapGesture = Gesture.Tap().runOnJS(true).onStart(togglePoint).withTestId(`${metric.name}-tap`);
+	const tapGesture = Gesture.Tap()
+		.runOnJS(true)
+		.maxDistance(DRAG_THRESHOLD)
+		.onStart(togglePoint)
+		.withTestId(`${metric.name}-tap`);
 
 	return (
 		<GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>

@@ -11,15 +11,18 @@ export default function MetricCharts({ calls, period }) {
 		return (
 			<NoCallsCard
 				icon="calendar-clear"
-				title={`Nessun dato negli ultimi ${period.dayCount} giorni`}
-				description="I grafici ripartono dal tuo prossimo debrief."
+				title={`Nessun dato in ${period.dayCount} giorni`}
+				description="Fai una call: i grafici ripartono dal tuo prossimo debrief."
 			/>
 		);
 	}
 	return (
 		<>
 			{series.length === 1 && (
-				<NoticeBanner icon="trending-up" message="Con un altro giorno di call vedrai l’andamento." />
+				<NoticeBanner
+					icon="trending-up"
+					message="Ecco il tuo punto di partenza. Con un altro giorno di call vedrai l’andamento."
+				/>
 			)}
 			{CHART_METRICS.map((metric) => (
 				<MetricChartCard key={metric.name} metric={metric} series={series} period={period} />

@@ -1,7 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
-import { layouts } from '../../styles/layouts.js';
 import { useSettingsStyles } from '../../styles/screens/settings.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
@@ -19,10 +18,7 @@ function WheelColumn({ label, options, value, onChange }) {
 
 	// The iOS wheel takes its text style from `itemStyle`, and the Android dropdown from each item's `style`.
 	return (
-		<View style={layouts.fill}>
-			<AppText aria-hidden variant="caption" color="textMuted" align="center">
-				{label}
-			</AppText>
+		<View style={styles.timeWheelColumn}>
 			<Picker
 				accessibilityLabel={label}
 				mode="dropdown"
@@ -48,16 +44,20 @@ function WheelColumn({ label, options, value, onChange }) {
 
 /** `time` is 'HH:mm'. */
 export default function TimeWheel({ time, onChange }) {
+	const styles = useSettingsStyles();
 	const [hour, minute] = time.split(':');
 
 	return (
-		<Card style={layouts.row}>
+		<Card style={styles.timeWheel}>
 			<WheelColumn
 				label="Ore"
 				options={HOUR_OPTIONS}
 				value={hour}
 				onChange={(nextHour) => onChange(`${nextHour}:${minute}`)}
 			/>
+			<AppText aria-hidden variant="heading">
+				:
+			</AppText>
 			<WheelColumn
 				label="Minuti"
 				options={MINUTE_OPTIONS}

@@ -15,6 +15,8 @@ import { formatRelativeDate, formatWeekdayDate } from '../../utils/formatDate.js
 
 // SectionList counts each section's header and footer as items, so its default of 10 fills half a screen.
 const INITIAL_ITEM_COUNT = 24;
+// In screen heights. The default of 21 keeps about 200 rows mounted.
+const LIST_WINDOW_SIZE = 7;
 
 function buildSections(calls) {
 	return groupCallsByDate(sortCalls(calls).reverse()).map((group) => ({
@@ -47,6 +49,7 @@ export default function CallHistoryScreen() {
 					<GroupTitle title={formatSectionDate(section.key, today)} style={styles.historyDate} />
 				)}
 				initialNumToRender={INITIAL_ITEM_COUNT}
+				windowSize={LIST_WINDOW_SIZE}
 				stickySectionHeadersEnabled={false}
 				contentContainerStyle={[styles.historyList, { paddingBottom: bottomInset + SPACING.page }]}
 			/>

@@ -13,7 +13,7 @@ import { useReminderSettings } from '../../hooks/useReminderSettings.js';
 
 export default function ReminderSettingsScreen() {
 	const { linking } = useServices();
-	const { isEnabled, isBlocked, reminderTime, setEnabled, setReminderTime } = useReminderSettings();
+	const { isEnabled, isBlocked, selectedTime, setEnabled, selectTime } = useReminderSettings();
 
 	return (
 		<ScrollScreen
@@ -35,11 +35,11 @@ export default function ReminderSettingsScreen() {
 			{isEnabled && (
 				<>
 					<GroupTitle title="A che ora?" />
-					<TimeWheel time={reminderTime} onChange={setReminderTime} />
+					<TimeWheel time={selectedTime} onChange={selectTime} />
 				</>
 			)}
 			<GroupTitle title="Anteprima" />
-			<ReminderPreview time={reminderTime} />
+			<ReminderPreview time={selectedTime} />
 		</ScrollScreen>
 	);
 }

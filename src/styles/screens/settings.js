@@ -16,6 +16,8 @@ export const useSettingsStyles = createStyleHook((colors) => ({
 		borderColor: colors.divider,
 		borderRadius: RADIUS.badge,
 	},
+	timeWheel: { ...layouts.row, justifyContent: 'center', paddingVertical: SPACING.sm },
+	timeWheelColumn: { flex: 1, maxWidth: 120 },
 	timePicker: { minHeight: SIZES.button, borderWidth: 0, textAlign: 'center' },
 	timePickerText: {
 		backgroundColor: colors.card,
