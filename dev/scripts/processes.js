@@ -31,7 +31,7 @@ export async function runProcess(command, args, options) {
 	return exitCode ?? 1;
 }
 
-export function isRunning(childProcess) {
+function isRunning(childProcess) {
 	return childProcess.exitCode === null && childProcess.signalCode === null;
 }
 
