@@ -14,6 +14,6 @@ export function useCollapsingHeader() {
 		measureList: (event) => setListHeight(event.nativeEvent.layout.height),
 		measureHeader: (event) => setHeaderHeight(event.nativeEvent.layout.height),
 		collapseHeader: () =>
-			listRef.current.getScrollResponder().scrollTo({ y: headerHeight, animated: !isMotionReduced }),
+			listRef.current.getScrollResponder()?.scrollTo({ y: headerHeight, animated: !isMotionReduced }),
 	};
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { getCounterpartSpeed, getEndOfTurnTimeoutMs } from '../domain/call/callRules.js';
 import { useAnswerCapture } from './useAnswerCapture.js';
-import { useAppStateListener } from './useAppStateListener.js';
 import { useProfile } from './useProfile.js';
 import { useUtterancePlayer } from './useUtterancePlayer.js';
 
@@ -11,16 +10,9 @@ import { useUtterancePlayer } from './useUtterancePlayer.js';
  */
 export function useTurnRetry({ scenario, line }) {
 	const { profile } = useProfile();
-	const { currentUtterance, playUtterance, stopUtterance } = useUtterancePlayer();
+	const { currentUtterance, playUtterance } = useUtterancePlayer();
 	const answerCapture = useAnswerCapture();
 	const [answer, setAnswer] = useState(null);
-
-	// A line that finished in the background would open the microphone there.
-	useAppStateListener((state) => {
-		if (state === 'background') {
-			stopUtterance();
-		}
-	});
 
 	async function startAttempt() {
 		setAnswer(null);

@@ -17,6 +17,7 @@ export default function DebriefTabs({ call, detail, mistakes, children }) {
 	const styles = useDebriefStyles();
 	const [tabName, setTabName] = useState('mistakes');
 	const { listRef, minContentHeight, measureList, measureHeader, collapseHeader } = useCollapsingHeader();
+	const isTranscriptSelected = tabName === 'transcript';
 	const tabOptions = [
 		{ value: 'mistakes', label: `Errori (${mistakes.length})` },
 		{ value: 'strategy', label: 'Strategia' },
@@ -50,11 +51,11 @@ export default function DebriefTabs({ call, detail, mistakes, children }) {
 		<SectionList
 			ref={listRef}
 			onLayout={measureList}
-			sections={[{ data: tabName === 'transcript' ? detail.turns : [] }]}
+			sections={[{ data: isTranscriptSelected ? detail.turns : [] }]}
 			ListHeaderComponent={header}
 			renderSectionHeader={() => tabBar}
 			renderItem={({ item }) => <TranscriptTurn turn={item} detail={detail} mistakes={mistakes} />}
-			ListFooterComponent={analysis}
+			ListFooterComponent={isTranscriptSelected ? null : analysis}
 			stickySectionHeadersEnabled
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[styles.listContent, { minHeight: minContentHeight }]}

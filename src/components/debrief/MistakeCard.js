@@ -50,12 +50,16 @@ export default function MistakeCard({ mistake }) {
 			{isDialogOpen && (
 				<ConfirmDialog
 					title="Abbiamo sentito male?"
-					message={`Se non hai detto «${mistake.said}», togliamo l’errore dal debrief, dai ripassi e dai tuoi punti deboli, e ricalcoliamo il punteggio.`}
+					message="Se non hai detto questa frase, togliamo l’errore dal debrief, dai ripassi e dai punti deboli, e ricalcoliamo il punteggio."
 					confirmLabel="Togli l’errore"
 					isDestructive
 					onConfirm={confirmDismissal}
 					onCancel={() => setIsDialogOpen(false)}
-				/>
+				>
+					<Card>
+						<AppText isEnglish>{mistake.said}</AppText>
+					</Card>
+				</ConfirmDialog>
 			)}
 		</Card>
 	);

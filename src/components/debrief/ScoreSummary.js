@@ -11,20 +11,22 @@ import ScoreRing from '../ui/ScoreRing.js';
 import DebriefHero from './DebriefHero.js';
 
 // Fixed column widths align the three bars.
-const LABEL_WIDTH = 62;
-const POINTS_WIDTH = 38;
+const LABEL_WIDTH = 66;
+const POINTS_WIDTH = 40;
 
 function ScorePart({ label, points, maxPoints }) {
 	const styles = useDebriefStyles();
 	const { fontScale } = useWindowDimensions();
+	const labelStyle = { width: LABEL_WIDTH * fontScale, maxWidth: '48%' };
+	const pointsStyle = { width: POINTS_WIDTH * fontScale, maxWidth: '30%' };
 
 	return (
 		<View accessible aria-label={`${label}: ${points} su ${maxPoints}`} style={styles.scorePart}>
-			<AppText variant="caption" color="textMuted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
+			<AppText variant="caption" color="textMuted" style={labelStyle}>
 				{label}
 			</AppText>
 			<ProgressBar progress={points / maxPoints} style={layouts.fill} />
-			<AppText variant="captionStrong" align="right" style={{ minWidth: POINTS_WIDTH * fontScale }}>
+			<AppText variant="captionStrong" align="right" style={pointsStyle}>
 				{points}/{maxPoints}
 			</AppText>
 		</View>

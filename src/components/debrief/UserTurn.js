@@ -51,8 +51,7 @@ export default function UserTurn({ turn, detail, mistakes }) {
 			</View>
 			<View style={styles.turnFooter}>
 				<AppText variant="caption" color="textMuted" style={styles.turnTiming}>
-					{formatTimer(turn.startMs)}
-					{turn.latencyMs !== null && ` · risposta in ${formatSeconds(turn.latencyMs)}`}
+					{formatTimer(turn.startMs)} · risposta in {formatSeconds(turn.latencyMs)}
 				</AppText>
 				<View style={layouts.row}>
 					{turn.audioPath && <RecordingAction turn={turn} />}

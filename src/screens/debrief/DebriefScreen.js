@@ -24,7 +24,7 @@ export default function DebriefScreen({ route }) {
 			<StatusScreen
 				icon="document-text"
 				tone="warning"
-				title="Non riusciamo ad aprire questa call"
+				title="Questa call non si apre"
 				description="I suoi dettagli non si leggono su questo telefono. I tuoi progressi e i ripassi restano."
 				action={<AppButton label="Riprova" icon="refresh" onPress={reloadDetail} />}
 			/>

@@ -12,7 +12,7 @@ const BUBBLE_TAIL_RADIUS = 6;
 
 export const useDebriefStyles = createStyleHook((colors) => ({
 	listContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
-	overview: { gap: SPACING.md, paddingVertical: SPACING.xs },
+	overview: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 	tabBar: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, backgroundColor: colors.background },
 	hero: { ...layouts.wrappingRow, justifyContent: 'center', gap: SPACING.lg },
 	heroText: { ...layouts.textStack, flexGrow: 1, flexShrink: 1 },
@@ -22,7 +22,7 @@ export const useDebriefStyles = createStyleHook((colors) => ({
 
 	mistakeCard: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 0 },
 	mistakeHeader: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, marginBottom: -SPACING.sm },
-	mistakeFooter: { marginTop: SPACING.xs, paddingBottom: SPACING.xs, gap: SPACING.xs },
+	mistakeFooter: { marginTop: SPACING.xs },
 	statTiles: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.sm },
 
 	transcriptHeader: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },

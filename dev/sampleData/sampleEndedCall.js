@@ -1,0 +1,43 @@
+import { planCallEnd } from '../../src/domain/debrief/callRecords.js';
+import { MINUTE_MS } from '../../src/domain/time/units.js';
+import { buildCall, buildCallDetail, buildProfile } from '../../test/support/recordBuilders.js';
+import { buildSampleScenario, buildSampleTurns } from './sampleCall.js';
+
+export const SAMPLE_AUDIO_PATH = 'sample/call/turn.wav';
+
+const DELIVERY = { wpm: 118, latencyMs: 2400, pauseCount: 3 };
+
+/** Returns the change list of a negotiation in which the user said `lines`. It has just ended and has no debrief. */
+export function planSampleEndedCall({ lines, scenarioFields, durationMs = 4 * MINUTE_MS, createId }) {
+	const now = new Date();
+	const callId = createId();
+	const scenario = {
+		...buildSampleScenario({
+			id: createId(),
+			profile: buildProfile(),
+			callType: 'negotiation',
+			difficulty: 2,
+			recentTitles: [],
+		}),
+		...scenarioFields,
+	};
+	const turns = buildSampleTurns({ callId, scenario, lines, ...DELIVERY, createId }).map((turn) =>
+		turn.speaker === 'user' ? { ...turn, audioPath: SAMPLE_AUDIO_PATH } : turn
+	);
+	const { title, difficulty } = scenario;
+
+	return planCallEnd({
+		call: buildCall({
+			id: callId,
+			title,
+			difficulty,
+			startedAt: now.toISOString(),
+			score: null,
+			mistakeCount: null,
+		}),
+		detail: buildCallDetail({ id: callId, scenario, turns, hintCount: 1 }),
+		durationMs,
+		hasFailed: false,
+		now,
+	});
+}

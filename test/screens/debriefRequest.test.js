@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+import {
+	COUNTERPART_LINE,
+	openDebrief,
+	pressDebriefBanner,
+	renderEndedCall,
+} from '../support/debriefSteps.js';
+import { advanceTime, pressText, triggerEvent } from '../support/interactions.js';
+import { buildCall, buildMetrics, buildProfile } from '../support/recordBuilders.js';
+import { readStoredRecords, relaunchApp } from '../support/renderApp.js';
+
+const SUMMARY = 'Hai difeso il prezzo.';
+
+async function openDebriefWithFault(fault, options) {
+	const services = await renderEndedCall(options);
+	services.transport.setFault('buildDebrief', fault);
+	await pressDebriefBanner();
+	return services;
+}
+
+describe('Debrief request', () => {
+	it('shows the metrics against the previous call while the analysis is pending', async () => {
+		const previousCall = buildCall({
+			id: 'call-0',
+			startedAt: '2027-01-07T08:00:00.000Z',
+			metrics: buildMetrics({ wpm: 101 }),
+		});
+
+		await openDebriefWithFault({ delayMs: 5000 }, { records: { calls: [previousCall] } });
+
+		expect(screen.getByText('Analizziamo la tua call')).toBeOnTheScreen();
+		expect(screen.getByText('120')).toBeOnTheScreen();
+		expect(screen.getByText('↑ 19')).toBeOnTheScreen();
+	});
+
+	it('continues after the user leaves, and Home announces the debrief', async () => {
+		await openDebriefWithFault({ delayMs: 5000 });
+
+		await pressText('Chiudi');
+		await advanceTime(5000);
+
+		expect(screen.getByText('Il tuo debrief è pronto')).toBeOnTheScreen();
+	});
+
+	it('sends no second request when a pending debrief is reopened', async () => {
+		const { api } = await openDebriefWithFault({ delayMs: 5000 });
+		jest.spyOn(api, 'buildDebrief');
+
+		await pressText('Chiudi');
+		await pressText('Stiamo preparando il tuo debrief');
+
+		expect(api.buildDebrief).not.toHaveBeenCalled();
+	});
+
+	it('stores the debrief as read once it is on the screen', async () => {
+		const services = await openDebrief();
+
+		expect(await readStoredRecords(services, 'calls')).toMatchObject([
+			{ status: 'done', isDebriefUnread: false },
+		]);
+	});
+
+	it('opens a finished debrief offline after a relaunch', async () => {
+		const services = await openDebrief();
+		await triggerEvent(() => services.network.setOnline(false));
+		await relaunchApp(services);
+
+		await pressText('parole al minuto');
+
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+
+	it('analyses a call that failed after 120 s', async () => {
+		await openDebrief({ call: { status: 'failed', durationSec: 120 } });
+
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+});
+
+describe('Failed debrief request', () => {
+	it('keeps the call in processing, with its metrics and transcript', async () => {
+		const services = await openDebriefWithFault({ code: 'unavailable' });
+
+		expect(screen.getByText('Il debrief non è arrivato')).toBeOnTheScreen();
+		expect(screen.getByText('parole al minuto')).toBeOnTheScreen();
+		expect(screen.getByText(COUNTERPART_LINE)).toBeOnTheScreen();
+		expect(await readStoredRecords(services, 'calls')).toMatchObject([{ status: 'processing' }]);
+	});
+
+	it('shows the debrief after "Riprova"', async () => {
+		const { transport } = await openDebriefWithFault({ code: 'unavailable' });
+		transport.setFault('buildDebrief', null);
+
+		await pressText('Riprova');
+
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+
+	it('retries when the network returns', async () => {
+		const { network } = await renderEndedCall();
+		await triggerEvent(() => network.setOnline(false));
+		await pressDebriefBanner();
+
+		await triggerEvent(() => network.setOnline(true));
+
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+
+	it('leads to the Paywall when it is refused', async () => {
+		await openDebrief({ subscription: null });
+
+		await pressText('Vedi gli abbonamenti');
+
+		expect(screen.getByText('Annuale')).toBeOnTheScreen();
+	});
+
+	it('sends nothing without consent', async () => {
+		const { backend } = await openDebrief({
+			records: { profiles: [buildProfile({ aiConsentVersion: null })] },
+		});
+
+		expect(backend.languageModel.requests).toEqual([]);
+	});
+
+	it('shows the debrief once consent is given', async () => {
+		await openDebrief({ records: { profiles: [buildProfile({ aiConsentVersion: null })] } });
+
+		await pressText('Leggi e dai il consenso');
+		await pressText('Accetto');
+
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+});
+
+describe('Call without a debrief', () => {
+	it.each([
+		['abandoned', 'Call troppo breve'],
+		['failed', 'È caduta la linea'],
+	])('shows the reason and the transcript of a short %s call', async (status, expectedTitle) => {
+		await renderEndedCall({ call: { status, durationSec: 48 } });
+
+		await pressText('Tutte le call');
+		await pressText('Rinnovo con Norvale');
+
+		expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+		expect(screen.getByText(/servono almeno 2 minuti/)).toBeOnTheScreen();
+		expect(screen.getByText(COUNTERPART_LINE)).toBeOnTheScreen();
+	});
+
+	it('says so when the detail cannot be read', async () => {
+		await openDebrief({ records: { callDetails: [] } });
+
+		expect(screen.getByText('Questa call non si apre')).toBeOnTheScreen();
+	});
+});
