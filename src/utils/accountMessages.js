@@ -64,7 +64,7 @@ const ACCOUNT_NOT_FOUND_MESSAGE = {
 
 const RECOVERY_CODE_ERROR_MESSAGES = {
 	'invalid-length': `Il codice ha ${RECOVERY_CODE_LENGTH} caratteri, tra lettere e cifre. Ricontrollalo.`,
-	'invalid-checksum': 'C’è un carattere sbagliato. Confronta il codice con quello che hai salvato.',
+	'invalid-checksum': 'Il codice non è corretto. Confrontalo con quello che hai salvato.',
 	'already-signed-in': 'È il codice dell’account che stai già usando.',
 };
 

@@ -104,11 +104,14 @@ export async function captureDeletion(app) {
 	await app.callService('transport', 'setFault', 'deleteAllData', null);
 	await app.pressText('Riprova');
 	await app.waitForText('Inizia una call');
+	const problemCount = app.consoleProblems.length;
 	// Deletes the account on the server only, as a deletion from another phone does.
 	await app.callService('api', 'deleteAllData');
 	await app.relaunchApp();
 	await app.waitForText('Questo account non esiste più');
 	await app.captureScreenshot('account-not-found');
+	// Chromium logs the refused requests of the deleted account.
+	app.consoleProblems.length = problemCount;
 }
 
 export async function captureFatalError(app) {

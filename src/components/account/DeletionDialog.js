@@ -1,4 +1,3 @@
-import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -15,7 +14,6 @@ export default function DeletionDialog({ onClose }) {
 	const isOnline = useIsOnline();
 	const deletion = useAsyncAction(useSession().deleteAllData);
 	const storeLink = useAsyncAction(() => linking.openURL(billing.getManagementUrl()));
-	const subject = useEntitlement().entitlement?.active ? 'L’abbonamento' : 'Un eventuale abbonamento';
 
 	return (
 		<ConfirmDialog
@@ -31,7 +29,7 @@ export default function DeletionDialog({ onClose }) {
 			<NoticeBanner
 				icon="card"
 				tone="warning"
-				message={`${subject} continua a rinnovarsi. Puoi disdirlo su ${STORE_NAME}.`}
+				message={`Se hai un abbonamento, continua finché non lo disdici su ${STORE_NAME}.`}
 				onPress={storeLink.runAction}
 			/>
 			<OfflineBanner message="Sei offline. Per eliminare i dati serve la rete." />

@@ -27,7 +27,7 @@ export default function RecoveryCodeScreen() {
 		<ScrollScreen header={<TopBar />} footer={footer}>
 			<ScreenTitle
 				title="Il tuo codice di recupero"
-				subtitle="Non conosciamo né il tuo nome né la tua e-mail: solo questo codice riapre il tuo account."
+				subtitle="Niente nome, niente e-mail: solo questo codice riapre il tuo account."
 			/>
 			<RecoveryCodeCard recoveryCode={recoveryCode} />
 			{status === 'inactive' && (

@@ -5,6 +5,7 @@ import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../storage/storedFormat.js';
+import { createAccountRecordings } from './accountRecordings.js';
 import { createAuthenticator } from './authenticator.js';
 import { SESSION_TASKS } from './sessionTasks.js';
 
@@ -15,7 +16,7 @@ import { SESSION_TASKS } from './sessionTasks.js';
  * The snapshot is `{ account, task }`, both null while signed out. `task` is `{ name, recordCount, error }`.
  */
 export function createSessionManager(services) {
-	const { auth, reminders, storage } = services;
+	const { auth, recordings, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
 	let session = EMPTY_SESSION;
@@ -52,7 +53,14 @@ export function createSessionManager(services) {
 			uid,
 			onAccountNotFound: (error) => closeAccount({ name: 'renewSignIn', recordCount: 0, error }),
 		});
-		return { uid, store, api, sync: startBackupSync({ ...services, backup, store }), isOnboardingDeferred };
+		return {
+			uid,
+			store,
+			api,
+			sync: startBackupSync({ ...services, backup, store }),
+			services: { ...services, recordings: createAccountRecordings({ recordings, store }) },
+			isOnboardingDeferred,
+		};
 	}
 
 	/** Shows `task`, or Welcome when it is null. Resolves once nothing of the account can write or sign in. */
@@ -99,7 +107,7 @@ export function createSessionManager(services) {
 		await changeSession({ ...session, uid, isSignedIn: true });
 	}
 
-	/** Replaces the account on this phone, if there is another. Rejects with code 'account-not-found' and changes nothing. */
+	/** Opens the account of `accountKey` and erases any other from the phone. An unknown key changes nothing. */
 	async function recoverAccount(accountKey) {
 		const { uid } = await authenticator.findAccount(accountKey);
 		const uidToErase = session.uid === uid ? null : session.uid;

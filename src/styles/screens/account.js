@@ -13,6 +13,11 @@ export const useAccountStyles = createStyleHook(() => ({
 		letterSpacing: CODE_LETTER_SPACING,
 		fontVariant: ['tabular-nums'],
 	},
-	codeInput: { minHeight: 84, fontFamily: FONTS.semibold, letterSpacing: CODE_LETTER_SPACING },
+	codeInput: {
+		minHeight: 80,
+		lineHeight: 26,
+		fontFamily: FONTS.semibold,
+		letterSpacing: CODE_LETTER_SPACING,
+	},
 	promptButton: { flexGrow: 1 },
 }));
