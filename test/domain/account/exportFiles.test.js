@@ -1,0 +1,72 @@
+import Papa from 'papaparse';
+import { buildDataFile, buildPhrasesFile } from '../../../src/domain/account/exportFiles.js';
+import { buildMistake, buildRepairCard } from '../../support/recordBuilders.js';
+
+// 9 January in Rome.
+const NOW = new Date('2027-01-08T23:30:00.000Z');
+
+function buildCsv(mistakeFields) {
+	return buildPhrasesFile({ cards: [buildRepairCard()], mistakes: [buildMistake(mistakeFields)], now: NOW })
+		.content;
+}
+
+function parseRows(csv) {
+	return Papa.parse(csv, { delimiter: ';', comments: '#' }).data;
+}
+
+describe('buildPhrasesFile', () => {
+	it('starts with a byte order mark and a header that Anki skips', () => {
+		const [header] = buildCsv().split('\r\n');
+
+		expect(header).toBe('\uFEFF#Italiano;Inglese;Categoria;Avevi detto;Spiegazione;Origine');
+	});
+
+	it('has a row that is labelled as AI-generated for a card', () => {
+		expect(parseRows(buildCsv())).toEqual([
+			[
+				'Dipende dai volumi.',
+				'It depends on the volume.',
+				'Grammatica',
+				'It depends of the volume.',
+				'«Dipendere da» in inglese vuole sempre on.',
+				'Contiene testo generato da un’AI',
+			],
+		]);
+	});
+
+	it.each(['Perché è già così', 'Sì; anzi, no', 'Ha detto "forse"', 'Prima\nseconda', '#1 in Italia'])(
+		'keeps %j in one cell',
+		(intentIt) => {
+			expect(parseRows(buildCsv({ intentIt }))[0][0]).toBe(intentIt);
+		}
+	);
+
+	it.each(['=1+1', '+39 02', '-10%', '@SUM(A1)', ' =1+1', '\t=1+1', '=1\n+1'])(
+		'escapes %j so that it does not run as a formula',
+		(native) => {
+			expect(parseRows(buildCsv({ native }))[0][1]).toBe(`'${native}`);
+		}
+	);
+
+	it('omits a mistake without a card and a card without its mistake', () => {
+		const { content } = buildPhrasesFile({
+			cards: [buildRepairCard(), buildRepairCard({ id: 'card-2', mistakeId: 'missing' })],
+			mistakes: [buildMistake(), buildMistake({ id: 'not-saved' })],
+			now: NOW,
+		});
+
+		expect(parseRows(content)).toHaveLength(1);
+	});
+});
+
+describe('buildDataFile', () => {
+	it('marks the data as containing AI-generated text', () => {
+		const { content } = buildDataFile({ storedData: { formatVersion: 1 }, now: NOW });
+
+		expect(JSON.parse(content)).toMatchObject({ containsAiGeneratedText: true, formatVersion: 1 });
+	});
+
+	it('names the file after the local date', () => {
+		expect(buildDataFile({ storedData: {}, now: NOW }).fileName).toBe('sciolto-dati-2027-01-09.json');
+	});
+});

@@ -1,0 +1,155 @@
+import { waitForDelay } from '../../src/domain/time/timeout.js';
+import { fetchDebrief } from '../../src/services/debriefs.js';
+import { buildCall, buildCallDetail, buildProfile } from '../support/recordBuilders.js';
+import { launchSignedInSession, relaunchSession } from './sessionHarness.js';
+
+const RECORDS = {
+	profiles: [buildProfile()],
+	calls: [buildCall({ status: 'processing' })],
+	callDetails: [buildCallDetail()],
+};
+const ONLY_THE_NEW_ACCOUNT = {
+	authUsers: ['new uid'],
+	documents: [],
+	storageKeys: ['sciolto/session'],
+	recordingPaths: [],
+	sharedFiles: [],
+	reminders: [],
+	isOldUidStored: false,
+};
+
+/** Lists everything on the server and the phone, apart from the usage counts, which must survive a deletion. */
+async function listRemainingData({ services, uid }) {
+	const { backend, recordings, reminders, sharing, storage } = services;
+	const documentPaths = backend.listDocumentPaths();
+	const storageKeys = await storage.getAllKeys();
+	const contents = await Promise.all([
+		storage.multiGet(storageKeys),
+		...documentPaths.map(backend.database.getDocument),
+	]);
+
+	return {
+		authUsers: backend.listUserIds().map((userId) => (userId === uid ? 'old uid' : 'new uid')),
+		documents: documentPaths.filter((path) => !path.startsWith('usage/')),
+		storageKeys,
+		recordingPaths: recordings.listPaths(),
+		sharedFiles: sharing.sharedFiles,
+		reminders: reminders.listReminders(),
+		isOldUidStored: JSON.stringify([documentPaths, contents]).includes(uid),
+	};
+}
+
+function requestDebrief({ services, api, store }) {
+	return fetchDebrief({ ...services, api, store, callId: 'call-1' });
+}
+
+let session;
+let services;
+let manager;
+
+beforeEach(async () => {
+	session = await launchSignedInSession({ records: RECORDS });
+	({ services, manager } = session);
+});
+
+describe('deleting all data', () => {
+	it('leaves only a new, empty account', async () => {
+		await requestDebrief(session);
+		await session.sync.flushSyncQueue();
+		await session.store.saveRecord('calls', buildCall({ id: 'queued' }));
+		await session.api.reportContent({ contentType: 'line', content: 'Hello.', reason: 'other' });
+		await services.storage.setItem(`sciolto/${session.uid}/unreadable/calls/call-9`, '{"ver');
+		await services.recordings.saveRecording(`${session.uid}/call-1/turn-1.wav`, new Uint8Array(44));
+		await services.reminders.scheduleDailyReminder({ id: 'daily', hour: 8, minute: 30 });
+		await services.sharing.shareFile({ fileName: 'export.json' });
+
+		await manager.deleteAllData();
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('keeps the records and the key on the phone until the server has confirmed', async () => {
+		const keys = await services.storage.getAllKeys();
+		const accountKey = await manager.readAccountKey();
+		services.transport.setFault('deleteAllData', { code: 'unavailable' });
+
+		await manager.deleteAllData();
+
+		expect(await services.storage.getAllKeys()).toEqual(keys);
+		expect(await manager.readAccountKey()).toBe(accountKey);
+	});
+
+	it.each([
+		['api', 'deleteAllData'],
+		['storage', 'multiRemove'],
+		['recordings', 'deleteDirectory'],
+		['secureStorage', 'deleteItemAsync'],
+		['api', 'createSignInToken'],
+	])('resumes at launch after %s.%s failed', async (serviceName, methodName) => {
+		const error = new Error('Injected failure');
+		jest.spyOn(services[serviceName], methodName).mockRejectedValueOnce(error);
+		await manager.deleteAllData();
+		const failedTask = manager.getSnapshot().task;
+
+		await relaunchSession(session);
+
+		expect(failedTask.error).toBe(error);
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('finishes when the server has already deleted the account and Firebase has lost its session', async () => {
+		await session.api.deleteAllData({});
+		await services.auth.signOut();
+
+		await manager.deleteAllData();
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+});
+
+describe('work in flight during a deletion', () => {
+	async function deleteDuring(operation) {
+		const settlement = Promise.allSettled([operation]);
+		await jest.advanceTimersByTimeAsync(1000);
+		await manager.deleteAllData();
+		await jest.advanceTimersByTimeAsync(120_000);
+		await settlement;
+	}
+
+	it('leaves nothing of a debrief', async () => {
+		const analysis = await session.api.buildDebrief({ ...buildCallDetail(), callId: 'call-1' });
+		jest
+			.spyOn(services.api, 'buildDebrief')
+			.mockReturnValue(waitForDelay(services.clock, 5000).then(() => analysis));
+
+		await deleteDuring(requestDebrief(session));
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('leaves nothing of an upload', async () => {
+		services.backup.setFault('writeDocument', { delayMs: 5000 });
+
+		await deleteDuring(session.sync.flushSyncQueue());
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('leaves nothing of a recording', async () => {
+		const { recordings } = manager.getSnapshot().account.services;
+		const saveRecording = () =>
+			recordings.saveRecording(`${session.uid}/call-1/turn-1.wav`, new Uint8Array(44));
+
+		await deleteDuring(waitForDelay(services.clock, 5000).then(saveRecording));
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('leaves no Auth user of a request that needs a new sign-in', async () => {
+		services.transport.setFault('verifyEntitlement', { delayMs: 5000, code: 'unauthenticated' });
+
+		await deleteDuring(session.api.verifyEntitlement({}));
+
+		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+});

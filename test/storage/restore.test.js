@@ -1,0 +1,151 @@
+import { buildCall, buildMistake, buildProfile } from '../support/recordBuilders.js';
+import { createTestServices } from '../support/testServices.js';
+import { launchSession, launchSignedInSession, relaunchSession } from './sessionHarness.js';
+
+async function backUpAccount(records = { calls: [buildCall()] }) {
+	const session = await launchSignedInSession({ records });
+	await session.sync.flushSyncQueue();
+	return { ...session, accountKey: await session.manager.readAccountKey() };
+}
+
+function launchSecondPhone({ services }) {
+	return launchSession(createTestServices({ backend: services.backend }));
+}
+
+function getStore(manager) {
+	return manager.getSnapshot().account.store;
+}
+
+async function recoverOnSecondPhone(firstPhone) {
+	const { manager } = await launchSecondPhone(firstPhone);
+	await manager.recoverAccount(firstPhone.accountKey);
+	return getStore(manager);
+}
+
+describe('signing in', () => {
+	it('downloads nothing for a new key, also after a failed first attempt', async () => {
+		const { services, manager } = await launchSession(createTestServices());
+		const listDocuments = jest.spyOn(services.backup, 'listDocuments');
+		services.network.setOnline(false);
+		await expect(manager.signIn()).rejects.toMatchObject({ code: 'internal' });
+		services.network.setOnline(true);
+
+		await manager.signIn();
+
+		expect(listDocuments).not.toHaveBeenCalled();
+	});
+
+	it('restores the backup after a reinstall that kept the key', async () => {
+		const session = await backUpAccount();
+		await session.services.storage.multiRemove(await session.services.storage.getAllKeys());
+		const { manager } = await relaunchSession(session);
+
+		await manager.signIn();
+
+		expect(getStore(manager).getRecords('calls')).toEqual([buildCall()]);
+	});
+
+	it('keeps local saves and deletions when the session value is unreadable', async () => {
+		const session = await backUpAccount({ calls: [buildCall(), buildCall({ id: 'call-2' })] });
+		await session.store.saveRecord('calls', buildCall({ score: 90 }));
+		await session.store.deleteRecord('calls', 'call-2');
+		await session.services.storage.setItem('sciolto/session', '{"ver');
+		const { manager } = await relaunchSession(session);
+
+		await manager.signIn();
+
+		expect(getStore(manager).getRecords('calls')).toEqual([buildCall({ score: 90 })]);
+	});
+});
+
+describe('recovering an account', () => {
+	it.each([100, 101])('downloads all of %i records', async (length) => {
+		const mistakes = Array.from({ length }, (value, index) => buildMistake({ id: `mistake-${index}` }));
+
+		const store = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
+
+		expect(store.getRecords('mistakes')).toHaveLength(length);
+	});
+
+	it('queues no upload of what it downloaded', async () => {
+		const store = await recoverOnSecondPhone(await backUpAccount());
+
+		expect(store.listSyncEntries()).toEqual([]);
+	});
+
+	it('keeps only the newer of two profiles', async () => {
+		const newerProfile = buildProfile({ id: 'profile-2', createdAt: '2027-01-08T08:30:00.000Z' });
+
+		const store = await recoverOnSecondPhone(
+			await backUpAccount({ profiles: [buildProfile(), newerProfile] })
+		);
+
+		expect(store.getRecords('profiles')).toEqual([newerProfile]);
+	});
+
+	it('stores a document of a later format version as an unreadable record', async () => {
+		const firstPhone = await backUpAccount();
+		const { database } = firstPhone.services.backend;
+		await database.setDocument(`users/${firstPhone.uid}/calls/call-2`, {
+			version: 2,
+			json: '{"id":"call-2"}',
+		});
+
+		const store = await recoverOnSecondPhone(firstPhone);
+
+		expect(store.isUnreadable('calls', 'call-2')).toBe(true);
+	});
+
+	it('opens no account until the download is complete, and resumes it at launch', async () => {
+		const firstPhone = await backUpAccount();
+		const secondPhone = await launchSecondPhone(firstPhone);
+		secondPhone.services.backup.setFault('listDocuments', { code: 'unavailable' });
+		await secondPhone.manager.recoverAccount(firstPhone.accountKey);
+		const interruptedSnapshot = secondPhone.manager.getSnapshot();
+		secondPhone.services.backup.setFault('listDocuments', null);
+
+		const { store } = await relaunchSession(secondPhone);
+
+		expect(interruptedSnapshot.account).toBeNull();
+		expect(store.getRecords('calls')).toEqual([buildCall()]);
+	});
+
+	it('requests no further page after the session stops', async () => {
+		const firstPhone = await backUpAccount();
+		const { services, manager } = await launchSecondPhone(firstPhone);
+		const listDocuments = jest.spyOn(services.backup, 'listDocuments');
+		services.backup.setFault('listDocuments', { delayMs: 1000 });
+		Promise.allSettled([manager.recoverAccount(firstPhone.accountKey)]);
+		await jest.advanceTimersByTimeAsync(500);
+
+		await manager.stopSession();
+		await jest.advanceTimersByTimeAsync(60_000);
+
+		expect(listDocuments).toHaveBeenCalledTimes(1);
+	});
+
+	it('erases the account that it replaces from the phone', async () => {
+		const firstPhone = await backUpAccount();
+		const { services, manager } = await launchSecondPhone(firstPhone);
+		await manager.signIn();
+		await getStore(manager).saveRecord('profiles', buildProfile());
+
+		await manager.recoverAccount(firstPhone.accountKey);
+
+		const keys = await services.storage.getAllKeys();
+		expect(keys.filter((key) => !key.includes(firstPhone.uid))).toEqual(['sciolto/session']);
+		expect(await manager.readAccountKey()).toBe(firstPhone.accountKey);
+	});
+
+	it('keeps the current key when the storage is full', async () => {
+		const firstPhone = await backUpAccount();
+		const { services, manager } = await launchSecondPhone(firstPhone);
+		await manager.signIn();
+		const currentKey = await manager.readAccountKey();
+		services.storage.setFull(true);
+
+		await expect(manager.recoverAccount(firstPhone.accountKey)).rejects.toThrow('The storage is full');
+
+		expect(await manager.readAccountKey()).toBe(currentKey);
+	});
+});

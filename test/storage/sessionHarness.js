@@ -1,0 +1,28 @@
+import { buildSave } from '../../src/domain/records/changes.js';
+import { createSessionManager } from '../../src/services/account/sessionManager.js';
+import { installAccount } from '../support/accountSetup.js';
+import { createTestServices } from '../support/testServices.js';
+
+export const SUBSCRIPTION = { plan: 'annual', expiresAt: '2027-12-01T09:00:00.000Z' };
+
+/** Launches without the screens. Resolves with the `manager` and the fields of its open account, if any. */
+export async function launchSession(services) {
+	const manager = createSessionManager(services);
+	await manager.resumeSession();
+	return { ...manager.getSnapshot().account, services, manager };
+}
+
+export async function relaunchSession({ services, manager }) {
+	await manager.stopSession();
+	return launchSession(services);
+}
+
+/** `records` maps collection names to arrays. They start in the sync queue. */
+export async function launchSignedInSession({ subscription = SUBSCRIPTION, records = {} } = {}) {
+	const services = createTestServices();
+	const changes = Object.keys(records).flatMap((name) =>
+		records[name].map((record) => buildSave(name, record))
+	);
+	await installAccount(services, { subscription, changes });
+	return launchSession(services);
+}
