@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { DAY_MS } from './units.js';
 
 // A local date is a 'YYYY-MM-DD' string in the device's time zone. Local dates sort and compare as strings.
 
@@ -12,7 +13,8 @@ export function addDays(localDate, dayCount) {
 }
 
 export function countDaysBetween(startLocalDate, endLocalDate) {
-	return Math.round(DateTime.fromISO(endLocalDate).diff(DateTime.fromISO(startLocalDate), 'days').days);
+	// A local date parses as midnight UTC, where every day has the same length.
+	return (Date.parse(endLocalDate) - Date.parse(startLocalDate)) / DAY_MS;
 }
 
 export function getStartOfDay(localDate) {
