@@ -8,7 +8,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Posso farti una domanda?',
 		tiles: ['Can I', 'ask you', 'a question?'],
 		calques: { 'ask you': ['make you', 'do you'], 'a question?': ['a demand'] },
-		noteIt: 'Le domande non si «fanno», si chiedono: «ask a question».',
+		noteIt: 'In inglese le domande non si «fanno», si «chiedono»: «ask a question».',
 	},
 	{
 		id: 'asking-tell-me-more',
@@ -28,7 +28,7 @@ export const ASKING_CHUNKS = [
 		tiles: ['Can you', 'give me', 'an example?'],
 		calques: { 'give me': ['make me', 'do me'] },
 		alternatives: ['Give me an example?'],
-		noteIt: 'Un esempio si «dà»: «give an example».',
+		noteIt: 'In inglese un esempio si «dà»: «give an example».',
 	},
 	{
 		id: 'asking-how-long',

@@ -55,7 +55,7 @@ export const CLOSING_CHUNKS = [
 		meaningIt: 'Buona giornata!',
 		tiles: ['Have', 'a good', 'day!'],
 		calques: { Have: ['Make', 'Pass'], 'day!': ['journey'] },
-		noteIt: '«Journey» è il viaggio. E va bene anche per dire «buon lavoro».',
+		noteIt: '«Journey» è il viaggio. «Have a good day» vale anche per «buon lavoro».',
 	},
 	{
 		id: 'closing-keep-in-touch',

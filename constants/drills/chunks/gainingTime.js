@@ -147,7 +147,7 @@ export const GAINING_TIME_CHUNKS = [
 		id: 'gaining-time-top-of-head',
 		minLevel: 'C1',
 		callTypes: CALL_TYPE_IDS,
-		meaningIt: 'Così su due piedi non saprei dirtelo.',
+		meaningIt: 'Così, su due piedi, non saprei dirtelo.',
 		tiles: ['I couldn’t', 'tell you', 'off the top of my head.'],
 		calques: { 'tell you': ['say you'], 'off the top of my head.': ['on two feet'] },
 		alternatives: ['Off the top of my head, I couldn’t tell you.'],

@@ -15,7 +15,7 @@ export const TRADING_CHUNKS = [
 		meaningIt: 'Possiamo farvi uno sconto.',
 		tiles: ['We can', 'give you', 'a discount.'],
 		calques: { 'We can': ['We can to'], 'give you': ['make you'] },
-		noteIt: 'Uno sconto si «dà» o si «offre»: «give» oppure «offer».',
+		noteIt: 'Con «discount» si usa «give» oppure «offer», non «make».',
 	},
 	{
 		id: 'trading-make-offer',

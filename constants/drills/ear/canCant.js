@@ -79,7 +79,7 @@ export const CAN_CANT_ITEMS = [
 		callTypes: ['negotiation', 'pitch'],
 		templates: ['You ___ leave after the first month.', 'You ___ leave after the first year.'],
 		pair: ['can', 'can’t'],
-		tipIt: 'Conta i battiti: «can’t leave» ne ha due forti, «can leave» uno.',
+		tipIt: 'Conta gli accenti: «can’t leave» ne ha due forti, «can leave» uno.',
 	},
 	{
 		id: 'can-cant-guarantee',

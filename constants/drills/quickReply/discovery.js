@@ -37,7 +37,7 @@ export const DISCOVERY_PROMPTS = [
 		callTypes: ['discovery'],
 		prompt: 'We’re growing very fast.',
 		modelAnswer: 'That’s great. What’s your biggest challenge right now?',
-		tipIt: '«Challenge» fa parlare più volentieri di «problem».',
+		tipIt: 'Si parla più volentieri di «challenge» che di «problem».',
 	},
 	{
 		id: 'discovery-need-soon',

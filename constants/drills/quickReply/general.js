@@ -31,7 +31,7 @@ export const GENERAL_PROMPTS = [
 		callTypes: CALL_TYPE_IDS,
 		prompt: 'What’s this about?',
 		modelAnswer: 'I’m calling about the email I sent you on Monday.',
-		tipIt: '«Ti chiamo per…» vuole la forma in -ing: «I’m calling about…».',
+		tipIt: '«Ti chiamo per…» va al present continuous: «I’m calling about…».',
 	},
 	{
 		id: 'general-five-minutes',
@@ -47,7 +47,7 @@ export const GENERAL_PROMPTS = [
 		callTypes: CALL_TYPE_IDS,
 		prompt: 'Sorry I’m late.',
 		modelAnswer: 'No problem at all. Shall we get started?',
-		tipIt: '«Shall we…?» è il modo più semplice per prendere la guida.',
+		tipIt: '«Shall we…?» è il modo più semplice per prendere l’iniziativa.',
 	},
 	{
 		id: 'general-send-email',
@@ -95,7 +95,7 @@ export const GENERAL_PROMPTS = [
 		callTypes: CALL_TYPE_IDS,
 		prompt: 'What’s your role in the company?',
 		modelAnswer: 'I’m responsible for our international clients.',
-		tipIt: 'Si dice «responsible for», e mai «the responsible».',
+		tipIt: 'Si dice «responsible for», mai «the responsible».',
 	},
 	{
 		id: 'general-hold-on',

@@ -36,7 +36,7 @@ export const NEGOTIATION_PROMPTS = [
 		minLevel: 'A2',
 		callTypes: ['negotiation'],
 		prompt: 'Can you deliver by Monday?',
-		modelAnswer: 'Monday is too soon. How about Wednesday?',
+		modelAnswer: 'Monday’s a bit tight. How about Wednesday?',
 		tipIt: 'Dopo un no, proponi un’alternativa con «How about…?».',
 	},
 	{

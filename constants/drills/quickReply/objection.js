@@ -28,7 +28,7 @@ export const OBJECTION_PROMPTS = [
 		minLevel: 'A2',
 		callTypes: ['objection'],
 		prompt: 'We have no budget this year.',
-		modelAnswer: 'I see. When do you plan next year’s budget?',
+		modelAnswer: 'I see. When do you set next year’s budget?',
 		tipIt: 'Trasforma il no in una data.',
 	},
 	{
@@ -109,14 +109,14 @@ export const OBJECTION_PROMPTS = [
 		callTypes: ['objection'],
 		prompt: 'It strikes me as more of a nice-to-have.',
 		modelAnswer: 'I can see why. What is it costing you to leave things as they are?',
-		tipIt: 'Se lo ritengono superfluo, fai calcolare il costo del non agire.',
+		tipIt: 'Se lo ritengono superfluo, chiedi quanto costa non fare niente.',
 	},
 	{
 		id: 'objection-locked-in',
 		minLevel: 'C1',
 		callTypes: ['objection'],
 		prompt: 'We’ve been burned before, so I’m wary of getting locked in.',
-		modelAnswer: 'Understandably. What if you could walk away after three months?',
+		modelAnswer: 'That’s understandable. What if you could walk away after three months?',
 		tipIt: '«Locked in» è il timore di un vincolo: offri una via d’uscita.',
 	},
 ];
