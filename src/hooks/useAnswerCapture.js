@@ -32,6 +32,7 @@ function useSelfCheckReason() {
 /**
  * Captures and transcribes one spoken answer. It is cancelled when the screen is left or the app is backgrounded.
  * `status` is 'idle', 'opening', 'awaitingSpeech', 'speaking' or 'transcribing'.
+ * `lastOutcome` is the outcome of the latest capture, until the next one starts or `cancelCapture` is called.
  */
 export function useAnswerCapture() {
 	const { clock, microphone, speech } = useServices();
@@ -40,6 +41,7 @@ export function useAnswerCapture() {
 	const selfCheckReason = useSelfCheckReason();
 	const { level, setLevel } = useMicrophoneLevel();
 	const [status, setStatus] = useState('idle');
+	const [lastOutcome, setLastOutcome] = useState(null);
 	const activeCaptureRef = useRef(null);
 	const isBackgroundedRef = useRef(false);
 
@@ -49,6 +51,7 @@ export function useAnswerCapture() {
 		activeCaptureRef.current = null;
 		capture?.cancel();
 		setStatus('idle');
+		setLastOutcome(null);
 		return capture?.result;
 	}, []);
 
@@ -109,12 +112,14 @@ export function useAnswerCapture() {
 		}
 		activeCaptureRef.current = null;
 		setStatus('idle');
+		setLastOutcome(answer.outcome);
 		return answer;
 	}
 
 	return {
 		status,
 		level,
+		lastOutcome,
 		selfCheckReason,
 		captureAnswer,
 		cancelCapture,

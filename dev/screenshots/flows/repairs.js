@@ -85,8 +85,21 @@ export async function captureRepairsTab(app) {
 	await app.captureScreenshot('repairs-search-empty');
 }
 
+export async function captureCarryOver(app) {
+	const dueAt = getLocalDate(Date.now());
+	const cards = Array.from({ length: 20 }, (_, index) => buildRepairCard({ id: `card-${index}`, dueAt }));
+	await app.logIn('subscriber', [
+		buildSave('mistakes', buildMistake()),
+		...cards.map((card) => buildSave('repairCards', card)),
+	]);
+	await app.pressText('Ripassi');
+	await app.captureScreenshot('repairs-carry-over');
+}
+
 export async function capturePhraseSheet(app) {
 	await openRepairs(app, { dueInDays: 2 });
+	await app.captureScreenshot('repairs-none-due');
+
 	await app.pressText('I agree with you.');
 	await app.captureScreenshot('repairs-phrase');
 
@@ -96,8 +109,7 @@ export async function capturePhraseSheet(app) {
 	await app.pressText('Annulla');
 	await app.pressText('Sospendi');
 	await app.pressText('Chiudi');
-	await app.scrollToText('Niente da ripassare');
-	await app.captureScreenshot('repairs-none-due');
+	await app.captureScreenshot('repairs-suspended');
 }
 
 export async function captureRepairSession(app) {
@@ -146,6 +158,6 @@ export async function captureRepairSession(app) {
 
 	await app.callService('network', 'setOnline', true);
 	await app.pressText('Riprova');
-	await speakAnswer(app, mistakes[1].native);
+	await speakAnswer(app, mistakes[1].native.replace(/\.$/, ' in Milan.'));
 	await app.captureScreenshot('repair-practice');
 }

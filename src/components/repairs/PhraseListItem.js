@@ -13,9 +13,9 @@ function getScheduleLabel(card, today) {
 		return { text: 'Sospesa', color: 'warning' };
 	}
 	if (card.dueAt <= today) {
-		return { text: 'Da\u00A0ripassare', color: 'accent' };
+		return { text: 'Da ripassare', color: 'accent' };
 	}
-	return { text: formatShortDate(card.dueAt).replace(' ', '\u00A0'), color: 'textMuted' };
+	return { text: formatShortDate(card.dueAt), color: 'textMuted' };
 }
 
 function PhraseListItem({ card, mistake, today, onOpen }) {
@@ -23,10 +23,10 @@ function PhraseListItem({ card, mistake, today, onOpen }) {
 	const scheduleLabel = getScheduleLabel(card, today);
 	const description = (
 		<>
-			{mistake.intentIt.replace(/\.$/, '')} ·{' '}
-			<AppText variant="secondary" color={scheduleLabel.color}>
+			<AppText variant="secondaryStrong" color={scheduleLabel.color}>
 				{scheduleLabel.text}
 			</AppText>
+			{` · ${mistake.intentIt}`}
 		</>
 	);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { GRADIENTS } from '../../styles/palettes.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
@@ -16,31 +17,29 @@ import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import StatusMessage from '../ui/StatusMessage.js';
 
+const ALL_SUSPENDED_TEXT = 'Hai sospeso tutte le frasi. Aprine una per riattivarla.';
+
 function describeEmptyQueue({ carriedOverCount, nextReviewDate }) {
-	if (nextReviewDate === null) {
-		return 'Hai sospeso tutte le frasi. Aprine una per riattivarla.';
+	if (carriedOverCount > 0) {
+		return { title: 'Per oggi hai finito', description: describeCarryOver(carriedOverCount) };
 	}
-	return carriedOverCount > 0
-		? `Hai finito i ripassi di oggi. ${describeCarryOver(carriedOverCount)}.`
-		: describeNextReview(nextReviewDate);
+	return {
+		title: 'Niente da ripassare',
+		description: nextReviewDate ? describeNextReview(nextReviewDate) : ALL_SUSPENDED_TEXT,
+	};
 }
 
 /** `queue` is the result of useRepairQueue. */
 export default function QueueCard({ queue }) {
 	const styles = useRepairStyles();
 	const navigation = useNavigation();
+	const isCompact = useIsCompactLayout();
 	const dueCount = queue.dueItems.length;
 
 	if (dueCount === 0) {
 		return (
 			<Card style={styles.nothingDueCard}>
-				<StatusMessage
-					icon="checkmark-done"
-					iconSize={72}
-					tone="success"
-					title="Niente da ripassare"
-					description={describeEmptyQueue(queue)}
-				/>
+				<StatusMessage icon="checkmark-done" iconSize={72} tone="success" {...describeEmptyQueue(queue)} />
 			</Card>
 		);
 	}
@@ -60,9 +59,11 @@ export default function QueueCard({ queue }) {
 						</AppText>
 					)}
 				</View>
-				<View style={styles.dueCardIcon}>
-					<AppIcon name="repeat" size={48} color="onFill" />
-				</View>
+				{!isCompact && (
+					<View style={styles.dueCardIcon}>
+						<AppIcon name="repeat" size={48} color="onFill" />
+					</View>
+				)}
 			</View>
 			<AppButton
 				label="Inizia il ripasso"

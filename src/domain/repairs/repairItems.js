@@ -1,4 +1,4 @@
-import { createSearchMatcher } from '../text/phraseSearch.js';
+import { createSearchIndex } from '../text/phraseSearch.js';
 import { countCarriedOverCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
 // An item is `{ card, mistake }`: a card's schedule with the text that it reviews.
@@ -33,9 +33,8 @@ export function buildRepairQueue({ cards, mistakes, today }) {
 	};
 }
 
-export function searchRepairItems(items, query) {
-	const isMatch = createSearchMatcher(query);
-	return items.filter(({ mistake }) => isMatch(`${mistake.native} ${mistake.intentIt} ${mistake.said}`));
+export function indexRepairItems(items) {
+	return createSearchIndex(items, ({ mistake }) => `${mistake.native} ${mistake.intentIt} ${mistake.said}`);
 }
 
 export function sortRepairItems(items) {

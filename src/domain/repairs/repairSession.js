@@ -15,17 +15,16 @@ export function applyReview({ cardBeforeReview, storedCard, grade, now }) {
 
 /**
  * Adds `reviewCount` and `durationMs` to `session`, which is null before the first review.
- * A session that continues on another local day starts a new record, so that each day counts its own reviews.
+ * A review on a later local day starts a new record, so that the streak counts that day.
  */
 export function addSessionActivity(session, { reviewCount, durationMs, now, createId }) {
-	const isSameDay = session !== null && getLocalDate(session.startedAt) === getLocalDate(now);
-	const currentSession = isSameDay
-		? session
-		: { id: createId(), startedAt: now.toISOString(), reviewCount: 0, durationSec: 0 };
-
+	const durationSec = Math.round(durationMs / SECOND_MS);
+	if (session === null || (reviewCount > 0 && getLocalDate(session.startedAt) !== getLocalDate(now))) {
+		return { id: createId(), startedAt: now.toISOString(), reviewCount, durationSec };
+	}
 	return {
-		...currentSession,
-		reviewCount: currentSession.reviewCount + reviewCount,
-		durationSec: currentSession.durationSec + Math.round(durationMs / SECOND_MS),
+		...session,
+		reviewCount: session.reviewCount + reviewCount,
+		durationSec: session.durationSec + durationSec,
 	};
 }

@@ -38,11 +38,14 @@ export function findPhraseRange(text, phrase) {
 	return findTokenRange(getLiteralTokens(text), getLiteralTokens(phrase));
 }
 
-/** Returns a predicate that is true for a text that contains every term of `query`, in any order. */
-export function createSearchMatcher(query) {
-	const terms = foldCharacters(query).split(/\s+/);
-	return (text) => {
-		const foldedText = foldCharacters(text);
-		return terms.every((term) => foldedText.includes(term));
+/** Folds the text of each of `items` once. `findItems` returns those that contain every term of `query`. */
+export function createSearchIndex(items, getText) {
+	const foldedTexts = items.map((item) => foldCharacters(getText(item)));
+
+	return {
+		findItems(query) {
+			const terms = foldCharacters(query).split(/\s+/);
+			return items.filter((_, index) => terms.every((term) => foldedTexts[index].includes(term)));
+		},
 	};
 }

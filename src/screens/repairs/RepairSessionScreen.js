@@ -1,10 +1,12 @@
 import { useWindowDimensions } from 'react-native';
+import CaptureFailureBanner from '../../components/answer/CaptureFailureBanner.js';
+import SelfCheckBanner from '../../components/answer/SelfCheckBanner.js';
 import GradePicker from '../../components/repairs/GradePicker.js';
 import PromptActions from '../../components/repairs/PromptActions.js';
 import RepairPrompt from '../../components/repairs/RepairPrompt.js';
 import RepairResult from '../../components/repairs/RepairResult.js';
 import RepairSummary from '../../components/repairs/RepairSummary.js';
-import AppButton from '../../components/ui/AppButton.js';
+import ResultActions from '../../components/repairs/ResultActions.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
@@ -38,7 +40,7 @@ export default function RepairSessionScreen({ route }) {
 
 	const header = <StepBar exitType="close" stepNumber={reviewIndex + 1} stepCount={reviews.length} />;
 	if (review.answer === null) {
-		const promptActions = (
+		const promptFooter = (
 			<PromptActions
 				answerCapture={answerCapture}
 				onAnswer={session.submitAnswer}
@@ -46,8 +48,10 @@ export default function RepairSessionScreen({ route }) {
 			/>
 		);
 		return (
-			<ScrollScreen header={header} footer={promptActions} contentKey="prompt">
+			<ScrollScreen header={header} footer={promptFooter} contentKey="prompt">
+				<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
 				<RepairPrompt mistake={review.mistake} isCapturing={answerCapture.status !== 'idle'} />
+				{answerCapture.selfCheckReason && <SelfCheckBanner reason={answerCapture.selfCheckReason} />}
 			</ScrollScreen>
 		);
 	}
@@ -55,15 +59,14 @@ export default function RepairSessionScreen({ route }) {
 	const gradePicker = (
 		<GradePicker review={review} hasTwoColumns={hasLargeText} onSelect={session.selectGrade} />
 	);
-	const resultActions = (
+	const resultFooter = (
 		<>
 			{!hasLargeText && gradePicker}
-			<AppButton label="Avanti" isDisabled={review.grade === null} onPress={session.advanceSession} />
-			{isPractice && <AppButton label="Riprova" variant="text" onPress={session.retryReview} />}
+			<ResultActions review={review} onRetry={session.retryReview} onAdvance={session.advanceSession} />
 		</>
 	);
 	return (
-		<ScrollScreen header={header} footer={resultActions} contentKey="result">
+		<ScrollScreen header={header} footer={resultFooter} contentKey="result">
 			<RepairResult mistake={review.mistake} answer={review.answer} />
 			{hasLargeText && gradePicker}
 		</ScrollScreen>

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import NoPhrasesMessage from '../../components/repairs/NoPhrasesMessage.js';
 import PhraseListItem from '../../components/repairs/PhraseListItem.js';
@@ -11,8 +11,8 @@ import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import StatusMessage from '../../components/ui/StatusMessage.js';
-import { searchRepairItems, sortRepairItems } from '../../domain/repairs/repairItems.js';
 import { useToday } from '../../hooks/useClockValue.js';
+import { usePhraseSearch } from '../../hooks/usePhraseSearch.js';
 import { useRepairQueue } from '../../hooks/useRepairQueue.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import { formatNumber } from '../../utils/formatNumber.js';
@@ -20,23 +20,12 @@ import { formatNumber } from '../../utils/formatNumber.js';
 // In screen heights. The default of 21 keeps about 100 rows mounted, and a keystroke can replace them all.
 const LIST_WINDOW_SIZE = 5;
 
-function useMatchingItems(items, query) {
-	const deferredQuery = useDeferredValue(query);
-	const sortedItems = useMemo(() => sortRepairItems(items), [items]);
-
-	return useMemo(
-		() => (deferredQuery ? searchRepairItems(sortedItems, deferredQuery) : sortedItems),
-		[sortedItems, deferredQuery]
-	);
-}
-
 export default function RepairsScreen() {
 	const styles = useRepairStyles();
 	const today = useToday();
 	const queue = useRepairQueue();
-	const [query, setQuery] = useState(null);
+	const { query, setQuery, matchingItems } = usePhraseSearch(queue.items);
 	const [selectedCardId, setSelectedCardId] = useState(null);
-	const matchingItems = useMatchingItems(queue.items, query);
 	const selectedItem = queue.items.find((item) => item.card.id === selectedCardId);
 
 	const openPhrase = useCallback((cardId) => {
@@ -82,7 +71,7 @@ export default function RepairsScreen() {
 						iconSize={56}
 						tone="neutral"
 						title="Nessuna frase trovata"
-						description="Prova con un’altra parola, in inglese o in italiano."
+						description="Puoi cercare in inglese o in italiano."
 					/>
 				}
 				windowSize={LIST_WINDOW_SIZE}

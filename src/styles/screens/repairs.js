@@ -39,4 +39,5 @@ export const useRepairStyles = createStyleHook((colors) => ({
 		borderRadius: RADIUS.control,
 	},
 	halfWidthTile: { flexBasis: '40%' },
+	resultButton: { flexGrow: 1 },
 }));

@@ -1,0 +1,48 @@
+import { addSessionActivity, applyReview } from '../../../src/domain/repairs/repairSession.js';
+import { buildRepairCard, buildRepairSession } from '../../support/recordBuilders.js';
+
+const BEFORE_MIDNIGHT = new Date('2027-01-08T22:59:00.000Z');
+const AFTER_MIDNIGHT = new Date('2027-01-08T23:01:00.000Z');
+const ACTIVITY = { reviewCount: 1, durationMs: 9600, createId: () => 'new-id' };
+
+describe('applyReview', () => {
+	it('keeps a mistake that was merged into the card during the session', () => {
+		const storedCard = buildRepairCard({ mistakeId: 'mistake-2', mistakeIds: ['mistake-1', 'mistake-2'] });
+
+		const card = applyReview({
+			cardBeforeReview: buildRepairCard(),
+			storedCard,
+			grade: 'good',
+			now: BEFORE_MIDNIGHT,
+		});
+
+		expect(card).toMatchObject({ mistakeId: 'mistake-2', mistakeIds: ['mistake-1', 'mistake-2'] });
+	});
+});
+
+describe('addSessionActivity', () => {
+	const session = buildRepairSession({ reviewCount: 5, durationSec: 120 });
+
+	it('adds to the record of the same local day', () => {
+		expect(addSessionActivity(session, { ...ACTIVITY, now: BEFORE_MIDNIGHT })).toEqual({
+			...session,
+			reviewCount: 6,
+			durationSec: 130,
+		});
+	});
+
+	it('starts a new record for a review on another local day', () => {
+		expect(addSessionActivity(session, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
+			id: 'new-id',
+			startedAt: '2027-01-08T23:01:00.000Z',
+			reviewCount: 1,
+			durationSec: 10,
+		});
+	});
+
+	it('starts no record on another local day without a review', () => {
+		expect(addSessionActivity(session, { ...ACTIVITY, reviewCount: 0, now: AFTER_MIDNIGHT }).id).toBe(
+			session.id
+		);
+	});
+});

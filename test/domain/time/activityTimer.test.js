@@ -1,0 +1,48 @@
+import { createActivityTimer } from '../../../src/domain/time/activityTimer.js';
+import { createVirtualClock } from '../../fakes/virtualClock.js';
+
+function startTimer() {
+	const clock = createVirtualClock();
+	return { clock, timer: createActivityTimer(clock) };
+}
+
+describe('createActivityTimer', () => {
+	it.each([
+		[29_999, 29_999],
+		[30_001, 30_000],
+	])('counts a lap of %i ms as %i ms', async (elapsedMs, expectedMs) => {
+		const { clock, timer } = startTimer();
+
+		await clock.advanceTime(elapsedMs);
+
+		expect(timer.finishLap()).toBe(expectedMs);
+	});
+
+	it('starts each lap from zero', async () => {
+		const { clock, timer } = startTimer();
+		await clock.advanceTime(5000);
+		timer.finishLap();
+
+		await clock.advanceTime(2000);
+
+		expect(timer.finishLap()).toBe(2000);
+	});
+
+	it('excludes paused time', async () => {
+		const { clock, timer } = startTimer();
+		await clock.advanceTime(1000);
+
+		timer.setPaused(true);
+		await clock.advanceTime(9000);
+		timer.setPaused(false);
+		await clock.advanceTime(2000);
+
+		expect(timer.finishLap()).toBe(3000);
+	});
+
+	it('returns 0 when the clock is set back', () => {
+		const now = jest.fn().mockReturnValueOnce(5000).mockReturnValueOnce(1000);
+
+		expect(createActivityTimer({ now }).finishLap()).toBe(0);
+	});
+});
