@@ -37,9 +37,9 @@ export function describeTrialEnd({ expiresAt }, today) {
 	return `La prova gratuita finisce ${describeUpcomingDay(getLocalDate(expiresAt), today)}`;
 }
 
-/** "7 giorni" */
+/** "7 giorni", with a no-break space */
 export function describeTrialLength({ trialDays }) {
-	return formatCount(trialDays, 'giorno', 'giorni');
+	return formatCount(trialDays, 'giorno', 'giorni').replace(' ', '\u00A0');
 }
 
 /** "8,33 € al mese" */

@@ -7,21 +7,20 @@ import RowText from '../ui/RowText.js';
 export default function FeatureList({ items, isTimeline = false }) {
 	const styles = usePaywallStyles();
 
-	return (
-		<View>
-			{items.map(({ icon, tone, title, description }, index) => (
-				<View key={icon} accessible style={styles.featureRow}>
-					<View style={styles.featureRail}>
-						<IconBadge icon={icon} tone={tone} />
-						{index < items.length - 1 && (
-							<View style={[styles.featureGap, isTimeline && styles.timelineConnector]} />
-						)}
-					</View>
-					<View style={styles.featureText}>
-						<RowText title={title} description={description} />
-					</View>
+	function renderItem({ icon, tone, title, description }, index) {
+		const hasNextItem = index < items.length - 1;
+		return (
+			<View key={icon} accessible style={styles.featureRow}>
+				<View style={styles.featureIconColumn}>
+					<IconBadge icon={icon} tone={tone} />
+					{isTimeline && hasNextItem && <View style={styles.timelineConnector} />}
 				</View>
-			))}
-		</View>
-	);
+				<View style={[styles.featureText, hasNextItem && styles.featureGap]}>
+					<RowText title={title} description={description} />
+				</View>
+			</View>
+		);
+	}
+
+	return <View>{items.map(renderItem)}</View>;
 }

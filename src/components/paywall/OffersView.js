@@ -20,6 +20,12 @@ import PlanOption from './PlanOption.js';
 import PurchaseNotice from './PurchaseNotice.js';
 import TrialTimeline from './TrialTimeline.js';
 
+function getTitle(offer) {
+	return offer.trialDays > 0
+		? `Prova Sciolto gratis per\u00A0${describeTrialLength(offer)}`
+		: 'Sblocca le tue call in\u00A0inglese';
+}
+
 /** In a compact layout the plans come first and the terms scroll, so that the prices are visible at once. */
 export default function OffersView({ offers, purchaseFlow }) {
 	const styles = usePaywallStyles();
@@ -49,19 +55,19 @@ export default function OffersView({ offers, purchaseFlow }) {
 			<AppText variant="secondaryStrong" align="center">
 				{describeCharge(selectedOffer)}
 			</AppText>
-			{!isCompact && terms}
+			{isCompact ? (
+				<AppText variant="caption" color="textMuted" align="center">
+					Si rinnova in automatico
+				</AppText>
+			) : (
+				terms
+			)}
 		</>
 	);
 
 	return (
 		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
-			<ScreenTitle
-				title={
-					hasTrial
-						? `Prova Sciolto gratis per ${describeTrialLength(selectedOffer)}`
-						: 'Sblocca le tue call in inglese'
-				}
-			/>
+			<ScreenTitle title={getTitle(selectedOffer)} />
 			{!isCompact && overview}
 			<View role="radiogroup" aria-label="Piano" style={styles.plans}>
 				{offers.map((offer) => (

@@ -17,13 +17,14 @@ const STATUS_LABELS = {
 	unverified: { icon: 'help-circle', label: 'Da verificare' },
 };
 
-/** ('al', entitlement) -> "al 15 gennaio 2027" */
-function describeExpiry(article, { expiresAt }) {
-	return `${prefixArticle(article, formatLongDate(getLocalDate(expiresAt)))} ${new Date(expiresAt).getFullYear()}`;
+/** "Fino al 15 gennaio 2027." */
+function describeValidity({ expiresAt }) {
+	const dayText = prefixArticle('al', formatLongDate(getLocalDate(expiresAt)));
+	return `Fino ${dayText} ${new Date(expiresAt).getFullYear()}.`;
 }
 
 function describeActivePlan(entitlement) {
-	const validity = `Fino ${describeExpiry('al', entitlement)}.`;
+	const validity = describeValidity(entitlement);
 	return isInTrial(entitlement)
 		? { title: 'Prova gratuita', description: `${validity} Poi parte l’abbonamento, se non hai disdetto.` }
 		: {

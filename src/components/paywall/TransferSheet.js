@@ -17,12 +17,14 @@ export default function TransferSheet({ onTransfer, onClose }) {
 
 	return (
 		<BottomSheet title="L’abbonamento è su un altro account" onClose={onClose}>
-			<AppText color="textMuted">Succede quando cambi telefono o reinstalli Sciolto.</AppText>
+			<AppText color="textMuted">
+				Succede quando cambi telefono o reinstalli l’app. Scegli come continuare.
+			</AppText>
 			<ListGroup>
 				<ListRow
 					leading={<IconBadge icon="key" isFilled />}
 					title="Usa il codice di recupero"
-					description="Ritrovi anche call, ripassi e progressi"
+					description="Torni in quell’account, con le tue call e i tuoi progressi"
 					onPress={openRecoverySignIn}
 				/>
 				<ListRow

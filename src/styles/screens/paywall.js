@@ -6,10 +6,10 @@ const CONNECTOR_WIDTH = 2;
 
 export const usePaywallStyles = createStyleHook((colors) => ({
 	featureRow: { flexDirection: 'row', gap: SPACING.md },
-	featureRail: { alignItems: 'center' },
-	featureGap: { flexGrow: 1, width: CONNECTOR_WIDTH, minHeight: SPACING.lg },
-	timelineConnector: { backgroundColor: colors.divider },
+	featureIconColumn: { alignItems: 'center' },
+	timelineConnector: { flexGrow: 1, width: CONNECTOR_WIDTH, backgroundColor: colors.divider },
 	featureText: { ...layouts.row, flex: 1, alignSelf: 'flex-start', minHeight: SIZES.touchTarget },
+	featureGap: { marginBottom: SPACING.lg },
 	plans: { gap: 10, marginVertical: SPACING.sm },
 	planPrice: { alignItems: 'flex-end' },
 	stackedPlanPrice: { ...layouts.wrappingRow, alignItems: 'baseline', rowGap: 0 },
