@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MIN_DEBRIEF_DURATION_MS } from '../../src/domain/call/callRules.js';
 import { advanceTime, pressText, waitUntil } from './interactions.js';
+import { renderSignedInApp } from './renderApp.js';
 
 export function waitForUserTurn({ microphone }) {
 	// Querying the tree is slow, so the microphone is checked first.
@@ -18,6 +19,13 @@ export async function dialCall() {
 export async function startCall(services) {
 	await dialCall();
 	await waitForUserTurn(services);
+}
+
+/** Opens the app at the user's first turn, and resolves with the services. `options` goes to renderSignedInApp. */
+export async function renderCall(options) {
+	const services = await renderSignedInApp(options);
+	await startCall(services);
+	return services;
 }
 
 /** Says `text` in the user's turn, and waits until the counterpart has replied. `options` goes to the microphone. */

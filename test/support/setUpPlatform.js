@@ -6,6 +6,13 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default
 );
+// Animations jump to their end value. Otherwise each second of virtual time runs 60 frames of each one.
+jest.mock('react-native-reanimated', () => ({
+	__esModule: true,
+	...jest.requireActual('react-native-reanimated'),
+	withTiming: (endValue) => endValue,
+	withRepeat: (endValue) => endValue,
+}));
 
 setUpTests();
 

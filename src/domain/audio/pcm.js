@@ -41,9 +41,19 @@ export function measureLevel(samples) {
 	return Math.min(1, Math.max(0, level));
 }
 
+function measurePeakAmplitude(samples) {
+	let maxSquare = 0;
+	for (let index = 0; index < samples.length; index++) {
+		const square = samples[index] * samples[index];
+		if (square > maxSquare) {
+			maxSquare = square;
+		}
+	}
+	return Math.sqrt(maxSquare);
+}
+
 /** Returns a copy that is loud enough to replay. MAX_GAIN keeps near-silence from becoming loud noise. */
 export function normalizeGain(samples) {
-	const peakAmplitude = samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
-	const gain = Math.min(MAX_GAIN, NORMALIZED_PEAK_AMPLITUDE / peakAmplitude);
+	const gain = Math.min(MAX_GAIN, NORMALIZED_PEAK_AMPLITUDE / measurePeakAmplitude(samples));
 	return samples.map((sample) => sample * gain);
 }
