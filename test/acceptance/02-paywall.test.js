@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { pressText } from '../support/interactions.js';
+import { renderSignedInApp } from '../support/renderApp.js';
+import { openPaywall } from '../support/subscriptionSteps.js';
+
+describe('Paywall', () => {
+	it('opens when a user with no entitlement starts a call', async () => {
+		await renderSignedInApp({ subscription: null });
+
+		await pressText('Inizia una call');
+
+		expect(screen.getByText('Prova Sciolto gratis per 7 giorni')).toBeOnTheScreen();
+	});
+
+	it('opens Home after a sandbox purchase', async () => {
+		await openPaywall();
+
+		await pressText('Inizia la prova gratuita');
+
+		expect(screen.getByText('Allenamenti rapidi')).toBeOnTheScreen();
+	});
+
+	it('unlocks calls without a restart', async () => {
+		await openPaywall();
+		await pressText('Inizia la prova gratuita');
+
+		await pressText('Inizia una call');
+		await pressText('Genera per me');
+
+		expect(screen.getByText('Il tuo obiettivo')).toBeOnTheScreen();
+	});
+});
