@@ -16,7 +16,13 @@ const ACCESSED_API_REASONS = {
 	SystemBootTime: ['35F9.1'],
 	DiskSpace: ['E174.1', '85F4.1'],
 };
-const COLLECTED_DATA_TYPES = ['AudioData', 'OtherUserContent', 'UserID', 'PurchaseHistory'];
+const COLLECTED_DATA_TYPES = [
+	'AudioData',
+	'OtherUserContent',
+	'UserID',
+	'PurchaseHistory',
+	'ProductInteraction',
+];
 
 const PRIVACY_MANIFEST = {
 	NSPrivacyTracking: false,
