@@ -35,6 +35,10 @@ export function createCallSession({ services, api, store, scenario, profile, onL
 
 	/** Stores the text before the audio, so that a slow or failed recording cannot lose the turn. */
 	async function saveTurn(turn, samples) {
+		// The store closes first when the whole app unmounts. The next launch then settles the call.
+		if (store.isClosed()) {
+			return;
+		}
 		if (!store.getRecord('calls', callId)) {
 			store.applyChanges(planCallStart({ callId, scenario, now: startTime }));
 		}
