@@ -1,6 +1,5 @@
-import { buildSave } from '../../src/domain/records/changes.js';
 import { createSessionManager } from '../../src/services/account/sessionManager.js';
-import { installAccount } from '../support/accountSetup.js';
+import { buildSaves, installAccount } from '../support/accountSetup.js';
 import { createTestServices } from '../support/testServices.js';
 
 export const SUBSCRIPTION = { plan: 'annual', expiresAt: '2027-12-01T09:00:00.000Z' };
@@ -20,9 +19,6 @@ export async function relaunchSession({ services, manager }) {
 /** `records` maps collection names to arrays. They start in the sync queue. */
 export async function launchSignedInSession({ subscription = SUBSCRIPTION, records = {} } = {}) {
 	const services = createTestServices();
-	const changes = Object.keys(records).flatMap((name) =>
-		records[name].map((record) => buildSave(name, record))
-	);
-	await installAccount(services, { subscription, changes });
+	await installAccount(services, { subscription, changes: buildSaves(records) });
 	return launchSession(services);
 }

@@ -1,5 +1,13 @@
+import { buildSave } from '../../src/domain/records/changes.js';
 import { createSessionManager } from '../../src/services/account/sessionManager.js';
 import { createEntitlementManager } from '../../src/services/entitlementManager.js';
+
+/** `records` maps collection names to arrays. Returns a change list. */
+export function buildSaves(records) {
+	return Object.entries(records).flatMap(([collection, collectionRecords]) =>
+		collectionRecords.map((record) => buildSave(collection, record))
+	);
+}
 
 /**
  * Leaves `services` as an earlier launch would have: signed in, with `changes` stored and `subscription`

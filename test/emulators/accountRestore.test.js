@@ -1,0 +1,130 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorConfig.js';
+import { createSessionManager } from '../../src/services/account/sessionManager.js';
+import { createApi } from '../../src/services/api.js';
+import { createAuth } from '../../src/services/auth.js';
+import { createFirestoreBackup } from '../../src/services/backup/firestoreBackup.js';
+import { createCallableTransport } from '../../src/services/callableTransport.js';
+import { readStoredData } from '../../src/services/storage/accountStorage.js';
+import { createFakeAppState } from '../fakes/fakeAppState.js';
+import { createFakeNetwork } from '../fakes/fakeNetwork.js';
+import { createFakeRecordings } from '../fakes/fakeRecordings.js';
+import { createFakeReminders } from '../fakes/fakeReminders.js';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage.js';
+import { createFakeSharing } from '../fakes/fakeSharing.js';
+import { createInMemoryStorage } from '../fakes/inMemoryStorage.js';
+import { createVirtualClock } from '../fakes/virtualClock.js';
+import { buildSandboxReceipt } from '../functions/support/requestBuilders.js';
+import { buildSaves } from '../support/accountSetup.js';
+import {
+	buildCall,
+	buildCallDetail,
+	buildDifficulty,
+	buildDrillSession,
+	buildMistake,
+	buildProfile,
+	buildRepairCard,
+	buildRepairSession,
+} from '../support/recordBuilders.js';
+import { connectAdminFirestore } from './support/emulatorClient.js';
+
+const RECORDS = {
+	profiles: [buildProfile({ industry: 'Caffè e tè' })],
+	difficulties: [buildDifficulty()],
+	// More than one page, in order of id.
+	mistakes: Array.from({ length: 101 }, (value, index) => buildMistake({ id: `mistake-${100 + index}` })),
+	repairCards: [buildRepairCard()],
+	callDetails: [buildCallDetail()],
+	calls: [buildCall()],
+	repairSessions: [buildRepairSession()],
+	drillSessions: [buildDrillSession()],
+	drillPools: [{ id: 'ear', usedItemIds: ['item-1'] }],
+	rehearsals: [{ id: 'rehearsal-1', date: '2027-01-11', scenario: null }],
+};
+
+const admin = connectAdminFirestore();
+
+function connectClientServices(clock) {
+	const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+	const firebaseAuth = initializeAuth(app);
+	const firestore = getFirestore(app);
+	const functions = getFunctions(app, 'europe-west8');
+	connectAuthEmulator(firebaseAuth, `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`, {
+		disableWarnings: true,
+	});
+	connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore);
+	connectFunctionsEmulator(functions, LOOPBACK_HOST, EMULATOR_PORTS.functions);
+
+	return {
+		api: createApi({ callFunction: createCallableTransport(functions), clock }),
+		auth: createAuth({ firebaseAuth, clock }),
+		backup: createFirestoreBackup({ firestore, clock }),
+	};
+}
+
+/** A phone with empty storage and a Firebase client of its own. */
+function createPhone() {
+	const clock = createVirtualClock();
+	const storage = createInMemoryStorage();
+	const manager = createSessionManager({
+		...connectClientServices(clock),
+		appState: createFakeAppState(),
+		clock,
+		network: createFakeNetwork(),
+		random: { createBytes: randomBytes },
+		recordings: createFakeRecordings({ clock }),
+		reminders: createFakeReminders(),
+		secureStorage: createFakeSecureStorage(createInMemoryStorage()),
+		sharing: createFakeSharing(),
+		storage,
+	});
+	return { manager, storage };
+}
+
+async function backUpSubscriber(records) {
+	const { manager } = createPhone();
+	await manager.signIn();
+	const { uid, api, store, sync } = manager.getSnapshot().account;
+	const entitlement = await api.verifyEntitlement({ receipt: buildSandboxReceipt() });
+	await store.saveRecord('entitlements', { ...entitlement, id: 'current' });
+	await store.applyChanges(buildSaves(records));
+	await sync.flushSyncQueue();
+	return { uid, manager, store, accountKey: await manager.readAccountKey() };
+}
+
+// The SDK logs each request that the rules reject.
+beforeAll(() => setLogLevel('silent'));
+afterAll(() => Promise.all([admin.disconnect(), ...getApps().map(deleteApp)]));
+
+describe('an account on the emulators', () => {
+	it('is restored whole onto empty storage', async () => {
+		const { uid, accountKey } = await backUpSubscriber(RECORDS);
+		const { manager, storage } = createPhone();
+
+		await manager.recoverAccount(accountKey);
+
+		expect(manager.getSnapshot()).toMatchObject({ account: { uid }, task: null });
+		expect((await readStoredData(storage, uid)).records).toEqual(RECORDS);
+	});
+
+	it('is backed up past a record that the rules reject', async () => {
+		const oversizedMistake = buildMistake({ said: 'a'.repeat(30_000) });
+
+		const { store } = await backUpSubscriber({ mistakes: [oversizedMistake], calls: [buildCall()] });
+
+		expect(store.listSyncEntries()).toEqual([{ collection: 'mistakes', id: 'mistake-1' }]);
+	});
+
+	it('has no backup and no valid key after its deletion', async () => {
+		const { uid, manager, accountKey } = await backUpSubscriber({ calls: [buildCall()] });
+
+		await manager.deleteAllData();
+
+		expect(await admin.firestore.doc(`users/${uid}`).listCollections()).toEqual([]);
+		await expect(manager.recoverAccount(accountKey)).rejects.toMatchObject({ code: 'account-not-found' });
+	});
+});

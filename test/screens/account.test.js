@@ -1,0 +1,258 @@
+import { screen } from '@testing-library/react-native';
+import { formatRecoveryCode } from '../../src/domain/account/recoveryCode.js';
+import { buildSave } from '../../src/domain/records/changes.js';
+import { installAccount } from '../support/accountSetup.js';
+import {
+	deleteAllData,
+	openSettingsItem,
+	PRACTICE_RECORDS,
+	readRecoveryCode,
+} from '../support/accountSteps.js';
+import { advanceTime, fillField, pressText, triggerEvent } from '../support/interactions.js';
+import { buildProfile } from '../support/recordBuilders.js';
+import { readStoredRecords, relaunchApp, renderApp, renderSignedInApp } from '../support/renderApp.js';
+import { createTestServices } from '../support/testServices.js';
+
+const DUE_REPAIR_TEXT = '1 ripasso per oggi';
+const EMPTY_HOME_TEXT = 'Ancora nessuna call: inizia la prima';
+const WELCOME_TEXT = 'Le tue call in inglese, senza bloccarti.';
+
+async function submitCode(code) {
+	fillField('Codice di recupero', code);
+	await pressText('Recupera i dati');
+}
+
+/** Backs up an account, then opens Welcome on a second phone. Resolves with its services and the account's code. */
+async function openSecondPhone() {
+	const firstServices = await renderSignedInApp({ records: PRACTICE_RECORDS });
+	await triggerEvent(() => firstServices.appState.setState('background'));
+	screen.unmount();
+	const services = createTestServices({ backend: firstServices.backend });
+	await renderApp(services);
+	return { services, code: await readRecoveryCode(firstServices) };
+}
+
+describe('Signing in with a recovery code', () => {
+	it('brings the account back on another phone', async () => {
+		const { code } = await openSecondPhone();
+		await pressText('Ho un codice');
+
+		await submitCode(code.toLowerCase().replaceAll('-', ' '));
+
+		expect(screen.getByText(DUE_REPAIR_TEXT)).toBeOnTheScreen();
+		expect(screen.getByText('Ultima call')).toBeOnTheScreen();
+	});
+
+	it.each([
+		['a short code', 'ACDEF', /Il codice ha 30 caratteri/],
+		['a mistyped code', `${'0'.repeat(29)}1`, /Il codice non è corretto/],
+		['an unknown code', formatRecoveryCode('1'.repeat(32)), /Nessun account ha questo codice/],
+	])('explains %s and creates no account', async (description, code, expectedMessage) => {
+		const services = createTestServices();
+		await renderApp(services);
+		await pressText('Ho un codice');
+
+		await submitCode(code);
+
+		expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+		expect(services.backend.listUserIds()).toEqual([]);
+	});
+
+	it('shows the progress of the download', async () => {
+		const { services, code } = await openSecondPhone();
+		services.backup.setFault('listDocuments', { delayMs: 1000 });
+		await pressText('Ho un codice');
+
+		await submitCode(code);
+		await advanceTime(1000);
+
+		expect(screen.getByText('1 elemento recuperato')).toBeOnTheScreen();
+	});
+
+	it.each([
+		['Riprova', DUE_REPAIR_TEXT],
+		['Esci', WELCOME_TEXT],
+	])('offers "%s" after a failed download', async (label, expectedText) => {
+		const { services, code } = await openSecondPhone();
+		services.backup.setFault('listDocuments', { code: 'unavailable' });
+		await pressText('Ho un codice');
+		await submitCode(code);
+		services.backup.setFault('listDocuments', null);
+
+		await pressText(label);
+
+		expect(screen.getByText(expectedText)).toBeOnTheScreen();
+	});
+});
+
+describe('Entering a code while signed in', () => {
+	/** Resolves with the services of the signed-in phone and the code of another account. */
+	async function openRecoveryForm() {
+		const { services, code } = await openSecondPhone();
+		screen.unmount();
+		await installAccount(services, { subscription: null, changes: [buildSave('profiles', buildProfile())] });
+		await renderApp(services);
+		await openSettingsItem('Privacy e dati');
+		await pressText('Usa un altro codice');
+		return { services, code };
+	}
+
+	it('warns of what would be lost, and changes nothing yet', async () => {
+		const { services, code } = await openRecoveryForm();
+
+		await submitCode(code);
+
+		expect(screen.getByText(/non ha un backup: i suoi dati andranno persi/)).toBeOnTheScreen();
+		expect(await readRecoveryCode(services)).not.toBe(code);
+	});
+
+	it('replaces the account after the confirmation', async () => {
+		const { code } = await openRecoveryForm();
+		await submitCode(code);
+
+		await pressText('Sostituisci');
+
+		expect(screen.getByText(DUE_REPAIR_TEXT)).toBeOnTheScreen();
+	});
+
+	it('recognizes the code of the open account', async () => {
+		const { services } = await openRecoveryForm();
+
+		await submitCode(await readRecoveryCode(services));
+
+		expect(screen.getByText('È il codice dell’account che stai già usando.')).toBeOnTheScreen();
+	});
+});
+
+describe('Signing out', () => {
+	it('stays on Welcome after a relaunch', async () => {
+		const services = await renderSignedInApp();
+		await openSettingsItem('Esci');
+
+		await pressText('Esci da Sciolto');
+		await relaunchApp(services);
+
+		expect(screen.getByText(WELCOME_TEXT)).toBeOnTheScreen();
+	});
+
+	it('lets "Continua" resume the account, also offline', async () => {
+		const { network } = await renderSignedInApp({ records: PRACTICE_RECORDS });
+		await openSettingsItem('Esci');
+		await pressText('Esci da Sciolto');
+		await triggerEvent(() => network.setOnline(false));
+
+		await pressText('Continua');
+
+		expect(screen.getByText(DUE_REPAIR_TEXT)).toBeOnTheScreen();
+	});
+
+	it('cancels the daily reminder', async () => {
+		const { reminders } = await renderSignedInApp({
+			records: { profiles: [buildProfile({ reminderTime: '08:30' })] },
+		});
+		await openSettingsItem('Esci');
+
+		await pressText('Esci da Sciolto');
+
+		expect(reminders.listReminders()).toEqual([]);
+	});
+
+	it('shows the code and what the backup lacks before removing the data', async () => {
+		const { network } = await renderSignedInApp({ records: PRACTICE_RECORDS });
+		await triggerEvent(() => network.setOnline(false));
+		await openSettingsItem('Esci');
+
+		await pressText('Rimuovi anche i dati');
+
+		expect(screen.getByLabelText(/^Il tuo codice: /)).toBeOnTheScreen();
+		expect(screen.getByText('5 modifiche non sono ancora nel backup e andranno perse.')).toBeOnTheScreen();
+	});
+
+	it('can remove the records and the key from the phone', async () => {
+		const { secureStorage, storage } = await renderSignedInApp({ records: PRACTICE_RECORDS });
+		await openSettingsItem('Esci');
+		await pressText('Rimuovi anche i dati');
+
+		await pressText('Rimuovi ed esci');
+
+		expect(await storage.getAllKeys()).toEqual(['sciolto/session']);
+		expect(await secureStorage.getItemAsync('accountKey')).toBeNull();
+	});
+});
+
+describe('Deleting all data', () => {
+	it('says that the subscription continues, and links to the store', async () => {
+		const { billing, linking } = await renderSignedInApp();
+		await openSettingsItem('Elimina tutti i dati');
+
+		await pressText(/continua finché non lo disdici/);
+
+		expect(linking.openURL).toHaveBeenCalledWith(billing.getManagementUrl());
+	});
+
+	it('cannot start offline', async () => {
+		const { network } = await renderSignedInApp();
+		await triggerEvent(() => network.setOnline(false));
+
+		await openSettingsItem('Elimina tutti i dati');
+
+		expect(screen.getByRole('button', { name: 'Elimina per sempre' })).toBeDisabled();
+	});
+
+	it('says so when it cannot store its marker', async () => {
+		const { storage } = await renderSignedInApp();
+		storage.setFull(true);
+
+		await deleteAllData();
+
+		expect(screen.getByText(/Operazione non riuscita/)).toBeOnTheScreen();
+	});
+
+	it('keeps the account closed after a failure and a relaunch', async () => {
+		const services = await renderSignedInApp();
+		services.transport.setFault('deleteAllData', { code: 'unavailable' });
+		await deleteAllData();
+
+		await relaunchApp(services);
+
+		expect(screen.getByText('Eliminazione non completata')).toBeOnTheScreen();
+	});
+
+	it('can be retried after a failure', async () => {
+		const { transport } = await renderSignedInApp({ records: PRACTICE_RECORDS });
+		transport.setFault('deleteAllData', { code: 'unavailable' });
+		await deleteAllData();
+		transport.setFault('deleteAllData', null);
+
+		await pressText('Riprova');
+
+		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
+	});
+
+	it('verifies the store subscription for the new account', async () => {
+		const services = await renderSignedInApp();
+
+		await deleteAllData();
+
+		expect(await readStoredRecords(services, 'entitlements')).toMatchObject([{ active: true }]);
+	});
+
+	it('opens Home, not Onboarding, at the next launch', async () => {
+		const services = await renderSignedInApp();
+		await deleteAllData();
+
+		await relaunchApp(services);
+
+		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
+	});
+
+	it('can be finished here after it ran on another phone', async () => {
+		const services = await renderSignedInApp({ records: PRACTICE_RECORDS });
+		await services.api.deleteAllData({});
+		await relaunchApp(services);
+
+		await pressText('Elimina e ricomincia');
+
+		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
+	});
+});
