@@ -43,6 +43,17 @@ describe('Settings menu', () => {
 		expect(screen.getByText('Da scegliere')).toBeOnTheScreen();
 	});
 
+	it('leads to onboarding when there is no profile', async () => {
+		await openSettings();
+		await pressText('Elimina tutti i dati');
+		await pressText('Elimina per sempre');
+		await pressText('Impostazioni');
+
+		await pressText('Crea il tuo profilo');
+
+		expect(screen.getByText('Di che cosa ti occupi?')).toBeOnTheScreen();
+	});
+
 	it('opens the page with the app version', async () => {
 		await openSettings();
 

@@ -15,6 +15,15 @@ export async function captureSettings(app) {
 	await app.captureScreenshot('settings-voice');
 }
 
+export async function captureSettingsWithoutProfile(app) {
+	await openSettings(app);
+	await app.pressText('Elimina tutti i dati');
+	await app.pressText('Elimina per sempre');
+	await app.waitForText('Inizia una call');
+	await app.pressText('Impostazioni');
+	await app.captureScreenshot('settings-no-profile');
+}
+
 export async function captureProfileEditor(app) {
 	await openSettings(app);
 	await app.pressText('Account executive');
