@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import { useSettingsStyles } from '../../styles/screens/preferences.js';
+import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import IconBadge from '../ui/IconBadge.js';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { PaletteProvider } from '../../context/PaletteContext.js';
 import { PALETTES } from '../../styles/palettes.js';
-import { useSettingsStyles, useThemePreviewStyles } from '../../styles/screens/preferences.js';
+import { useSettingsStyles, useThemePreviewStyles } from '../../styles/screens/settingsScreens.js';
 
 function ScreenThumbnail() {
 	const styles = useThemePreviewStyles();

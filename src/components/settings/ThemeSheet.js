@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { THEME_LABELS } from '../../../constants/themes.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useSettingsStyles } from '../../styles/screens/preferences.js';
+import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import BottomSheet from '../ui/BottomSheet.js';

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useSettingsStyles } from '../../styles/screens/preferences.js';
+import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 

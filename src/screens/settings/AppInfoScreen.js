@@ -9,7 +9,7 @@ import ListRow from '../../components/ui/ListRow.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useSettingsStyles } from '../../styles/screens/preferences.js';
+import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 
 export default function AppInfoScreen({ navigation }) {
 	const styles = useSettingsStyles();
