@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { encodeWav } from '../../../src/domain/audio/wav.js';
 import { buildSave } from '../../../src/domain/records/changes.js';
 import { DAY_MS } from '../../../src/domain/time/units.js';
-import { buildCall, buildMetrics } from '../../../test/support/recordBuilders.js';
+import { buildCall, buildMetrics, buildProfile } from '../../../test/support/recordBuilders.js';
 import { planSampleEndedCall, SAMPLE_AUDIO_PATH } from '../../sampleData/sampleEndedCall.js';
 import { LONG_SCENARIO_FIELDS } from '../longText.js';
 
@@ -19,7 +19,7 @@ const FLAWED_LINES = [
 ];
 const PRACTICE_PHRASES = ['I agree with you.', 'I will send you the information.'];
 
-async function logInAfterCall(app, callOptions) {
+async function logInAfterCall(app, callOptions, extraChanges = []) {
 	const previousCall = buildCall({
 		startedAt: new Date(Date.now() - DAY_MS).toISOString(),
 		metrics: buildMetrics({ wpm: 104, hesitations: 9, avgLatencyMs: 2200 }),
@@ -28,6 +28,7 @@ async function logInAfterCall(app, callOptions) {
 	await app.logIn('newSubscriber', [
 		buildSave('calls', previousCall),
 		...planSampleEndedCall({ ...callOptions, scenarioFields, createId: randomUUID }),
+		...extraChanges,
 	]);
 	await app.callService('recordings', 'saveRecording', SAMPLE_AUDIO_PATH, encodeWav(new Int16Array()));
 }
@@ -65,6 +66,19 @@ export async function captureDebriefRequest(app) {
 	await app.callService('transport', 'setFault', 'buildDebrief', { delayMs: 40_000 });
 	await app.pressText('Riprova');
 	await app.captureScreenshot('debrief-processing');
+}
+
+export async function captureBlockedDebrief(app) {
+	const consentWithdrawal = buildSave('profiles', buildProfile({ aiConsentVersion: null }));
+	await app.callService('transport', 'setFault', 'buildDebrief', { code: 'permission-denied' });
+	await logInAfterCall(app, { lines: FLAWED_LINES }, [consentWithdrawal]);
+	await app.pressText('Una call aspetta il suo debrief');
+	await app.captureScreenshot('debrief-consent');
+
+	await app.pressText('Leggi e dai il consenso');
+	await app.pressText('Accetto');
+	await app.waitForText('Vedi gli abbonamenti');
+	await app.captureScreenshot('debrief-refused');
 }
 
 export async function captureDebriefWithoutMistakes(app) {
