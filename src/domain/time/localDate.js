@@ -2,18 +2,24 @@ import { DateTime } from 'luxon';
 import { DAY_MS } from './units.js';
 
 // A local date is a 'YYYY-MM-DD' string in the device's time zone. Local dates sort and compare as strings.
+// `Date.parse` reads one as midnight UTC, where every day has the same length.
 
-/** `instant` is a Date, epoch milliseconds or an ISO datetime. */
+function padTwoDigits(number) {
+	return String(number).padStart(2, '0');
+}
+
+/** `instant` is a Date, epoch milliseconds or an ISO datetime. Home calls this for every record, so it avoids luxon. */
 export function getLocalDate(instant) {
-	return DateTime.fromJSDate(new Date(instant)).toISODate();
+	const date = new Date(instant);
+	return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 export function addDays(localDate, dayCount) {
-	return DateTime.fromISO(localDate).plus({ days: dayCount }).toISODate();
+	const [date] = new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().split('T');
+	return date;
 }
 
 export function countDaysBetween(startLocalDate, endLocalDate) {
-	// A local date parses as midnight UTC, where every day has the same length.
 	return (Date.parse(endLocalDate) - Date.parse(startLocalDate)) / DAY_MS;
 }
 
