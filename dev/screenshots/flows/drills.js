@@ -1,11 +1,20 @@
+import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
 import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
+import { QUICK_REPLY_ITEMS } from '../../../constants/drills/quickReplyItems.js';
 import { getTileLabel, joinTiles, listCalquePhrases } from '../../../src/domain/drills/chunks.js';
+import { buildSave } from '../../../src/domain/records/changes.js';
+import { buildProfile } from '../../../test/support/recordBuilders.js';
 
 const BRITISH_VOICE = { id: 'serena', name: 'Serena', language: 'en-GB', quality: 'premium' };
+const FULL_POOL_PROFILE_CHANGE = buildSave(
+	'profiles',
+	buildProfile({ level: 'C1', focusTypes: CALL_TYPE_IDS })
+);
+const KEYBOARD_HEIGHT_RATIO = 0.38;
 
-// With a constant random number, a session has the first items of its pool in their original order.
-async function openDrill(app, label, loginName = 'newSubscriber') {
-	await app.logIn(loginName);
+// With a constant random number, a session has the first unused items of its pool in their original order.
+async function openDrill(app, label, { loginName = 'newSubscriber', changes = [] } = {}) {
+	await app.logIn(loginName, changes);
 	await app.page.evaluate(() => {
 		globalThis.devControls.services.random.createNumber = () => 0;
 	});
@@ -27,6 +36,16 @@ async function spyOnSpeech(app) {
 	return () => utterances.evaluate((requests) => requests.at(-1).text);
 }
 
+function findLongestItem(items, getText) {
+	return items.reduce((longest, item) => (getText(item).length > getText(longest).length ? item : longest));
+}
+
+/** Returns the changes that leave `item` as the only unused one of `items`. */
+function planNextItem(mode, items, item) {
+	const usedItemIds = items.filter((other) => other !== item).map(({ id }) => id);
+	return [FULL_POOL_PROFILE_CHANGE, buildSave('drillPools', { id: mode, usedItemIds })];
+}
+
 async function addTiles(app, tiles) {
 	for (const tile of tiles) {
 		await app.pressText(`Aggiungi: ${getTileLabel(tile)}`);
@@ -36,6 +55,17 @@ async function addTiles(app, tiles) {
 async function speakAnswer(app, text) {
 	await app.callService('microphone', 'speakLine', text);
 	await app.pressText('Tocca e parla');
+}
+
+/** A browser shows no keyboard, so the viewport is reduced by its height. */
+async function captureAboveKeyboard(app, screenshotId) {
+	const viewport = app.page.viewportSize();
+	await app.page.setViewportSize({
+		...viewport,
+		height: Math.round(viewport.height * (1 - KEYBOARD_HEIGHT_RATIO)),
+	});
+	await app.captureScreenshot(screenshotId);
+	await app.page.setViewportSize(viewport);
 }
 
 export async function captureQuickReply(app) {
@@ -53,12 +83,19 @@ export async function captureQuickReply(app) {
 	await app.pressText('Avanti');
 	await app.waitForText('Vai così');
 	await app.captureScreenshot('quick-reply-speaking');
-	await app.waitForText('Al volo');
+	await app.waitForText('In tempo');
 	await app.captureScreenshot('quick-reply-result');
+
+	for (let itemIndex = 2; itemIndex < 10; itemIndex += 1) {
+		await app.pressText('Avanti');
+		await app.pressText('Salta');
+	}
+	await app.pressText('Avanti');
+	await app.captureScreenshot('quick-reply-summary');
 }
 
 export async function captureQuickReplyFaults(app) {
-	await openDrill(app, 'Risposta lampo', 'nonSubscriber');
+	await openDrill(app, 'Risposta lampo', { loginName: 'nonSubscriber' });
 	await app.callService('microphone', 'failNextStart');
 	await app.pressText('Inizia');
 	await app.waitForText('Il microfono non risponde');
@@ -120,6 +157,30 @@ export async function captureChunkMachine(app) {
 	await app.captureScreenshot('chunk-self-check');
 }
 
+export async function captureChunkSummary(app) {
+	await openDrill(app, 'Frasi pronte', { changes: [FULL_POOL_PROFILE_CHANGE] });
+	for (const chunk of CHUNK_ITEMS.slice(0, 10)) {
+		await addTiles(app, chunk.tiles);
+		await app.pressText('Controlla');
+		await app.pressText('Continua senza microfono');
+		await app.pressText('Sì');
+	}
+	await app.captureScreenshot('chunk-summary');
+}
+
+export async function captureLongestItems(app) {
+	const reply = findLongestItem(QUICK_REPLY_ITEMS, (item) => item.prompt);
+	await openDrill(app, 'Risposta lampo', { changes: planNextItem('quickReply', QUICK_REPLY_ITEMS, reply) });
+	await app.pressText('Inizia');
+	await app.waitForText('Rispondi subito');
+	await app.captureScreenshot('quick-reply-long');
+
+	const chunk = findLongestItem(CHUNK_ITEMS, (item) => item.meaningIt + joinTiles(item.tiles));
+	await openDrill(app, 'Frasi pronte', { changes: planNextItem('chunk', CHUNK_ITEMS, chunk) });
+	await addTiles(app, chunk.tiles.slice(0, -1));
+	await app.captureScreenshot('chunk-build-long');
+}
+
 export async function captureEarGym(app) {
 	const getSpokenText = await spyOnSpeech(app);
 
@@ -148,6 +209,7 @@ export async function captureEarGym(app) {
 
 	await typeNextAnswer((text) => text.replace('teen', 'ty'));
 	await app.captureScreenshot('ear-typed');
+	await captureAboveKeyboard(app, 'ear-typed-keyboard');
 	await app.pressText('Controlla');
 
 	for (let roundIndex = 0; roundIndex < 2; roundIndex += 1) {

@@ -1,18 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useVerdictFeedback } from '../../hooks/useVerdictFeedback.js';
+import { layouts } from '../../styles/layouts.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 import IconBadge from '../ui/IconBadge.js';
 
 /** The heading of a graded answer. It is announced and plays a haptic when it appears. */
 export default function AnswerVerdict({ icon, tone, title, subtitle }) {
-	const badgeSize = useIsCompactLayout() ? 56 : 88;
+	const isCompactLayout = useIsCompactLayout();
 	useVerdictFeedback(title);
 
+	if (isCompactLayout) {
+		return (
+			<View style={layouts.row}>
+				<IconBadge icon={icon} tone={tone} size={52} />
+				<View style={layouts.fill}>
+					<AppText role="heading" variant="heading">
+						{title}
+					</AppText>
+					<AppText variant="secondary" color="textMuted">
+						{subtitle}
+					</AppText>
+				</View>
+			</View>
+		);
+	}
 	return (
 		<View style={styles.verdict}>
-			<IconBadge icon={icon} tone={tone} size={badgeSize} />
+			<IconBadge icon={icon} tone={tone} size={88} />
 			<AppText role="heading" variant="title" align="center" style={styles.title}>
 				{title}
 			</AppText>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CHUNK_FUNCTIONS } from '../../../constants/drills/chunkItems.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { shuffleTiles } from '../../domain/drills/chunks.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';
@@ -13,13 +14,31 @@ import Tag from '../ui/Tag.js';
 import ChunkTile from './ChunkTile.js';
 import DrillTitle from './DrillTitle.js';
 
+function ChunkPrompt({ chunk }) {
+	const isCompactLayout = useIsCompactLayout();
+	const { label, tone } = CHUNK_FUNCTIONS[chunk.functionId];
+	const title = <DrillTitle text={`«${chunk.meaningIt}»`} />;
+
+	if (isCompactLayout) {
+		return title;
+	}
+	return (
+		<View style={layouts.tightStack}>
+			<AppText color="textMuted">Componi la frase, poi dilla ad alta voce</AppText>
+			{title}
+			<View style={layouts.row}>
+				<Tag label={label} tone={tone} />
+			</View>
+		</View>
+	);
+}
+
 export default function ChunkBuildStep({ chunk, onSubmit }) {
 	const styles = useDrillStyles();
 	const { random } = useServices();
 	const [tiles] = useState(() => shuffleTiles(chunk, random.createNumber));
 	const [selectedTiles, setSelectedTiles] = useState([]);
 	const isEmpty = selectedTiles.length === 0;
-	const { label, tone } = CHUNK_FUNCTIONS[chunk.functionId];
 
 	function toggleTile(tile) {
 		setSelectedTiles((currentTiles) =>
@@ -33,15 +52,7 @@ export default function ChunkBuildStep({ chunk, onSubmit }) {
 		<ScrollScreen
 			footer={<AppButton label="Controlla" isDisabled={isEmpty} onPress={() => onSubmit(selectedTiles)} />}
 		>
-			<View style={layouts.tightStack}>
-				<AppText variant="secondary" color="textMuted">
-					Componi la frase, poi dilla ad alta voce
-				</AppText>
-				<DrillTitle text={`«${chunk.meaningIt}»`} />
-				<View style={layouts.row}>
-					<Tag label={label} tone={tone} />
-				</View>
-			</View>
+			<ChunkPrompt chunk={chunk} />
 			<Card style={[styles.tileTray, isEmpty && styles.emptyTileTray]}>
 				{isEmpty && (
 					<AppText variant="secondary" color="textMuted" align="center">

@@ -1,5 +1,6 @@
 import { joinTiles } from '../../domain/drills/chunks.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
@@ -9,6 +10,7 @@ import DrillTip from './DrillTip.js';
 
 /** `attempt` is `{ caption, text, isCorrect }` or null. The differences of an incorrect attempt are marked. */
 export default function ChunkComparison({ chunk, attempt = null, isPlaybackDisabled = false }) {
+	const phraseVariant = useIsCompactLayout() ? 'label' : 'heading';
 	const phrase = joinTiles(chunk.tiles);
 	const isMarked = attempt !== null && !attempt.isCorrect;
 	const { saidParts, nativeParts } = isMarked
@@ -18,7 +20,7 @@ export default function ChunkComparison({ chunk, attempt = null, isPlaybackDisab
 	return (
 		<Card>
 			<PhraseRow caption="Un madrelingua direbbe" text={phrase} isDisabled={isPlaybackDisabled}>
-				<MarkedPhrase parts={nativeParts} mark="added" variant="heading" />
+				<MarkedPhrase parts={nativeParts} mark="added" variant={phraseVariant} />
 			</PhraseRow>
 			<DrillTip text={chunk.noteIt} />
 			{attempt && (

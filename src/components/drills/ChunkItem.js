@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import { isBuiltChunkCorrect, isSpokenChunkCorrect, joinTiles } from '../../domain/drills/chunks.js';
+import { formatSeconds } from '../../utils/formatNumber.js';
 import ChunkBuildStep from './ChunkBuildStep.js';
 import ChunkComparison from './ChunkComparison.js';
 import ChunkResult from './ChunkResult.js';
 import ChunkSpeakStep from './ChunkSpeakStep.js';
 import SelfCheckView from './SelfCheckView.js';
+
+function describeSpeakingTime(speakingMs) {
+	return speakingMs === null
+		? 'Ascolta il modello e confronta.'
+		: `Hai parlato per ${formatSeconds(speakingMs)}`;
+}
 
 export default function ChunkItem({ session }) {
 	const { item: chunk, result, recordResult, advanceSession, recordResultAndAdvance } = session;
@@ -41,7 +48,7 @@ export default function ChunkItem({ session }) {
 	if (answer.transcript === null) {
 		return (
 			<SelfCheckView
-				subtitle={`«${chunk.meaningIt}»`}
+				subtitle={describeSpeakingTime(answer.speakingMs)}
 				question="L’hai detta così?"
 				reason={answer.selfCheckReason}
 				onGrade={(isSpokenCorrectly) => recordResultAndAdvance(buildResult(answer, isSpokenCorrectly))}

@@ -20,10 +20,12 @@ function getVerdict({ isBuiltCorrectly, isSpokenCorrectly, speakingMs }) {
 
 export default function ChunkResult({ chunk, result, onRetry, onContinue }) {
 	const { transcript, isSpokenCorrectly } = result;
-	const footer = (
+	const footer = isSpokenCorrectly ? (
+		<AppButton label="Avanti" onPress={onContinue} />
+	) : (
 		<>
-			<AppButton label="Avanti" onPress={onContinue} />
-			{!isSpokenCorrectly && <AppButton label="Dilla di nuovo" variant="text" onPress={onRetry} />}
+			<AppButton label="Dilla di nuovo" onPress={onRetry} />
+			<AppButton label="Avanti" variant="text" onPress={onContinue} />
 		</>
 	);
 

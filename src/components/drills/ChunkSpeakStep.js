@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useAnswerCapture } from '../../hooks/useAnswerCapture.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
@@ -7,36 +6,30 @@ import AppButton from '../ui/AppButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import ChunkComparison from './ChunkComparison.js';
 
+const UNCAPTURED_ANSWER = { transcript: null, selfCheckReason: null, latencyMs: null, speakingMs: null };
 const CORRECT_VERDICT = { icon: 'checkmark', tone: 'success', title: 'Esatto' };
 const INCORRECT_VERDICT = { icon: 'swap-horizontal', tone: 'warning', title: 'Si dice così' };
 
 /** `builtPhrase` is `{ text, isCorrect }`. */
 export default function ChunkSpeakStep({ chunk, builtPhrase, onAnswer }) {
 	const answerCapture = useAnswerCapture();
-	const [failedOutcome, setFailedOutcome] = useState(null);
-	const hasFailed = ['noSpeech', 'microphoneFailed'].includes(failedOutcome);
 
 	async function captureAnswer() {
-		setFailedOutcome(null);
 		const { outcome, ...answer } = await answerCapture.captureAnswer();
 		if (outcome === 'answered') {
 			onAnswer(answer);
-		} else {
-			setFailedOutcome(outcome);
 		}
 	}
 
 	const footer = (
 		<>
-			<CaptureFailureBanner outcome={failedOutcome} />
+			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
 			<AnswerControl answerCapture={answerCapture} onStart={captureAnswer} />
-			{hasFailed && (
-				<AppButton
-					label="Continua senza microfono"
-					variant="text"
-					onPress={() => onAnswer({ latencyMs: null, transcript: null, selfCheckReason: null })}
-				/>
-			)}
+			<AppButton
+				label="Continua senza microfono"
+				variant="text"
+				onPress={() => onAnswer(UNCAPTURED_ANSWER)}
+			/>
 		</>
 	);
 

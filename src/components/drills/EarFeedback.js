@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useVerdictFeedback } from '../../hooks/useVerdictFeedback.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
@@ -33,18 +34,20 @@ function GradedSentence({ variant, text, parts }) {
 /** `children` is the player. */
 export default function EarFeedback({ question, result, player, onContinue, children }) {
 	const { sentence, pair, tipIt } = question;
-	const wrongText = result.isCorrect ? '' : result.answerText;
-	const { saidParts, nativeParts } = diffPhrases(wrongText || sentence, sentence);
-	const title = result.isCorrect ? 'Esatto' : 'Ecco che cosa diceva';
+	const { answerText, isCorrect } = result;
+	const isCompactLayout = useIsCompactLayout();
+	const hasWrongText = !isCorrect && answerText !== '';
+	const { saidParts, nativeParts } = diffPhrases(hasWrongText ? answerText : sentence, sentence);
+	const title = isCorrect ? 'Esatto' : 'Ecco che cosa diceva';
 	useVerdictFeedback(title);
 
 	return (
 		<ScrollScreen footer={<AppButton label="Avanti" onPress={onContinue} />}>
 			<DrillTitle text={title} />
 			{children}
-			{wrongText !== '' && <GradedSentence variant="wrong" text={wrongText} parts={saidParts} />}
+			{hasWrongText && <GradedSentence variant="wrong" text={answerText} parts={saidParts} />}
 			<GradedSentence variant="correct" text={sentence} parts={nativeParts} />
-			<SectionTitle title="Senti la differenza" />
+			{!isCompactLayout && <SectionTitle title="Senti la differenza" />}
 			<ConfusedPair pair={pair} player={player} />
 			<DrillTip text={tipIt} />
 		</ScrollScreen>

@@ -11,7 +11,7 @@ import SelfCheckView from './SelfCheckView.js';
 const EMPTY_REPLY = { latencyMs: null, transcript: null, selfCheckReason: null };
 
 const VERDICTS = {
-	correct: { icon: 'flash', tone: 'success', title: 'Al volo' },
+	correct: { icon: 'flash', tone: 'success', title: 'In tempo' },
 	tooShort: { icon: 'chatbubble-ellipses', tone: 'warning', title: 'Di’ almeno tre parole' },
 	tooLate: { icon: 'timer', tone: 'warning', title: 'Un attimo tardi' },
 	noAnswer: { icon: 'timer', tone: 'warning', title: 'Nessuna risposta' },

@@ -5,11 +5,9 @@ import { useDrillStyles } from '../../styles/screens/drills.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
-import Card from '../ui/Card.js';
-import IconBadge from '../ui/IconBadge.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
-import CaptionedText from './CaptionedText.js';
 import QuickReplyInterruption from './QuickReplyInterruption.js';
+import QuickReplyPrompt from './QuickReplyPrompt.js';
 import ReplyCountdown from './ReplyCountdown.js';
 
 function getTitle({ isPlayingPrompt, hasReplyStarted }) {
@@ -27,7 +25,7 @@ export default function QuickReplyQuestion({ prompt, onReply, onNoReply, onSelfC
 	const hasReplyStarted = ['speaking', 'transcribing'].includes(answerCapture.status);
 
 	if (!isPlayingPrompt && phase !== 'capturing') {
-		return <QuickReplyInterruption attempt={attempt} onSelfCheck={onSelfCheck} />;
+		return <QuickReplyInterruption prompt={prompt} attempt={attempt} onSelfCheck={onSelfCheck} />;
 	}
 
 	// The controls keep their space while the prompt plays, so that the ring does not move when it starts.
@@ -44,14 +42,7 @@ export default function QuickReplyQuestion({ prompt, onReply, onNoReply, onSelfC
 				{getTitle({ isPlayingPrompt, hasReplyStarted })}
 			</AppText>
 			<ReplyCountdown deadlineMs={deadlineMs} hasReplyStarted={hasReplyStarted} />
-			<Card style={layouts.row}>
-				<IconBadge icon="chatbubble-ellipses" />
-				<CaptionedText caption="Il cliente dice" style={layouts.fill}>
-					<AppText variant="label" isEnglish>
-						{prompt}
-					</AppText>
-				</CaptionedText>
-			</Card>
+			<QuickReplyPrompt prompt={prompt} />
 		</ScrollScreen>
 	);
 }
