@@ -14,7 +14,7 @@ describe('Acceptance check 5: saved mistakes', () => {
 	it('lists 3 due cards on the day after a debrief with 3 saved mistakes', async () => {
 		const services = await renderSignedInApp();
 		await completeCall(services, LINES_WITH_THREE_MISTAKES);
-		await waitUntil(() => screen.queryAllByRole('switch', { checked: true }).length === 3);
+		await waitUntil(() => screen.queryAllByText('Salva nei ripassi').length === 3);
 
 		jest.setSystemTime(Date.now() + DAY_MS);
 		await relaunchApp(services);

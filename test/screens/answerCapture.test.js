@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressText, triggerEvent, waitUntil } from '../support/interactions.js';
+import { openDebrief } from '../support/debriefSteps.js';
+import { advanceTime, pressText, selectSegment, triggerEvent, waitUntil } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
 import { buildRepairRecords, openRepairSession, speakAnswer } from '../support/repairSteps.js';
@@ -52,6 +53,18 @@ describe('Answer capture', () => {
 
 		expect(microphone.isCapturing()).toBe(false);
 		expect(screen.getByText('Tocca e parla')).toBeOnTheScreen();
+	});
+
+	it('does not start when a spoken prompt ends in the background', async () => {
+		const { appState, microphone } = await openDebrief();
+		await selectSegment('Trascrizione');
+		await pressText(/^Ridillo/);
+		await pressText('Ascolta e rispondi');
+
+		await triggerEvent(() => appState.setState('background'));
+		await advanceTime(5000);
+
+		expect(microphone.getStartCount()).toBe(0);
 	});
 
 	it('asks for another attempt after 10 s of silence', async () => {

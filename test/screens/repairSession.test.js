@@ -40,6 +40,17 @@ describe('Repair prompt', () => {
 		expect(speech.utterances).toMatchObject([{ text: 'Can you do better on the price?' }]);
 	});
 
+	it('does not show the capture failure of the previous card', async () => {
+		const { microphone } = await openRepairSession({ records: TWO_CARDS });
+		microphone.failNextStart();
+		await pressText('Tocca e parla');
+
+		await pressText('Non me lo ricordo');
+		await pressText('Avanti');
+
+		expect(screen.queryByText(/Il microfono non risponde/)).toBeNull();
+	});
+
 	it('omits an empty context line', async () => {
 		await openRepairSession({ records: buildRepairRecords([{ mistake: { contextLine: '' } }]) });
 

@@ -12,6 +12,7 @@ export default function CorrectionCard({ mistake, transcript, shouldAutoPlay }) 
 	const nativeVariant = useIsCompactLayout() ? 'label' : 'heading';
 	const correction = diffPhrases(mistake.said, mistake.native);
 	const { saidParts, nativeParts } = transcript ? diffPhrases(transcript, mistake.native) : correction;
+	// An exact answer has no difference to mark, so the native phrase marks the original correction instead.
 	const hasDifference = [...saidParts, ...nativeParts].some((part) => part.isChanged);
 
 	return (

@@ -9,6 +9,7 @@ export default function PromptActions({ answerCapture, onAnswer, onSkip }) {
 	});
 
 	async function startCapture() {
+		// A capture started while the previous one closes would stay open on the result.
 		if (skipAction.isPending) {
 			return;
 		}

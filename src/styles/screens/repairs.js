@@ -28,7 +28,7 @@ export const useRepairStyles = createStyleHook((colors) => ({
 	// A long context line would push the intent out of view.
 	compactPrompt: { flexDirection: 'column-reverse' },
 	intent: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, paddingVertical: SPACING.sm },
-	grades: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 6 },
+	grades: { ...layouts.wrappingRow, alignItems: 'stretch' },
 	gradeTile: {
 		...layouts.centered,
 		flexGrow: 1,
@@ -39,5 +39,4 @@ export const useRepairStyles = createStyleHook((colors) => ({
 		borderRadius: RADIUS.control,
 	},
 	halfWidthTile: { flexBasis: '40%' },
-	resultButton: { flexGrow: 1 },
 }));
