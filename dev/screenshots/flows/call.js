@@ -42,10 +42,10 @@ export async function captureConversation(app) {
 
 	await app.pressText('Spunto');
 	await app.pressText('Muto');
+	await app.waitForText(/^Tocca a te · /);
 	await app.captureScreenshot('call-hint');
 
 	await app.callService('appState', 'setState', 'background');
-	await app.advanceClock(28_000);
 	await app.captureScreenshot('call-paused');
 }
 

@@ -1,7 +1,6 @@
 import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
 import { useCallSizes } from '../../hooks/useCallSizes.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
@@ -10,14 +9,18 @@ import CallMessage from './CallMessage.js';
 import CallResultFrame from './CallResultFrame.js';
 import RedialButton from './RedialButton.js';
 
+const DISPLAY_TEXT_MIN_RING_SIZE = 160;
+
 function DurationRing({ durationMs }) {
 	const sizes = useCallSizes();
-	const isCompact = useIsCompactLayout();
 	const animatedProgress = useAnimatedProgress(durationMs / MIN_DEBRIEF_DURATION_MS);
 
 	return (
 		<Ring animatedProgress={animatedProgress} size={sizes.ring} strokeWidth={sizes.ringStroke}>
-			<AppText variant={isCompact ? 'heading' : 'display'} allowFontScaling={false}>
+			<AppText
+				variant={sizes.ring < DISPLAY_TEXT_MIN_RING_SIZE ? 'heading' : 'display'}
+				allowFontScaling={false}
+			>
 				{formatTimer(durationMs)}
 			</AppText>
 			<AppText variant="secondary" color="textMuted" allowFontScaling={false}>
@@ -39,7 +42,7 @@ export default function AbandonedCallView({ scenario, call, durationMs, onOpenCa
 	return (
 		<CallResultFrame actions={actions}>
 			<CallMessage illustration={<DurationRing durationMs={durationMs} />} title="Call troppo breve">
-				Per il debrief servono almeno 2 minuti. Il tuo livello resta com’era.
+				Per il debrief servono 2 minuti.{'\n'}Il tuo livello resta com’era.
 			</CallMessage>
 		</CallResultFrame>
 	);

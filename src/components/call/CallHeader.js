@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { SIZES } from '../../styles/tokens.js';
@@ -9,6 +8,27 @@ import ScalePressable from '../ui/ScalePressable.js';
 import Tag from '../ui/Tag.js';
 import CallTimer from './CallTimer.js';
 import ControlCircle from './ControlCircle.js';
+
+// The window widths, at the default text size, from which each label fits beside the timer.
+const FULL_TAG_MIN_WIDTH = 375;
+const SHORT_TAG_MIN_WIDTH = 300;
+
+function ScenarioTag({ scenario }) {
+	const styles = useCallStyles();
+	const { width, fontScale } = useWindowDimensions();
+	const scaledWidth = width / fontScale;
+	const shortLabel = `Livello ${scenario.difficulty}`;
+	const fullLabel = `${CALL_TYPES[scenario.callType].label} · ${shortLabel}`;
+
+	if (scaledWidth < SHORT_TAG_MIN_WIDTH) {
+		return null;
+	}
+	return (
+		<View style={styles.headerTag}>
+			<Tag tone="neutral" label={scaledWidth < FULL_TAG_MIN_WIDTH ? shortLabel : fullLabel} />
+		</View>
+	);
+}
 
 function CaptionsToggle() {
 	const { profile, saveProfile } = useProfile();
@@ -30,18 +50,10 @@ function CaptionsToggle() {
 
 export default function CallHeader({ scenario, getElapsedMs }) {
 	const styles = useCallStyles();
-	const isCompact = useIsCompactLayout();
 
 	return (
 		<View style={styles.header}>
-			{!isCompact && (
-				<View style={styles.headerTag}>
-					<Tag
-						tone="neutral"
-						label={`${CALL_TYPES[scenario.callType].label} · Livello ${scenario.difficulty}`}
-					/>
-				</View>
-			)}
+			<ScenarioTag scenario={scenario} />
 			<CallTimer getElapsedMs={getElapsedMs} />
 			<CaptionsToggle />
 		</View>

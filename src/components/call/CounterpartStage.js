@@ -9,7 +9,7 @@ import CounterpartAvatar from '../ui/CounterpartAvatar.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import PulsingHalo from './PulsingHalo.js';
 
-function ReplyRing({ replyWindow }) {
+function ReplyRing({ replyWindow, isMuted }) {
 	const sizes = useCallSizes();
 	const { deadlineMs, durationMs, remainingMs } = replyWindow;
 
@@ -19,7 +19,7 @@ function ReplyRing({ replyWindow }) {
 				deadlineMs={deadlineMs}
 				durationMs={durationMs}
 				heldProgress={remainingMs / durationMs}
-				tone={deadlineMs === null ? 'warning' : 'success'}
+				tone={isMuted ? 'warning' : 'success'}
 				size={sizes.ring}
 				strokeWidth={sizes.ringStroke}
 			/>
@@ -40,7 +40,7 @@ export default function CounterpartStage({ scenario, snapshot, onInterrupt }) {
 				style={[layouts.centered, { width: sizes.ring, height: sizes.ring }]}
 			>
 				{snapshot.state === 'counterpartSpeaking' && <PulsingHalo size={sizes.ring} />}
-				{snapshot.replyWindow && <ReplyRing replyWindow={snapshot.replyWindow} />}
+				{snapshot.replyWindow && <ReplyRing replyWindow={snapshot.replyWindow} isMuted={snapshot.isMuted} />}
 				<CounterpartAvatar name={scenario.counterpartName} size={sizes.avatar} />
 			</ScalePressable>
 			<View style={styles.identity}>
@@ -57,7 +57,7 @@ export default function CounterpartStage({ scenario, snapshot, onInterrupt }) {
 					<AppText variant="secondary" color="textMuted" numberOfLines={1} isEnglish style={layouts.shrink}>
 						{scenario.counterpartRole}, {scenario.company}
 					</AppText>
-					<AppText variant="secondary" color="textMuted">
+					<AppText variant="secondary" color="textMuted" style={styles.aiLabel}>
 						· voce AI
 					</AppText>
 				</View>

@@ -2,6 +2,7 @@ import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AppButton from '../ui/AppButton.js';
 import IconBadge from '../ui/IconBadge.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
 import RetryButton from '../ui/RetryButton.js';
 import CallMessage from './CallMessage.js';
 import CallResultFrame from './CallResultFrame.js';
@@ -27,6 +28,7 @@ function NextStepButton({ scenario, error }) {
 		case 'resource-exhausted':
 			return null;
 		case 'permission-denied':
+			// For this code the button opens the Paywall.
 			return <RetryButton error={error} />;
 		default:
 			return <RedialButton scenario={scenario} />;
@@ -49,8 +51,9 @@ export default function FailedCallView({ scenario, call, error, onOpenCall }) {
 	return (
 		<CallResultFrame actions={actions}>
 			<CallMessage illustration={<IconBadge icon={icon} tone="neutral" size={96} />} title={title}>
-				{call ? `${cause}\nLa trascrizione è salvata.` : cause}
+				{cause}
 			</CallMessage>
+			{call && <NoticeBanner icon="checkmark-circle" tone="success" message="La trascrizione è salvata." />}
 		</CallResultFrame>
 	);
 }

@@ -2,11 +2,6 @@ import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
 import { FONTS, RADIUS, SIZES, SPACING } from '../tokens.js';
 
-export const CALL_SIZES = {
-	regular: { ring: 212, ringStroke: 8, avatar: 148, control: 68 },
-	compact: { ring: 112, ringStroke: 6, avatar: 80, control: 54 },
-};
-
 export const STATUS_HEIGHT = 48;
 
 export const useCallStyles = createStyleHook((colors) => ({
@@ -24,12 +19,13 @@ export const useCallStyles = createStyleHook((colors) => ({
 	halo: { position: 'absolute', borderRadius: RADIUS.pill, backgroundColor: colors.violet },
 	identity: { alignSelf: 'stretch', gap: SPACING.xs },
 	roleLine: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+	aiLabel: { flexShrink: 0 },
 	// Every status has this height, so that a hint does not move while the user reads it aloud.
 	status: { ...layouts.centered, gap: 2, minHeight: STATUS_HEIGHT },
 	dots: { flexDirection: 'row', gap: SPACING.xs },
 	dot: { width: 7, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.textMuted },
-	lineCard: { gap: SPACING.xs },
-	regularLine: { fontSize: 18, lineHeight: 25 },
+	lineCard: { gap: SPACING.xs, paddingVertical: SPACING.md },
+	regularLine: { fontSize: 17, lineHeight: 24 },
 	guidance: { ...layouts.centered, minHeight: SPACING.xl },
 	finishButton: {
 		...layouts.tightRow,
@@ -44,6 +40,6 @@ export const useCallStyles = createStyleHook((colors) => ({
 	controlCircle: { ...layouts.centered, borderRadius: RADIUS.pill },
 	disabledControl: { opacity: 0.45 },
 	endIcon: { transform: [{ rotate: '135deg' }] },
-	message: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+	message: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm },
 	messageTitle: { marginTop: SPACING.md },
 }));
