@@ -102,7 +102,7 @@ describe('Entering a code while signed in', () => {
 
 		await submitCode(code);
 
-		expect(screen.getByText(/non ha un backup: i suoi dati andranno persi/)).toBeOnTheScreen();
+		expect(screen.getByText('Non c’è un backup: i dati andranno persi.')).toBeOnTheScreen();
 		expect(await readRecoveryCode(services)).not.toBe(code);
 	});
 

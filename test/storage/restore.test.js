@@ -137,6 +137,20 @@ describe('recovering an account', () => {
 		expect(await manager.readAccountKey()).toBe(firstPhone.accountKey);
 	});
 
+	it('is not undone by an earlier sign-in that finishes late', async () => {
+		const firstPhone = await backUpAccount();
+		const { services, manager } = await launchSecondPhone(firstPhone);
+		services.transport.setFault('createSignInToken', { delayMs: 20_000 });
+		manager.signIn();
+		await jest.advanceTimersByTimeAsync(1000);
+		services.transport.setFault('createSignInToken', null);
+
+		manager.recoverAccount(firstPhone.accountKey);
+		await jest.advanceTimersByTimeAsync(20_000);
+
+		expect(getStore(manager).uid).toBe(firstPhone.uid);
+	});
+
 	it('keeps the current key when the storage is full', async () => {
 		const firstPhone = await backUpAccount();
 		const { services, manager } = await launchSecondPhone(firstPhone);

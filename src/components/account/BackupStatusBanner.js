@@ -11,7 +11,7 @@ function getBannerProps({ status, pendingCount }) {
 	}
 	const message =
 		status === 'inactive'
-			? 'Questo account non ha un backup: i suoi dati andranno persi.'
+			? 'Non c’è un backup: i dati andranno persi.'
 			: formatCount(
 					pendingCount,
 					'modifica non è ancora nel backup e andrà persa.',

@@ -21,6 +21,7 @@ export function createSessionManager(services) {
 	const emitter = createEmitter();
 	let session = EMPTY_SESSION;
 	let snapshot = { account: null, task: null };
+	let lastSignIn = null;
 	let isStopped = false;
 
 	function setSnapshot({ account = null, task = null }) {
@@ -98,7 +99,7 @@ export function createSessionManager(services) {
 		await runPendingTasks();
 	}
 
-	async function signIn() {
+	async function signInWithStoredKey() {
 		if (await authenticator.createAccountKeyIfMissing()) {
 			await saveSession({ ...EMPTY_SESSION, restoreComplete: true });
 		}
@@ -109,6 +110,8 @@ export function createSessionManager(services) {
 
 	/** Opens the account of `accountKey` and erases any other from the phone. An unknown key changes nothing. */
 	async function recoverAccount(accountKey) {
+		// A slow sign-in from Welcome that finished later would pair its uid with this key.
+		await Promise.allSettled([lastSignIn]);
 		const { uid } = await authenticator.findAccount(accountKey);
 		const uidToErase = session.uid === uid ? null : session.uid;
 		// The session is cleared first, so that an interruption cannot pair the previous uid with the new key.
@@ -133,7 +136,10 @@ export function createSessionManager(services) {
 		retryTask: runPendingTasks,
 		readAccountKey: authenticator.readAccountKey,
 		findAccount: authenticator.findAccount,
-		signIn,
+		signIn() {
+			lastSignIn = signInWithStoredKey();
+			return lastSignIn;
+		},
 		recoverAccount,
 		async signOut() {
 			await saveSession({ ...session, isSignedIn: false });

@@ -5,7 +5,13 @@ const CODE_LETTER_SPACING = 1.5;
 
 export const useAccountStyles = createStyleHook(() => ({
 	actionRow: { justifyContent: 'center', minHeight: 52, paddingVertical: SPACING.md },
-	codeCard: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, paddingVertical: SPACING.page },
+	codeCard: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		columnGap: SPACING.xs,
+		paddingHorizontal: SPACING.sm,
+		paddingVertical: SPACING.page,
+	},
 	// Three groups fit on a line, and two with large text.
 	codeGroup: {
 		flexGrow: 1,
