@@ -31,7 +31,10 @@ export default function QuickReplyQuestion({ prompt, onReply, onNoReply, onSelfC
 	// The controls keep their space while the prompt plays, so that the ring does not move when it starts.
 	const footer = (
 		<View aria-hidden={isPlayingPrompt} style={[layouts.tightStack, isPlayingPrompt && styles.invisible]}>
-			<AnswerControl answerCapture={answerCapture} onStart={attempt.captureReply} />
+			{/* A tap before the reply has started would end the capture and count as no answer. */}
+			<View style={!hasReplyStarted && styles.nonInteractive}>
+				<AnswerControl answerCapture={answerCapture} onStart={attempt.captureReply} />
+			</View>
 			<AppButton label="Salta" variant="text" onPress={onNoReply} />
 		</View>
 	);

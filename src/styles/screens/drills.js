@@ -7,6 +7,7 @@ const TILE_HEIGHT = 48;
 export const useDrillStyles = createStyleHook((colors) => ({
 	frame: { flex: 1, backgroundColor: colors.background },
 	equalColumns: { flexDirection: 'row', gap: 10 },
+	nonInteractive: { pointerEvents: 'none' },
 	invisible: { opacity: 0, pointerEvents: 'none' },
 
 	countdown: { ...layouts.centered, flexGrow: 1 },
