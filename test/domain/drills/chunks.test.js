@@ -1,4 +1,5 @@
 import {
+	getTileLabel,
 	isBuiltChunkCorrect,
 	isSpokenChunkCorrect,
 	shuffleTiles,
@@ -63,5 +64,15 @@ describe('isSpokenChunkCorrect', () => {
 		['an empty transcript', ''],
 	])('rejects %s', (_, transcript) => {
 		expect(isSpokenChunkCorrect(CHUNK, transcript)).toBe(false);
+	});
+});
+
+describe('getTileLabel', () => {
+	it.each([
+		['Friday.', 'Friday'],
+		['halfway?', 'halfway'],
+		['That’s fine,', 'That’s fine'],
+	])('shows "%s" as "%s"', (tile, expectedLabel) => {
+		expect(getTileLabel(tile)).toBe(expectedLabel);
 	});
 });

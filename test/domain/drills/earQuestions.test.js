@@ -1,4 +1,8 @@
-import { buildEarQuestion, buildEarQuestions } from '../../../src/domain/drills/earQuestions.js';
+import {
+	buildEarQuestion,
+	buildEarQuestions,
+	isEarAnswerCorrect,
+} from '../../../src/domain/drills/earQuestions.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
 
 const ITEM = {
@@ -84,5 +88,17 @@ describe('buildEarQuestions', () => {
 
 	it('assigns a voice and a speed to every question', () => {
 		expect(questions).toEqual(Array(10).fill(expect.objectContaining({ voice, speed: expect.any(Number) })));
+	});
+});
+
+describe('isEarAnswerCorrect', () => {
+	const question = { sentence: 'She can call.', pair: [{ text: 'can' }, { text: 'can’t' }] };
+
+	it('accepts a one-letter difference in a typed answer', () => {
+		expect(isEarAnswerCorrect({ ...question, isTyped: true }, 'She can cal.')).toBe(true);
+	});
+
+	it('rejects a one-letter difference in a picked option', () => {
+		expect(isEarAnswerCorrect({ ...question, isTyped: false }, 'She can cal.')).toBe(false);
 	});
 });

@@ -1,4 +1,4 @@
-import { buildVoiceRotation, listAccents } from '../../../src/domain/drills/earVoices.js';
+import { buildVoiceRotation, getNextVoice, listAccents } from '../../../src/domain/drills/earVoices.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
 
 const AMERICAN_VOICES = ['us-1', 'us-2', 'us-3'].map((id) => ({ id, language: 'en-US' }));
@@ -48,5 +48,15 @@ describe('buildVoiceRotation', () => {
 		const speeds = buildRotation([BRITISH_VOICE]).map(({ speed }) => speed);
 
 		expect(new Set(speeds)).toEqual(new Set([0.9, 1, 1.2]));
+	});
+});
+
+describe('getNextVoice', () => {
+	it('returns the following voice', () => {
+		expect(getNextVoice(VOICES, VOICES[0])).toBe(VOICES[1]);
+	});
+
+	it('wraps around after the last voice', () => {
+		expect(getNextVoice(VOICES, BRITISH_VOICE)).toBe(VOICES[0]);
 	});
 });

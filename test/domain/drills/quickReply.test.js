@@ -1,4 +1,4 @@
-import { gradeQuickReply } from '../../../src/domain/drills/quickReply.js';
+import { getRemainingSeconds, gradeQuickReply } from '../../../src/domain/drills/quickReply.js';
 
 describe('gradeQuickReply', () => {
 	it.each([
@@ -13,5 +13,17 @@ describe('gradeQuickReply', () => {
 		['untranscribed speech started late', 'tooLate', 5001, null],
 	])('grades %s as %s', (_, expectedGrade, latencyMs, transcript) => {
 		expect(gradeQuickReply({ latencyMs, transcript })).toBe(expectedGrade);
+	});
+});
+
+describe('getRemainingSeconds', () => {
+	it.each([
+		[0, 5],
+		[999, 5],
+		[1000, 4],
+		[5000, 0],
+		[6500, 0],
+	])('at %i ms of a 5000 ms window returns %i', (nowMs, expectedSeconds) => {
+		expect(getRemainingSeconds(5000, nowMs)).toBe(expectedSeconds);
 	});
 });

@@ -1,0 +1,205 @@
+import { screen } from '@testing-library/react-native';
+import { QUICK_REPLY_ITEMS } from '../../constants/drills/quickReplyItems.js';
+import { openDrill, repeatStep, SELF_CHECK_CASES, setAppState } from '../support/drillSteps.js';
+import { advanceTime, pressText, waitUntil } from '../support/interactions.js';
+import { readStoredRecords } from '../support/renderApp.js';
+
+async function startDrill(options) {
+	const services = await openDrill('Risposta lampo', options);
+	await pressText('Inizia');
+	return services;
+}
+
+function getCurrentItem({ speech }) {
+	return QUICK_REPLY_ITEMS.find((item) => item.prompt === speech.utterances.at(-1).text);
+}
+
+async function speakReply({ microphone }, text = 'Yes, we can.') {
+	await waitUntil(microphone.isCapturing);
+	microphone.speakLine(text);
+	await waitUntil(() => !microphone.isCapturing());
+}
+
+describe('Quick reply', () => {
+	it('keeps the microphone closed while the prompt is spoken', async () => {
+		const { microphone, speech } = await startDrill();
+
+		await advanceTime(500);
+
+		expect(speech.isSpeaking()).toBe(true);
+		expect(microphone.getStartCount()).toBe(0);
+	});
+
+	it('counts down from the end of the prompt', async () => {
+		const { microphone } = await startDrill();
+		await waitUntil(microphone.isCapturing);
+
+		await advanceTime(2500);
+
+		expect(screen.getByRole('timer')).toHaveTextContent('3secondi');
+	});
+
+	it('shows the latency, the transcript, the model answer and the tip', async () => {
+		const services = await startDrill();
+		const { modelAnswer, tipIt } = getCurrentItem(services);
+
+		await speakReply(services, 'Yes, we can.');
+
+		expect(screen.getByText('Hai risposto in 0,2 s')).toBeOnTheScreen();
+		expect(screen.getByText('Yes, we can.')).toBeOnTheScreen();
+		expect(screen.getByLabelText(`Ascolta: ${modelAnswer}`)).toBeOnTheScreen();
+		expect(screen.getByText(tipIt)).toBeOnTheScreen();
+	});
+
+	it.each([
+		[4900, 'In tempo'],
+		[5200, 'Un attimo tardi'],
+	])('grades a reply that starts after %i ms as "%s"', async (delayMs, expectedVerdict) => {
+		const services = await startDrill();
+		await waitUntil(services.microphone.isCapturing);
+		await advanceTime(delayMs);
+
+		await speakReply(services);
+
+		expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
+	});
+
+	it('rejects a reply of two words', async () => {
+		const services = await startDrill();
+
+		await speakReply(services, 'Of course.');
+
+		expect(screen.getByText('Di’ almeno tre parole')).toBeOnTheScreen();
+	});
+
+	it('ends the item when the window expires in silence', async () => {
+		const { microphone } = await startDrill();
+		await waitUntil(microphone.isCapturing);
+
+		await advanceTime(6000);
+
+		expect(screen.getByText('Nessuna risposta')).toBeOnTheScreen();
+	});
+
+	it('ignores a tap on the waveform before the reply starts', async () => {
+		const { microphone } = await startDrill();
+		await waitUntil(() => screen.queryByText('Ti ascolto…'));
+
+		await pressText('Ti ascolto…');
+
+		expect(microphone.isCapturing()).toBe(true);
+	});
+
+	it.each(['Salta', 'Chiudi'])('closes the microphone after "%s"', async (buttonLabel) => {
+		const { microphone } = await startDrill();
+		await waitUntil(microphone.isCapturing);
+
+		await pressText(buttonLabel);
+
+		expect(microphone.isCapturing()).toBe(false);
+	});
+
+	it('falls back to a self-check when transcription fails', async () => {
+		const services = await startDrill();
+		services.transport.setFault('transcribe', { code: 'unavailable' });
+
+		await speakReply(services);
+
+		expect(screen.getByText('Hai risposto con almeno tre parole?')).toBeOnTheScreen();
+	});
+});
+
+describe('An interrupted quick reply', () => {
+	it('does not open the microphone after backgrounding during the prompt', async () => {
+		const services = await startDrill();
+
+		await setAppState(services, 'background');
+		await advanceTime(10_000);
+
+		expect(services.microphone.getStartCount()).toBe(0);
+		expect(screen.getByText('In pausa')).toBeOnTheScreen();
+	});
+
+	it.each(['background', 'inactive'])('repeats the item after app state "%s"', async (appState) => {
+		const services = await startDrill();
+		const { prompt } = getCurrentItem(services);
+		await waitUntil(services.microphone.isCapturing);
+		await setAppState(services, appState);
+		await advanceTime(10_000);
+		await setAppState(services, 'active');
+
+		await pressText('Riprendi');
+		await speakReply(services);
+
+		expect(services.speech.utterances).toMatchObject([{ text: prompt }, { text: prompt }]);
+		expect(screen.getByText('In tempo')).toBeOnTheScreen();
+	});
+
+	it('accepts a reply to the written prompt after the voice fails', async () => {
+		const services = await openDrill('Risposta lampo');
+		services.speech.failNextUtterance();
+		await pressText('Inizia');
+
+		await pressText('Rispondi senza audio');
+		await speakReply(services);
+
+		expect(screen.getByText('In tempo')).toBeOnTheScreen();
+	});
+
+	it('repeats the item after the microphone fails', async () => {
+		const services = await startDrill();
+		services.microphone.failNextStart();
+		await waitUntil(() => screen.queryByText('Il microfono non risponde'));
+
+		await pressText('Riprova');
+		await speakReply(services);
+
+		expect(screen.getByText('In tempo')).toBeOnTheScreen();
+	});
+
+	it('offers a self-check after the microphone fails', async () => {
+		const { microphone } = await startDrill();
+		microphone.failNextStart();
+		await waitUntil(() => screen.queryByText('Il microfono non risponde'));
+
+		await pressText('Continua senza microfono');
+		await pressText('Sì');
+
+		expect(screen.getByLabelText('2 di 10')).toBeOnTheScreen();
+	});
+});
+
+describe('A quick reply session', () => {
+	it('reaches the summary online', async () => {
+		const services = await startDrill();
+		const missedItem = getCurrentItem(services);
+
+		await speakReply(services, 'No.');
+		await pressText('Avanti');
+		await repeatStep(9, async () => {
+			await speakReply(services);
+			await pressText('Avanti');
+		});
+
+		expect(screen.getByText(missedItem.modelAnswer)).toBeOnTheScreen();
+		expect(services.api.transcribe).toHaveBeenCalledTimes(10);
+		expect(await readStoredRecords(services, 'drillSessions')).toMatchObject([
+			{ mode: 'quickReply', items: 10, correct: 9, avgLatencyMs: expect.any(Number) },
+		]);
+	});
+
+	it.each(SELF_CHECK_CASES)('is timed and self-checked %s', async (_, options) => {
+		const services = await startDrill(options);
+
+		await speakReply(services);
+		await pressText('No');
+		await repeatStep(9, async () => {
+			await speakReply(services);
+			await pressText('Sì');
+		});
+
+		expect(screen.getByLabelText('9 su 10')).toBeOnTheScreen();
+		expect(screen.getByText('Risposta lampo · 0,2 s in media')).toBeOnTheScreen();
+		expect(services.api.transcribe).not.toHaveBeenCalled();
+	});
+});
