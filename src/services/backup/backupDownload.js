@@ -2,10 +2,10 @@ import { listAccountKeys } from '../storage/accountStorage.js';
 import {
 	BACKUP_COLLECTIONS,
 	getRecordKey,
+	getSyncKey,
 	serializeBackupDocument,
 	serializeValue,
 } from '../storage/storedFormat.js';
-import { getSyncKey } from '../storage/syncQueue.js';
 import { BACKUP_FLAG } from './backupActivation.js';
 
 const PAGE_SIZE = 100;

@@ -27,10 +27,6 @@ export function getAccountKeyPrefix(uid) {
 	return `${KEY_ROOT}/${uid}/`;
 }
 
-export function getSyncKeyPrefix(uid) {
-	return `${getAccountKeyPrefix(uid)}sync/`;
-}
-
 export function getUnreadableKeyPrefix(uid) {
 	return `${getAccountKeyPrefix(uid)}unreadable/`;
 }
@@ -41,6 +37,19 @@ export function getRecordKey(uid, collection, id) {
 
 export function parseRecordKey(key) {
 	const [, , collection, id] = key.split('/');
+	return { collection, id };
+}
+
+export function getSyncKey(uid, collection, id) {
+	return `${getAccountKeyPrefix(uid)}sync/${collection}/${id}`;
+}
+
+/** Returns null when `key` is not an entry of the sync queue. */
+export function parseSyncKey(key) {
+	if (!key.includes('/sync/')) {
+		return null;
+	}
+	const [collection, id] = key.split('/').slice(-2);
 	return { collection, id };
 }
 

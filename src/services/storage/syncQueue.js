@@ -1,13 +1,9 @@
-import { BACKUP_COLLECTIONS, getSyncKeyPrefix } from './storedFormat.js';
+import { BACKUP_COLLECTIONS, getSyncKey, parseSyncKey } from './storedFormat.js';
 
 const ENTRY_VALUE = '1';
 
 function compareUploadOrder(entry, otherEntry) {
 	return BACKUP_COLLECTIONS.indexOf(entry.collection) - BACKUP_COLLECTIONS.indexOf(otherEntry.collection);
-}
-
-export function getSyncKey(uid, collection, id) {
-	return `${getSyncKeyPrefix(uid)}${collection}/${id}`;
 }
 
 /**
@@ -19,10 +15,11 @@ export function createSyncQueue({ uid, enqueueWrite }) {
 
 	return {
 		loadEntries(accountKeys) {
-			const keyPrefix = getSyncKeyPrefix(uid);
-			for (const key of accountKeys.filter((accountKey) => accountKey.startsWith(keyPrefix))) {
-				const [collection, id] = key.slice(keyPrefix.length).split('/');
-				entriesByKey.set(key, { collection, id });
+			for (const key of accountKeys) {
+				const entry = parseSyncKey(key);
+				if (entry) {
+					entriesByKey.set(key, entry);
+				}
 			}
 		},
 		addEntry(collection, id) {
