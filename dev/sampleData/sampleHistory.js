@@ -40,7 +40,7 @@ function simulateDelivery(skill, random) {
 		],
 		wpm: 72 + 46 * skill ** 2 + 8 * random(),
 		latencyMs: Math.round(4000 - 2300 * skill ** 2 + 400 * random()),
-		pauseCount: Math.round(6 - 5 * skill + 2 * random()),
+		pauseCount: Math.round(11 - 11 * skill ** 3 + random()),
 	};
 }
 

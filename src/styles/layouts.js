@@ -4,6 +4,7 @@ import { SPACING } from './tokens.js';
 /** Arrangements that do not depend on the palette. */
 export const layouts = StyleSheet.create({
 	fill: { flex: 1 },
+	grow: { flexGrow: 1 },
 	shrink: { flexShrink: 1 },
 	centered: { alignItems: 'center', justifyContent: 'center' },
 	row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

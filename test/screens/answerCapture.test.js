@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openDebrief } from '../support/debriefSteps.js';
-import { advanceTime, pressText, selectSegment, triggerEvent, waitUntil } from '../support/interactions.js';
+import { advanceTime, pressText, selectSegment, setAppState, waitUntil } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
 import { buildRepairRecords, openRepairSession, speakAnswer } from '../support/repairSteps.js';
@@ -49,7 +49,7 @@ describe('Answer capture', () => {
 	it('is cancelled when the app is backgrounded', async () => {
 		const { appState, microphone } = await startSpeaking();
 
-		await triggerEvent(() => appState.setState('background'));
+		await setAppState(appState, 'background');
 
 		expect(microphone.isCapturing()).toBe(false);
 		expect(screen.getByText('Tocca e parla')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('Answer capture', () => {
 		await pressText(/^Ridillo/);
 		await pressText('Ascolta e rispondi');
 
-		await triggerEvent(() => appState.setState('background'));
+		await setAppState(appState, 'background');
 		await advanceTime(5000);
 
 		expect(microphone.getStartCount()).toBe(0);

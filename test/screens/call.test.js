@@ -5,7 +5,7 @@ import { Profiler, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import App from '../../App.js';
 import { dialCall, endCall, fillCallTime, renderCall, speakLine, startCall } from '../support/callSteps.js';
-import { advanceTime, pressText, triggerEvent, waitUntil } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, triggerEvent, waitUntil } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { createSignedInServices, readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
@@ -211,7 +211,7 @@ describe('Call', () => {
 		it('announces a pause', async () => {
 			const { appState } = await renderCall();
 
-			await triggerEvent(() => appState.setState('background'));
+			await setAppState(appState, 'background');
 
 			expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Call in pausa');
 		});

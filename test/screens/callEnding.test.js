@@ -8,17 +8,13 @@ import {
 	speakLine,
 	waitForUserTurn,
 } from '../support/callSteps.js';
-import { advanceTime, pressText, triggerEvent, waitUntil } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, triggerEvent, waitUntil } from '../support/interactions.js';
 import { buildCall, buildCallDetail, buildTurn } from '../support/recordBuilders.js';
 import { readStoredRecords, relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 
 const USER_LINE = 'I am calling about the renewal.';
 const PAUSE_TITLE = 'Call in pausa';
 const DEBRIEF_BUTTON = 'Rifai la call';
-
-function setAppState({ appState }, state) {
-	return triggerEvent(() => appState.setState(state));
-}
 
 async function failCall({ microphone, transport }, code) {
 	transport.setFault('nextTurn', { code });
@@ -30,7 +26,7 @@ describe('Pausing a call', () => {
 	it('pauses and closes the microphone in the background', async () => {
 		const services = await renderCall();
 
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 
 		expect(screen.getByText(PAUSE_TITLE)).toBeOnTheScreen();
 		expect(services.microphone.isCapturing()).toBe(false);
@@ -44,9 +40,9 @@ describe('Pausing a call', () => {
 		async ({ inactiveMs, isPaused }) => {
 			const services = await renderCall();
 
-			await setAppState(services, 'inactive');
+			await setAppState(services.appState, 'inactive');
 			await advanceTime(inactiveMs);
-			await setAppState(services, 'active');
+			await setAppState(services.appState, 'active');
 			await advanceTime(1000);
 
 			expect(screen.queryByText(PAUSE_TITLE) !== null).toBe(isPaused);
@@ -56,7 +52,7 @@ describe('Pausing a call', () => {
 	it('counts down the time left to resume', async () => {
 		const services = await renderCall();
 
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 		await advanceTime(29_500);
 
 		expect(screen.getByText(/resta in linea ancora per 04:31/)).toBeOnTheScreen();
@@ -81,7 +77,7 @@ describe('Pausing a call', () => {
 
 	it('repeats the last line on resuming', async () => {
 		const services = await renderCall();
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 
 		await pressText('Riprendi la call');
 
@@ -91,18 +87,18 @@ describe('Pausing a call', () => {
 
 	it('ends a call that is resumed after more than 5 minutes', async () => {
 		const services = await renderCall();
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 		jest.setSystemTime(Date.now() + 300_001);
 
 		await pressText('Riprendi la call');
 
-		expect(screen.getByText('Call troppo breve')).toBeOnTheScreen();
+		expect(screen.getByText('La pausa è scaduta')).toBeOnTheScreen();
 	});
 
 	it('goes from the pause to the debrief after 2 minutes', async () => {
 		const services = await renderCall();
 		await fillCallTime(120_000);
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 
 		await pressText('Termina e vai al debrief');
 
@@ -200,7 +196,7 @@ describe('Ending a call', () => {
 		const services = await renderCall();
 
 		services.microphone.setPermission('denied');
-		await setAppState(services, 'active');
+		await setAppState(services.appState, 'active');
 
 		expect(services.microphone.isCapturing()).toBe(false);
 		expect(await readStoredRecords(services, 'calls')).toMatchObject([{ status: 'abandoned' }]);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { CHUNK_ITEMS } from '../../constants/drills/chunkItems.js';
 import { getTileLabel, joinTiles, listCalquePhrases } from '../../src/domain/drills/chunks.js';
-import { openDrill, repeatStep, SELF_CHECK_CASES, setAppState } from '../support/drillSteps.js';
-import { pressText, waitUntil } from '../support/interactions.js';
+import { openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
+import { pressText, setAppState, waitUntil } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 const DRILL_LABEL = 'Frasi pronte';
@@ -90,8 +90,8 @@ describe('Chunk machine', () => {
 		const services = await openDrill(DRILL_LABEL);
 		const chunk = await buildChunk();
 		await pressText('Tocca e parla');
-		await setAppState(services, 'background');
-		await setAppState(services, 'active');
+		await setAppState(services.appState, 'background');
+		await setAppState(services.appState, 'active');
 
 		await speakAnswer(services, joinTiles(chunk.tiles));
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DAILY_REMINDER } from '../../src/services/dailyReminder.js';
 import { startCall } from '../support/callSteps.js';
-import { pressText, setSwitch, triggerEvent } from '../support/interactions.js';
+import { pressText, setAppState, setSwitch, triggerEvent } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { createSignedInServices, readStoredRecords, renderApp } from '../support/renderApp.js';
 
@@ -33,7 +33,7 @@ function selectPickerValue(label, value) {
 
 function returnWithPermission({ appState, reminders }, permission) {
 	reminders.setPermission(permission);
-	return triggerEvent(() => appState.setState('active'));
+	return setAppState(appState, 'active');
 }
 
 describe('Reminder settings', () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { normalizeText } from '../../src/domain/text/normalizer.js';
-import { openDrill, repeatStep, setAppState } from '../support/drillSteps.js';
-import { advanceTime, fillField, pressText, triggerEvent } from '../support/interactions.js';
+import { openDrill, repeatStep } from '../support/drillSteps.js';
+import { advanceTime, fillField, pressText, setAppState, triggerEvent } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 const DRILL_LABEL = 'Palestra d’ascolto';
@@ -144,7 +144,7 @@ describe('Ear gym voices', () => {
 		const services = await openDrill(DRILL_LABEL, { voices: [] });
 		services.speech.setVoices([BRITISH_VOICE]);
 
-		await setAppState(services, 'active');
+		await setAppState(services.appState, 'active');
 
 		expect(getLastUtterance(services).voiceId).toBe(BRITISH_VOICE.id);
 	});
@@ -191,9 +191,9 @@ describe('A drill session', () => {
 	it('excludes time in the background from durationSec', async () => {
 		const services = await openDrill(DRILL_LABEL);
 		await advanceTime(4000);
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 		await advanceTime(20_000);
-		await setAppState(services, 'active');
+		await setAppState(services.appState, 'active');
 
 		await completeItems(services, 10);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units.js';
-import { advanceTime, pressText, selectSegment, triggerEvent } from '../support/interactions.js';
+import { advanceTime, pressText, selectSegment, setAppState, triggerEvent } from '../support/interactions.js';
 import {
 	buildCall,
 	buildCallDetail,
@@ -123,7 +123,7 @@ describe('Progress', () => {
 		const { appState } = await openProgress({ calls: CALLS });
 
 		jest.setSystemTime(Date.now() + DAY_MS);
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(screen.getByLabelText('Parole al minuto: 118 l’8 gennaio.')).toBeOnTheScreen();
 	});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { QUICK_REPLY_ITEMS } from '../../constants/drills/quickReplyItems.js';
-import { openDrill, repeatStep, SELF_CHECK_CASES, setAppState } from '../support/drillSteps.js';
-import { advanceTime, pressText, waitUntil } from '../support/interactions.js';
+import { openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
+import { advanceTime, pressText, setAppState, waitUntil } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 async function startDrill(options) {
@@ -113,7 +113,7 @@ describe('An interrupted quick reply', () => {
 	it('does not open the microphone after backgrounding during the prompt', async () => {
 		const services = await startDrill();
 
-		await setAppState(services, 'background');
+		await setAppState(services.appState, 'background');
 		await advanceTime(10_000);
 
 		expect(services.microphone.getStartCount()).toBe(0);
@@ -124,9 +124,9 @@ describe('An interrupted quick reply', () => {
 		const services = await startDrill();
 		const { prompt } = getCurrentItem(services);
 		await waitUntil(services.microphone.isCapturing);
-		await setAppState(services, appState);
+		await setAppState(services.appState, appState);
 		await advanceTime(10_000);
-		await setAppState(services, 'active');
+		await setAppState(services.appState, 'active');
 
 		await pressText('Riprendi');
 		await speakReply(services);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openDebrief } from '../support/debriefSteps.js';
-import { advanceTime, pressText, setSwitch, triggerEvent } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, setSwitch, triggerEvent } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 import { buildRepairRecords, openRepairSession, speakAnswer } from '../support/repairSteps.js';
 
@@ -174,9 +174,9 @@ describe('Repair session', () => {
 	it('excludes background time from its duration', async () => {
 		const services = await openRepairSession();
 		await advanceTime(4000);
-		await triggerEvent(() => services.appState.setState('background'));
+		await setAppState(services.appState, 'background');
 		await advanceTime(10_000);
-		await triggerEvent(() => services.appState.setState('active'));
+		await setAppState(services.appState, 'active');
 
 		await pressText('Non me lo ricordo');
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressText, triggerEvent } from '../support/interactions.js';
+import { fillField, pressText, setAppState } from '../support/interactions.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 import { buildRepairRecords, openRepairs } from '../support/repairSteps.js';
 
@@ -46,7 +46,7 @@ describe('Repairs queue', () => {
 		});
 
 		jest.setSystemTime(new Date('2027-01-09T07:00:00.000Z'));
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(screen.getByText('1 ripasso per oggi')).toBeOnTheScreen();
 	});

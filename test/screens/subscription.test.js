@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressText, triggerEvent } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState } from '../support/interactions.js';
 import { createSignedInServices, renderApp, renderSignedInApp } from '../support/renderApp.js';
 import {
 	bindSubscriptionElsewhere,
@@ -150,7 +150,7 @@ describe('Trial reminder', () => {
 		const { appState, reminders } = await renderSignedInApp({ subscription: TRIAL_SUBSCRIPTION });
 		reminders.setPermission('granted');
 
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(reminders.listReminders()).toHaveLength(1);
 	});
@@ -159,7 +159,7 @@ describe('Trial reminder', () => {
 		const { appState, reminders } = await launchAppAt('2027-01-14', { subscription: TRIAL_SUBSCRIPTION });
 		reminders.setPermission('granted');
 
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(reminders.listReminders()).toEqual([]);
 	});
@@ -169,7 +169,7 @@ describe('Trial reminder', () => {
 		await pressText('Inizia la prova gratuita');
 		await billing.setSubscription(EXPIRED_SUBSCRIPTION);
 
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(reminders.listReminders()).toEqual([]);
 	});

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openVoiceSetup } from '../support/firstRunSteps.js';
-import { pressText, triggerEvent } from '../support/interactions.js';
+import { pressText, setAppState, triggerEvent } from '../support/interactions.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 import { createTestServices } from '../support/testServices.js';
 
@@ -74,7 +74,7 @@ describe('Voice Setup', () => {
 		const { appState, speech } = await openVoiceSetupWithoutVoices();
 		speech.setVoices([{ id: 'zoe', name: 'Zoe', language: 'en-US', quality: 'premium' }]);
 
-		await triggerEvent(() => appState.setState('active'));
+		await setAppState(appState, 'active');
 
 		expect(screen.getByText('Zoe')).toBeOnTheScreen();
 	});

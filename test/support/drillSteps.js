@@ -1,4 +1,4 @@
-import { pressText, triggerEvent } from './interactions.js';
+import { pressText } from './interactions.js';
 import { buildProfile } from './recordBuilders.js';
 import { createSignedInServices, renderApp } from './renderApp.js';
 
@@ -26,8 +26,4 @@ export async function repeatStep(stepCount, runStep) {
 	for (let index = 0; index < stepCount; index += 1) {
 		await runStep();
 	}
-}
-
-export function setAppState({ appState }, state) {
-	return triggerEvent(() => appState.setState(state));
 }

@@ -17,6 +17,11 @@ export async function triggerEvent(emitEvent) {
 	await advanceTime(0);
 }
 
+/** `state` is 'active', 'inactive' or 'background'. */
+export function setAppState(appState, state) {
+	return triggerEvent(() => appState.setState(state));
+}
+
 /** Advances virtual time until `isConditionMet()` is true. */
 export async function waitUntil(isConditionMet, timeoutMs = 60_000) {
 	for (let elapsedMs = 0; !isConditionMet(); elapsedMs += POLL_INTERVAL_MS) {

@@ -31,7 +31,8 @@ function DurationRing({ durationMs }) {
 }
 
 /** `call` is the stored call, or null when nothing was said. */
-export default function AbandonedCallView({ scenario, call, durationMs, onOpenCall }) {
+export default function AbandonedCallView({ scenario, call, result, onOpenCall }) {
+	const title = result.hasPauseExpired ? 'La pausa è scaduta' : 'Call troppo breve';
 	const actions = (
 		<>
 			<RedialButton scenario={scenario} />
@@ -41,8 +42,8 @@ export default function AbandonedCallView({ scenario, call, durationMs, onOpenCa
 
 	return (
 		<CallResultFrame actions={actions}>
-			<CallMessage illustration={<DurationRing durationMs={durationMs} />} title="Call troppo breve">
-				Per il debrief servono 2 minuti.{'\n'}Il tuo livello resta com’era.
+			<CallMessage illustration={<DurationRing durationMs={result.durationMs} />} title={title}>
+				Per il debrief servono 2 minuti di call.{'\n'}Il tuo livello resta com’era.
 			</CallMessage>
 		</CallResultFrame>
 	);

@@ -1,14 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import Tag from '../ui/Tag.js';
-
-const MIN_CARD_WIDTH = 130;
 
 const TRENDS = {
 	better: { icon: 'arrow-down', color: 'success', description: 'meglio che in call' },
@@ -42,11 +39,8 @@ function AttemptMetric({ value, label, trend }) {
 
 /** One side of compareAttempts. `children` shows its words. */
 export default function AttemptCard({ title, tone, attempt, trends, areFillersCounted, children }) {
-	const styles = useDebriefStyles();
-	const { fontScale } = useWindowDimensions();
-
 	return (
-		<Card style={[styles.pairItem, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
+		<Card style={layouts.grow}>
 			<View style={layouts.row}>
 				<Tag label={title} tone={tone} />
 			</View>

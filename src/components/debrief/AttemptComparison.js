@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import { compareAttempts } from '../../domain/debrief/attemptComparison.js';
 import { annotateTurn } from '../../domain/debrief/transcript.js';
-import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppText from '../ui/AppText.js';
 import AnnotatedText from './AnnotatedText.js';
 import AttemptCard from './AttemptCard.js';
+import EqualColumns from '../ui/EqualColumns.js';
 
 const VERDICTS = {
 	better: {
@@ -37,14 +36,13 @@ const VERDICTS = {
 
 /** `originalParts` is the annotated `turn`, and `answer` an answered result of useAnswerCapture. */
 export default function AttemptComparison({ turn, originalParts, answer }) {
-	const styles = useDebriefStyles();
 	const { original, retry, trends, overallTrend } = compareAttempts(turn, answer);
 	const hasTranscript = answer.transcript !== null;
 
 	return (
 		<>
 			<AnswerVerdict {...VERDICTS[overallTrend]} />
-			<View style={styles.pair}>
+			<EqualColumns>
 				<AttemptCard title="In call" tone="neutral" attempt={original} areFillersCounted={hasTranscript}>
 					<AnnotatedText parts={originalParts} variant="secondary" />
 				</AttemptCard>
@@ -66,7 +64,7 @@ export default function AttemptComparison({ turn, originalParts, answer }) {
 						</AppText>
 					)}
 				</AttemptCard>
-			</View>
+			</EqualColumns>
 			{!hasTranscript && <SelfCheckBanner reason={answer.selfCheckReason} />}
 		</>
 	);

@@ -13,6 +13,7 @@ import PhraseRow from '../ui/PhraseRow.js';
 import Tag from '../ui/Tag.js';
 import TextLink from '../ui/TextLink.js';
 import ToggleRow from '../ui/ToggleRow.js';
+import CaptionedText from '../ui/CaptionedText.js';
 
 export default function MistakeCard({ mistake }) {
 	const styles = useDebriefStyles();
@@ -26,12 +27,9 @@ export default function MistakeCard({ mistake }) {
 				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
 				<TextLink label="Non l’ho detto" onPress={() => setIsDialogOpen(true)} />
 			</View>
-			<View>
-				<AppText variant="caption" color="textMuted">
-					Hai detto
-				</AppText>
+			<CaptionedText caption="Hai detto">
 				<MarkedPhrase parts={saidParts} mark="removed" />
-			</View>
+			</CaptionedText>
 			<PhraseRow caption="Un madrelingua direbbe" text={mistake.native}>
 				<MarkedPhrase parts={nativeParts} mark="added" variant="label" />
 			</PhraseRow>

@@ -5,7 +5,7 @@ import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import CaptionedText from './CaptionedText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import DrillTip from './DrillTip.js';
 
 /** `attempt` is `{ caption, text, isCorrect }` or null. The differences of an incorrect attempt are marked. */

@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { isAwaitingDebrief, sortCalls } from '../../domain/debrief/callRecords.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
+import { countDaysBetween, getLocalDate } from '../../domain/time/localDate.js';
+
+// An older call is offered only in the history, so a debrief that cannot be built does not stay on Home.
+const MAX_CALL_AGE_DAYS = 7;
 
 function getBannerProps(call, request) {
 	if (call.status === 'done') {
@@ -16,14 +20,14 @@ function getBannerProps(call, request) {
 	return { icon: 'sparkles', tone: 'accent', message: 'Una call aspetta il suo debrief' };
 }
 
-export default function DebriefBanner({ calls }) {
+export default function DebriefBanner({ calls, today }) {
 	const navigation = useNavigation();
 	const { requestsByCallId } = useDebriefRequests();
 	const latestCall = sortCalls(calls.filter((call) => isAwaitingDebrief(call) || call.isDebriefUnread)).at(
 		-1
 	);
 
-	if (!latestCall) {
+	if (!latestCall || countDaysBetween(getLocalDate(latestCall.startedAt), today) > MAX_CALL_AGE_DAYS) {
 		return null;
 	}
 	return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
@@ -9,10 +8,10 @@ import { layouts } from '../../styles/layouts.js';
 import { GRADIENTS } from '../../styles/palettes.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
 import { formatCount } from '../../utils/formatNumber.js';
-import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Waveform from '../ui/Waveform.js';
+import StartCallButton from '../scenario/StartCallButton.js';
 
 function getTitle(profile, calls) {
 	if (!profile || calls.length === 0) {
@@ -30,7 +29,6 @@ function describeGoalProgress(practiceMinutes, dailyGoalMin) {
 
 export default function StartCallCard({ calls, practiceMinutes }) {
 	const styles = useHomeStyles();
-	const navigation = useNavigation();
 	const { profile } = useProfile();
 	const isOnline = useIsOnline();
 	const color = isOnline ? 'onFill' : 'text';
@@ -50,13 +48,7 @@ export default function StartCallCard({ calls, practiceMinutes }) {
 				</View>
 				<Waveform height={64} barWidth={7} barCount={6} color={color} style={styles.callCardWaveform} />
 			</View>
-			<AppButton
-				label="Inizia una call"
-				icon="call"
-				variant="inverse"
-				isDisabled={!isOnline}
-				onPress={() => navigation.navigate('ScenarioPicker')}
-			/>
+			<StartCallButton variant="inverse" />
 		</>
 	);
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import AppText from '../ui/AppText.js';
@@ -6,6 +5,7 @@ import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import PhraseRow from '../ui/PhraseRow.js';
+import CaptionedText from '../ui/CaptionedText.js';
 
 /** Compares the native phrase with `transcript` or, without one, with what was said in the call. */
 export default function CorrectionCard({ mistake, transcript, shouldAutoPlay }) {
@@ -25,12 +25,9 @@ export default function CorrectionCard({ mistake, transcript, shouldAutoPlay }) 
 				/>
 			</PhraseRow>
 			<Divider />
-			<View>
-				<AppText variant="caption" color="textMuted">
-					{transcript ? 'Abbiamo sentito' : 'In call avevi detto'}
-				</AppText>
+			<CaptionedText caption={transcript ? 'Abbiamo sentito' : 'In call avevi detto'}>
 				<MarkedPhrase parts={saidParts} mark="removed" />
-			</View>
+			</CaptionedText>
 			<AppText variant="secondary" color="textMuted">
 				{mistake.explanationIt}
 			</AppText>

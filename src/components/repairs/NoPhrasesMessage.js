@@ -1,25 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import AppButton from '../ui/AppButton.js';
 import OfflineBanner from '../ui/OfflineBanner.js';
 import ScreenTitle from '../ui/ScreenTitle.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import StatusMessage from '../ui/StatusMessage.js';
+import StartCallButton from '../scenario/StartCallButton.js';
 
 export default function NoPhrasesMessage() {
-	const navigation = useNavigation();
-	const isOnline = useIsOnline();
-	const callButton = (
-		<AppButton
-			label="Inizia una call"
-			icon="call"
-			isDisabled={!isOnline}
-			onPress={() => navigation.navigate('ScenarioPicker')}
-		/>
-	);
-
 	return (
-		<ScrollScreen footer={callButton}>
+		<ScrollScreen footer={<StartCallButton />}>
 			<ScreenTitle title="Ripassi" />
 			<OfflineBanner />
 			<StatusMessage

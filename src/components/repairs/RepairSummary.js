@@ -3,7 +3,7 @@ import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { useRepairQueue } from '../../hooks/useRepairQueue.js';
 import { describeNextReview } from '../../utils/repairMessages.js';
 import SessionSummary from '../answer/SessionSummary.js';
-import PhraseSection from '../scenario/PhraseSection.js';
+import PhraseSection from '../ui/PhraseSection.js';
 import AppButton from '../ui/AppButton.js';
 
 function listPhrases(reviews) {

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
 import { MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
 import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
@@ -7,18 +7,11 @@ import AppText from '../ui/AppText.js';
 import IconBadge from '../ui/IconBadge.js';
 import SelectableCard from '../ui/SelectableCard.js';
 
-const MIN_TILE_WIDTH = 132;
-
 export default function CallTypeTile({ callType, level, isSelected, onPress }) {
 	const { label, description, icon, tone } = CALL_TYPES[callType];
-	const { fontScale } = useWindowDimensions();
 
 	return (
-		<SelectableCard
-			isSelected={isSelected}
-			onPress={onPress}
-			style={[styles.callTypeTile, { flexBasis: MIN_TILE_WIDTH * Math.max(1, fontScale) }]}
-		>
+		<SelectableCard isSelected={isSelected} onPress={onPress} style={styles.callTypeTile}>
 			<IconBadge icon={icon} tone={tone} isFilled={isSelected} />
 			<View>
 				<AppText variant="label">{label}</AppText>

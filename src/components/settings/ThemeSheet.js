@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { THEME_LABELS } from '../../../constants/themes.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -10,26 +10,24 @@ import ErrorBanner from '../ui/ErrorBanner.js';
 import SelectableCard from '../ui/SelectableCard.js';
 import SelectionMark from '../ui/SelectionMark.js';
 import ThemePreview from './ThemePreview.js';
-
-const MIN_OPTION_WIDTH = 132;
+import EqualColumns from '../ui/EqualColumns.js';
 
 /** Applies each theme as soon as it is selected. */
 export default function ThemeSheet({ onClose }) {
 	const styles = useSettingsStyles();
-	const { fontScale } = useWindowDimensions();
 	const { themeName: selectedThemeName, selectTheme } = useAppearance();
 	const selection = useAsyncAction(selectTheme);
 
 	return (
 		<BottomSheet title="Scegli il tema" onClose={onClose}>
-			<View role="radiogroup" style={styles.themeGrid}>
+			<EqualColumns role="radiogroup">
 				{Object.entries(THEME_LABELS).map(([themeName, label]) => (
 					<SelectableCard
 						key={themeName}
 						aria-label={label}
 						isSelected={themeName === selectedThemeName}
 						onPress={() => selection.runAction(themeName)}
-						style={[styles.themeOption, { flexBasis: MIN_OPTION_WIDTH * Math.max(1, fontScale) }]}
+						style={styles.themeOption}
 					>
 						<ThemePreview themeName={themeName} />
 						<View style={styles.themeOptionLabel}>
@@ -38,7 +36,7 @@ export default function ThemeSheet({ onClose }) {
 						</View>
 					</SelectableCard>
 				))}
-			</View>
+			</EqualColumns>
 			{selection.error && <ErrorBanner message="Il tema non è stato salvato. Sceglilo di nuovo." />}
 			<AppButton label="Fatto" onPress={onClose} />
 		</BottomSheet>

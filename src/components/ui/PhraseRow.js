@@ -2,21 +2,19 @@ import { View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
 import AppText from './AppText.js';
 import PlayButton from './PlayButton.js';
+import CaptionedText from './CaptionedText.js';
 
 /** A captioned English phrase with a play button. `children` replaces the plain `text`, to mark words in it. */
 export default function PhraseRow({ caption, text, children, ...playButtonProps }) {
 	return (
 		<View style={layouts.row}>
-			<View style={layouts.fill}>
-				<AppText variant="caption" color="textMuted">
-					{caption}
-				</AppText>
+			<CaptionedText caption={caption} style={layouts.fill}>
 				{children ?? (
 					<AppText variant="label" isEnglish>
 						{text}
 					</AppText>
 				)}
-			</View>
+			</CaptionedText>
 			<PlayButton text={text} {...playButtonProps} />
 		</View>
 	);

@@ -17,7 +17,8 @@ const INITIAL_SNAPSHOT = {
 	pause: null,
 	silencePromptCount: 0,
 	hintCount: 0,
-	// { outcome: 'completed' | 'failed', durationMs, error }. In 'ended', null means that the call is closing.
+	// { outcome: 'completed' | 'failed', durationMs, error, hasPauseExpired }
+	// In 'ended', null means that the call is closing.
 	result: null,
 };
 

@@ -34,12 +34,5 @@ export default function CallScreen({ navigation, route }) {
 	if (result.outcome === 'failed') {
 		return <FailedCallView scenario={scenario} call={call} error={result.error} onOpenCall={openDebrief} />;
 	}
-	return (
-		<AbandonedCallView
-			scenario={scenario}
-			call={call}
-			durationMs={result.durationMs}
-			onOpenCall={openDebrief}
-		/>
-	);
+	return <AbandonedCallView scenario={scenario} call={call} result={result} onOpenCall={openDebrief} />;
 }

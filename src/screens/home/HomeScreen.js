@@ -28,7 +28,7 @@ export default function HomeScreen() {
 		<ScrollScreen>
 			<HomeHeader today={today} streakDayCount={countStreakDays(activityRecords, today)} />
 			<OfflineBanner />
-			<DebriefBanner calls={calls} />
+			<DebriefBanner calls={calls} today={today} />
 			<TrialEndingBanner />
 			<VoiceBanner />
 			<RecoveryPrompt />

@@ -1,6 +1,6 @@
 import ReportButton from '../../components/report/ReportButton.js';
 import CounterpartSummary from '../../components/scenario/CounterpartSummary.js';
-import PhraseSection from '../../components/scenario/PhraseSection.js';
+import PhraseSection from '../../components/ui/PhraseSection.js';
 import ScenarioConditions from '../../components/scenario/ScenarioConditions.js';
 import ScenarioGoalCard from '../../components/scenario/ScenarioGoalCard.js';
 import AppButton from '../../components/ui/AppButton.js';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
 import CallTypeTile from '../../components/scenario/CallTypeTile.js';
 import AppButton from '../../components/ui/AppButton.js';
@@ -15,7 +14,7 @@ import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
+import EqualColumns from '../../components/ui/EqualColumns.js';
 
 export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();
@@ -37,7 +36,7 @@ export default function ScenarioPickerScreen({ navigation }) {
 		<ScrollScreen header={<TopBar />} footer={generateButton}>
 			<ScreenTitle title="Che call vuoi fare?" />
 			<OfflineBanner />
-			<View role="radiogroup" style={styles.callTypeGrid}>
+			<EqualColumns role="radiogroup">
 				{CALL_TYPE_IDS.map((callType) => (
 					<CallTypeTile
 						key={callType}
@@ -47,7 +46,7 @@ export default function ScenarioPickerScreen({ navigation }) {
 						onPress={() => setSelectedType(callType)}
 					/>
 				))}
-			</View>
+			</EqualColumns>
 			<ListGroup>
 				<ListRow
 					leading={<IconBadge icon="calendar" tone="danger" />}

@@ -17,8 +17,6 @@ export const useDebriefStyles = createStyleHook((colors) => ({
 	hero: { ...layouts.wrappingRow, justifyContent: 'center', gap: SPACING.lg },
 	heroText: { ...layouts.textStack, flexGrow: 1, flexShrink: 1 },
 	scorePart: { ...layouts.tightRow, minHeight: 20 },
-	pair: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
-	pairItem: { flexGrow: 1, flexShrink: 1 },
 
 	mistakeCard: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: 0 },
 	mistakeHeader: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, marginBottom: -SPACING.sm },

@@ -15,7 +15,6 @@ export const useHomeStyles = createStyleHook((colors) => ({
 	callCard: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADIUS.hero },
 	callCardText: { ...layouts.textStack, flex: 1 },
 	callCardWaveform: { opacity: 0.3 },
-	drillTiles: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
 	drillTile: {
 		flexGrow: 1,
 		gap: SPACING.sm,

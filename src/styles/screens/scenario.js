@@ -3,7 +3,6 @@ import { layouts } from '../layouts.js';
 import { SPACING } from '../tokens.js';
 
 export const scenarioStyles = StyleSheet.create({
-	callTypeGrid: { ...layouts.wrappingRow, alignItems: 'stretch', gap: 10 },
 	callTypeTile: { flexGrow: 1, gap: SPACING.sm },
 	callTypeLevel: { ...layouts.tightStack, marginTop: 'auto' },
 	counterpart: { ...layouts.tightStack, alignItems: 'center' },

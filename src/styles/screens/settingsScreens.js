@@ -6,7 +6,6 @@ export const useSettingsStyles = createStyleHook((colors) => ({
 	row: { ...layouts.row, minHeight: SIZES.touchTarget, paddingVertical: SPACING.md },
 	// The value moves below the title when both do not fit on one line.
 	rowText: { ...layouts.wrappingRow, flex: 1, justifyContent: 'space-between', rowGap: 0 },
-	themeGrid: { ...layouts.wrappingRow, alignItems: 'stretch', gap: SPACING.md },
 	themeOption: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: 10, paddingVertical: 10 },
 	themeOptionLabel: { ...layouts.spreadRow, gap: 0 },
 	themePreviewFrame: {

@@ -13,6 +13,7 @@ describe('endCall', () => {
 			outcome: 'completed',
 			durationMs: elapsedMs + 120_000,
 			error: null,
+			hasPauseExpired: false,
 		});
 	});
 

@@ -45,6 +45,7 @@ describe('pauseCall', () => {
 			outcome: 'completed',
 			durationMs: call.turns[0].endMs,
 			error: null,
+			hasPauseExpired: true,
 		});
 	});
 

@@ -8,7 +8,8 @@ export function enterEnded(call, scope, { error = null, hasPauseExpired = false 
 		scope.cancelTimer('closing');
 		turnLog.flushPendingTurns();
 		const durationMs = hasPauseExpired ? turnLog.getLastTurnEndMs() : callTime.getElapsedMs();
-		store.updateSnapshot({ result: { outcome: error ? 'failed' : 'completed', durationMs, error } });
+		const outcome = error ? 'failed' : 'completed';
+		store.updateSnapshot({ result: { outcome, durationMs, error, hasPauseExpired } });
 	}
 
 	callTime.stopCounting();

@@ -1,7 +1,7 @@
-import ListGroup from '../ui/ListGroup.js';
-import ListRow from '../ui/ListRow.js';
-import PlayButton from '../ui/PlayButton.js';
-import SectionTitle from '../ui/SectionTitle.js';
+import ListGroup from './ListGroup.js';
+import ListRow from './ListRow.js';
+import PlayButton from './PlayButton.js';
+import SectionTitle from './SectionTitle.js';
 
 /** `phrases` is `[{ english, italian? }]`. Renders nothing when it is empty. */
 export default function PhraseSection({ title, phrases }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import AppText from '../ui/AppText.js';
+import AppText from './AppText.js';
 
 export default function CaptionedText({ caption, style, children }) {
 	return (

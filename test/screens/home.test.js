@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, pressText } from '../support/interactions.js';
+import {
+	buildCall,
+	buildCallDetail,
+	buildDrillSession,
+	buildMetrics,
+	buildMistake,
+	buildProfile,
+	buildRepairCard,
+} from '../support/recordBuilders.js';
+import { createSignedInServices, renderApp, renderSignedInApp } from '../support/renderApp.js';
+
+const WAITING_CALL_RECORDS = {
+	calls: [buildCall({ status: 'processing', score: null })],
+	callDetails: [buildCallDetail()],
+};
+
+describe('Home', () => {
+	it('shows the empty state before the first call', async () => {
+		await renderSignedInApp();
+
+		expect(screen.getByText('Ancora nessuna call: inizia la prima')).toBeOnTheScreen();
+	});
+
+	it('shows the minutes of today against the daily goal', async () => {
+		await renderSignedInApp({ records: { calls: [buildCall({ durationSec: 240 })] } });
+
+		expect(screen.getByText('Oggi 4 minuti su 10')).toBeOnTheScreen();
+	});
+
+	it('says when the daily goal is reached', async () => {
+		await renderSignedInApp({ records: { calls: [buildCall({ durationSec: 600 })] } });
+
+		expect(screen.getByText('Oggi 10 minuti: obiettivo raggiunto')).toBeOnTheScreen();
+	});
+
+	it('shows the streak', async () => {
+		const drillSessions = [buildDrillSession({ startedAt: '2027-01-07T08:00:00.000Z' })];
+
+		await renderSignedInApp({ records: { calls: [buildCall()], drillSessions } });
+
+		expect(screen.getByLabelText('Serie di allenamento: 2 giorni')).toBeOnTheScreen();
+	});
+
+	it('compares the latest call with the previous one', async () => {
+		const calls = [
+			buildCall({ id: 'latest', metrics: buildMetrics({ wpm: 109 }) }),
+			buildCall({
+				id: 'previous',
+				startedAt: '2027-01-07T08:00:00.000Z',
+				metrics: buildMetrics({ wpm: 100 }),
+			}),
+		];
+
+		await renderSignedInApp({ records: { calls } });
+
+		expect(screen.getByText('109')).toBeOnTheScreen();
+		expect(screen.getByText('↑ 9')).toBeOnTheScreen();
+	});
+
+	it('moves to the next day at midnight without a restart', async () => {
+		const services = await createSignedInServices({
+			records: {
+				calls: [buildCall()],
+				mistakes: [buildMistake()],
+				repairCards: [buildRepairCard({ dueAt: '2027-01-09' })],
+			},
+		});
+		jest.setSystemTime(new Date('2027-01-08T23:59:58'));
+		await renderApp(services);
+
+		await advanceTime(2000);
+
+		expect(screen.getByText('Sabato 9 gennaio')).toBeOnTheScreen();
+		expect(screen.getByText('1 ripasso per oggi')).toBeOnTheScreen();
+		expect(screen.getByText('Oggi 0 minuti su 10')).toBeOnTheScreen();
+	});
+
+	it('warns when the chosen voice is no longer installed', async () => {
+		await renderSignedInApp({ records: { profiles: [buildProfile({ voiceId: 'uninstalled-voice' })] } });
+
+		expect(screen.getByText('La voce scelta non è più installata')).toBeOnTheScreen();
+	});
+});
+
+describe('The debrief banner on Home', () => {
+	async function openAndCloseDebrief(fault) {
+		const { transport } = await renderSignedInApp({ records: WAITING_CALL_RECORDS });
+		transport.setFault('buildDebrief', fault);
+		await pressText('Una call aspetta il suo debrief');
+		await pressText('Chiudi');
+	}
+
+	it('shows a request that is still pending', async () => {
+		await openAndCloseDebrief({ delayMs: 5000 });
+
+		expect(screen.getByText('Stiamo preparando il tuo debrief')).toBeOnTheScreen();
+	});
+
+	it('shows a debrief that arrived after the user left it', async () => {
+		await openAndCloseDebrief({ delayMs: 5000 });
+
+		await advanceTime(5000);
+
+		expect(screen.getByText('Il tuo debrief è pronto')).toBeOnTheScreen();
+	});
+
+	it('offers a retry after a failed request', async () => {
+		await openAndCloseDebrief({ code: 'unavailable' });
+
+		expect(screen.getByText('Il debrief non è arrivato: riprova')).toBeOnTheScreen();
+	});
+
+	it('is hidden for a call older than 7 days', async () => {
+		const calls = [buildCall({ status: 'processing', startedAt: '2026-12-31T08:00:00.000Z' })];
+
+		await renderSignedInApp({ records: { calls } });
+
+		expect(screen.queryByText('Una call aspetta il suo debrief')).toBeNull();
+	});
+
+	it('is removed once the debrief has been read', async () => {
+		await openAndCloseDebrief(null);
+
+		expect(screen.queryByText(/(suo|tuo) debrief/)).toBeNull();
+	});
+});
