@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const PRODUCTION_PATHS = ['App.js', 'index.js', 'constants', 'src', 'modules'];
@@ -25,6 +25,13 @@ export default defineConfig([
 			'no-nested-ternary': 'error',
 			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
 			'prefer-const': 'error',
+			'import/order': [
+				'error',
+				{
+					groups: [['builtin', 'external'], 'parent', 'sibling'],
+					alphabetize: { order: 'asc', caseInsensitive: true },
+				},
+			],
 			'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
 			// The plugin's resolver ignores the `exports` field. Knip reports unresolved imports.
 			'import/no-unresolved': 'off',

@@ -7,15 +7,15 @@ import App from './App.js';
 import { storeBillingModule } from './modules/store-billing/index.js';
 import { readAppConfig } from './src/config/appConfig.js';
 import { initializeFirebase } from './src/config/firebase.js';
+import { createAuth } from './src/services/account/auth.js';
 import { createApi } from './src/services/api.js';
-import { createAuth } from './src/services/auth.js';
 import { createFirestoreBackup } from './src/services/backup/firestoreBackup.js';
-import { createBilling } from './src/services/billing.js';
+import { createBilling } from './src/services/billing/billing.js';
 import { createCallableTransport } from './src/services/callableTransport.js';
-import { systemClock as clock } from './src/services/clock.js';
-import { createDeviceServices } from './src/services/deviceServices.js';
-import { createNetwork } from './src/services/network.js';
-import { systemRandom } from './src/services/random.js';
+import { systemClock as clock } from './src/services/device/clock.js';
+import { createDeviceServices } from './src/services/device/deviceServices.js';
+import { createNetwork } from './src/services/device/network.js';
+import { systemRandom } from './src/services/device/random.js';
 
 const config = readAppConfig();
 const firebase = initializeFirebase({

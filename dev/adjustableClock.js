@@ -1,4 +1,4 @@
-import { systemClock } from '../src/services/clock.js';
+import { systemClock } from '../src/services/device/clock.js';
 
 /** The system clock plus an offset, which lasts until the app reloads. Timers still run in real time. */
 export function createAdjustableClock() {

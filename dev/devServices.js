@@ -1,22 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
 import { readAppConfig } from '../src/config/appConfig.js';
+import { createAuth } from '../src/services/account/auth.js';
 import { createApi } from '../src/services/api.js';
-import { createAuth } from '../src/services/auth.js';
 import { createFirestoreBackup } from '../src/services/backup/firestoreBackup.js';
 import { createCallableTransport } from '../src/services/callableTransport.js';
-import { createDeviceServices } from '../src/services/deviceServices.js';
-import { createNetwork } from '../src/services/network.js';
-import { systemRandom } from '../src/services/random.js';
+import { createNetwork } from '../src/services/device/network.js';
+import { systemRandom } from '../src/services/device/random.js';
 import { createFakeAppState } from '../test/fakes/fakeAppState.js';
 import { createFakeNetwork } from '../test/fakes/fakeNetwork.js';
 import { createFaultyBackup } from '../test/fakes/faultyBackup.js';
 import { createFaultyTransport } from '../test/fakes/faultyTransport.js';
 import { createAdjustableClock } from './adjustableClock.js';
 import { createBrowserServices } from './browser/browserServices.js';
+import { applyPreviewStyles } from './browser/previewStyles.js';
 import { initializeEmulatorFirebase } from './emulatorFirebase.js';
 import { createFakeBilling } from './fakeBilling.js';
 import { createScriptedMicrophone } from './scriptedMicrophone.js';
+
+function createPlatformServices({ clock, storage }) {
+	if (Platform.OS === 'web') {
+		applyPreviewStyles();
+		return createBrowserServices({ clock, storage });
+	}
+	// Loaded only on a phone, because expo-notifications warns when a browser imports it.
+	const { createDeviceServices } = require('../src/services/device/deviceServices.js');
+	return createDeviceServices({ clock });
+}
 
 // These two follow the real device, and the developer menu can override them.
 
@@ -44,8 +54,7 @@ export function createDevServices() {
 		clock,
 		network,
 	});
-	const deviceServices =
-		Platform.OS === 'web' ? createBrowserServices({ clock, storage }) : createDeviceServices({ clock });
+	const deviceServices = createPlatformServices({ clock, storage });
 
 	return {
 		...deviceServices,

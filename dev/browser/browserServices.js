@@ -6,7 +6,7 @@ import { createBrowserRecordings } from './browserRecordings.js';
 import { browserSharing } from './browserSharing.js';
 import { createBrowserSpeech } from './browserSpeech.js';
 
-/** Browser stand-ins for the services of src/services/deviceServices.js. */
+/** Browser stand-ins for the services of src/services/device/deviceServices.js. */
 export function createBrowserServices({ clock, storage }) {
 	return {
 		linking: {

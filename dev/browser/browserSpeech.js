@@ -1,4 +1,4 @@
-import { createSpeech } from '../../src/services/speech.js';
+import { createSpeech } from '../../src/services/device/speech.js';
 import { createFakeSpeech } from '../../test/fakes/fakeSpeech.js';
 
 /** Speaks with the browser's English voices through expo-speech. A headless browser has none, and is silent. */

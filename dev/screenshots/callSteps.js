@@ -1,5 +1,3 @@
-import { MIN_DEBRIEF_DURATION_MS } from '../../src/domain/call/callRules.js';
-
 /** Goes from Home to the Call screen of a negotiation. */
 export async function dialCall(app) {
 	await app.pressText('Inizia una call');
@@ -27,14 +25,4 @@ export async function fillCallTime(app, durationMs) {
 	await app.pressText('Muto');
 	await app.advanceClock(durationMs);
 	await app.pressText('Muto');
-}
-
-/** Goes from Home to the Debrief screen of a call in which the user says `lines`. */
-export async function completeCall(app, lines) {
-	await startCall(app);
-	for (const line of lines) {
-		await speakLine(app, line);
-	}
-	await fillCallTime(app, MIN_DEBRIEF_DURATION_MS);
-	await app.pressText('Termina');
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useSession } from '../context/SessionContext.js';
+import { useAsyncValue } from './useAsyncValue.js';
 
 export function useRecordStore() {
 	return useSession().account.store;
@@ -17,4 +18,15 @@ export function useRecord(collection, id) {
 	const store = useRecordStore();
 
 	return useSyncExternalStore(store.subscribe, () => store.getRecord(collection, id));
+}
+
+/** Starts loading a collection that launch omits. A failed read goes to the error boundary, as it does at launch. */
+export function useIsCollectionLoaded(collection) {
+	const store = useRecordStore();
+	const { error } = useAsyncValue(() => store.loadCollection(collection));
+
+	if (error) {
+		throw error;
+	}
+	return store.isCollectionLoaded(collection);
 }

@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../context/SessionContext.js';
-import { useCallRecovery } from '../hooks/useCallRecovery.js';
-import { useDailyReminder } from '../hooks/useDailyReminder.js';
+import { useCallRecovery } from '../hooks/call/useCallRecovery.js';
+import { useTrialReminder } from '../hooks/paywall/useTrialReminder.js';
+import { useDailyReminder } from '../hooks/settings/useDailyReminder.js';
 import { useProfile } from '../hooks/useProfile.js';
-import { useTrialReminder } from '../hooks/useTrialReminder.js';
+import DataSettingsScreen from '../screens/account/DataSettingsScreen.js';
+import RecoveryCodeScreen from '../screens/account/RecoveryCodeScreen.js';
 import RecoverySignInScreen from '../screens/account/RecoverySignInScreen.js';
 import CallScreen from '../screens/call/CallScreen.js';
 import DebriefScreen from '../screens/debrief/DebriefScreen.js';
@@ -20,10 +22,8 @@ import RepairSessionScreen from '../screens/repairs/RepairSessionScreen.js';
 import ScenarioBriefScreen from '../screens/scenario/ScenarioBriefScreen.js';
 import ScenarioPickerScreen from '../screens/scenario/ScenarioPickerScreen.js';
 import AppInfoScreen from '../screens/settings/AppInfoScreen.js';
-import DataSettingsScreen from '../screens/account/DataSettingsScreen.js';
 import LegalScreen from '../screens/settings/LegalScreen.js';
 import ProfileSettingsScreen from '../screens/settings/ProfileSettingsScreen.js';
-import RecoveryCodeScreen from '../screens/account/RecoveryCodeScreen.js';
 import ReminderSettingsScreen from '../screens/settings/ReminderSettingsScreen.js';
 import VoiceSettingsScreen from '../screens/voice/VoiceSettingsScreen.js';
 import VoiceSetupScreen from '../screens/voice/VoiceSetupScreen.js';
@@ -32,6 +32,7 @@ import {
 	renderCallLayout,
 	requireCallAccess,
 	requireMicrophone,
+	requireMistakes,
 	requireProfile,
 	requireRepairAccess,
 } from './screenLayouts.js';
@@ -61,7 +62,7 @@ export default function AccountStack() {
 				layout={renderCallLayout}
 				options={{ gestureEnabled: false }}
 			/>
-			<Stack.Screen name="Debrief" component={DebriefScreen} />
+			<Stack.Screen name="Debrief" component={DebriefScreen} layout={requireMistakes} />
 			<Stack.Screen name="TurnRetry" component={TurnRetryScreen} layout={requireMicrophone} />
 			<Stack.Screen name="CallHistory" component={CallHistoryScreen} />
 			<Stack.Screen name="RepairSession" component={RepairSessionScreen} layout={requireRepairAccess} />

@@ -7,6 +7,7 @@ import ProgressScreen from '../screens/progress/ProgressScreen.js';
 import RepairsScreen from '../screens/repairs/RepairsScreen.js';
 import SettingsMenuScreen from '../screens/settings/SettingsMenuScreen.js';
 import { FONTS } from '../styles/tokens.js';
+import { requireMistakes } from './screenLayouts.js';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -36,10 +37,16 @@ export default function BottomTabs() {
 	return (
 		<Tab.Navigator screenOptions={screenOptions}>
 			<Tab.Screen name="Home" component={HomeScreen} options={buildTabOptions('Home', 'home')} />
-			<Tab.Screen name="Repairs" component={RepairsScreen} options={buildTabOptions('Ripassi', 'repeat')} />
+			<Tab.Screen
+				name="Repairs"
+				component={RepairsScreen}
+				layout={requireMistakes}
+				options={buildTabOptions('Ripassi', 'repeat')}
+			/>
 			<Tab.Screen
 				name="Progress"
 				component={ProgressScreen}
+				layout={requireMistakes}
 				options={buildTabOptions('Progressi', 'stats-chart')}
 			/>
 			<Tab.Screen

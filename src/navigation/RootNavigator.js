@@ -4,7 +4,6 @@ import WriteFailureBanner from '../components/system/WriteFailureBanner.js';
 import { DebriefRequestsProvider } from '../context/DebriefRequestsContext.js';
 import { EntitlementProvider } from '../context/EntitlementContext.js';
 import { usePalette } from '../context/PaletteContext.js';
-import { ServicesProvider } from '../context/ServicesContext.js';
 import { useSession } from '../context/SessionContext.js';
 import AccountTaskScreen from '../screens/account/AccountTaskScreen.js';
 import AccountStack from './AccountStack.js';
@@ -36,14 +35,12 @@ export default function RootNavigator() {
 		// The key discards the navigation state and every provider's state when the account changes.
 		<NavigationContainer key={account?.uid} theme={buildNavigationTheme(colors)} onReady={hideSplashScreen}>
 			{account ? (
-				<ServicesProvider services={account.services}>
-					<EntitlementProvider>
-						<DebriefRequestsProvider>
-							<AccountStack />
-							<WriteFailureBanner />
-						</DebriefRequestsProvider>
-					</EntitlementProvider>
-				</ServicesProvider>
+				<EntitlementProvider>
+					<DebriefRequestsProvider>
+						<AccountStack />
+						<WriteFailureBanner />
+					</DebriefRequestsProvider>
+				</EntitlementProvider>
 			) : (
 				<SignedOutStack />
 			)}

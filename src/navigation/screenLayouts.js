@@ -4,6 +4,7 @@ import NightBackdrop from '../components/ui/NightBackdrop.js';
 import ConsentGate from './gates/ConsentGate.js';
 import EntitlementGate from './gates/EntitlementGate.js';
 import MicrophoneGate from './gates/MicrophoneGate.js';
+import MistakesGate from './gates/MistakesGate.js';
 import NetworkGate from './gates/NetworkGate.js';
 import ProfileGate from './gates/ProfileGate.js';
 
@@ -24,13 +25,19 @@ export function requireCallAccess({ children }) {
 export function requireRepairAccess({ children }) {
 	return (
 		<MicrophoneGate>
-			<EntitlementGate>{children}</EntitlementGate>
+			<EntitlementGate>
+				<MistakesGate>{children}</MistakesGate>
+			</EntitlementGate>
 		</MicrophoneGate>
 	);
 }
 
 export function requireMicrophone({ children }) {
 	return <MicrophoneGate>{children}</MicrophoneGate>;
+}
+
+export function requireMistakes({ children }) {
+	return <MistakesGate>{children}</MistakesGate>;
 }
 
 export function requireProfile({ children }) {

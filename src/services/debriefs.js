@@ -17,6 +17,7 @@ export function readCallRecords(store, callId) {
 }
 
 export async function fetchDebrief({ api, store, clock, random, callId }) {
+	await store.loadCollection('mistakes');
 	const { scenario, turns } = await store.loadRecord('callDetails', callId);
 	const analysis = await api.buildDebrief({
 		callId,

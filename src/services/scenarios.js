@@ -5,7 +5,8 @@ import { getTopCategories } from '../domain/scenario/weakPoints.js';
 
 const RECENT_TITLE_COUNT = 10;
 
-function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
+async function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
+	await store.loadCollection('mistakes');
 	const [profile] = store.getRecords('profiles');
 	const playedTitles = sortCalls(store.getRecords('calls').filter((call) => call.callType === callType)).map(
 		(call) => call.title
@@ -24,8 +25,8 @@ function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
 	};
 }
 
-export function fetchScenario({ api, ...requestOptions }) {
-	return api.generateScenario(buildScenarioRequest(requestOptions));
+export async function fetchScenario({ api, ...requestOptions }) {
+	return api.generateScenario(await buildScenarioRequest(requestOptions));
 }
 
 /** A rehearsal's scenario is generated once and stored with it. */
@@ -36,7 +37,7 @@ export async function fetchRehearsalScenario({ api, store, clock, rehearsalId })
 	}
 	const { callType, situation, goal, fearedObjection } = rehearsal;
 	const scenario = await api.generateScenario({
-		...buildScenarioRequest({ store, clock, callType, skippedTitles: [] }),
+		...(await buildScenarioRequest({ store, clock, callType, skippedTitles: [] })),
 		rehearsal: { situation, goal, fearedObjection },
 	});
 	// The user can edit or remove the rehearsal while the request is pending.

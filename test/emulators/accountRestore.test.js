@@ -1,12 +1,13 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorConfig.js';
+import { buildDataFile } from '../../src/domain/account/exportFiles.js';
+import { createAuth } from '../../src/services/account/auth.js';
 import { createSessionManager } from '../../src/services/account/sessionManager.js';
 import { createApi } from '../../src/services/api.js';
-import { createAuth } from '../../src/services/auth.js';
 import { createFirestoreBackup } from '../../src/services/backup/firestoreBackup.js';
 import { createCallableTransport } from '../../src/services/callableTransport.js';
 import { readStoredData } from '../../src/services/storage/accountStorage.js';
@@ -108,7 +109,8 @@ describe('an account on the emulators', () => {
 		await manager.recoverAccount(accountKey);
 
 		expect(manager.getSnapshot()).toMatchObject({ account: { uid }, task: null });
-		expect((await readStoredData(storage, uid)).records).toEqual(RECORDS);
+		const { content } = buildDataFile({ storedData: await readStoredData(storage, uid), now: new Date() });
+		expect(JSON.parse(content).records).toEqual(RECORDS);
 	});
 
 	it('is backed up past a record that the rules reject', async () => {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { waitForDelay } from '../../src/domain/time/timeout.js';
-import { createMicrophone } from '../../src/services/microphone.js';
+import { createMicrophone } from '../../src/services/device/microphone.js';
 import { createVirtualClock } from '../fakes/virtualClock.js';
 import { audioDevice, resetAudioDevice } from './mocks/expoAudio.js';
 

@@ -1,5 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { createNetwork } from '../../src/services/network.js';
+import { createNetwork } from '../../src/services/device/network.js';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { createRecordings } from '../../src/services/recordings.js';
+import { createRecordings } from '../../src/services/device/recordings.js';
 import { createVirtualClock } from '../fakes/virtualClock.js';
 import { audioDevice, resetAudioDevice } from './mocks/expoAudio.js';
 

@@ -1,4 +1,4 @@
-import { createReminders } from '../../src/services/reminders.js';
+import { createReminders } from '../../src/services/device/reminders.js';
 import {
 	notificationCenter,
 	openNotification,

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { createSharing } from '../../src/services/sharing.js';
+import { createSharing } from '../../src/services/device/sharing.js';
 
 // expo-file-system runs over the in-memory native module that it ships for jest-expo.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { createSpeech } from '../../src/services/speech.js';
+import { createSpeech } from '../../src/services/device/speech.js';
 import { createVirtualClock } from '../fakes/virtualClock.js';
 import { audioDevice, resetAudioDevice } from './mocks/expoAudio.js';
 import { buildDeviceVoice, resetSpeechEngine, speechEngine } from './mocks/expoSpeech.js';

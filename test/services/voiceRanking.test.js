@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { rankEnglishVoices } from '../../src/services/voiceRanking.js';
+import { rankEnglishVoices } from '../../src/services/device/voiceRanking.js';
 import { buildDeviceVoice } from './mocks/expoSpeech.js';
 
 function rankVoiceIds(deviceVoices) {

@@ -1,6 +1,7 @@
 import { waitForDelay } from '../../src/domain/time/timeout.js';
+import { saveTurnRecording } from '../../src/services/call/callRecordings.js';
 import { fetchDebrief } from '../../src/services/debriefs.js';
-import { buildCall, buildCallDetail, buildProfile } from '../support/recordBuilders.js';
+import { buildCall, buildCallDetail, buildProfile, buildTurn } from '../support/recordBuilders.js';
 import { launchSignedInSession, relaunchSession } from './sessionHarness.js';
 
 const RECORDS = {
@@ -136,9 +137,13 @@ describe('work in flight during a deletion', () => {
 	});
 
 	it('leaves nothing of a recording', async () => {
-		const { recordings } = manager.getSnapshot().account.services;
 		const saveRecording = () =>
-			recordings.saveRecording(`${session.uid}/call-1/turn-1.wav`, new Uint8Array(44));
+			saveTurnRecording({
+				store: session.store,
+				recordings: services.recordings,
+				turn: buildTurn(),
+				samples: new Int16Array(160),
+			});
 
 		await deleteDuring(waitForDelay(services.clock, 5000).then(saveRecording));
 

@@ -52,6 +52,37 @@ describe('reading', () => {
 		expect(await store.loadRecord('callDetails', 'call-1')).toEqual(buildCallDetail());
 	});
 
+	it('loads the mistakes only on request', async () => {
+		await storeRecords('mistakes', [buildMistake()]);
+		const store = await launchStore();
+		const mistakesAtLaunch = store.getRecords('mistakes');
+
+		await store.loadCollection('mistakes');
+
+		expect(mistakesAtLaunch).toEqual([]);
+		expect(store.getRecords('mistakes')).toEqual([buildMistake()]);
+	});
+
+	it('does not restore a record that was deleted while its collection loaded', async () => {
+		await storeRecords('mistakes', [buildMistake()]);
+		const store = await launchStore();
+
+		await Promise.all([store.loadCollection('mistakes'), store.deleteRecord('mistakes', 'mistake-1')]);
+
+		expect(store.getRecords('mistakes')).toEqual([]);
+	});
+
+	it('reads a collection again after a failed read', async () => {
+		await storeRecords('mistakes', [buildMistake()]);
+		const store = await launchStore();
+		jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('Read failure'));
+		await Promise.allSettled([store.loadCollection('mistakes')]);
+
+		await store.loadCollection('mistakes');
+
+		expect(store.getRecords('mistakes')).toEqual([buildMistake()]);
+	});
+
 	it.each([
 		['save', buildCallDetail({ hintCount: 2 })],
 		['deletion', null],

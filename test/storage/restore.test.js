@@ -64,6 +64,7 @@ describe('recovering an account', () => {
 
 		const store = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
 
+		await store.loadCollection('mistakes');
 		expect(store.getRecords('mistakes')).toHaveLength(length);
 	});
 

@@ -1,8 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
-import { buildSave } from '../../src/domain/records/changes.js';
 import { parseRecordKey, parseValue } from '../../src/services/storage/storedFormat.js';
-import { installAccount } from './accountSetup.js';
+import { buildSaves, installAccount } from './accountSetup.js';
 import { advanceTime } from './interactions.js';
 import { buildProfile } from './recordBuilders.js';
 import { createTestServices } from './testServices.js';
@@ -23,9 +22,7 @@ export async function relaunchApp(services) {
 /** `records` maps collection names to arrays, and has one profile by default. `subscription` may be null. */
 export async function createSignedInServices({ subscription = ANNUAL_SUBSCRIPTION, records } = {}) {
 	const services = createTestServices();
-	const changes = Object.entries({ profiles: [buildProfile()], ...records }).flatMap(
-		([collection, collectionRecords]) => collectionRecords.map((record) => buildSave(collection, record))
-	);
+	const changes = buildSaves({ profiles: [buildProfile()], ...records });
 	await installAccount(services, { subscription, changes });
 	return services;
 }

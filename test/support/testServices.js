@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../dev/fakeBilling.js';
 import { createApi } from '../../src/services/api.js';
-import { systemClock as clock } from '../../src/services/clock.js';
+import { systemClock as clock } from '../../src/services/device/clock.js';
 import { createFakeAppState } from '../fakes/fakeAppState.js';
 import { createFakeAuth } from '../fakes/fakeAuth.js';
 import { createFakeBackup } from '../fakes/fakeBackup.js';

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate } from '@peculiar/asn1-x509';
+import { createHash } from 'node:crypto';
 
 const CHAIN_LENGTH = 3;
 const MAX_CLOCK_SKEW_MS = 60_000;

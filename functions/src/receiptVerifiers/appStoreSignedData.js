@@ -1,5 +1,5 @@
-import { X509Certificate } from 'node:crypto';
 import { compactVerify, decodeJwt } from 'jose';
+import { X509Certificate } from 'node:crypto';
 import { findChainError } from './appStoreCertificateChain.js';
 
 export class InvalidSignedDataError extends Error {

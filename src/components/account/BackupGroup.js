@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBackupStatus } from '../../hooks/useBackupStatus.js';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import SettingsRow from '../settings/SettingsRow.js';

@@ -1,4 +1,4 @@
-import { useBackupStatus } from '../../hooks/useBackupStatus.js';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 

@@ -1,5 +1,5 @@
 import { useSession } from '../../context/SessionContext.js';
-import { useRecoveryCode } from '../../hooks/useRecoveryCode.js';
+import { useRecoveryCode } from '../../hooks/account/useRecoveryCode.js';
 import AppButton from '../ui/AppButton.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import BackupStatusBanner from './BackupStatusBanner.js';

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAccountStyles } from '../../styles/screens/account.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';

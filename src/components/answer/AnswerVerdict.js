@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
-import { useVerdictFeedback } from '../../hooks/useVerdictFeedback.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
 import { layouts } from '../../styles/layouts.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';

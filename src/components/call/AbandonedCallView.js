@@ -1,6 +1,6 @@
 import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
-import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
-import { useCallSizes } from '../../hooks/useCallSizes.js';
+import { useCallSizes } from '../../hooks/call/useCallSizes.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';

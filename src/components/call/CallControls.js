@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useCallSizes } from '../../hooks/useCallSizes.js';
+import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';

@@ -1,6 +1,6 @@
 import { MIN_DEBRIEF_DURATION_MS, WRAP_UP_START_MS } from '../../domain/call/callRules.js';
 import { SECOND_MS } from '../../domain/time/units.js';
-import { useElapsedSeconds } from '../../hooks/useTimerSeconds.js';
+import { useElapsedSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppText from '../ui/AppText.js';
 

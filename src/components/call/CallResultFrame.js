@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import AppButton from '../ui/AppButton.js';
 import OfflineBanner from '../ui/OfflineBanner.js';
 import ScrollScreen from '../ui/ScrollScreen.js';

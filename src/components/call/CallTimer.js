@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { MAX_CALL_DURATION_MS } from '../../domain/call/callRules.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units.js';
-import { useElapsedSeconds } from '../../hooks/useTimerSeconds.js';
+import { useElapsedSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { formatCount, formatTimer } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';

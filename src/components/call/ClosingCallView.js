@@ -1,4 +1,4 @@
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import LoadingRing from '../ui/LoadingRing.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import CallMessage from './CallMessage.js';

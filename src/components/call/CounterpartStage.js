@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useCallSizes } from '../../hooks/useCallSizes.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useCallSizes } from '../../hooks/call/useCallSizes.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppText from '../ui/AppText.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import EndCallDialog from './EndCallDialog.js';
 import LiveCallView from './LiveCallView.js';
 import PausedCallView from './PausedCallView.js';

@@ -1,8 +1,8 @@
 import { MAX_PAUSE_DURATION_MS } from '../../domain/call/callRules.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { SECOND_MS } from '../../domain/time/units.js';
-import { useCallSizes } from '../../hooks/useCallSizes.js';
-import { useRemainingSeconds } from '../../hooks/useTimerSeconds.js';
+import { useCallSizes } from '../../hooks/call/useCallSizes.js';
+import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import AppIcon from '../ui/AppIcon.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/usePulse.js';
+import { usePulse } from '../../hooks/ui/usePulse.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 
 const PEAK_PULSE_VALUES = [0, 0.5, 1];

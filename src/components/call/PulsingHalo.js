@@ -1,5 +1,5 @@
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/usePulse.js';
+import { usePulse } from '../../hooks/ui/usePulse.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 
 const MIN_SCALE = 0.92;

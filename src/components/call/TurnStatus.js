@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useRemainingSeconds } from '../../hooks/useTimerSeconds.js';
-import { playLightHaptic } from '../../services/haptics.js';
+import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
+import { playLightHaptic } from '../../services/device/haptics.js';
 import { layouts } from '../../styles/layouts.js';
 import { STATUS_HEIGHT, useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';

@@ -3,9 +3,9 @@ import { annotateTurn } from '../../domain/debrief/transcript.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppText from '../ui/AppText.js';
+import EqualColumns from '../ui/EqualColumns.js';
 import AnnotatedText from './AnnotatedText.js';
 import AttemptCard from './AttemptCard.js';
-import EqualColumns from '../ui/EqualColumns.js';
 
 const VERDICTS = {
 	better: {

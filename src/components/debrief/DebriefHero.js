@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import AppText from '../ui/AppText.js';
 

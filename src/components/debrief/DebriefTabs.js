@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SectionList, View } from 'react-native';
-import { useCollapsingHeader } from '../../hooks/useCollapsingHeader.js';
+import { useCollapsingHeader } from '../../hooks/debrief/useCollapsingHeader.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import SegmentedTabs from '../ui/SegmentedTabs.js';

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useMistakeActions } from '../../hooks/useMistakeActions.js';
+import { useMistakeActions } from '../../hooks/debrief/useMistakeActions.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 import Divider from '../ui/Divider.js';
@@ -13,7 +14,6 @@ import PhraseRow from '../ui/PhraseRow.js';
 import Tag from '../ui/Tag.js';
 import TextLink from '../ui/TextLink.js';
 import ToggleRow from '../ui/ToggleRow.js';
-import CaptionedText from '../ui/CaptionedText.js';
 
 export default function MistakeCard({ mistake }) {
 	const styles = useDebriefStyles();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds } from '../../utils/formatNumber.js';

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_POINTS, MAX_SCORE } from '../../domain/debrief/score.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { describeGoalOutcome, SCORE_PART_LABELS } from '../../utils/debriefMessages.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { annotateTurn, findAnsweredLine } from '../../domain/debrief/transcript.js';
-import { useRecordingPlayer } from '../../hooks/useRecordingPlayer.js';
+import { useRecordingPlayer } from '../../hooks/audio/useRecordingPlayer.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds, formatTimer } from '../../utils/formatNumber.js';

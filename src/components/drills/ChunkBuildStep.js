@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CHUNK_FUNCTIONS } from '../../../constants/drills/chunkItems.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { shuffleTiles } from '../../domain/drills/chunks.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';

@@ -1,11 +1,11 @@
 import { joinTiles } from '../../domain/drills/chunks.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import CaptionedText from '../ui/CaptionedText.js';
 import DrillTip from './DrillTip.js';
 
 /** `attempt` is `{ caption, text, isCorrect }` or null. The differences of an incorrect attempt are marked. */

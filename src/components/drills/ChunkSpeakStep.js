@@ -1,4 +1,4 @@
-import { useAnswerCapture } from '../../hooks/useAnswerCapture.js';
+import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';

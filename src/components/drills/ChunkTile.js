@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { getTileLabel } from '../../domain/drills/chunks.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';

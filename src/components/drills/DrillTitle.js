@@ -1,4 +1,4 @@
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import AppText from '../ui/AppText.js';
 
 export default function DrillTitle({ text }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
-import { useVerdictFeedback } from '../../hooks/useVerdictFeedback.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEarAnswerCorrect } from '../../domain/drills/earQuestions.js';
 import { listAccents } from '../../domain/drills/earVoices.js';
-import { useEarPlayer } from '../../hooks/useEarPlayer.js';
+import { useEarPlayer } from '../../hooks/drills/useEarPlayer.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import EarChoiceStep from './EarChoiceStep.js';
 import EarFeedback from './EarFeedback.js';

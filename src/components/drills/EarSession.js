@@ -2,7 +2,7 @@ import { getAccent } from '../../../constants/accents.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { buildEarQuestions } from '../../domain/drills/earQuestions.js';
 import { listAccents } from '../../domain/drills/earVoices.js';
-import { useDrillSession } from '../../hooks/useDrillSession.js';
+import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import DrillFrame from './DrillFrame.js';
 import DrillSummary from './DrillSummary.js';

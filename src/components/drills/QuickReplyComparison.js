@@ -1,8 +1,8 @@
 import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import CaptionedText from '../ui/CaptionedText.js';
 import DrillTip from './DrillTip.js';
 
 export default function QuickReplyComparison({ item, transcript = null }) {

@@ -1,4 +1,4 @@
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import AppButton from '../ui/AppButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import StatusMessage from '../ui/StatusMessage.js';

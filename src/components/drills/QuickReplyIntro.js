@@ -1,7 +1,7 @@
 import { DRILL_MODES } from '../../../constants/drillModes.js';
 import { ANSWER_WINDOW_MS } from '../../domain/drills/quickReply.js';
 import { SECOND_MS } from '../../domain/time/units.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import AppButton from '../ui/AppButton.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroup from '../ui/ListGroup.js';

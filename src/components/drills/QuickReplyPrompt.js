@@ -1,8 +1,8 @@
 import { layouts } from '../../styles/layouts.js';
 import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import IconBadge from '../ui/IconBadge.js';
-import CaptionedText from '../ui/CaptionedText.js';
 
 export default function QuickReplyPrompt({ prompt }) {
 	return (

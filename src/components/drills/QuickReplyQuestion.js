@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useQuickReplyAttempt } from '../../hooks/useQuickReplyAttempt.js';
+import { useQuickReplyAttempt } from '../../hooks/drills/useQuickReplyAttempt.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AnswerControl from '../answer/AnswerControl.js';

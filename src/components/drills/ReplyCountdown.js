@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ANSWER_WINDOW_MS, getRemainingSeconds } from '../../domain/drills/quickReply.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppIcon from '../ui/AppIcon.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { isAwaitingDebrief, sortCalls } from '../../domain/debrief/callRecords.js';
-import NoticeBanner from '../ui/NoticeBanner.js';
 import { countDaysBetween, getLocalDate } from '../../domain/time/localDate.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
 
 // An older call is offered only in the history, so a debrief that cannot be built does not stay on Home.
 const MAX_CALL_AGE_DAYS = 7;

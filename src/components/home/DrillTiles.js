@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { DRILL_MODES } from '../../../constants/drillModes.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
 import AppText from '../ui/AppText.js';
+import EqualColumns from '../ui/EqualColumns.js';
 import IconBadge from '../ui/IconBadge.js';
 import ScalePressable from '../ui/ScalePressable.js';
-import EqualColumns from '../ui/EqualColumns.js';
 
 const MIN_TILE_WIDTH = 84;
 

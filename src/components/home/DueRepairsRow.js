@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRepairQueue } from '../../hooks/useRepairQueue.js';
+import { useDueSummary } from '../../hooks/repairs/useRepairQueue.js';
 import { describeDueCount, describeNextReview, describeReviewDuration } from '../../utils/repairMessages.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroup from '../ui/ListGroup.js';
@@ -7,8 +7,7 @@ import ListRow from '../ui/ListRow.js';
 
 export default function DueRepairsRow() {
 	const navigation = useNavigation();
-	const { dueItems, nextReviewDate } = useRepairQueue();
-	const dueCount = dueItems.length;
+	const { dueCount, nextReviewDate } = useDueSummary();
 
 	return (
 		<ListGroup>

@@ -8,10 +8,10 @@ import { layouts } from '../../styles/layouts.js';
 import { GRADIENTS } from '../../styles/palettes.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
 import { formatCount } from '../../utils/formatNumber.js';
+import StartCallButton from '../scenario/StartCallButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Waveform from '../ui/Waveform.js';
-import StartCallButton from '../scenario/StartCallButton.js';
 
 function getTitle(profile, calls) {
 	if (!profile || calls.length === 0) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInstalledVoices } from '../../hooks/useInstalledVoices.js';
+import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 

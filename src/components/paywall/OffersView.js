@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/access/pricing.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { usePaywallStyles } from '../../styles/screens/paywall.js';
 import {
 	describeCharge,

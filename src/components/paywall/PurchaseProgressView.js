@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { STORE_NAME } from '../../utils/subscriptionMessages.js';
 import AppButton from '../ui/AppButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';

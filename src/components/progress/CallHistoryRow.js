@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { memo } from 'react';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroupItem from '../ui/ListGroupItem.js';
 import ListRow from '../ui/ListRow.js';

@@ -1,7 +1,7 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
 import { CHART_HEIGHT, progressStyles as styles } from '../../styles/screens/progress.js';
 
 // With more points than this, their markers would hide the line.

@@ -1,7 +1,7 @@
+import StartCallButton from '../scenario/StartCallButton.js';
 import Card from '../ui/Card.js';
 import OfflineBanner from '../ui/OfflineBanner.js';
 import StatusMessage from '../ui/StatusMessage.js';
-import StartCallButton from '../scenario/StartCallButton.js';
 
 /** An empty state that offers to start a call. */
 export default function NoCallsCard({ icon, title, description }) {

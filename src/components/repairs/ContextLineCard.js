@@ -1,9 +1,9 @@
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import PlayButton from '../ui/PlayButton.js';
-import CaptionedText from '../ui/CaptionedText.js';
 
 /** Plays `text` when it appears. It cannot be played during capture, which would record it as the answer. */
 export default function ContextLineCard({ text, isCapturing }) {

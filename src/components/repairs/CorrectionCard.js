@@ -1,11 +1,11 @@
 import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import CaptionedText from '../ui/CaptionedText.js';
 
 /** Compares the native phrase with `transcript` or, without one, with what was said in the call. */
 export default function CorrectionCard({ mistake, transcript, shouldAutoPlay }) {

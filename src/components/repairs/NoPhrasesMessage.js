@@ -1,8 +1,8 @@
+import StartCallButton from '../scenario/StartCallButton.js';
 import OfflineBanner from '../ui/OfflineBanner.js';
 import ScreenTitle from '../ui/ScreenTitle.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import StatusMessage from '../ui/StatusMessage.js';
-import StartCallButton from '../scenario/StartCallButton.js';
 
 export default function NoPhrasesMessage() {
 	return (

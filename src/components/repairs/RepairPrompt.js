@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import AppText from '../ui/AppText.js';
 import Tag from '../ui/Tag.js';

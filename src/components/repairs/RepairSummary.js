@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
-import { useRepairQueue } from '../../hooks/useRepairQueue.js';
+import { useRepairQueue } from '../../hooks/repairs/useRepairQueue.js';
 import { describeNextReview } from '../../utils/repairMessages.js';
 import SessionSummary from '../answer/SessionSummary.js';
-import PhraseSection from '../ui/PhraseSection.js';
 import AppButton from '../ui/AppButton.js';
+import PhraseSection from '../ui/PhraseSection.js';
 
 function listPhrases(reviews) {
 	return reviews.map(({ mistake }) => ({ english: mistake.native, italian: mistake.intentIt }));

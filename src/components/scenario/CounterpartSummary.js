@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
 import AppText from '../ui/AppText.js';
 import CounterpartAvatar from '../ui/CounterpartAvatar.js';

@@ -6,11 +6,11 @@ import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import BottomSheet from '../ui/BottomSheet.js';
+import EqualColumns from '../ui/EqualColumns.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import SelectableCard from '../ui/SelectableCard.js';
 import SelectionMark from '../ui/SelectionMark.js';
 import ThemePreview from './ThemePreview.js';
-import EqualColumns from '../ui/EqualColumns.js';
 
 /** Applies each theme as soon as it is selected. */
 export default function ThemeSheet({ onClose }) {

@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import NoticeBanner from './NoticeBanner.js';
 
 /** A failure notice that screen readers announce when it appears. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { layouts } from '../../styles/layouts.js';
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';

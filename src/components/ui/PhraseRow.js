@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
 import AppText from './AppText.js';
-import PlayButton from './PlayButton.js';
 import CaptionedText from './CaptionedText.js';
+import PlayButton from './PlayButton.js';
 
 /** A captioned English phrase with a play button. `children` replaces the plain `text`, to mark words in it. */
 export default function PhraseRow({ caption, text, children, ...playButtonProps }) {

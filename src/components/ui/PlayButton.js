@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useUtterancePlayer } from '../../hooks/useUtterancePlayer.js';
+import { useUtterancePlayer } from '../../hooks/audio/useUtterancePlayer.js';
 import IconBadge from './IconBadge.js';
 import ScalePressable from './ScalePressable.js';
 

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { layouts } from '../../styles/layouts.js';
 import { createStyleHook } from '../../styles/styleHook.js';
 import { SPACING } from '../../styles/tokens.js';

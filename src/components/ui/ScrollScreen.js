@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { SPACING } from '../../styles/tokens.js';
 import ScreenFrame from './ScreenFrame.js';
 

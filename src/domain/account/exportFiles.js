@@ -17,17 +17,29 @@ const CSV_OPTIONS = {
 	escapeFormulae: /^\s*[=+\-@]/,
 };
 
-/** `storedData` is `{ formatVersion, records, unreadableValues }`. */
-export function buildDataFile({ storedData, now }) {
+/** `entries` is `[[name, json]]`, where each value is already serialized. */
+function serializeEntries(entries) {
+	return `{${entries.map(([name, json]) => `${JSON.stringify(name)}:${json}`).join(',')}}`;
+}
+
+/** `storedData` is `{ formatVersion, recordJsons, unreadableValues }`. */
+export function buildDataFile({ storedData: { recordJsons, ...otherData }, now }) {
+	const fields = {
+		notice: AI_NOTICE,
+		containsAiGeneratedText: true,
+		exportedAt: now.toISOString(),
+		...otherData,
+	};
+	const fieldEntries = Object.entries(fields).map(([name, value]) => [name, JSON.stringify(value)]);
+	const collectionEntries = Object.entries(recordJsons).map(([name, jsons]) => [
+		name,
+		`[${jsons.join(',')}]`,
+	]);
+
 	return {
 		fileName: `sciolto-dati-${getLocalDate(now)}.json`,
 		mimeType: 'application/json',
-		content: JSON.stringify({
-			notice: AI_NOTICE,
-			containsAiGeneratedText: true,
-			exportedAt: now.toISOString(),
-			...storedData,
-		}),
+		content: serializeEntries([...fieldEntries, ['records', serializeEntries(collectionEntries)]]),
 	};
 }
 

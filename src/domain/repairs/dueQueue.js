@@ -12,22 +12,36 @@ function compareLocalDates(date, otherDate) {
 	return date < otherDate ? -1 : 1;
 }
 
+function compareDueDates(card, otherCard) {
+	return compareLocalDates(card.dueAt, otherCard.dueAt);
+}
+
 function isDue(card, today) {
 	return !card.suspended && card.dueAt <= today && card.lastReviewedOn !== today;
 }
 
-/** Returns the cards left to review on the local date `today`, longest overdue first, within the daily limit. */
-export function getDueCards(cards, today) {
-	const reviewedCount = cards.filter((card) => card.lastReviewedOn === today).length;
-	return cards
-		.filter((card) => isDue(card, today))
-		.sort((card, otherCard) => compareLocalDates(card.dueAt, otherCard.dueAt))
-		.slice(0, Math.max(0, DAILY_REVIEW_LIMIT - reviewedCount));
+function countRemainingReviews(cards, today) {
+	return Math.max(0, DAILY_REVIEW_LIMIT - cards.filter((card) => card.lastReviewedOn === today).length);
 }
 
-/** Counts the due cards that exceed the daily limit. */
-export function countCarriedOverCards(cards, today) {
-	return cards.filter((card) => isDue(card, today)).length - getDueCards(cards, today).length;
+/** Returns the cards left to review on the local date `today`, longest overdue first, within the daily limit. */
+export function getDueCards(cards, today) {
+	const maxCount = countRemainingReviews(cards, today);
+	let dueCards = [];
+	// Only the longest overdue are kept sorted, so the time is linear in a backlog of thousands.
+	for (const card of cards) {
+		if (isDue(card, today) && (dueCards.length < maxCount || card.dueAt < dueCards.at(-1)?.dueAt)) {
+			dueCards = [...dueCards, card].sort(compareDueDates).slice(0, maxCount);
+		}
+	}
+	return dueCards;
+}
+
+/** Counts the due cards within the daily limit, and those that exceed it. */
+export function countDueCards(cards, today) {
+	const totalCount = cards.filter((card) => isDue(card, today)).length;
+	const dueCount = Math.min(totalCount, countRemainingReviews(cards, today));
+	return { dueCount, carriedOverCount: totalCount - dueCount };
 }
 
 /** Returns the first local date from `today` that has a card to review, or null when no card is active. */
@@ -40,7 +54,7 @@ export function getNextReviewDate(cards, today) {
 	if (earliestDueDate > today) {
 		return earliestDueDate;
 	}
-	return getDueCards(cards, today).length > 0 ? today : addDays(today, 1);
+	return countDueCards(cards, today).dueCount > 0 ? today : addDays(today, 1);
 }
 
 /** Returns up to three cards that are being learned: the most recently reviewed, then the lowest ease. */

@@ -1,5 +1,5 @@
 import { createSearchIndex } from '../text/phraseSearch.js';
-import { countCarriedOverCards, getDueCards, getNextReviewDate } from './dueQueue.js';
+import { countDueCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
 // An item is `{ card, mistake }`: a card's schedule with the text that it reviews.
 
@@ -28,7 +28,7 @@ export function buildRepairQueue({ cards, mistakes, today }) {
 	return {
 		items,
 		dueItems: buildItems(getDueCards(reviewableCards, today), mistakesById),
-		carriedOverCount: countCarriedOverCards(reviewableCards, today),
+		carriedOverCount: countDueCards(reviewableCards, today).carriedOverCount,
 		nextReviewDate: getNextReviewDate(reviewableCards, today),
 	};
 }

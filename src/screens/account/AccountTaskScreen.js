@@ -5,7 +5,7 @@ import ErrorBanner from '../../components/ui/ErrorBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusMessage from '../../components/ui/StatusMessage.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { describeTask, SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
 

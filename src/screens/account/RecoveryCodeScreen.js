@@ -7,8 +7,8 @@ import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
-import { useBackupStatus } from '../../hooks/useBackupStatus.js';
-import { useRecoveryCode } from '../../hooks/useRecoveryCode.js';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
+import { useRecoveryCode } from '../../hooks/account/useRecoveryCode.js';
 
 export default function RecoveryCodeScreen() {
 	const recoveryCode = useRecoveryCode();

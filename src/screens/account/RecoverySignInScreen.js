@@ -8,8 +8,8 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TextField from '../../components/ui/TextField.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { useRecoveryForm } from '../../hooks/account/useRecoveryForm.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useRecoveryForm } from '../../hooks/useRecoveryForm.js';
 import { useAccountStyles } from '../../styles/screens/account.js';
 import { describeRecoveryCodeError, describeRecoveryError } from '../../utils/accountMessages.js';
 

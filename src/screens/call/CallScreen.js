@@ -3,7 +3,7 @@ import AbandonedCallView from '../../components/call/AbandonedCallView.js';
 import ClosingCallView from '../../components/call/ClosingCallView.js';
 import FailedCallView from '../../components/call/FailedCallView.js';
 import OngoingCall from '../../components/call/OngoingCall.js';
-import { useCallSession } from '../../hooks/useCallSession.js';
+import { useCallSession } from '../../hooks/call/useCallSession.js';
 import { useRecord } from '../../hooks/useRecords.js';
 
 export default function CallScreen({ navigation, route }) {

@@ -9,7 +9,7 @@ import IconBadge from '../../components/ui/IconBadge.js';
 import LoadingRing from '../../components/ui/LoadingRing.js';
 import RetryButton from '../../components/ui/RetryButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
-import { useDebriefRequest } from '../../hooks/useDebriefRequest.js';
+import { useDebriefRequest } from '../../hooks/debrief/useDebriefRequest.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
 

@@ -7,8 +7,8 @@ import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { annotateTurn, findAnsweredLine } from '../../domain/debrief/transcript.js';
+import { useTurnRetry } from '../../hooks/debrief/useTurnRetry.js';
 import { useRecord, useRecords } from '../../hooks/useRecords.js';
-import { useTurnRetry } from '../../hooks/useTurnRetry.js';
 
 function RetryFooter({ retry }) {
 	const { answer, answerCapture, isLinePlaying, startAttempt } = retry;

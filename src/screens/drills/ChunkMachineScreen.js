@@ -2,7 +2,7 @@ import ChunkItem from '../../components/drills/ChunkItem.js';
 import DrillFrame from '../../components/drills/DrillFrame.js';
 import DrillSummary from '../../components/drills/DrillSummary.js';
 import { joinTiles } from '../../domain/drills/chunks.js';
-import { useDrillSession } from '../../hooks/useDrillSession.js';
+import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 
 function describeChunk({ tiles, meaningIt }) {
 	return { title: joinTiles(tiles), description: meaningIt };

@@ -6,8 +6,8 @@ import StatusScreen from '../../components/ui/StatusScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import VoiceDownloadSteps from '../../components/voice/VoiceDownloadSteps.js';
 import { listAccents } from '../../domain/drills/earVoices.js';
-import { useInstalledVoices } from '../../hooks/useInstalledVoices.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
+import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 
 export default function EarGymScreen({ navigation }) {
 	const voices = useInstalledVoices();

@@ -3,7 +3,7 @@ import DrillFrame from '../../components/drills/DrillFrame.js';
 import DrillSummary from '../../components/drills/DrillSummary.js';
 import QuickReplyIntro from '../../components/drills/QuickReplyIntro.js';
 import QuickReplyItem from '../../components/drills/QuickReplyItem.js';
-import { useDrillSession } from '../../hooks/useDrillSession.js';
+import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 
 function describeItem({ prompt, modelAnswer }) {

@@ -1,3 +1,4 @@
+import RecoveryPrompt from '../../components/account/RecoveryPrompt.js';
 import DebriefBanner from '../../components/home/DebriefBanner.js';
 import DrillTiles from '../../components/home/DrillTiles.js';
 import DueRepairsRow from '../../components/home/DueRepairsRow.js';
@@ -7,7 +8,6 @@ import RehearsalCard from '../../components/home/RehearsalCard.js';
 import StartCallCard from '../../components/home/StartCallCard.js';
 import VoiceBanner from '../../components/home/VoiceBanner.js';
 import TrialEndingBanner from '../../components/paywall/TrialEndingBanner.js';
-import RecoveryPrompt from '../../components/account/RecoveryPrompt.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';

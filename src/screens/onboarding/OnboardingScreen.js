@@ -10,9 +10,9 @@ import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/profile/profile.js';
-import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
 
 const FORM_STEPS = [
 	{

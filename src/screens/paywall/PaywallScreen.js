@@ -7,8 +7,8 @@ import StoreUnavailableView from '../../components/paywall/StoreUnavailableView.
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { applyTimeout } from '../../domain/time/timeout.js';
+import { usePurchaseFlow } from '../../hooks/paywall/usePurchaseFlow.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
-import { usePurchaseFlow } from '../../hooks/usePurchaseFlow.js';
 
 const OFFERS_TIMEOUT_MS = 20_000;
 const PROGRESS_STATUSES = ['pending', 'verifying', 'unverified'];

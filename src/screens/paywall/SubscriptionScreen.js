@@ -13,7 +13,7 @@ import TopBar from '../../components/ui/TopBar.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
-import { usePurchaseFlow } from '../../hooks/usePurchaseFlow.js';
+import { usePurchaseFlow } from '../../hooks/paywall/usePurchaseFlow.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import { STORE_NAME } from '../../utils/subscriptionMessages.js';
 

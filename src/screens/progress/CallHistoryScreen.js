@@ -6,7 +6,7 @@ import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { sortCalls } from '../../domain/debrief/callRecords.js';
 import { groupCallsByDate } from '../../domain/progress/callGroups.js';
-import { useBottomInset } from '../../hooks/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { progressStyles as styles } from '../../styles/screens/progress.js';

@@ -10,8 +10,8 @@ import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TextField from '../../components/ui/TextField.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { useRehearsalForm } from '../../hooks/scenario/useRehearsalForm.js';
 import { useToday } from '../../hooks/useClockValue.js';
-import { useRehearsalForm } from '../../hooks/useRehearsalForm.js';
 
 export default function RehearsalFormScreen({ navigation, route }) {
 	const today = useToday();

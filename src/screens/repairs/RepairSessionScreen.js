@@ -10,8 +10,8 @@ import ResultActions from '../../components/repairs/ResultActions.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
-import { useAnswerCapture } from '../../hooks/useAnswerCapture.js';
-import { useRepairSession } from '../../hooks/useRepairSession.js';
+import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
+import { useRepairSession } from '../../hooks/repairs/useRepairSession.js';
 
 // Above this the grades need two rows, and scroll with the content instead of covering it.
 const MAX_PINNED_GRADES_FONT_SCALE = 1.15;

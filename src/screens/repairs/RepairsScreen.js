@@ -11,9 +11,9 @@ import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import StatusMessage from '../../components/ui/StatusMessage.js';
+import { usePhraseSearch } from '../../hooks/repairs/usePhraseSearch.js';
+import { useRepairQueue } from '../../hooks/repairs/useRepairQueue.js';
 import { useToday } from '../../hooks/useClockValue.js';
-import { usePhraseSearch } from '../../hooks/usePhraseSearch.js';
-import { useRepairQueue } from '../../hooks/useRepairQueue.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 

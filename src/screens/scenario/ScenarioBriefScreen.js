@@ -1,18 +1,18 @@
 import ReportButton from '../../components/report/ReportButton.js';
 import CounterpartSummary from '../../components/scenario/CounterpartSummary.js';
-import PhraseSection from '../../components/ui/PhraseSection.js';
 import ScenarioConditions from '../../components/scenario/ScenarioConditions.js';
 import ScenarioGoalCard from '../../components/scenario/ScenarioGoalCard.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
+import PhraseSection from '../../components/ui/PhraseSection.js';
 import RetryButton from '../../components/ui/RetryButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
+import { useScenario } from '../../hooks/scenario/useScenario.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useScenario } from '../../hooks/useScenario.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 
 function getReportedText({ title, userGoal, situationIt, counterpartName, company, keyPhrases }) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
 import CallTypeTile from '../../components/scenario/CallTypeTile.js';
 import AppButton from '../../components/ui/AppButton.js';
+import EqualColumns from '../../components/ui/EqualColumns.js';
 import IconBadge from '../../components/ui/IconBadge.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
@@ -14,7 +15,6 @@ import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import EqualColumns from '../../components/ui/EqualColumns.js';
 
 export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();

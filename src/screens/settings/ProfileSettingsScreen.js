@@ -9,8 +9,8 @@ import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { parseProfileForm } from '../../domain/profile/profile.js';
+import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useProfileForm } from '../../hooks/useProfileForm.js';
 import { formatList } from '../../utils/formatText.js';
 
 const FIELD_LABELS = { industry: 'il settore', role: 'il ruolo', focusTypes: 'le call da allenare' };

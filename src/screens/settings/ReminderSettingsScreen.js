@@ -9,7 +9,7 @@ import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import ToggleRow from '../../components/ui/ToggleRow.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useReminderSettings } from '../../hooks/useReminderSettings.js';
+import { useReminderSettings } from '../../hooks/settings/useReminderSettings.js';
 
 export default function ReminderSettingsScreen() {
 	const { linking } = useServices();

@@ -10,7 +10,7 @@ import ListGroup from '../../components/ui/ListGroup.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
-import { useInstalledVoices } from '../../hooks/useInstalledVoices.js';
+import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 import { describeSubscription } from '../../utils/subscriptionMessages.js';

@@ -6,9 +6,9 @@ import TopBar from '../../components/ui/TopBar.js';
 import VoiceDownloadSteps from '../../components/voice/VoiceDownloadSteps.js';
 import VoiceList from '../../components/voice/VoiceList.js';
 import { SPEECH_RATE_RANGE } from '../../domain/profile/profile.js';
-import { useInstalledVoices } from '../../hooks/useInstalledVoices.js';
+import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
+import { useVoiceSample } from '../../hooks/audio/useVoiceSample.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useVoiceSample } from '../../hooks/useVoiceSample.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 
 export default function VoiceSettingsScreen() {

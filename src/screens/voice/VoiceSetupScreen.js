@@ -6,9 +6,9 @@ import SectionTitle from '../../components/ui/SectionTitle.js';
 import TopBar from '../../components/ui/TopBar.js';
 import VoiceDownloadSteps from '../../components/voice/VoiceDownloadSteps.js';
 import VoiceList from '../../components/voice/VoiceList.js';
-import { useInstalledVoices } from '../../hooks/useInstalledVoices.js';
+import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
+import { useVoiceSample } from '../../hooks/audio/useVoiceSample.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useVoiceSample } from '../../hooks/useVoiceSample.js';
 
 export default function VoiceSetupScreen({ navigation }) {
 	const { saveProfile } = useProfile();

@@ -7,8 +7,8 @@ import LegalLinks from '../../components/ui/LegalLinks.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SampleConversation from '../../components/welcome/SampleConversation.js';
 import { useSession } from '../../context/SessionContext.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { useWelcomeStyles } from '../../styles/screens/welcome.js';
 
 export default function WelcomeScreen({ navigation }) {

@@ -11,6 +11,7 @@ export async function exportData({ clock, sharing, storage, store }) {
 }
 
 export async function exportPhrases({ clock, sharing, store }) {
+	await store.loadCollection('mistakes');
 	await sharing.shareFile(
 		buildPhrasesFile({
 			cards: store.getRecords('repairCards'),

@@ -5,7 +5,6 @@ import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../storage/storedFormat.js';
-import { createAccountRecordings } from './accountRecordings.js';
 import { createAuthenticator } from './authenticator.js';
 import { SESSION_TASKS } from './sessionTasks.js';
 
@@ -16,7 +15,7 @@ import { SESSION_TASKS } from './sessionTasks.js';
  * The snapshot is `{ account, task }`, both null while signed out. `task` is `{ name, recordCount, error }`.
  */
 export function createSessionManager(services) {
-	const { auth, recordings, reminders, storage } = services;
+	const { auth, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
 	let session = EMPTY_SESSION;
@@ -59,7 +58,6 @@ export function createSessionManager(services) {
 			store,
 			api,
 			sync: startBackupSync({ ...services, backup, store }),
-			services: { ...services, recordings: createAccountRecordings({ recordings, store }) },
 			isOnboardingDeferred,
 		};
 	}

@@ -6,6 +6,10 @@ const RECORDED_CALL_LIMIT = 10;
 
 /** Resolves with the recording's path, or with null when the file cannot be written, as on a full disk. */
 export async function saveTurnRecording({ store, recordings, turn, samples }) {
+	// A late file would outlive the deletion of its account.
+	if (store.isClosed()) {
+		return null;
+	}
 	const audioPath = `${store.uid}/${turn.callId}/${turn.id}.wav`;
 	const wavBytes = encodeWav(normalizeGain(samples));
 	try {

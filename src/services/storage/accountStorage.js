@@ -3,12 +3,13 @@ import {
 	BACKUP_COLLECTIONS,
 	FORMAT_VERSION,
 	getAccountKeyPrefix,
+	getRecordJson,
 	getUnreadableKeyPrefix,
 	parseRecord,
 	parseRecordKey,
 } from './storedFormat.js';
 
-const EXPORT_BATCH_SIZE = 200;
+const DEFAULT_BATCH_SIZE = 200;
 
 export async function listAccountKeys(storage, uid) {
 	const keyPrefix = getAccountKeyPrefix(uid);
@@ -19,34 +20,36 @@ export async function listAccountKeys(storage, uid) {
  * Calls `onValue(key, text)` for each key. The time of AsyncStorage's `multiGet` is quadratic in its key count,
  * and it merges concurrent calls, so the batches are read one after another.
  */
-export async function readInBatches({ storage, keys, batchSize, onValue }) {
+export async function readInBatches({ storage, keys, batchSize = DEFAULT_BATCH_SIZE, onValue }) {
 	for (let startIndex = 0; startIndex < keys.length; startIndex += batchSize) {
 		const keyValuePairs = await storage.multiGet(keys.slice(startIndex, startIndex + batchSize));
 		keyValuePairs.forEach(([key, text]) => onValue(key, text));
 	}
 }
 
-/** Resolves with the user's records by collection, and the text of every unreadable value by key. */
+/**
+ * Resolves with the JSON of each record by collection, and the text of every unreadable value by key.
+ * Keeping the text is faster than holding every transcript as objects and serializing it again.
+ */
 export async function readStoredData(storage, uid) {
-	const records = Object.fromEntries(BACKUP_COLLECTIONS.map((collection) => [collection, []]));
+	const recordJsons = Object.fromEntries(BACKUP_COLLECTIONS.map((collection) => [collection, []]));
 	const unreadableValues = {};
 	const unreadableKeyPrefix = getUnreadableKeyPrefix(uid);
 
 	function collectValue(key, text) {
 		const { collection, id } = parseRecordKey(key);
-		const record = parseRecord(text, id);
-		if (record) {
-			records[collection].push(record);
+		if (parseRecord(text, id)) {
+			recordJsons[collection].push(getRecordJson(text));
 		} else if (text !== null) {
 			unreadableValues[key] = text;
 		}
 	}
 
 	const keys = (await listAccountKeys(storage, uid)).filter(
-		(key) => parseRecordKey(key).collection in records || key.startsWith(unreadableKeyPrefix)
+		(key) => parseRecordKey(key).collection in recordJsons || key.startsWith(unreadableKeyPrefix)
 	);
-	await readInBatches({ storage, keys, batchSize: EXPORT_BATCH_SIZE, onValue: collectValue });
-	return { formatVersion: FORMAT_VERSION, records, unreadableValues };
+	await readInBatches({ storage, keys, onValue: collectValue });
+	return { formatVersion: FORMAT_VERSION, recordJsons, unreadableValues };
 }
 
 export async function removeAccountKeys(storage, uid) {

@@ -9,7 +9,7 @@ export const DEVICE_KEYS = { session: `${KEY_ROOT}/session`, theme: `${KEY_ROOT}
 export const COLLECTIONS = {
 	profiles: { isLoadedAtLaunch: true, isBackedUp: true },
 	difficulties: { isLoadedAtLaunch: true, isBackedUp: true },
-	mistakes: { isLoadedAtLaunch: true, isBackedUp: true },
+	mistakes: { isLoadedAtLaunch: false, isBackedUp: true },
 	repairCards: { isLoadedAtLaunch: true, isBackedUp: true },
 	callDetails: { isLoadedAtLaunch: false, isBackedUp: true },
 	calls: { isLoadedAtLaunch: true, isBackedUp: true },
@@ -71,6 +71,11 @@ export function parseValue(text) {
 export function parseRecord(text, id) {
 	const record = parseValue(text);
 	return record?.id === id ? record : null;
+}
+
+/** Returns the JSON of the record in the readable value `text`, whose last field is `data`. */
+export function getRecordJson(text) {
+	return text.slice(text.indexOf('{', 1), text.lastIndexOf('}'));
 }
 
 export function buildBackupDocument(record) {

@@ -61,12 +61,14 @@ describe('buildPhrasesFile', () => {
 
 describe('buildDataFile', () => {
 	it('marks the data as containing AI-generated text', () => {
-		const { content } = buildDataFile({ storedData: { formatVersion: 1 }, now: NOW });
+		const { content } = buildDataFile({ storedData: { formatVersion: 1, recordJsons: {} }, now: NOW });
 
 		expect(JSON.parse(content)).toMatchObject({ containsAiGeneratedText: true, formatVersion: 1 });
 	});
 
 	it('names the file after the local date', () => {
-		expect(buildDataFile({ storedData: {}, now: NOW }).fileName).toBe('sciolto-dati-2027-01-09.json');
+		expect(buildDataFile({ storedData: { recordJsons: {} }, now: NOW }).fileName).toBe(
+			'sciolto-dati-2027-01-09.json'
+		);
 	});
 });

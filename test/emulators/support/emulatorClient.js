@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { randomBytes } from 'node:crypto';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulatorConfig.js';
 import { buildSandboxReceipt } from '../../functions/support/requestBuilders.js';
 

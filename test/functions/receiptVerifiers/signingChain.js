@@ -1,6 +1,6 @@
 import 'reflect-metadata';
-import { createHash, KeyObject, sign, webcrypto } from 'node:crypto';
 import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
+import { createHash, KeyObject, sign, webcrypto } from 'node:crypto';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const DER_NULL = Uint8Array.of(0x05, 0x00);

@@ -1,4 +1,4 @@
-import { createBilling } from '../../../src/services/billing.js';
+import { createBilling } from '../../../src/services/billing/billing.js';
 import { createMockNativeModule, STORE_CONFIG } from './mockNativeModule.js';
 
 const OK_RESPONSE = { responseCode: 0, debugMessage: '' };

@@ -1,4 +1,4 @@
-import { createBilling } from '../../../src/services/billing.js';
+import { createBilling } from '../../../src/services/billing/billing.js';
 import { STORE_CONFIG } from './mockNativeModule.js';
 
 describe.each([

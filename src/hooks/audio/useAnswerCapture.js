@@ -1,0 +1,128 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useEntitlement } from '../../context/EntitlementContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { startAnswerCapture } from '../../domain/audio/answerCapture.js';
+import { encodeWavBase64 } from '../../domain/audio/wav.js';
+import { hasAiConsent } from '../../domain/profile/profile.js';
+import { useAppStateListener } from '../useAppStateListener.js';
+import { useIsOnline } from '../useIsOnline.js';
+import { useProfile } from '../useProfile.js';
+import { useMicrophoneLevel } from './useMicrophoneLevel.js';
+
+const DEFAULT_START_TIMEOUT_MS = 10_000;
+const END_OF_ANSWER_TIMEOUT_MS = 1800;
+const REASONS_BY_ERROR_CODE = { 'permission-denied': 'noEntitlement', 'resource-exhausted': 'quotaReached' };
+
+/** Returns why answers cannot be transcribed now: 'offline', 'noEntitlement' or 'noConsent'. Otherwise null. */
+function useSelfCheckReason() {
+	const isOnline = useIsOnline();
+	const { accessStatus } = useEntitlement();
+	const { profile } = useProfile();
+
+	if (!isOnline) {
+		return 'offline';
+	}
+	if (accessStatus !== 'granted') {
+		return 'noEntitlement';
+	}
+	return hasAiConsent(profile) ? null : 'noConsent';
+}
+
+/**
+ * Captures and transcribes one spoken answer. It is cancelled when the screen is left or the app is backgrounded.
+ * `status` is 'idle', 'opening', 'awaitingSpeech', 'speaking' or 'transcribing'.
+ * `lastOutcome` is the outcome of the latest capture, until the next one starts or `cancelCapture` is called.
+ */
+export function useAnswerCapture() {
+	const { clock, microphone, speech } = useServices();
+	const navigation = useNavigation();
+	const { paidApi } = useEntitlement();
+	const selfCheckReason = useSelfCheckReason();
+	const { level, setLevel } = useMicrophoneLevel();
+	const [status, setStatus] = useState('idle');
+	const [lastOutcome, setLastOutcome] = useState(null);
+	const activeCaptureRef = useRef(null);
+	const isBackgroundedRef = useRef(false);
+
+	/** Await the result before playing speech: on iOS, output is inaudible until the microphone has closed. */
+	const cancelCapture = useCallback(() => {
+		const capture = activeCaptureRef.current;
+		activeCaptureRef.current = null;
+		capture?.cancel();
+		setStatus('idle');
+		setLastOutcome(null);
+		return capture?.result;
+	}, []);
+
+	useFocusEffect(useCallback(() => cancelCapture, [cancelCapture]));
+	useAppStateListener((state) => {
+		isBackgroundedRef.current = state === 'background';
+		if (isBackgroundedRef.current) {
+			cancelCapture();
+		}
+	});
+
+	async function transcribeAnswer({ samples, ...answer }) {
+		if (selfCheckReason) {
+			return { ...answer, transcript: null, selfCheckReason };
+		}
+		setStatus('transcribing');
+		try {
+			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(samples) });
+			return text === '' ? { outcome: 'noSpeech' } : { ...answer, transcript: text, selfCheckReason: null };
+		} catch (error) {
+			const reason = REASONS_BY_ERROR_CODE[error.code] ?? 'transcriptionFailed';
+			return { ...answer, transcript: null, selfCheckReason: reason };
+		}
+	}
+
+	/**
+	 * Resolves with `{ outcome: 'noSpeech' | 'cancelled' | 'microphoneFailed' }` or
+	 * `{ outcome: 'answered', transcript, selfCheckReason, latencyMs, speakingMs, pauseCount }`.
+	 * `transcript` is null exactly when `selfCheckReason` is not.
+	 */
+	async function captureAnswer({
+		startTimeoutMs = DEFAULT_START_TIMEOUT_MS,
+		endOfAnswerTimeoutMs = END_OF_ANSWER_TIMEOUT_MS,
+	} = {}) {
+		// A caller that starts capture after a spoken prompt can get here after the user has left.
+		if (isBackgroundedRef.current || !navigation.isFocused()) {
+			return { outcome: 'cancelled' };
+		}
+		cancelCapture();
+		setLevel(0);
+		// There is no echo cancellation, so the detector would treat the phone's own speech as the answer.
+		speech.stopUtterance();
+		const capture = startAnswerCapture({
+			microphone,
+			clock,
+			startTimeoutMs,
+			endOfAnswerTimeoutMs,
+			onStatusChange: setStatus,
+			onLevel: setLevel,
+		});
+		activeCaptureRef.current = capture;
+		const isCancelled = () => activeCaptureRef.current !== capture;
+
+		const result = await capture.result;
+		const answer = result.outcome === 'answered' && !isCancelled() ? await transcribeAnswer(result) : result;
+		if (isCancelled()) {
+			return { outcome: 'cancelled' };
+		}
+		activeCaptureRef.current = null;
+		setStatus('idle');
+		setLastOutcome(answer.outcome);
+		return answer;
+	}
+
+	return {
+		status,
+		level,
+		lastOutcome,
+		selfCheckReason,
+		captureAnswer,
+		cancelCapture,
+		finishCapture: () => activeCaptureRef.current?.finish(),
+	};
+}

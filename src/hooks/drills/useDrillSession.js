@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext.js';
+import { createDrillSession } from '../../domain/drills/drillSession.js';
+import { markItemPlayed, selectSessionItems } from '../../domain/drills/itemPool.js';
+import { useActivityTimer } from '../useActivityTimer.js';
+import { useProfile } from '../useProfile.js';
+import { useRecordStore } from '../useRecords.js';
+
+/**
+ * Runs sessions of the drill `mode`. `prepareItems` maps the items drawn from the pool to the items shown.
+ * A result is `{ isCorrect, latencyMs? }` plus any field that the drill's feedback needs.
+ * `result` is null until the current item is graded, and `record` is null until the session is over.
+ */
+export function useDrillSession(mode, prepareItems = (items) => items) {
+	const { clock, random } = useServices();
+	const { profile } = useProfile();
+	const store = useRecordStore();
+	const timer = useActivityTimer();
+
+	function readPoolOptions() {
+		return { mode, profile, drillPool: store.getRecord('drillPools', mode) };
+	}
+
+	function createState() {
+		return {
+			id: random.createId(),
+			mode,
+			startedAt: new Date(clock.now()).toISOString(),
+			durationMs: 0,
+			items: prepareItems(selectSessionItems({ ...readPoolOptions(), random: random.createNumber })),
+			itemIndex: 0,
+			results: [],
+		};
+	}
+
+	const [state, setState] = useState(createState);
+	const { items, itemIndex, results } = state;
+	const item = items[itemIndex] ?? null;
+
+	function updateState(changedFields) {
+		const nextState = { ...state, ...changedFields, durationMs: state.durationMs + timer.finishLap() };
+		if (nextState.results.length > results.length) {
+			store.saveRecord('drillPools', markItemPlayed({ ...readPoolOptions(), itemId: item.id }));
+		}
+		// Stored with the last result, so that closing the last feedback does not lose the session.
+		if (nextState.results.length === items.length) {
+			store.saveRecord('drillSessions', createDrillSession(nextState));
+		}
+		setState(nextState);
+	}
+
+	function replaceCurrentResult(result) {
+		return [...results.slice(0, itemIndex), result];
+	}
+
+	function restartSession() {
+		// The time on the summary belongs to neither session.
+		timer.finishLap();
+		setState(createState());
+	}
+
+	return {
+		items,
+		item,
+		itemIndex,
+		result: results[itemIndex] ?? null,
+		missedItems: items.filter((_, index) => results[index]?.isCorrect === false),
+		record: item === null ? createDrillSession(state) : null,
+		recordResult: (result) => updateState({ results: replaceCurrentResult(result) }),
+		advanceSession: () => updateState({ itemIndex: itemIndex + 1 }),
+		recordResultAndAdvance: (result) =>
+			updateState({ results: replaceCurrentResult(result), itemIndex: itemIndex + 1 }),
+		restartSession,
+	};
+}

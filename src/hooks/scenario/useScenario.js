@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useEntitlement } from '../../context/EntitlementContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { fetchRehearsalScenario, fetchScenario } from '../../services/scenarios.js';
+import { useAsyncValue } from '../useAsyncValue.js';
+import { useRecordStore } from '../useRecords.js';
+
+/** Loads the scenario of `rehearsalId`, or generates one for `callType`. */
+export function useScenario({ callType, rehearsalId }) {
+	const { clock } = useServices();
+	const { paidApi: api } = useEntitlement();
+	const store = useRecordStore();
+	const [skippedTitles, setSkippedTitles] = useState([]);
+	const {
+		value: scenario,
+		isLoading,
+		error,
+		reload,
+	} = useAsyncValue(() =>
+		rehearsalId
+			? fetchRehearsalScenario({ api, store, clock, rehearsalId })
+			: fetchScenario({ api, store, clock, callType, skippedTitles })
+	);
+
+	function skipScenario() {
+		setSkippedTitles([...skippedTitles, scenario.title]);
+		reload();
+	}
+
+	return { scenario, isLoading, error, retryRequest: reload, skipScenario };
+}

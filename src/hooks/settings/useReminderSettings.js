@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../context/ServicesContext.js';
+import { useForegroundListener } from '../useAppStateListener.js';
+import { useProfile } from '../useProfile.js';
+
+const DEFAULT_REMINDER_TIME = '08:30';
+
+/** Edits `profile.reminderTime`, which useDailyReminder turns into a notification. */
+export function useReminderSettings() {
+	const { reminders } = useServices();
+	const { profile, saveProfile } = useProfile();
+	const [selectedTime, setSelectedTime] = useState(profile.reminderTime ?? DEFAULT_REMINDER_TIME);
+	const [permission, setPermission] = useState(null);
+	const [wasRequestRefused, setWasRequestRefused] = useState(false);
+	const isEnabled = profile.reminderTime !== null;
+	const isPermissionMissing = permission !== null && permission !== 'granted';
+
+	useEffect(() => {
+		reminders.getPermission().then(setPermission);
+	}, [reminders]);
+	useForegroundListener(() => reminders.getPermission().then(setPermission));
+
+	function selectTime(reminderTime) {
+		setSelectedTime(reminderTime);
+		saveProfile({ reminderTime });
+	}
+
+	async function enableReminder() {
+		const requestResult = await reminders.requestPermission();
+		setPermission(requestResult);
+		if (requestResult === 'granted') {
+			saveProfile({ reminderTime: selectedTime });
+		} else {
+			setWasRequestRefused(true);
+		}
+	}
+
+	return {
+		isEnabled,
+		isBlocked: isPermissionMissing && (isEnabled || wasRequestRefused),
+		selectedTime,
+		setEnabled: (isOn) => (isOn ? enableReminder() : saveProfile({ reminderTime: null })),
+		selectTime,
+	};
+}

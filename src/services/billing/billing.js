@@ -1,0 +1,75 @@
+import { Duration } from 'luxon';
+import { createAppStoreAdapter } from './appStoreAdapter.js';
+import { BillingError } from './billingError.js';
+import { createGooglePlayAdapter } from './googlePlayAdapter.js';
+import { createUnavailableAdapter } from './unavailableAdapter.js';
+
+const PLAN_IDS = ['annual', 'monthly'];
+const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePlayAdapter };
+
+/**
+ * `nativeModule` is modules/store-billing, or null in a build that does not link it.
+ * `productIds` maps each plan id to its store product id. Every failure rejects with a BillingError.
+ */
+export function createBilling({ nativeModule, platform, productIds, packageName }) {
+	const store = nativeModule
+		? ADAPTER_FACTORIES[platform]({ nativeModule, productIds: Object.values(productIds), packageName })
+		: createUnavailableAdapter(platform);
+	let isPurchasing = false;
+
+	async function getOffers() {
+		const products = await store.fetchProducts();
+		const offers = PLAN_IDS.flatMap((planId) => {
+			const product = products.find(({ productId }) => productId === productIds[planId]);
+			return product ? [buildOffer(planId, product)] : [];
+		});
+		if (offers.length === 0) {
+			throw new Error(`The store returned none of productIds ${Object.values(productIds).join(', ')}`);
+		}
+		return offers;
+	}
+
+	async function purchase(planId) {
+		if (!PLAN_IDS.includes(planId)) {
+			throw new Error(`Unknown planId: ${planId}`);
+		}
+		if (isPurchasing) {
+			throw new Error('Another purchase is in progress');
+		}
+		isPurchasing = true;
+		try {
+			return await store.purchaseProduct(productIds[planId]);
+		} finally {
+			isPurchasing = false;
+		}
+	}
+
+	return {
+		getOffers: applyErrorCode('store-unavailable', getOffers),
+		purchase: applyErrorCode('purchase-failed', purchase),
+		restore: applyErrorCode('store-unavailable', store.restoreReceipt),
+		currentReceipt: applyErrorCode('store-unavailable', store.findReceipt),
+		/** Call it after the server has verified the receipt. */
+		finishPurchase: applyErrorCode('store-unavailable', store.finishPurchase),
+		/** Reports receipts that arrive outside `purchase`, such as that of a completed pending payment. */
+		subscribeToPurchases: store.subscribeToPurchases,
+		getManagementUrl: store.getManagementUrl,
+	};
+}
+
+/** `trialPeriod` is an ISO 8601 duration, or null when the store account gets no free trial. */
+function buildOffer(planId, { displayPrice, price, currencyCode, trialPeriod }) {
+	const trialDays = trialPeriod ? Duration.fromISO(trialPeriod).as('days') : 0;
+	return { planId, displayPrice, price, currencyCode, trialDays };
+}
+
+/** Wraps `operation` so that an error other than a BillingError becomes one with `code`. */
+function applyErrorCode(code, operation) {
+	return async (...args) => {
+		try {
+			return await operation(...args);
+		} catch (error) {
+			throw error instanceof BillingError ? error : new BillingError(code, error.message, { cause: error });
+		}
+	};
+}
