@@ -1,3 +1,4 @@
+import { CALL_REQUEST_TIMEOUT_MS } from '../domain/call/callRules.js';
 import { applyTimeout } from '../domain/time/timeout.js';
 
 // Each is longer than the function's own timeout.
@@ -5,9 +6,9 @@ const CALLABLE_TIMEOUTS_MS = {
 	createSignInToken: 25_000,
 	verifyEntitlement: 25_000,
 	generateScenario: 45_000,
-	nextTurn: 12_000,
-	transcribe: 12_000,
-	suggestReply: 12_000,
+	nextTurn: CALL_REQUEST_TIMEOUT_MS,
+	transcribe: CALL_REQUEST_TIMEOUT_MS,
+	suggestReply: CALL_REQUEST_TIMEOUT_MS,
 	buildDebrief: 100_000,
 	reportContent: 25_000,
 	deleteAllData: 60_000,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import { usePalette } from '../../context/PaletteContext.js';
-import { MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
 import { RADIUS } from '../../styles/tokens.js';
 
 /** Decorative: the caller shows `level` as text. */

@@ -1,5 +1,6 @@
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { getDifficulty, MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
+import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
+import { getDifficulty } from '../../domain/debrief/difficulty.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import DifficultyMeter from '../metrics/DifficultyMeter.js';
 import IconBadge from '../ui/IconBadge.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { MAX_DIFFICULTY } from '../../domain/debrief/difficulty.js';
+import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
 import DifficultyMeter from '../metrics/DifficultyMeter.js';
 import AppText from '../ui/AppText.js';

@@ -1,3 +1,7 @@
+import { scaleLinearly } from '../math/scaling.js';
+import { calculateSum } from '../math/statistics.js';
+import { SECOND_MS } from '../time/units.js';
+
 /** All audio in the app is mono 16-bit PCM at this rate, in Hz. */
 export const SAMPLE_RATE = 16_000;
 
@@ -8,15 +12,15 @@ const NORMALIZED_PEAK_AMPLITUDE = 0.9 * FULL_SCALE_AMPLITUDE;
 const MAX_GAIN = 30;
 
 export function convertSamplesToMs(sampleCount) {
-	return (sampleCount * 1000) / SAMPLE_RATE;
+	return (sampleCount * SECOND_MS) / SAMPLE_RATE;
 }
 
 export function convertMsToSamples(durationMs) {
-	return Math.round((durationMs * SAMPLE_RATE) / 1000);
+	return Math.round((durationMs * SAMPLE_RATE) / SECOND_MS);
 }
 
 export function concatenateSamples(chunks) {
-	const samples = new Int16Array(chunks.reduce((sampleCount, chunk) => sampleCount + chunk.length, 0));
+	const samples = new Int16Array(calculateSum(chunks.map((chunk) => chunk.length)));
 	let offset = 0;
 	for (const chunk of chunks) {
 		samples.set(chunk, offset);
@@ -37,8 +41,7 @@ export function measureEnergyDbfs(samples) {
 
 /** Returns the loudness of `samples` from 0 to 1, for the waveform. */
 export function measureLevel(samples) {
-	const level = (measureEnergyDbfs(samples) - MIN_LEVEL_DBFS) / (MAX_LEVEL_DBFS - MIN_LEVEL_DBFS);
-	return Math.min(1, Math.max(0, level));
+	return scaleLinearly(measureEnergyDbfs(samples), { zero: MIN_LEVEL_DBFS, full: MAX_LEVEL_DBFS });
 }
 
 function measurePeakAmplitude(samples) {

@@ -1,9 +1,10 @@
 // Thresholds that calls, repairs and drills share.
+import { calculateSum } from '../math/statistics.js';
 
 /** A silence of this length inside a turn or an answer counts as a hesitation. */
 export const HESITATION_PAUSE_MS = 1200;
 
-/** Less speech than this is a cough or a knock, on which a transcriber invents text. */
+/** Less speech than this is a cough or a knock, on which a transcriber hallucinates text. */
 export const MIN_SPEECH_MS = 300;
 
 /** The stream sends no event when it loses the microphone; it only stops delivering buffers. */
@@ -17,5 +18,5 @@ export const SPEECH_PADDING_MS = 200;
 
 /** `intervals` is `[{ startMs, endMs }]`. */
 export function sumDurationsMs(intervals) {
-	return intervals.reduce((sumMs, interval) => sumMs + interval.endMs - interval.startMs, 0);
+	return calculateSum(intervals.map(({ startMs, endMs }) => endMs - startMs));
 }

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../time/units.js';
 import { createFrameAnalyzer } from './detector/frameAnalyzer.js';
 import { createFrameSplitter, FRAME_MS } from './detector/frames.js';
 import { createSpeechSegmenter } from './detector/speechSegmenter.js';
@@ -29,7 +30,7 @@ export function createVoiceDetector({ sampleRate }) {
 
 	/** Closes any open speech at the current sample, when capture stops. The noise floor is kept. */
 	function endSpeech() {
-		return segmenter.endSpeech((sampleCount * 1000) / sampleRate);
+		return segmenter.endSpeech((sampleCount * SECOND_MS) / sampleRate);
 	}
 
 	return { pushSamples, endSpeech };

@@ -1,9 +1,12 @@
-export const MIN_DEBRIEF_DURATION_MS = 2 * 60_000;
-export const WRAP_UP_START_MS = 11 * 60_000;
-export const MAX_CALL_DURATION_MS = 12 * 60_000;
-export const MAX_PAUSE_DURATION_MS = 5 * 60_000;
+import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
+import { MINUTE_MS } from '../time/units.js';
 
-const MAX_DIFFICULTY = 10;
+export const MIN_DEBRIEF_DURATION_MS = 2 * MINUTE_MS;
+export const WRAP_UP_START_MS = 11 * MINUTE_MS;
+export const MAX_CALL_DURATION_MS = 12 * MINUTE_MS;
+export const MAX_PAUSE_DURATION_MS = 5 * MINUTE_MS;
+export const CALL_REQUEST_TIMEOUT_MS = 12_000;
+
 const END_OF_TURN_TIMEOUTS_MS = { A2: 3000, B1: 2500, B2: 2000, C1: 2000 };
 
 // Each scale runs evenly from startValue at startDifficulty to endValue at MAX_DIFFICULTY.

@@ -1,3 +1,5 @@
+import { clampValue } from '../math/scaling.js';
+
 /**
  * The countdown in which the user must start to speak. Latency is the time for which windows have run since
  * the last turn, so it adds up across prompts and excludes the counterpart's speech and held time.
@@ -9,7 +11,7 @@ export function createReplyWindow({ durationMs, clock, store }) {
 
 	function stopCountdown(stoppedAtMs) {
 		if (startedAtMs !== null) {
-			const elapsedMs = Math.min(remainingMs, Math.max(0, stoppedAtMs - startedAtMs));
+			const elapsedMs = clampValue(stoppedAtMs - startedAtMs, { min: 0, max: remainingMs });
 			remainingMs -= elapsedMs;
 			latencyMs += elapsedMs;
 			startedAtMs = null;

@@ -1,11 +1,12 @@
 // A call is two records with the same id: a summary in `calls`, and its scenario, turns and debrief in `callDetails`.
 import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
 import { buildSave } from '../records/changes.js';
+import { compareStrings } from '../text/stringOrder.js';
 import { SECOND_MS } from '../time/units.js';
 import { calculateMetrics } from './metrics.js';
 import { hasEnoughWords } from './score.js';
 
-function isLongEnough(durationSec) {
+function hasMinDebriefDuration(durationSec) {
 	return durationSec * SECOND_MS >= MIN_DEBRIEF_DURATION_MS;
 }
 
@@ -13,16 +14,18 @@ function getEndStatus({ durationSec, hasFailed }) {
 	if (hasFailed) {
 		return 'failed';
 	}
-	return isLongEnough(durationSec) ? 'processing' : 'abandoned';
+	return hasMinDebriefDuration(durationSec) ? 'processing' : 'abandoned';
 }
 
 export function isAwaitingDebrief(call) {
-	return call.status === 'processing' || (call.status === 'failed' && isLongEnough(call.durationSec));
+	return (
+		call.status === 'processing' || (call.status === 'failed' && hasMinDebriefDuration(call.durationSec))
+	);
 }
 
 /** Returns a copy of `calls`, oldest first. */
 export function sortCalls(calls) {
-	return [...calls].sort((first, second) => (first.startedAt < second.startedAt ? -1 : 1));
+	return [...calls].sort((first, second) => compareStrings(first.startedAt, second.startedAt));
 }
 
 /** Returns the calls that count for comparisons, charts and difficulty, oldest first. */

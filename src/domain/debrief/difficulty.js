@@ -1,7 +1,6 @@
+import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '../../../constants/difficulty.js';
 import { getScoredCalls } from './callRecords.js';
 
-const MIN_DIFFICULTY = 1;
-export const MAX_DIFFICULTY = 10;
 export const PROMOTION_MIN_SCORE = 75;
 export const DEMOTION_SCORE_THRESHOLD = 45;
 

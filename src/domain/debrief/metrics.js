@@ -1,4 +1,4 @@
-import { calculateMean, calculateSum } from '../records/statistics.js';
+import { calculateMean, calculateSum } from '../math/statistics.js';
 import { countFillers } from '../text/fillers.js';
 import { countWords } from '../text/wordCount.js';
 import { MINUTE_MS } from '../time/units.js';

@@ -1,3 +1,5 @@
+import { scaleLinearly } from '../math/scaling.js';
+
 export const MAX_SCORE = 100;
 export const MAX_POINTS = { goal: 40, accuracy: 30, fluency: 30 };
 export const TARGET_WPM_RANGE = { min: 110, max: 150 };
@@ -7,11 +9,6 @@ export const MIN_SCORED_WORD_COUNT = 20;
 
 const ZERO_ACCURACY_MISTAKE_COUNT = 10;
 const FLUENCY_POINTS_PER_METRIC = 10;
-
-/** Returns 1 at `full`, 0 at `zero` and a linear value between them, clamped beyond both. */
-function scaleLinearly(value, { full, zero }) {
-	return Math.min(1, Math.max(0, (value - zero) / (full - zero)));
-}
 
 function calculateAccuracyPoints(mistakeCount) {
 	return MAX_POINTS.accuracy * scaleLinearly(mistakeCount, { full: 0, zero: ZERO_ACCURACY_MISTAKE_COUNT });

@@ -1,4 +1,4 @@
-import { calculateSum } from '../records/statistics.js';
+import { calculateSum } from '../math/statistics.js';
 import { containsPhrase } from '../text/phraseSearch.js';
 import { countWords } from '../text/wordCount.js';
 import { getUserTurns, sumSpeakingMs } from './metrics.js';

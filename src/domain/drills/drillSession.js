@@ -1,4 +1,4 @@
-import { calculateMean } from '../records/statistics.js';
+import { calculateMean } from '../math/statistics.js';
 import { SECOND_MS } from '../time/units.js';
 
 function calculateAverageLatencyMs(results) {

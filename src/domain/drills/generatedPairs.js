@@ -1,7 +1,8 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
+import { MONTH_NAMES } from '../text/numberWords.js';
 import { pickRandomValue } from './sampling.js';
 
-const TEEN_TY_PAIRS = [
+const TEEN_AND_TENS_PAIRS = [
 	[13, 30],
 	[14, 40],
 	[15, 50],
@@ -28,30 +29,20 @@ const DAY_CONTRASTS = [
 	},
 ];
 // February is omitted because it has no day 30.
-const MONTHS = [
-	'January',
-	'March',
-	'April',
-	'May',
-	'June',
-	'July',
-	'August',
-	'September',
-	'October',
-	'November',
-	'December',
-];
+const MONTHS = MONTH_NAMES.filter((name) => name !== 'february').map(
+	(name) => name[0].toUpperCase() + name.slice(1)
+);
 
 function generatePricePair({ multiplier = 1, offset = 0 }, random) {
-	const [teen, ty] = pickRandomValue(TEEN_TY_PAIRS, random);
+	const [teen, tens] = pickRandomValue(TEEN_AND_TENS_PAIRS, random);
 	const currency = pickRandomValue(CURRENCIES, random);
-	const amounts = [teen, ty].map((number) => offset + number * multiplier);
+	const amounts = [teen, tens].map((number) => offset + number * multiplier);
 	return {
 		sides: amounts.map((amount) => ({
 			text: `${currency.symbol}${amount.toLocaleString('en-US')}`,
 			spokenText: `${toCardinal(amount, { and: true })} ${currency.name}`,
 		})),
-		tipIt: `In «${toCardinal(teen)}» senti una «i» lunga e la «n»; «${toCardinal(ty)}» finisce corto.`,
+		tipIt: `In «${toCardinal(teen)}» senti una «i» lunga e la «n»; «${toCardinal(tens)}» finisce corto.`,
 	};
 }
 

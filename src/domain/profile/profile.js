@@ -1,3 +1,5 @@
+import { validateMaxLength } from '../text/lengthValidation.js';
+
 const MIN_TEXT_LENGTH = 2;
 const MAX_TEXT_LENGTH = 60;
 
@@ -18,11 +20,11 @@ function collapseWhitespace(text) {
 }
 
 function validateText(text) {
-	const { length } = collapseWhitespace(text);
-	if (length < MIN_TEXT_LENGTH) {
+	const collapsedText = collapseWhitespace(text);
+	if (collapsedText.length < MIN_TEXT_LENGTH) {
 		return `Scrivi almeno ${MIN_TEXT_LENGTH} caratteri.`;
 	}
-	return length > MAX_TEXT_LENGTH ? `Usa al massimo ${MAX_TEXT_LENGTH} caratteri.` : null;
+	return validateMaxLength(collapsedText, MAX_TEXT_LENGTH);
 }
 
 /** Returns the error message of each field that can be invalid, or null where it is valid. */

@@ -1,6 +1,8 @@
 // `records` is the stored `{ calls, repairSessions, drillSessions }`.
-import { calculateSum } from '../records/statistics.js';
-import { addDays, getLocalDate, getStartOfDay } from '../time/localDate.js';
+import { calculateSum } from '../math/statistics.js';
+import { addDays, getLocalDate } from '../time/localDate.js';
+import { MINUTE_MS, SECOND_MS } from '../time/units.js';
+import { filterByStartDate } from './dateFilter.js';
 
 /** Counts consecutive days with a debriefed call, a review or a finished drill. The streak survives until today ends. */
 export function countStreakDays({ calls, repairSessions, drillSessions }, today) {
@@ -15,11 +17,11 @@ export function countStreakDays({ calls, repairSessions, drillSessions }, today)
 }
 
 export function countPracticeMinutes({ calls, repairSessions, drillSessions }, localDate) {
-	const dayStart = getStartOfDay(localDate).toISOString();
-	const dayEnd = getStartOfDay(addDays(localDate, 1)).toISOString();
-	const durationsSec = [...calls, ...repairSessions, ...drillSessions]
-		.filter((activity) => activity.startedAt >= dayStart && activity.startedAt < dayEnd)
-		.map((activity) => activity.durationSec);
+	const activities = filterByStartDate([...calls, ...repairSessions, ...drillSessions], {
+		firstDate: localDate,
+		lastDate: localDate,
+	});
+	const durationSec = calculateSum(activities.map((activity) => activity.durationSec));
 
-	return Math.floor(calculateSum(durationsSec) / 60);
+	return Math.floor((durationSec * SECOND_MS) / MINUTE_MS);
 }

@@ -1,8 +1,9 @@
 // A period is `{ today, dayCount }`: the `dayCount` local days that end with `today`.
 import { getScoredCalls } from '../debrief/callRecords.js';
-import { calculateMean } from '../records/statistics.js';
-import { addDays, countDaysBetween, getStartOfDay } from '../time/localDate.js';
+import { calculateMean } from '../math/statistics.js';
+import { addDays, countDaysBetween } from '../time/localDate.js';
 import { groupCallsByDate } from './callGroups.js';
+import { filterByStartDate } from './dateFilter.js';
 
 export function getPeriodStartDate({ today, dayCount }) {
 	return addDays(today, 1 - dayCount);
@@ -18,9 +19,7 @@ function calculateMetricMean(calls, metricName) {
  */
 export function buildDailySeries(calls, period) {
 	const startDate = getPeriodStartDate(period);
-	const periodStart = getStartOfDay(startDate).toISOString();
-	const periodEnd = getStartOfDay(addDays(period.today, 1)).toISOString();
-	const periodCalls = calls.filter((call) => call.startedAt >= periodStart && call.startedAt < periodEnd);
+	const periodCalls = filterByStartDate(calls, { firstDate: startDate, lastDate: period.today });
 
 	return groupCallsByDate(getScoredCalls(periodCalls)).map((group) => ({
 		date: group.date,

@@ -1,19 +1,12 @@
+import { compareStrings } from '../text/stringOrder.js';
 import { addDays } from '../time/localDate.js';
 
 const DAILY_REVIEW_LIMIT = 20;
 const MAX_PRACTICE_CARDS = 3;
 const LEARNED_INTERVAL_DAYS = 21;
 
-// localeCompare would call the platform's collator for every pair on Hermes.
-function compareLocalDates(date, otherDate) {
-	if (date === otherDate) {
-		return 0;
-	}
-	return date < otherDate ? -1 : 1;
-}
-
 function compareDueDates(card, otherCard) {
-	return compareLocalDates(card.dueAt, otherCard.dueAt);
+	return compareStrings(card.dueAt, otherCard.dueAt);
 }
 
 function isDue(card, today) {
@@ -63,7 +56,7 @@ export function selectPracticeCards(cards) {
 		.filter((card) => !card.suspended && card.intervalDays < LEARNED_INTERVAL_DAYS)
 		.sort(
 			(card, otherCard) =>
-				compareLocalDates(otherCard.lastReviewedOn ?? '', card.lastReviewedOn ?? '') ||
+				compareStrings(otherCard.lastReviewedOn ?? '', card.lastReviewedOn ?? '') ||
 				card.ease - otherCard.ease
 		)
 		.slice(0, MAX_PRACTICE_CARDS);

@@ -1,13 +1,14 @@
-import { createSearchIndex } from '../text/phraseSearch.js';
+import { createSearchIndex } from '../text/searchIndex.js';
+import { compareStrings } from '../text/stringOrder.js';
 import { countDueCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
 // An item is `{ card, mistake }`: a card's schedule with the text that it reviews.
 
 function compareNewestFirst({ mistake }, { mistake: otherMistake }) {
-	if (mistake.createdAt === otherMistake.createdAt) {
-		return mistake.native < otherMistake.native ? -1 : 1;
-	}
-	return mistake.createdAt > otherMistake.createdAt ? -1 : 1;
+	return (
+		compareStrings(otherMistake.createdAt, mistake.createdAt) ||
+		compareStrings(mistake.native, otherMistake.native)
+	);
 }
 
 /** Pairs each card with its newest stored mistake. A card whose mistakes are all missing is omitted. */

@@ -1,3 +1,4 @@
+import { removeFloatingPointError } from '../math/rounding.js';
 import { addDays, getLocalDate } from '../time/localDate.js';
 
 const INITIAL_EASE = 2.5;
@@ -10,13 +11,8 @@ const MAX_INTERVAL_DAYS = 365;
 // The intervals after a good grade, indexed by `repetitions`.
 const LEARNING_INTERVALS_DAYS = [1, 3];
 
-// Removes floating-point error, which Math.ceil would turn into an extra day.
-function roundToThousandths(value) {
-	return Math.round(value * 1000) / 1000;
-}
-
 function multiplyInterval(card, multiplier) {
-	return Math.ceil(roundToThousandths(Math.max(MIN_INTERVAL_DAYS, card.intervalDays) * multiplier));
+	return Math.ceil(removeFloatingPointError(Math.max(MIN_INTERVAL_DAYS, card.intervalDays) * multiplier));
 }
 
 function applyGrade(card, grade) {
@@ -25,7 +21,7 @@ function applyGrade(card, grade) {
 	switch (grade) {
 		case 'again':
 			return {
-				ease: Math.max(MIN_EASE, roundToThousandths(ease - AGAIN_EASE_PENALTY)),
+				ease: Math.max(MIN_EASE, removeFloatingPointError(ease - AGAIN_EASE_PENALTY)),
 				repetitions: 0,
 				intervalDays: MIN_INTERVAL_DAYS,
 			};

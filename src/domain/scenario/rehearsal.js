@@ -1,8 +1,10 @@
+import { validateMaxLength } from '../text/lengthValidation.js';
+import { compareStrings } from '../text/stringOrder.js';
+
 const MAX_TEXT_LENGTHS = { situation: 500, goal: 200, fearedObjection: 200 };
 
-function validateLength(form, fieldName) {
-	const maxLength = MAX_TEXT_LENGTHS[fieldName];
-	return form[fieldName].length > maxLength ? `Usa al massimo ${maxLength} caratteri.` : null;
+function validateLength(fields, fieldName) {
+	return validateMaxLength(fields[fieldName], MAX_TEXT_LENGTHS[fieldName]);
 }
 
 /** Returns the rehearsal fields that the form sets. */
@@ -30,5 +32,5 @@ export function validateRehearsalFields(fields) {
 export function getUpcomingRehearsals(rehearsals, today) {
 	return rehearsals
 		.filter((rehearsal) => rehearsal.date >= today)
-		.sort((first, second) => first.date.localeCompare(second.date));
+		.sort((first, second) => compareStrings(first.date, second.date));
 }

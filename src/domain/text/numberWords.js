@@ -1,4 +1,5 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
+import { calculateSum } from '../math/statistics.js';
 
 const DIGIT_VALUES = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const TEEN_VALUES = [10, 11, 12, 13, 14, 15, 16, 17, 18, 19];
@@ -38,7 +39,7 @@ export const MONTH = `(?:${MONTH_NAMES.join('|')})`;
 
 /** Returns the value of `words`, a cardinal from "zero" to "ninety nine". */
 export function parseSmallNumber(words) {
-	return words.split(' ').reduce((sum, word) => sum + VALUE_BY_WORD.get(word), 0);
+	return calculateSum(words.split(' ').map((word) => VALUE_BY_WORD.get(word)));
 }
 
 export function spellCardinal(value) {

@@ -1,4 +1,3 @@
-import { foldCharacters } from './characterFolding.js';
 import { getCanonicalTokens, getLiteralTokens } from './normalizer.js';
 import { joinTokens } from './tokenizer.js';
 
@@ -36,16 +35,4 @@ export function containsPhrase(text, phrase) {
  */
 export function findPhraseRange(text, phrase) {
 	return findTokenRange(getLiteralTokens(text), getLiteralTokens(phrase));
-}
-
-/** Folds the text of each of `items` once. `findItems` returns those that contain every term of `query`. */
-export function createSearchIndex(items, getText) {
-	const foldedTexts = items.map((item) => foldCharacters(getText(item)));
-
-	return {
-		findItems(query) {
-			const terms = foldCharacters(query).split(/\s+/);
-			return items.filter((_, index) => terms.every((term) => foldedTexts[index].includes(term)));
-		},
-	};
 }

@@ -1,4 +1,4 @@
-import { containsPhrase, createSearchIndex, findPhraseRange } from '../../../src/domain/text/phraseSearch.js';
+import { containsPhrase, findPhraseRange } from '../../../src/domain/text/phraseSearch.js';
 
 describe('containsPhrase', () => {
 	it.each([
@@ -38,30 +38,5 @@ describe('findPhraseRange', () => {
 
 	it.each(['we refuse', ''])('returns null for the absent phrase %j', (phrase) => {
 		expect(findPhraseRange('We agree', phrase)).toBeNull();
-	});
-});
-
-describe('createSearchIndex', () => {
-	function searchTexts(texts, query) {
-		return createSearchIndex(texts, (text) => text).findItems(query);
-	}
-
-	it.each([
-		['DEPEND', 'It depends on the volume'],
-		['perche', 'Perché no?'],
-		['perché', 'perche no'],
-		['we’ll', "We'll sign"],
-		['  volume  depends ', 'It depends on the volume'],
-		['', 'It depends'],
-	])('matches the query %j to %j', (query, text) => {
-		expect(searchTexts([text], query)).toEqual([text]);
-	});
-
-	it('requires every term', () => {
-		expect(searchTexts(['It depends on the volume'], 'depends price')).toEqual([]);
-	});
-
-	it('treats pattern characters as text', () => {
-		expect(searchTexts(['It depends'], '.*')).toEqual([]);
 	});
 });

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../../time/units.js';
 import { measureEnergyDbfs } from '../pcm.js';
 import { ANALYSIS_SAMPLE_RATE, FRAME_MS, FRAME_SAMPLE_COUNT } from './frames.js';
 import { createNoiseFloorTracker } from './noiseFloor.js';
@@ -35,7 +36,7 @@ export function createFrameAnalyzer() {
 		const periodicity = isLoud ? measurePeriodicity(lastTwoFrames, ANALYSIS_SAMPLE_RATE) : 0;
 		const isVoiced = periodicity > MIN_VOICED_PERIODICITY;
 
-		speechLevelDbfs -= (SPEECH_LEVEL_DECAY_DB_PER_SECOND * FRAME_MS) / 1000;
+		speechLevelDbfs -= (SPEECH_LEVEL_DECAY_DB_PER_SECOND * FRAME_MS) / SECOND_MS;
 		if (isVoiced) {
 			speechLevelDbfs = Math.max(speechLevelDbfs, energyDbfs);
 		}

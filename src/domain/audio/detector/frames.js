@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../../time/units.js';
 import { concatenateSamples } from '../pcm.js';
 import { createResampler } from '../resampler.js';
 import { createHighPassFilter } from './highPassFilter.js';
@@ -8,7 +9,7 @@ export const FRAME_MS = 20;
 export const ANALYSIS_SAMPLE_RATE = 4000;
 const FILTER_OPTIONS = { sampleRate: ANALYSIS_SAMPLE_RATE, cutoffHz: 200 };
 
-export const FRAME_SAMPLE_COUNT = (ANALYSIS_SAMPLE_RATE * FRAME_MS) / 1000;
+export const FRAME_SAMPLE_COUNT = (ANALYSIS_SAMPLE_RATE * FRAME_MS) / SECOND_MS;
 
 /** Turns buffers of any length into frames of FRAME_MS that hold only the frequencies of a voice. */
 export function createFrameSplitter(sampleRate) {
