@@ -1,3 +1,4 @@
+import { removeFloatingPointError } from '../math/rounding.js';
 import { scaleLinearly } from '../math/scaling.js';
 
 export const MAX_SCORE = 100;
@@ -9,6 +10,10 @@ export const MIN_SCORED_WORD_COUNT = 20;
 
 const ZERO_ACCURACY_MISTAKE_COUNT = 10;
 const FLUENCY_POINTS_PER_METRIC = 10;
+
+function roundPoints(points) {
+	return Math.round(removeFloatingPointError(points));
+}
 
 function calculateAccuracyPoints(mistakeCount) {
 	return MAX_POINTS.accuracy * scaleLinearly(mistakeCount, { full: 0, zero: ZERO_ACCURACY_MISTAKE_COUNT });
@@ -30,9 +35,9 @@ export function hasEnoughWords({ wordCount }) {
 }
 
 export function calculateScore({ goalProgress, mistakeCount, ...metrics }) {
-	const goal = Math.round(MAX_POINTS.goal * goalProgress);
-	const accuracy = hasEnoughWords(metrics) ? Math.round(calculateAccuracyPoints(mistakeCount)) : 0;
-	const fluency = hasEnoughWords(metrics) ? Math.round(calculateFluencyPoints(metrics)) : 0;
+	const goal = roundPoints(MAX_POINTS.goal * goalProgress);
+	const accuracy = hasEnoughWords(metrics) ? roundPoints(calculateAccuracyPoints(mistakeCount)) : 0;
+	const fluency = hasEnoughWords(metrics) ? roundPoints(calculateFluencyPoints(metrics)) : 0;
 
 	return { total: goal + accuracy + fluency, goal, accuracy, fluency };
 }

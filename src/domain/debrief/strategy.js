@@ -3,7 +3,8 @@ import { containsPhrase } from '../text/phraseSearch.js';
 import { countWords } from '../text/wordCount.js';
 import { getUserTurns, sumSpeakingMs } from './metrics.js';
 
-const QUESTION_PATTERN = /[^.!?]+\?/g;
+// A question can end in an abbreviation or an ellipsis: "At 3 p.m.?"
+const QUESTION_PATTERN = /[^.!?]+\.*\?/g;
 
 // A filler with a question mark ("Eh?") has no words, and is not a question.
 function countQuestions(text) {

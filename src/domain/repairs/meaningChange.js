@@ -26,7 +26,11 @@ function isRepetition({ extraTokens, missingTokens, expectedIndex }, nativeToken
 // In "No, we can't go lower", "no" answers the context line and negates nothing in the phrase.
 function isLeadingNo({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
 	const isPrefix = expectedIndex === 0 && missingTokens.length === 0 && nativeTokens.length > 0;
-	return isPrefix && joinTokens(extraTokens) === 'no' && SUBJECT_PATTERN.test(nativeTokens[0].word);
+	return (
+		isPrefix &&
+		extraTokens.every((token) => token.word === 'no') &&
+		SUBJECT_PATTERN.test(nativeTokens[0].word)
+	);
 }
 
 function changesNumber({ extraTokens, missingTokens }) {

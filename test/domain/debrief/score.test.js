@@ -34,6 +34,10 @@ describe('calculateScore', () => {
 		expect(scoreCall({ mistakeCount }).accuracy).toBe(accuracy);
 	});
 
+	it('rounds exactly 24.5 fluency points up', () => {
+		expect(scoreCall({ wpm: 107, hesitationsPerMin: 6, avgLatencyMs: 1950 }).fluency).toBe(25);
+	});
+
 	// Points are rounded, so each scale is pinned on both sides of its first and its last rounding step.
 	it.each([
 		{ wpm: 30, fluency: 20 },

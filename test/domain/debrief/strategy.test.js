@@ -23,6 +23,8 @@ describe('calculateConversationStats', () => {
 	it.each([
 		['I see. Who decides? And when?', 2],
 		['Is 1.5 million enough??', 1],
+		['Shall we talk at 3 p.m.?', 1],
+		['And what about...?', 1],
 		['Eh? I agree.', 0],
 	])('counts the questions in "%s"', (text, expectedCount) => {
 		expect(calculateConversationStats([buildTurn({ text })]).questionCount).toBe(expectedCount);

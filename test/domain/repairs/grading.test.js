@@ -166,6 +166,14 @@ describe('gradeAttempt', () => {
 			).toBe('good');
 		});
 
+		it('does not treat a repeated leading "no" as a negation', () => {
+			expect(
+				getGrade("No, no, we can't go any lower than that price", {
+					native: "We can't go any lower than that price.",
+				})
+			).toBe('good');
+		});
+
 		it('does not treat a false start as a second negation', () => {
 			expect(
 				getGrade("We can't, we can't go any lower than that", { native: "We can't go any lower than that." })

@@ -18,6 +18,7 @@ describe('countFillers', () => {
 		'Mm-hmm, I see.',
 		'The tolerance is 5 mm.',
 		'We err on the side of caution.',
+		'Mr Böhm works at Umícar.',
 		'',
 	])('finds no hesitation sound in %j', (text) => {
 		expect(countFillers(text)).toBe(0);
@@ -38,6 +39,7 @@ describe('countFillers', () => {
 		'Don’t you know the price?',
 		'As you know, costs are up.',
 		'I will let  you know.',
+		'Call me once you know the volume.',
 		'You know what we need.',
 		'You know our product.',
 	])('treats "you know" as literal in %j', (text) => {

@@ -119,6 +119,10 @@ const EQUIVALENT_PAIRS = {
 		['B2B', 'B to B'],
 		['24/7', 'twenty-four seven'],
 		['3x', 'three x'],
+		['3x faster', 'three times faster'],
+		['We are #1', 'We are number one'],
+		['We are No. 1', 'We are number one'],
+		['No. 15% is too much', 'No, 15% is too much'],
 		['OK', 'okay'],
 	],
 	spelling: [

@@ -57,6 +57,8 @@ function expandMonth([abbreviation]) {
 }
 
 const ABBREVIATION_RULES = [
+	// At the start of a sentence, "No." is an answer: "No. 15% is too much."
+	[/(?:#|(?<=[a-z] )no\. ?)(?=\d)/g, ' number '],
 	[/\b([bd])2([bc])\b/g, ([, seller, buyer]) => `${seller} to ${buyer}`],
 	[/(?<=\d) ?(k|m|mln|b|bn)\b/g, ([, abbreviation]) => ` ${SCALE_NAMES[abbreviation]}`],
 	[/(?<=\d)[ap]m\b/g, ([period]) => ` ${period}`],

@@ -38,6 +38,7 @@ const SYNONYM_RULES = [
 	[/\bpence\b/g, 'cent'],
 	[buildWordPattern`(${CURRENCY}|cent)s`, ([, unit]) => unit],
 	[buildWordPattern`(?<=\b${CARDINAL} )(?:k|grand)`, 'thousand'],
+	[buildWordPattern`(?<=\b${CARDINAL} )x`, 'times'],
 	[buildWordPattern`nought|oh(?= point)|(?<=\b(?:${CARDINAL}|point) )oh?(?= ${DIGIT})`, 'zero'],
 	[buildWordPattern`half a (${SCALE}|percent)`, ([, unit]) => `zero point five ${unit}`],
 	[buildWordPattern`a(?= hundred\b| ${SCALE})`, 'one'],
