@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { buildRepairItems } from '../repairs/repairItems.js';
 import { getLocalDate } from '../time/localDate.js';
 
 const AI_NOTICE = 'Contiene testo generato da un’AI';
@@ -47,10 +48,9 @@ function buildPhraseRow({ intentIt, native, said, explanationIt, category }) {
 	return [intentIt, native, MISTAKE_CATEGORIES[category].label, said, explanationIt, AI_NOTICE];
 }
 
-/** One row for each card whose mistake is readable. */
+/** One row for each card that has a readable mistake. */
 export function buildPhrasesFile({ cards, mistakes, now }) {
-	const cardMistakeIds = new Set(cards.map((card) => card.mistakeId));
-	const rows = mistakes.filter((mistake) => cardMistakeIds.has(mistake.id)).map(buildPhraseRow);
+	const rows = buildRepairItems(cards, mistakes).map(({ mistake }) => buildPhraseRow(mistake));
 	// Anki ignores a line that starts with '#', so the header does not become a note.
 	const header = `#${CSV_COLUMNS.join(CSV_OPTIONS.delimiter)}`;
 

@@ -12,7 +12,8 @@ function compareNewestFirst({ mistake }, { mistake: otherMistake }) {
 }
 
 /** Pairs each card with its newest stored mistake. A card whose mistakes are all missing is omitted. */
-function buildItems(cards, mistakesById) {
+export function buildRepairItems(cards, mistakes) {
+	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
 	return cards
 		.map((card) => ({
 			card,
@@ -22,13 +23,12 @@ function buildItems(cards, mistakesById) {
 }
 
 export function buildRepairQueue({ cards, mistakes, today }) {
-	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
-	const items = buildItems(cards, mistakesById);
+	const items = buildRepairItems(cards, mistakes);
 	const reviewableCards = items.map((item) => item.card);
 
 	return {
 		items,
-		dueItems: buildItems(getDueCards(reviewableCards, today), mistakesById),
+		dueItems: getDueCards(reviewableCards, today).map((card) => items[reviewableCards.indexOf(card)]),
 		carriedOverCount: countDueCards(reviewableCards, today).carriedOverCount,
 		nextReviewDate: getNextReviewDate(reviewableCards, today),
 	};

@@ -48,9 +48,21 @@ describe('buildPhrasesFile', () => {
 		}
 	);
 
+	it('uses an older mistake of a card whose newest is missing', () => {
+		const mistake = buildMistake();
+		const card = buildRepairCard({ mistakeId: 'missing', mistakeIds: [mistake.id, 'missing'] });
+
+		const { content } = buildPhrasesFile({ cards: [card], mistakes: [mistake], now: NOW });
+
+		expect(parseRows(content)).toHaveLength(1);
+	});
+
 	it('omits a mistake without a card and a card without its mistake', () => {
 		const { content } = buildPhrasesFile({
-			cards: [buildRepairCard(), buildRepairCard({ id: 'card-2', mistakeId: 'missing' })],
+			cards: [
+				buildRepairCard(),
+				buildRepairCard({ id: 'card-2', mistakeId: 'missing', mistakeIds: ['missing'] }),
+			],
 			mistakes: [buildMistake(), buildMistake({ id: 'not-saved' })],
 			now: NOW,
 		});
