@@ -1,9 +1,10 @@
 import { getEntitlementPath } from './documentPaths.js';
 import { ServiceError } from './errors.js';
+import { HOUR_MS, MINUTE_MS } from './timeUnits.js';
 
-const MAX_VERIFICATION_AGE_MS = 24 * 60 * 60_000;
+const MAX_VERIFICATION_AGE_MS = 24 * HOUR_MS;
 // Lets a call that started just before the entitlement ended finish and get its debrief.
-const GRACE_PERIOD_MS = 30 * 60_000;
+const GRACE_PERIOD_MS = 30 * MINUTE_MS;
 
 function isEntitlementValid(entitlement, nowMs) {
 	if (!entitlement?.expiresAt) {

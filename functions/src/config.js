@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ServiceError } from './errors.js';
-import { parseJson } from './providers/providerRequest.js';
+import { parseJson } from './parseJson.js';
 
 const textSchema = z.string();
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));

@@ -1,8 +1,9 @@
 import { getUserDocumentPath } from './documentPaths.js';
 import { ServiceError } from './errors.js';
 import { computeSha256 } from './sha256.js';
+import { HOUR_MS } from './timeUnits.js';
 
-const USAGE_RETENTION_MS = 48 * 60 * 60_000;
+const USAGE_RETENTION_MS = 48 * HOUR_MS;
 // Quotas reset at midnight in the users' time zone. The sv-SE locale formats a date as YYYY-MM-DD.
 const QUOTA_DATE_FORMAT = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Rome' });
 

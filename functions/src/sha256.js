@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export function computeSha256(text) {
-	return createHash('sha256').update(text).digest('hex');
+export function computeSha256(data) {
+	return createHash('sha256').update(data).digest('hex');
 }

@@ -21,6 +21,7 @@ describe('transcribe', () => {
 		'Um, it depends of the, uh, volume.',
 		'Thank you.',
 		'Thanks for watching the demo yesterday.',
+		'Transcription by our engine is twice as fast as yours.',
 		'Our warehouse has forty pallets.',
 		'Ehm.',
 	])('keeps "%s"', async (text) => {
@@ -32,6 +33,7 @@ describe('transcribe', () => {
 		['a sound tag', '[BLANK_AUDIO]'],
 		['a video sign-off', 'Thanks for watching!'],
 		['a subtitle credit', 'Sottotitoli creati dalla comunità Amara.org'],
+		['an English subtitle credit', 'Subtitles by the Amara.org community'],
 		['the prompt', TRANSCRIPTION_PROMPT],
 		['five words of the prompt', 'Our Lisbon warehouse, uh, it'],
 		['a repetition loop', 'and the '.repeat(200)],

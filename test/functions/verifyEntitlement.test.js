@@ -1,4 +1,6 @@
+import { CALLABLES } from '../../functions/src/callables.js';
 import { ServiceError } from '../../functions/src/errors.js';
+import { STORE_REQUEST_TIMEOUT_MS } from '../../functions/src/receiptVerifiers/storeRequest.js';
 import { buildSandboxReceipt, buildTurnRequest } from './support/requestBuilders.js';
 import { createTestBackend, START_TIME } from './support/testBackend.js';
 
@@ -52,6 +54,12 @@ describe('verifyEntitlement', () => {
 		});
 	});
 
+	it('has a longer timeout than four sequential store requests', () => {
+		const { timeoutSeconds } = CALLABLES.verifyEntitlement.runtimeOptions;
+
+		expect(timeoutSeconds * 1000).toBeGreaterThan(4 * STORE_REQUEST_TIMEOUT_MS);
+	});
+
 	describe('with a purchase that needs acknowledgement', () => {
 		beforeEach(() => backend.setSubscriptionFields({ needsAcknowledgement: true }));
 
@@ -88,6 +96,14 @@ describe('verifyEntitlement', () => {
 
 		it('ends access after a refund', async () => {
 			backend.setSubscriptionFields({ active: false, expiresAt: PAST_TIME });
+
+			await verifyEntitlement({ receipt });
+
+			await expect(requestTurn()).rejects.toMatchObject({ code: 'permission-denied' });
+		});
+
+		it('ends access when the store revokes it before expiresAt', async () => {
+			backend.setSubscriptionFields({ active: false });
 
 			await verifyEntitlement({ receipt });
 

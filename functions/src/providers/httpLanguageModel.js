@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ServiceError } from '../errors.js';
-import { parseJson, postToProvider } from './providerRequest.js';
+import { parseJson } from '../parseJson.js';
+import { postToProvider } from './providerRequest.js';
 
 const INCOMPLETE_FINISH_REASONS = ['length', 'content_filter'];
 

@@ -1,13 +1,5 @@
 import { ServiceError } from '../errors.js';
-
-/** The SyntaxError is not passed on, because its message quotes `text` and would be logged. */
-export function parseJson(text, description) {
-	try {
-		return JSON.parse(text);
-	} catch {
-		throw new ServiceError('internal', `${description} is not valid JSON`);
-	}
-}
+import { parseJson } from '../parseJson.js';
 
 async function fetchText(url, options) {
 	const response = await fetch(url, options);

@@ -1,6 +1,6 @@
 import { AsnConvert } from '@peculiar/asn1-schema';
 import { Certificate } from '@peculiar/asn1-x509';
-import { createHash } from 'node:crypto';
+import { computeSha256 } from '../sha256.js';
 
 const CHAIN_LENGTH = 3;
 const MAX_CLOCK_SKEW_MS = 60_000;
@@ -44,7 +44,7 @@ export function findChainError(certificates, { rootKeyFingerprint, signedTimeMs 
 // Pinning the key rather than the certificate accepts a root that is reissued with the same key.
 function getKeyFingerprint(certificate) {
 	const publicKeyDer = certificate.publicKey.export({ type: 'spki', format: 'der' });
-	return createHash('sha256').update(publicKeyDer).digest('hex');
+	return computeSha256(publicKeyDer);
 }
 
 function isIssuedBy(certificate, issuer) {

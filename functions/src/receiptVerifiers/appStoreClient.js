@@ -1,6 +1,7 @@
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 import { ServiceError } from '../errors.js';
+import { SECOND_MS } from '../timeUnits.js';
 import { verifySignedData } from './appStoreSignedData.js';
 import { parseStoreResponse, sendStoreRequest } from './storeRequest.js';
 
@@ -33,7 +34,7 @@ export function createAppStoreClient({
 	baseUrls = DEFAULT_BASE_URLS,
 }) {
 	async function signAccessToken() {
-		const issuedAtSeconds = Math.floor(now() / 1000);
+		const issuedAtSeconds = Math.floor(now() / SECOND_MS);
 		return new SignJWT({ bid: bundleId })
 			.setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
 			.setIssuer(issuerId)

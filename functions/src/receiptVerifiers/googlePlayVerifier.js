@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { computeSha256 } from '../sha256.js';
 import { createGooglePlayClient } from './googlePlayClient.js';
 import { findPlanId } from './plans.js';
 
@@ -44,14 +44,14 @@ export function createGooglePlayVerifier({
 		const expiresAtMs = Date.parse(lineItem.expiryTime);
 		const active = GRANTED_STATES.includes(purchase.subscriptionState) && expiresAtMs > now();
 		return {
-			subscriptionId: deriveSubscriptionId(purchaseToken),
+			subscriptionId: computeSha256(purchaseToken),
 			reference: { purchaseToken, productId: lineItem.productId },
 			active,
 			expiresAt: new Date(expiresAtMs).toISOString(),
 			plan: lineItem.offerPhase?.freeTrial ? 'trial' : findPlanId(productIds, lineItem.productId),
 			isSandbox: Boolean(purchase.testPurchase),
 			needsAcknowledgement: active && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
-			replacedSubscriptionId: linkedPurchaseToken ? deriveSubscriptionId(linkedPurchaseToken) : null,
+			replacedSubscriptionId: linkedPurchaseToken ? computeSha256(linkedPurchaseToken) : null,
 		};
 	}
 
@@ -60,8 +60,4 @@ export function createGooglePlayVerifier({
 		refreshSubscription: (reference) => verifyReceipt(reference.purchaseToken),
 		acknowledgeSubscription: client.acknowledgePurchase,
 	};
-}
-
-function deriveSubscriptionId(purchaseToken) {
-	return createHash('sha256').update(purchaseToken).digest('hex');
 }

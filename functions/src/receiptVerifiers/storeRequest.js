@@ -1,6 +1,8 @@
 import { ServiceError } from '../errors.js';
 
-const DEFAULT_TIMEOUT_MS = 8000;
+// `verifyEntitlement` sends up to four requests in sequence, all within its own timeout: for the receipt, for
+// the receipt's linked token, for the bound subscription and for the acknowledgement.
+export const STORE_REQUEST_TIMEOUT_MS = 5000;
 
 /**
  * Sends one JSON request to a store API and returns `{ status, body }`, with a null `body` when it is empty.
@@ -8,7 +10,7 @@ const DEFAULT_TIMEOUT_MS = 8000;
  */
 export async function sendStoreRequest(
 	url,
-	{ apiName, accessToken, method = 'GET', body, timeoutMs = DEFAULT_TIMEOUT_MS }
+	{ apiName, accessToken, method = 'GET', body, timeoutMs = STORE_REQUEST_TIMEOUT_MS }
 ) {
 	try {
 		const response = await fetch(url, {

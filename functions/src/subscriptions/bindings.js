@@ -18,7 +18,16 @@ export function buildEmptyEntitlement(verifiedAt) {
 }
 
 function buildEntitlement({ active, plan, expiresAt, path, isSandbox }, verifiedAt) {
-	return { active, plan: active ? plan : 'none', expiresAt, verifiedAt, subscriptionPath: path, isSandbox };
+	// Paid callables read only `expiresAt`, and a store can revoke a subscription without moving that date.
+	const isRevokedEarly = !active && Date.parse(expiresAt) > Date.parse(verifiedAt);
+	return {
+		active,
+		plan: active ? plan : 'none',
+		expiresAt: isRevokedEarly ? null : expiresAt,
+		verifiedAt,
+		subscriptionPath: path,
+		isSandbox,
+	};
 }
 
 async function findOtherOwners(transaction, { path, replacedPath }, uid) {

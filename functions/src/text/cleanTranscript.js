@@ -1,7 +1,7 @@
 import { includesSequence, splitWords } from './words.js';
 
 const ECHO_WORD_COUNT = 5;
-// More than anyone says in the longest accepted audio: the model is repeating itself.
+// Exceeds the speech that fits in the longest accepted audio, so a longer transcript is a repetition loop.
 const MAX_TRANSCRIPT_LENGTH = 1200;
 
 const SOUND_TAG_PATTERN = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|[♪♫]/g;
@@ -10,8 +10,8 @@ const SIGN_OFF_PATTERNS = [
 	/^(thanks|thank you)( so much| very much)? for watching( (and )?(see you next time|please subscribe|bye))?$/,
 	/^(please |dont forget to )?(like and )?subscribe( to (my|our|the) channel)?$/,
 	/^(ill )?see you in the next video$/,
-	/^(subtitles|subtitled|captions|transcribed|transcription) by /,
-	/^sottotitoli /,
+	/^(subtitles|subtitled|captions|transcribed|transcription) by( \S+){1,5}$/,
+	/^sottotitoli .+$/,
 ];
 
 function isSignOff(words) {
@@ -24,10 +24,10 @@ function isPromptEcho(words, promptWords) {
 		.some((sequence) => sequence.length === ECHO_WORD_COUNT && includesSequence(words, sequence));
 }
 
-/** Returns `rawText` without sound tags, or '' when the transcriber invented it or echoed `prompt`. */
+/** Returns `rawText` without sound tags, or '' when the transcriber hallucinated it or echoed `prompt`. */
 export function cleanTranscript(rawText, prompt) {
 	const text = rawText.replace(SOUND_TAG_PATTERN, ' ').replace(/\s+/g, ' ').trim();
 	const words = splitWords(text);
-	const isInvented = words.length === 0 || text.length > MAX_TRANSCRIPT_LENGTH || isSignOff(words);
-	return isInvented || isPromptEcho(words, splitWords(prompt)) ? '' : text;
+	const isHallucinated = words.length === 0 || text.length > MAX_TRANSCRIPT_LENGTH || isSignOff(words);
+	return isHallucinated || isPromptEcho(words, splitWords(prompt)) ? '' : text;
 }
