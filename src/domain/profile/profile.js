@@ -21,7 +21,8 @@ function collapseWhitespace(text) {
 
 function validateText(text) {
 	const collapsedText = collapseWhitespace(text);
-	if (collapsedText.length < MIN_TEXT_LENGTH) {
+	// The server counts code points, and would reject a single emoji in every scenario request.
+	if ([...collapsedText].length < MIN_TEXT_LENGTH) {
 		return `Scrivi almeno ${MIN_TEXT_LENGTH} caratteri.`;
 	}
 	return validateMaxLength(collapsedText, MAX_TEXT_LENGTH);

@@ -29,6 +29,12 @@ describe.each(['industry', 'role'])('validateProfileForm: %s', (fieldName) => {
 });
 
 describe('parseProfileForm', () => {
+	it('counts an emoji as one character', () => {
+		const errors = validateProfileForm({ industry: '🍷', role: 'CEO', focusTypes: ['pitch'] });
+
+		expect(errors.industry).toBe('Scrivi almeno 2 caratteri.');
+	});
+
 	it('trims and collapses whitespace', () => {
 		const form = { ...DEFAULT_PROFILE_FORM, industry: ' Alta   moda ', role: 'Export\u00A0manager\n' };
 
