@@ -13,7 +13,7 @@ export const FILLER_LINES = [
 ];
 
 /** Phrases for gaining time, shown when `suggestReply` fails. */
-export const STOCK_HINTS = [
+export const FALLBACK_HINTS = [
 	'Let me think about that for a second…',
 	'Let me put it this way…',
 	"Before we go any further, I'd like to…",

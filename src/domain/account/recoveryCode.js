@@ -2,7 +2,7 @@
 
 const ALPHABET = '0123456789ACDEFHJKMNPQRTVWXY';
 // The letters that ALPHABET omits, each with the character that it resembles.
-const LOOK_ALIKES = { B: '8', G: '6', I: '1', L: '1', O: '0', S: '5', U: 'V', Z: '2' };
+const CONFUSABLE_CHARACTERS = { B: '8', G: '6', I: '1', L: '1', O: '0', S: '5', U: 'V', Z: '2' };
 const RADIX = BigInt(ALPHABET.length);
 
 export const RECOVERY_CODE_LENGTH = 30;
@@ -11,7 +11,7 @@ const FORMATTED_CODE_PATTERN = /\b\w{5}(-\w{5}){5}\b/;
 
 const KEY_HEX_LENGTH = 32;
 const CHECKSUM_BIT_COUNT = 16n;
-// The checksum makes the code a multiple of this prime, which one wrong digit or a swap of neighbours never is.
+// The checksum makes the code a multiple of this prime, so it detects one wrong digit or an adjacent transposition.
 const CHECKSUM_MODULUS = 65_521n;
 
 /** `accountKey` is 32 hexadecimal digits. Returns six groups of five characters, joined by dashes. */
@@ -26,7 +26,7 @@ export function formatRecoveryCode(accountKey) {
 function extractCharacters(text) {
 	const codeText = text.match(FORMATTED_CODE_PATTERN)?.[0] ?? text;
 	const characters = codeText.toUpperCase().replace(/[^0-9A-Z]/g, '');
-	return Array.from(characters, (character) => LOOK_ALIKES[character] ?? character);
+	return Array.from(characters, (character) => CONFUSABLE_CHARACTERS[character] ?? character);
 }
 
 /**

@@ -32,7 +32,7 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 			}
 		}
 		// A cough is discarded, so that the user can still answer.
-		if (isComplete() && !hasEnoughSpeech()) {
+		if (isComplete() && !hasMinSpeech()) {
 			intervals = [];
 		}
 	}
@@ -41,7 +41,7 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 		return intervals.length > 0;
 	}
 
-	function hasEnoughSpeech() {
+	function hasMinSpeech() {
 		const closedIntervals = intervals.map((interval) => ({ ...interval, endMs: getEndMs(interval) }));
 		return sumDurationsMs(closedIntervals) >= MIN_SPEECH_MS;
 	}
@@ -56,7 +56,7 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 
 	/** Returns null when there is too little speech. */
 	function buildAnswer() {
-		if (!hasEnoughSpeech()) {
+		if (!hasMinSpeech()) {
 			return null;
 		}
 		const onsetMs = intervals[0].startMs;

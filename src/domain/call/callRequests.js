@@ -28,7 +28,7 @@ export function createCallRequests({ callId, scenario, api, clock, callTime, sto
 		return text;
 	}
 
-	/** Makes one attempt only: a stock phrase at once helps more than a suggestion that comes late. */
+	/** Makes one attempt only: an immediate fallback hint is more useful than a late suggestion. */
 	async function requestSuggestion(history) {
 		const { text } = await applyTimeout(api.suggestReply({ callId, scenario, history }), {
 			clock,

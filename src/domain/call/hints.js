@@ -1,4 +1,4 @@
-import { STOCK_HINTS } from '../../../constants/counterpartLines.js';
+import { FALLBACK_HINTS } from '../../../constants/counterpartLines.js';
 
 /** Keeps `hint` and `hintCount` in the snapshot, and dispatches 'hintChanged' when loading starts or ends. */
 export function createHints({ requests, turnLog, store, dispatchEvent }) {
@@ -9,8 +9,8 @@ export function createHints({ requests, turnLog, store, dispatchEvent }) {
 		});
 	}
 
-	function getStockHint() {
-		return STOCK_HINTS[store.getSnapshot().hintCount % STOCK_HINTS.length];
+	function getFallbackHint() {
+		return FALLBACK_HINTS[store.getSnapshot().hintCount % FALLBACK_HINTS.length];
 	}
 
 	async function requestHint() {
@@ -20,7 +20,7 @@ export function createHints({ requests, turnLog, store, dispatchEvent }) {
 		const loadingHint = { isLoading: true, text: null };
 		publishHint({ hint: loadingHint });
 
-		const text = await requests.requestSuggestion(turnLog.getHistory()).catch(getStockHint);
+		const text = await requests.requestSuggestion(turnLog.getHistory()).catch(getFallbackHint);
 		const { hint, hintCount } = store.getSnapshot();
 		if (hint === loadingHint) {
 			publishHint({ hint: { isLoading: false, text }, hintCount: hintCount + 1 });

@@ -12,7 +12,7 @@ function contractTokens(tokens) {
 }
 
 // Equivalences that need both texts: "followup" is "follow up", and "it's" is either "it is" or "it has".
-function isAudible({ extraTokens, missingTokens }) {
+function isSignificant({ extraTokens, missingTokens }) {
 	if ([...extraTokens, ...missingTokens].some((token) => token.isAmbiguous)) {
 		return contractTokens(extraTokens) !== contractTokens(missingTokens);
 	}
@@ -48,5 +48,5 @@ export function findDifferences(actualTokens, expectedTokens) {
 			differences.push(difference);
 		}
 	}
-	return differences.filter(isAudible);
+	return differences.filter(isSignificant);
 }

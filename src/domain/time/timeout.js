@@ -1,13 +1,11 @@
-class TimeoutError extends Error {
-	name = 'TimeoutError';
-	code = 'deadline-exceeded';
-}
+import { CodedError } from '../errors/codedError.js';
 
 /** Settles as `promise` does, or rejects with code 'deadline-exceeded' after `timeoutMs`. */
 export function applyTimeout(promise, { clock, timeoutMs, operationName }) {
 	return new Promise((resolve, reject) => {
 		const timerId = clock.setTimeout(
-			() => reject(new TimeoutError(`${operationName} did not finish within ${timeoutMs} ms`)),
+			() =>
+				reject(new CodedError('deadline-exceeded', `${operationName} did not finish within ${timeoutMs} ms`)),
 			timeoutMs
 		);
 		promise.finally(() => clock.clearTimeout(timerId)).then(resolve, reject);

@@ -1,4 +1,4 @@
-import { STOCK_HINTS } from '../../../constants/counterpartLines.js';
+import { FALLBACK_HINTS } from '../../../constants/counterpartLines.js';
 import {
 	connectCall,
 	createApiError,
@@ -40,14 +40,14 @@ describe('requestHint', () => {
 		expect(await call.waitForState('counterpartSpeaking')).toEqual(matchDuration(1500));
 	});
 
-	it('shows a stock phrase when the request fails', async () => {
+	it('shows a fallback hint when the request fails', async () => {
 		const call = await connectCall();
 		call.api.suggestReply.mockRejectedValue(createApiError('unavailable'));
 
 		call.requestHint();
 		await waitForHint(call);
 
-		expect(STOCK_HINTS).toContain(call.getSnapshot().hint.text);
+		expect(FALLBACK_HINTS).toContain(call.getSnapshot().hint.text);
 	});
 
 	it('stops loading after 4 s', async () => {

@@ -1,6 +1,6 @@
 import { MAX_PAUSE_DURATION_MS } from '../callRules.js';
 
-/** `isReplyDue` is true when the counterpart still owes a line, which it then speaks instead of repeating one. */
+/** `isReplyDue` is true when the next line is still pending, so resuming requests it instead of repeating the last. */
 export function enterPaused(call, scope, { reason, isReplyDue = false }) {
 	const { callTime, capture, clock, localLines, store, turnLog } = call;
 	const deadlineMs = clock.now() + MAX_PAUSE_DURATION_MS;

@@ -30,12 +30,12 @@ function mergeSegments(segments, shouldMerge) {
 	return mergedSegments;
 }
 
-function isStillOpen(segment, nextSegment) {
-	const isLongEnough = segment.endMs - segment.startMs >= TARGET_SEGMENT_MS;
-	return nextSegment.startMs - segment.endMs < (isLongEnough ? MIN_PAUSE_MS : HESITATION_PAUSE_MS);
+function isSegmentOpen(segment, nextSegment) {
+	const hasTargetDuration = segment.endMs - segment.startMs >= TARGET_SEGMENT_MS;
+	return nextSegment.startMs - segment.endMs < (hasTargetDuration ? MIN_PAUSE_MS : HESITATION_PAUSE_MS);
 }
 
-function hasEnoughSpeech(segment) {
+function hasMinSpeech(segment) {
 	return sumDurationsMs(segment.intervals) >= MIN_SPEECH_MS;
 }
 
@@ -45,6 +45,9 @@ function hasEnoughSpeech(segment) {
  */
 export function splitIntoSegments(intervals) {
 	const fragments = intervals.flatMap(splitLongInterval).map((interval) => buildSegment([interval]));
-	const segments = mergeSegments(fragments, isStillOpen);
-	return mergeSegments(segments, (...pair) => !pair.every(hasEnoughSpeech)).filter(hasEnoughSpeech);
+	const segments = mergeSegments(fragments, isSegmentOpen);
+	return mergeSegments(
+		segments,
+		(segment, nextSegment) => !hasMinSpeech(segment) || !hasMinSpeech(nextSegment)
+	).filter(hasMinSpeech);
 }

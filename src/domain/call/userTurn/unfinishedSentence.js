@@ -3,7 +3,7 @@ import { findFillers } from '../../text/fillers.js';
 /** Added to the end-of-turn timeout while the user's sentence is unfinished. */
 export const UNFINISHED_SENTENCE_EXTENSION_MS = 1500;
 
-// Function words that need a continuation. Those that often end a sentence ("it", "you", "that") are left out.
+// Function words that need a continuation. Those that often end a sentence ("it", "you", "that") are excluded.
 const FUNCTION_WORDS = new Set(
 	Object.values({
 		determiners: 'a an the my your our their its every',
@@ -14,16 +14,16 @@ const FUNCTION_WORDS = new Set(
 	}).flatMap((words) => words.split(' '))
 );
 
-// Transcribers write an ellipsis or a dash after a sentence or a word that breaks off.
-const BREAK_OFF_PATTERN = /(\.{3}|[…–—-])$/;
+// Transcribers write an ellipsis or a dash after a truncated sentence or word.
+const TRUNCATION_PATTERN = /(\.{3}|[…–—-])$/;
 
-/** Returns true when `transcript` breaks off, or ends in a filler or a function word. */
+/** Returns true when `transcript` is truncated, or ends in a filler or a function word. */
 export function isSentenceUnfinished(transcript) {
 	// A complete question can end in a function word: "What are you looking for?"
 	if (transcript.endsWith('?')) {
 		return false;
 	}
-	if (BREAK_OFF_PATTERN.test(transcript)) {
+	if (TRUNCATION_PATTERN.test(transcript)) {
 		return true;
 	}
 	const text = transcript.replace(/[\s.,;:!]+$/, '');

@@ -11,7 +11,7 @@ export function startUserTurn(call, onsetMs) {
 		callTimeMs: callTime.getElapsedMs() - getElapsedMs(),
 		latencyMs: replyWindow.getLatencyMs(),
 	};
-	// A turn that a pause of the call cut short may still be waiting for its text.
+	// The transcription of a turn that `pauseCall` ended can still be pending.
 	const precedingHistory = turnLog.waitForPendingTurns().then(turnLog.getHistory);
 	let finalTranscription = null;
 	capture.discardSpeechBefore(onsetMs);
