@@ -3,6 +3,7 @@ import {
 	isBoundElsewhereError,
 	isTransferAllowed,
 } from '../domain/access/entitlement.js';
+import { CodedError } from '../domain/errors/codedError.js';
 import { hasAiConsent } from '../domain/profile/profile.js';
 import { applyTimeout } from '../domain/time/timeout.js';
 import { wrapApi } from './api.js';
@@ -13,11 +14,6 @@ const PURCHASE_INTENT_RECORD_ID = 'purchaseIntent';
 
 const BILLING_TIMEOUT_MS = 5000;
 const BILLING_OUTAGE_CODES = ['store-unavailable', 'deadline-exceeded'];
-
-class ConsentError extends Error {
-	name = 'ConsentError';
-	code = 'consent-required';
-}
 
 /** Verifies the subscription of one account and caches the result in its `store`. */
 export function createEntitlementManager({ api, billing, clock, store }) {
@@ -122,7 +118,10 @@ export function createEntitlementManager({ api, billing, clock, store }) {
 
 	async function sendPaidRequest(sendRequest) {
 		if (!hasAiConsent(store.getRecords('profiles')[0])) {
-			throw new ConsentError('An AI request needs the current aiConsentVersion in the profile');
+			throw new CodedError(
+				'consent-required',
+				'An AI request needs the current aiConsentVersion in the profile'
+			);
 		}
 		try {
 			return await sendRequest();

@@ -1,16 +1,8 @@
+import { CodedError } from '../../domain/errors/codedError.js';
 import { wrapApi } from '../api.js';
 
 export const ACCOUNT_KEY_NAME = 'accountKey';
 const ACCOUNT_KEY_BYTE_COUNT = 16;
-
-class AccountError extends Error {
-	name = 'AccountError';
-
-	constructor(code, message) {
-		super(message);
-		this.code = code;
-	}
-}
 
 function encodeHex(bytes) {
 	return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
@@ -29,13 +21,13 @@ export function createAuthenticator({ api, auth, backup, random, secureStorage }
 		try {
 			return await api.createSignInToken({ accountKey, mustExist: true });
 		} catch (error) {
-			throw error.code === 'not-found' ? new AccountError('account-not-found', error.message) : error;
+			throw error.code === 'not-found' ? new CodedError('account-not-found', error.message) : error;
 		}
 	}
 
 	function assertOpen(connection) {
 		if (connection !== activeConnection) {
-			throw new AccountError('connection-closed', `The connection of uid ${connection.uid} is closed`);
+			throw new CodedError('connection-closed', `The connection of uid ${connection.uid} is closed`);
 		}
 	}
 

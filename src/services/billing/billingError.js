@@ -1,9 +1,6 @@
-/** `code` is 'store-unavailable' or 'purchase-failed'. */
-export class BillingError extends Error {
-	name = 'BillingError';
+import { CodedError } from '../../domain/errors/codedError.js';
 
-	constructor(code, message, options) {
-		super(message, options);
-		this.code = code;
-	}
+/** `code` is 'store-unavailable' or 'purchase-failed'. */
+export class BillingError extends CodedError {
+	name = 'BillingError';
 }
