@@ -19,6 +19,10 @@ describe.each(['industry', 'role'])('validateProfileForm: %s', (fieldName) => {
 		expect(validateField('a')).toBe('Scrivi almeno 2 caratteri.');
 	});
 
+	it('counts an emoji as one character', () => {
+		expect(validateField('🍷')).toBe('Scrivi almeno 2 caratteri.');
+	});
+
 	it('rejects 61 characters', () => {
 		expect(validateField('a'.repeat(61))).toBe('Usa al massimo 60 caratteri.');
 	});
@@ -29,12 +33,6 @@ describe.each(['industry', 'role'])('validateProfileForm: %s', (fieldName) => {
 });
 
 describe('parseProfileForm', () => {
-	it('counts an emoji as one character', () => {
-		const errors = validateProfileForm({ industry: '🍷', role: 'CEO', focusTypes: ['pitch'] });
-
-		expect(errors.industry).toBe('Scrivi almeno 2 caratteri.');
-	});
-
 	it('trims and collapses whitespace', () => {
 		const form = { ...DEFAULT_PROFILE_FORM, industry: ' Alta   moda ', role: 'Export\u00A0manager\n' };
 
