@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { completeProfileSteps, openOnboarding } from '../support/firstRunSteps.js';
 import { pressText } from '../support/interactions.js';
 
-describe('Fresh install', () => {
+describe('Acceptance check 1: fresh install', () => {
 	it('explains the denied microphone instead of recording', async () => {
 		const { microphone } = await openOnboarding();
 		microphone.setRequestResult('denied');

@@ -3,7 +3,7 @@ import { pressText } from '../support/interactions.js';
 import { renderSignedInApp } from '../support/renderApp.js';
 import { openPaywall } from '../support/subscriptionSteps.js';
 
-describe('Paywall', () => {
+describe('Acceptance check 2: Paywall', () => {
 	it('opens when a user with no entitlement starts a call', async () => {
 		await renderSignedInApp({ subscription: null });
 

@@ -10,7 +10,7 @@ async function openHomeOffline() {
 	await renderApp(services);
 }
 
-describe('Offline', () => {
+describe('Acceptance check 8: offline', () => {
 	it('disables Start call on Home and shows a banner', async () => {
 		await openHomeOffline();
 

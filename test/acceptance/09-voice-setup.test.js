@@ -4,7 +4,7 @@ import { pressText } from '../support/interactions.js';
 
 const VOICE_WARNING = 'Scegli una voce più naturale';
 
-describe('Voice Setup', () => {
+describe('Acceptance check 9: Voice Setup', () => {
 	it('shows the voice warning on Home after Skip', async () => {
 		await openVoiceSetup();
 

@@ -8,7 +8,7 @@ function countCharts() {
 		.length;
 }
 
-describe('Delete data', () => {
+describe('Acceptance check 11: delete data', () => {
 	it('shows the empty state on Home', async () => {
 		await renderSignedInApp({ records: PRACTICE_RECORDS });
 

@@ -1,16 +1,36 @@
 import { launchBrowser, openApp } from '../../dev/screenshots/browserApp.js';
 import { ensureExpoServer } from '../../dev/scripts/expoServer.js';
+import { callFunction } from '../emulators/support/emulatorClient.js';
 
 // The first request makes Metro build the whole bundle.
 const TEST_TIMEOUT_MS = 480_000;
+// Longer than every attempt at the greeting, the transcription and the reply together.
+const REPLY_TIMEOUT_MS = 180_000;
+const USER_LINE = 'Good morning. It depends of the volume. Shall we start?';
+const CALLABLE_NAMES = [
+	'createSignInToken',
+	'verifyEntitlement',
+	'generateScenario',
+	'nextTurn',
+	'transcribe',
+	'buildDebrief',
+];
 
 let browser;
 let stopExpoServer;
 
+/** The emulator starts a function at its first request, even a rejected one. That can exceed the app's timeouts. */
+async function startCallables() {
+	for (const name of CALLABLE_NAMES) {
+		await Promise.allSettled([callFunction(name)]);
+	}
+}
+
 beforeAll(async () => {
 	stopExpoServer = await ensureExpoServer();
+	await startCallables();
 	browser = await launchBrowser();
-});
+}, TEST_TIMEOUT_MS);
 
 afterAll(async () => {
 	await browser?.close();
@@ -48,11 +68,21 @@ async function queueLineInDeveloperMenu(app, line) {
 	await app.pressText('Speak');
 }
 
-async function holdCall(app) {
-	await pressInOrder(app, ['Inizia una call', 'Genera per me', 'Chiama Sam']);
-	await app.waitForText('Ho finito');
-	await app.waitForText('Sta parlando');
-	await pressInOrder(app, ['Developer menu', '+2 minutes', 'Termina']);
+function isReplyToUserLine(response) {
+	return (
+		response.url().endsWith('/nextTurn') && response.ok() && response.request().postData().includes(USER_LINE)
+	);
+}
+
+/** The call runs in real time, so this waits for a response, not for a screen state that lasts seconds. */
+async function completeCall(app) {
+	await pressInOrder(app, ['Inizia una call', 'Genera per me']);
+	await Promise.all([
+		app.page.waitForResponse(isReplyToUserLine, { timeout: REPLY_TIMEOUT_MS }),
+		app.pressText('Chiama Sam'),
+	]);
+	// Mute stops the reply window, so the call cannot pause during the remaining steps.
+	await pressInOrder(app, ['Muto', 'Developer menu', '+2 minutes', 'Termina']);
 }
 
 describe('The app in Chromium, over the emulators', () => {
@@ -62,9 +92,9 @@ describe('The app in Chromium, over the emulators', () => {
 			const app = await openApp(browser);
 			await completeFirstRun(app);
 			await startTrial(app);
-			await queueLineInDeveloperMenu(app, 'Good morning. It depends of the volume. Shall we start?');
+			await queueLineInDeveloperMenu(app, USER_LINE);
 
-			await holdCall(app);
+			await completeCall(app);
 
 			await app.waitForText('Salva nei ripassi');
 			expect(await app.page.innerText('body')).toContain('It depends on the volume.');
