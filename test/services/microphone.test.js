@@ -31,6 +31,13 @@ describe('createMicrophone', () => {
 		expect(await microphone.getPermission()).toBe(permission);
 	});
 
+	it('reports an expired one-time permission as undetermined', async () => {
+		audioDevice.permission = 'denied';
+		audioDevice.canAskAfterDenial = true;
+
+		expect(await microphone.getPermission()).toBe('undetermined');
+	});
+
 	it('returns the answer to a permission request', async () => {
 		audioDevice.permission = 'undetermined';
 

@@ -3,6 +3,7 @@ import { SAMPLE_RATE } from '../../domain/audio/pcm.js';
 import { createResampler } from '../../domain/audio/resampler.js';
 import { createSerialCapture } from '../../domain/audio/serialCapture.js';
 import { preparePlaybackSession } from './audioSession.js';
+import { getPermissionStatus } from './permissionStatus.js';
 
 /** A device that does not support SAMPLE_RATE delivers another rate, which only its buffers report. */
 function createBufferListener(onSamples) {
@@ -38,7 +39,7 @@ async function openStream(onSamples) {
 
 export function createMicrophone() {
 	return {
-		getPermission: async () => (await getRecordingPermissionsAsync()).status,
+		getPermission: async () => getPermissionStatus(await getRecordingPermissionsAsync()),
 		requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
 		...createSerialCapture(openStream),
 	};

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getPermissionStatus } from './permissionStatus.js';
 
 const CHANNEL_ID = 'reminders';
 const FOREGROUND_BEHAVIOR = {
@@ -17,14 +18,6 @@ async function createChannel() {
 			importance: Notifications.AndroidImportance.DEFAULT,
 		});
 	}
-}
-
-// On Android 13, `granted` reflects only the runtime permission. `status` also reflects disabled notifications.
-function getPermissionStatus({ status, canAskAgain }) {
-	if (status === 'granted') {
-		return 'granted';
-	}
-	return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function scheduleWithTrigger({ id, title, body }, trigger) {

@@ -7,6 +7,7 @@ export const audioDevice = {};
 export function resetAudioDevice() {
 	Object.assign(audioDevice, {
 		permission: 'granted',
+		canAskAfterDenial: false,
 		isOutputAudible: true,
 		isInPhoneCall: false,
 		// A test replaces this with a pending promise to hold start().
@@ -89,7 +90,10 @@ export const expoAudioMock = {
 	AudioModule: { AudioStream },
 	createAudioPlayer,
 	setAudioModeAsync,
-	getRecordingPermissionsAsync: async () => ({ status: audioDevice.permission }),
+	getRecordingPermissionsAsync: async () => ({
+		status: audioDevice.permission,
+		canAskAgain: audioDevice.permission !== 'denied' || audioDevice.canAskAfterDenial,
+	}),
 	requestRecordingPermissionsAsync: async () => ({
 		status: audioDevice.permission === 'denied' ? 'denied' : 'granted',
 	}),
