@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import AppButton from '../ui/AppButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import TextField from '../ui/TextField.js';
@@ -8,7 +8,6 @@ const MAX_ANSWER_LENGTH = 120;
 
 /** `children` is the player. `onSubmit` receives an empty string when the user gives no answer. */
 export default function EarTypingStep({ onSubmit, children }) {
-	const scrollViewRef = useRef(null);
 	const [text, setText] = useState('');
 	const answerText = text.trim();
 	const footer = answerText ? (
@@ -18,8 +17,7 @@ export default function EarTypingStep({ onSubmit, children }) {
 	);
 
 	return (
-		// The keyboard shrinks the scroll view. Scrolling to its end keeps the field visible.
-		<ScrollScreen ref={scrollViewRef} onLayout={() => scrollViewRef.current?.scrollToEnd()} footer={footer}>
+		<ScrollScreen footer={footer}>
 			<DrillTitle text="Scrivi quello che senti" />
 			{children}
 			<TextField

@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { PaletteProvider } from '../../context/PaletteContext.js';
+import { useScrollToFocusedField } from '../../hooks/ui/useScrollToFocusedField.js';
 import { RADIUS, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 
@@ -9,6 +11,8 @@ import AppText from './AppText.js';
 export default function BottomSheet({ title, onClose, children }) {
 	const { palette } = useAppearance();
 	const insets = useSafeAreaInsets();
+	const scrollViewRef = useRef(null);
+	useScrollToFocusedField(scrollViewRef);
 
 	return (
 		<Modal
@@ -29,6 +33,7 @@ export default function BottomSheet({ title, onClose, children }) {
 						style={[styles.sheet, { backgroundColor: palette.background, borderColor: palette.divider }]}
 					>
 						<ScrollView
+							ref={scrollViewRef}
 							alwaysBounceVertical={false}
 							keyboardShouldPersistTaps="handled"
 							contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}

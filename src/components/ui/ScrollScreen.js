@@ -1,19 +1,23 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
+import { useScrollToFocusedField } from '../../hooks/ui/useScrollToFocusedField.js';
 import { SPACING } from '../../styles/tokens.js';
 import ScreenFrame from './ScreenFrame.js';
 
 /** A ScreenFrame whose content scrolls. A new `contentKey` remounts the content, scrolled to the top. */
-export default function ScrollScreen({ header, footer, contentKey, children, ...scrollViewProps }) {
+export default function ScrollScreen({ header, footer, contentKey, children }) {
 	const bottomInset = useBottomInset();
+	const scrollViewRef = useRef(null);
+	useScrollToFocusedField(scrollViewRef);
 
 	return (
 		<ScreenFrame header={header} footer={footer}>
 			<ScrollView
 				key={contentKey}
+				ref={scrollViewRef}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset + SPACING.page }]}
-				{...scrollViewProps}
 			>
 				{children}
 			</ScrollView>
