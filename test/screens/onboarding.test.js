@@ -55,7 +55,7 @@ describe('Onboarding', () => {
 
 		await pressText('Indietro');
 
-		expect(screen.getByLabelText('Obiettivo giornaliero').props).toMatchObject({
+		expect(screen.getByTestId('slider').props).toMatchObject({
 			minimumValue: 5,
 			maximumValue: 30,
 		});

@@ -7,6 +7,12 @@ import { createTestServices } from '../support/testServices.js';
 
 const EVAN_VOICE_ID = 'com.apple.voice.enhanced.en-US.Evan';
 
+function adjustSpeechRate(actionName) {
+	return triggerEvent(() =>
+		fireEvent(screen.getByLabelText('Velocità'), 'accessibilityAction', { nativeEvent: { actionName } })
+	);
+}
+
 function openVoiceSetupWithoutVoices() {
 	const services = createTestServices();
 	services.speech.setVoices([]);
@@ -90,13 +96,34 @@ describe('Voice settings', () => {
 	it('limits the speech rate to 0.8 through 1.2', async () => {
 		await openVoiceSettings();
 
-		expect(screen.getByLabelText('Velocità').props).toMatchObject({ minimumValue: 0.8, maximumValue: 1.2 });
+		expect(screen.getByTestId('slider').props).toMatchObject({ minimumValue: 0.8, maximumValue: 1.2 });
 	});
 
 	it('stores the speech rate rounded to one decimal', async () => {
 		const services = await openVoiceSettings();
 
-		await triggerEvent(() => fireEvent(screen.getByLabelText('Velocità'), 'slidingComplete', 1.2000000477));
+		await triggerEvent(() => fireEvent(screen.getByTestId('slider'), 'slidingComplete', 1.2000000477));
+
+		expect(await readStoredRecords(services, 'profiles')).toMatchObject([{ speechRate: 1.2 }]);
+	});
+
+	it.each([
+		['increment', 1.1],
+		['decrement', 0.9],
+	])('stores the speech rate after a screen reader’s %s action', async (actionName, speechRate) => {
+		const services = await openVoiceSettings();
+
+		await adjustSpeechRate(actionName);
+
+		expect(await readStoredRecords(services, 'profiles')).toMatchObject([{ speechRate }]);
+	});
+
+	it('keeps a screen reader’s adjustment within the range', async () => {
+		const services = await openVoiceSettings();
+
+		await adjustSpeechRate('increment');
+		await adjustSpeechRate('increment');
+		await adjustSpeechRate('increment');
 
 		expect(await readStoredRecords(services, 'profiles')).toMatchObject([{ speechRate: 1.2 }]);
 	});

@@ -10,7 +10,8 @@ export default function CallStatus({ call }) {
 
 	if (call.status === 'done') {
 		return (
-			<View aria-label={`Punteggio ${call.score}`}>
+			// React Native would otherwise flatten this view and drop its label.
+			<View collapsable={false} aria-label={`Punteggio ${call.score}`}>
 				<Tag label={call.score} tone={getScoreTone(call.score)} />
 			</View>
 		);

@@ -14,11 +14,11 @@ function abbreviateName(name) {
 export default function CounterpartAvatar({ name, size }) {
 	return (
 		<LinearGradient
-			aria-hidden
 			{...GRADIENTS.avatar}
 			style={[layouts.centered, { width: size, height: size, borderRadius: size / 2 }]}
 		>
 			<AppText
+				aria-hidden
 				variant="label"
 				color="onFill"
 				allowFontScaling={false}

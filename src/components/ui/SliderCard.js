@@ -1,24 +1,46 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
+import { clampValue } from '../../domain/math/scaling.js';
 import { layouts } from '../../styles/layouts.js';
 import { SIZES } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 
+const SCREEN_READER_ACTIONS = [
+	{ name: 'increment', label: 'Aumenta' },
+	{ name: 'decrement', label: 'Diminuisci' },
+];
+
 /** `range` is `{ min, max, step }`. `formatValue` writes the current value and both ends. */
 export default function SliderCard({ label, range, value, formatValue, onChange, onChangeEnd }) {
 	const colors = usePalette();
 
+	function adjustValue({ nativeEvent }) {
+		const difference = nativeEvent.actionName === 'increment' ? range.step : -range.step;
+		const nextValue = clampValue(value + difference, range);
+		onChange(nextValue);
+		onChangeEnd?.(nextValue);
+	}
+
 	return (
-		<Card style={styles.card}>
+		// Screen readers adjust the card. With them the native slider fires no onSlidingComplete, and has no label on iOS.
+		<Card
+			accessible
+			accessibilityRole="adjustable"
+			aria-label={label}
+			aria-valuetext={formatValue(value)}
+			accessibilityActions={SCREEN_READER_ACTIONS}
+			onAccessibilityAction={adjustValue}
+			style={styles.card}
+		>
 			<AppText variant="secondary" color="textMuted">
 				{label}
 			</AppText>
 			<AppText variant="metric">{formatValue(value)}</AppText>
 			<Slider
-				accessibilityLabel={label}
-				accessibilityValue={{ text: formatValue(value) }}
+				testID="slider"
+				importantForAccessibility="no"
 				minimumValue={range.min}
 				maximumValue={range.max}
 				step={range.step}

@@ -10,7 +10,8 @@ export default function ToggleRow({ title, switchLabel = title, isOn, onChange, 
 			title={title}
 			trailing={
 				<Switch
-					aria-label={switchLabel}
+					// The native switch ignores aria-label.
+					accessibilityLabel={switchLabel}
 					value={isOn}
 					onValueChange={onChange}
 					thumbColor={colors.onFill}
