@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.js';
-import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
@@ -69,23 +68,16 @@ export default function LiveCallView({ scenario, session, snapshot, level, onEnd
 	);
 
 	return (
-		// VoiceOver's two-finger double tap finishes the turn without any control being read aloud.
-		<View onMagicTap={session.finishTurn} style={layouts.fill}>
-			<ScrollScreen
-				header={<CallHeader scenario={scenario} getElapsedMs={session.getElapsedMs} />}
-				footer={footer}
-			>
-				<CounterpartStage
-					scenario={scenario}
-					snapshot={snapshot}
-					onInterrupt={session.interruptCounterpart}
-				/>
-				<View style={styles.status}>
-					<TurnStatus snapshot={snapshot} level={level} />
-				</View>
-				{hint && <HintCard hint={hint} />}
-				{caption !== null && <CaptionCard caption={caption} hasSpeechFailed={hasSpeechFailed} />}
-			</ScrollScreen>
-		</View>
+		<ScrollScreen
+			header={<CallHeader scenario={scenario} getElapsedMs={session.getElapsedMs} />}
+			footer={footer}
+		>
+			<CounterpartStage scenario={scenario} snapshot={snapshot} onInterrupt={session.interruptCounterpart} />
+			<View style={styles.status}>
+				<TurnStatus snapshot={snapshot} level={level} />
+			</View>
+			{hint && <HintCard hint={hint} />}
+			{caption !== null && <CaptionCard caption={caption} hasSpeechFailed={hasSpeechFailed} />}
+		</ScrollScreen>
 	);
 }
