@@ -14,7 +14,7 @@ describe('the fake language model', () => {
 	const generateScenario = (overrides) =>
 		backend.callFunction('generateScenario', buildScenarioRequest(overrides));
 
-	async function playCall(callType, learnerLines) {
+	async function simulateCall(callType, learnerLines) {
 		const scenario = await generateScenario({ callType, difficulty: 4 });
 		const lines = [];
 		for (const learnerLine of learnerLines) {
@@ -36,13 +36,13 @@ describe('the fake language model', () => {
 	});
 
 	it.each(CALL_TYPE_IDS)('holds a %s call without repeating a line', async (callType) => {
-		const { lines } = await playCall(callType, LEARNER_LINES);
+		const { lines } = await simulateCall(callType, LEARNER_LINES);
 
 		expect(new Set(lines).size).toBe(lines.length);
 	});
 
 	it('finds mistakes of every category in the scripted learner', async () => {
-		const { debrief } = await playCall('negotiation', LEARNER_LINES);
+		const { debrief } = await simulateCall('negotiation', LEARNER_LINES);
 
 		expect(new Set(debrief.mistakes.map(({ category }) => category))).toEqual(
 			new Set(Object.keys(MISTAKE_CATEGORIES))
@@ -50,7 +50,7 @@ describe('the fake language model', () => {
 	});
 
 	it('finds no mistake in correct English', async () => {
-		const { debrief } = await playCall('pitch', [
+		const { debrief } = await simulateCall('pitch', [
 			'It depends on the volume.',
 			'I agree, and it is important.',
 		]);
@@ -63,7 +63,7 @@ describe('the fake language model', () => {
 		['unresolved', ['Hello.', 'Yes.', 'Okay.']],
 		['notRaised', ['Hello.']],
 	])('judges an objection as %s from what was said', async (outcome, learnerLines) => {
-		const { debrief } = await playCall('negotiation', learnerLines);
+		const { debrief } = await simulateCall('negotiation', learnerLines);
 
 		expect(debrief.objections[0].outcome).toBe(outcome);
 	});

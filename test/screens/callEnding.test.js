@@ -117,15 +117,24 @@ describe('Ending a call', () => {
 		expect(screen.getByText('Vuoi già terminare?')).toBeOnTheScreen();
 	});
 
-	it('opens the debrief directly above Home at 120 s', async () => {
+	it('opens the debrief without confirmation at 120 s', async () => {
 		await renderSignedInApp();
 		await dialCall();
 		await fillCallTime(120_000);
 
 		await pressText('Termina');
+
 		expect(screen.getByText(DEBRIEF_BUTTON)).toBeOnTheScreen();
+	});
+
+	it('returns to Home when its debrief is closed', async () => {
+		await renderSignedInApp();
+		await dialCall();
+		await fillCallTime(120_000);
+		await pressText('Termina');
 
 		await pressText('Chiudi');
+
 		expect(screen.getByText('Inizia una call')).toBeOnTheScreen();
 	});
 
@@ -222,10 +231,17 @@ describe('Ending a call', () => {
 });
 
 describe('A failed call', () => {
+	it('explains a request that failed after its retries', async () => {
+		const services = await renderCall();
+
+		await failCall(services, 'unavailable');
+
+		expect(screen.getByText('È caduta la linea')).toBeOnTheScreen();
+	});
+
 	it('opens the transcript that it kept', async () => {
 		const services = await renderCall();
 		await failCall(services, 'unavailable');
-		expect(screen.getByText('È caduta la linea')).toBeOnTheScreen();
 
 		await pressText('Leggi la trascrizione');
 

@@ -147,7 +147,7 @@ describe('Call without a debrief', () => {
 		expect(screen.getByText(COUNTERPART_LINE)).toBeOnTheScreen();
 	});
 
-	it('says so when the detail cannot be read', async () => {
+	it('shows an error when the detail cannot be read', async () => {
 		await openDebrief({ records: { callDetails: [] } });
 
 		expect(screen.getByText('Questa call non si apre')).toBeOnTheScreen();

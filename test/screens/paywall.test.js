@@ -67,11 +67,20 @@ describe('Paywall offers', () => {
 		expect(screen.queryByText(/gratis|prova/i)).toBeNull();
 	});
 
+	it('shows a loading state while the offers are pending', async () => {
+		const services = await createSignedInServices({ subscription: null });
+		services.billing.setOffersDelay(60_000);
+		await openPaywall(services);
+
+		await advanceTime(19_999);
+
+		expect(screen.getByText(/^Carichiamo i prezzi/)).toBeOnTheScreen();
+	});
+
 	it('reports an unavailable store when the offers take 20 s', async () => {
 		const services = await createSignedInServices({ subscription: null });
 		services.billing.setOffersDelay(60_000);
 		await openPaywall(services);
-		expect(screen.getByText(/^Carichiamo i prezzi/)).toBeOnTheScreen();
 
 		await advanceTime(20_000);
 

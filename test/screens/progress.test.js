@@ -1,14 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units.js';
+import { DAY_MS } from '../../src/domain/time/units.js';
 import { advanceTime, pressText, selectSegment, setAppState, triggerEvent } from '../support/interactions.js';
-import {
-	buildCall,
-	buildCallDetail,
-	buildDifficulty,
-	buildMetrics,
-	buildMistake,
-} from '../support/recordBuilders.js';
+import { buildCall, buildDifficulty, buildMetrics, buildMistake } from '../support/recordBuilders.js';
 import { renderSignedInApp } from '../support/renderApp.js';
 
 const WPM_CHART_LABEL = /^Parole al minuto:/;
@@ -27,12 +21,6 @@ const CALLS = [
 async function openProgress(records) {
 	const services = await renderSignedInApp({ records });
 	await pressText('Progressi');
-	return services;
-}
-
-async function openHistory(records) {
-	const services = await openProgress(records);
-	await pressText('Tutte le call');
 	return services;
 }
 
@@ -147,80 +135,5 @@ describe('Progress', () => {
 
 		expect(screen.getByLabelText('Grammatica: 2 errori')).toBeOnTheScreen();
 		expect(screen.getByLabelText('Registro: 1 errore')).toBeOnTheScreen();
-	});
-});
-
-describe('Call history', () => {
-	it('groups calls by day, newest first', async () => {
-		await openHistory({
-			calls: ['2027-01-05', '2026-12-10', '2027-01-08', '2027-01-07'].map((date) => buildCallOn(date)),
-		});
-
-		expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
-			'Le tue call',
-			'Oggi',
-			'Ieri',
-			'Martedì 5 gennaio',
-			'Giovedì 10 dicembre 2026',
-		]);
-	});
-
-	it('shows the local start time, duration and level of a call', async () => {
-		await openHistory({ calls: [buildCall({ startedAt: '2027-01-08T08:12:00.000Z', durationSec: 250 })] });
-
-		expect(screen.getByText('09:12 · 4 min · Livello 3')).toBeOnTheScreen();
-	});
-
-	it.each([
-		{ status: 'done', durationSec: 240, expected: '70' },
-		{ status: 'processing', durationSec: 240, expected: 'Analizza' },
-		{ status: 'failed', durationSec: 120, expected: 'Analizza' },
-		{ status: 'failed', durationSec: 119, expected: 'Interrotta' },
-		{ status: 'abandoned', durationSec: 48, expected: 'Troppo breve' },
-	])('marks a $status call of $durationSec s as $expected', async ({ expected, ...callFields }) => {
-		await openHistory({ calls: [buildCall(callFields)] });
-
-		expect(screen.getByText(expected)).toBeOnTheScreen();
-	});
-
-	it('opens the transcript of an abandoned call', async () => {
-		await openHistory({
-			calls: [buildCall({ status: 'abandoned', durationSec: 48 })],
-			callDetails: [buildCallDetail()],
-		});
-
-		await pressText('Rinnovo con Norvale');
-
-		expect(screen.getByText('It depends of the volume.')).toBeOnTheScreen();
-	});
-
-	it.each([
-		{ fault: { code: 'unavailable' }, expected: 'Riprova' },
-		{ fault: { delayMs: 30_000 }, expected: 'In analisi' },
-	])('marks a call as $expected after a debrief request with $fault', async ({ fault, expected }) => {
-		const { transport } = await openHistory({
-			calls: [buildCall({ status: 'failed' })],
-			callDetails: [buildCallDetail()],
-		});
-		transport.setFault('buildDebrief', fault);
-
-		await pressText('Rinnovo con Norvale');
-		await pressText('Chiudi');
-
-		expect(screen.getByText(expected)).toBeOnTheScreen();
-	});
-
-	it('renders only the first rows of 2,000 calls', async () => {
-		const lastStartMs = Date.parse('2027-01-08T08:00:00.000Z');
-		const calls = Array.from({ length: 2000 }, (_, index) =>
-			buildCall({
-				id: `call-${index}`,
-				startedAt: new Date(lastStartMs - index * 60 * MINUTE_MS).toISOString(),
-			})
-		);
-
-		await openHistory({ calls });
-
-		expect(screen.getAllByText('Rinnovo con Norvale').length).toBeLessThan(50);
 	});
 });

@@ -74,7 +74,7 @@ describe('Phrase list', () => {
 		expect(screen.queryByText(NATIVE)).toBeNull();
 	});
 
-	it('says so when no phrase matches', async () => {
+	it('shows the empty state when no phrase matches', async () => {
 		await openRepairs();
 
 		fillField(SEARCH_LABEL, 'invoice');

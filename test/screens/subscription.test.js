@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openSettingsItem } from '../support/accountSteps.js';
 import { advanceTime, pressText, setAppState } from '../support/interactions.js';
 import { createSignedInServices, renderApp, renderSignedInApp } from '../support/renderApp.js';
 import {
@@ -18,11 +19,6 @@ async function launchAppAt(launchTime, { verificationFault = null, ...accountOpt
 	jest.setSystemTime(new Date(launchTime));
 	await renderApp(services);
 	return services;
-}
-
-async function openSubscriptionScreen() {
-	await pressText('Impostazioni');
-	await pressText('Abbonamento');
 }
 
 describe('Entitlement gate', () => {
@@ -47,10 +43,17 @@ describe('Entitlement gate', () => {
 		expect(screen.getByText(PICKER_BUTTON)).toBeOnTheScreen();
 	});
 
-	it('says that it is checking until the check ends', async () => {
+	it('shows a loading state during a slow check', async () => {
+		await launchAppAt('2027-01-10', { verificationFault: { delayMs: 3000 } });
+
+		await pressText('Inizia una call');
+
+		expect(screen.getByText('Controlliamo il tuo abbonamento')).toBeOnTheScreen();
+	});
+
+	it('opens when a slow check succeeds', async () => {
 		await launchAppAt('2027-01-10', { verificationFault: { delayMs: 3000 } });
 		await pressText('Inizia una call');
-		expect(screen.getByText('Controlliamo il tuo abbonamento')).toBeOnTheScreen();
 
 		await advanceTime(3000);
 
@@ -93,7 +96,7 @@ describe('Subscription screen', () => {
 	it('shows the plan and its expiry', async () => {
 		await renderSignedInApp();
 
-		await openSubscriptionScreen();
+		await openSettingsItem('Abbonamento');
 
 		expect(screen.getByText('Piano annuale')).toBeOnTheScreen();
 		expect(screen.getByText(/^Fino all’1 dicembre 2027\./)).toBeOnTheScreen();
@@ -101,7 +104,7 @@ describe('Subscription screen', () => {
 
 	it("opens the store's management page", async () => {
 		const { linking } = await renderSignedInApp();
-		await openSubscriptionScreen();
+		await openSettingsItem('Abbonamento');
 
 		await pressText(/^Gestisci su/);
 
@@ -110,7 +113,7 @@ describe('Subscription screen', () => {
 
 	it('leads to the Paywall when the subscription has expired', async () => {
 		await renderSignedInApp({ subscription: EXPIRED_SUBSCRIPTION });
-		await openSubscriptionScreen();
+		await openSettingsItem('Abbonamento');
 
 		await pressText('Vedi gli abbonamenti');
 
@@ -119,7 +122,7 @@ describe('Subscription screen', () => {
 
 	it('shows the restored plan', async () => {
 		await bindSubscriptionElsewhere(await renderSignedInApp({ subscription: null }));
-		await openSubscriptionScreen();
+		await openSettingsItem('Abbonamento');
 
 		await pressText('Ripristina acquisti');
 		await pressText('Sposta qui l’abbonamento');

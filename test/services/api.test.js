@@ -1,5 +1,6 @@
 import { createApi } from '../../src/services/api.js';
 import { createVirtualClock } from '../fakes/virtualClock.js';
+import { createPendingPromise } from '../support/faults.js';
 
 describe('createApi', () => {
 	it('resolves with the response of the callable of the same name', async () => {
@@ -16,7 +17,7 @@ describe('createApi', () => {
 
 	it('rejects with deadline-exceeded when the transport never settles', async () => {
 		const clock = createVirtualClock();
-		const api = createApi({ callFunction: () => new Promise(() => {}), clock });
+		const api = createApi({ callFunction: createPendingPromise, clock });
 		const onError = jest.fn();
 
 		api.nextTurn({}).catch(onError);

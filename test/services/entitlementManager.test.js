@@ -1,5 +1,6 @@
 import { createEntitlementManager, ENTITLEMENT_RECORD_ID } from '../../src/services/entitlementManager.js';
 import { createRecordStore } from '../../src/services/storage/recordStore.js';
+import { createApiError, createPendingPromise } from '../support/faults.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import {
 	bindSubscriptionElsewhere,
@@ -7,10 +8,6 @@ import {
 	MONTHLY_SUBSCRIPTION,
 } from '../support/subscriptionSteps.js';
 import { createTestServices } from '../support/testServices.js';
-
-function buildError(code) {
-	return Object.assign(new Error(`Injected failure (code: ${code})`), { code });
-}
 
 async function createFixture({ profile = buildProfile() } = {}) {
 	const services = createTestServices();
@@ -40,7 +37,7 @@ describe('refreshEntitlement', () => {
 
 	it('verifies without a receipt when the store does not respond within 5 s', async () => {
 		const { api, billing, manager } = await createFixture();
-		jest.spyOn(billing, 'currentReceipt').mockReturnValue(new Promise(() => {}));
+		jest.spyOn(billing, 'currentReceipt').mockReturnValue(createPendingPromise());
 
 		manager.refreshEntitlement();
 		await jest.advanceTimersByTimeAsync(5000);
@@ -136,7 +133,7 @@ describe('verifyReceipt', () => {
 	it('succeeds when the store cannot finish the transaction', async () => {
 		const { billing, manager } = await createFixture();
 		const { receipt } = await manager.purchasePlan('annual');
-		jest.spyOn(billing, 'finishPurchase').mockRejectedValue(buildError('store-unavailable'));
+		jest.spyOn(billing, 'finishPurchase').mockRejectedValue(createApiError('store-unavailable'));
 
 		await expect(manager.verifyReceipt({ receipt })).resolves.toMatchObject({ active: true });
 	});
@@ -145,7 +142,9 @@ describe('verifyReceipt', () => {
 describe('paidApi', () => {
 	it('resolves with the retry of a request that got permission-denied', async () => {
 		const { api, manager } = await createFixture();
-		api.nextTurn.mockRejectedValueOnce(buildError('permission-denied')).mockResolvedValue({ text: 'Hello' });
+		api.nextTurn
+			.mockRejectedValueOnce(createApiError('permission-denied'))
+			.mockResolvedValue({ text: 'Hello' });
 
 		await expect(manager.paidApi.nextTurn({})).resolves.toEqual({ text: 'Hello' });
 	});
@@ -161,7 +160,7 @@ describe('paidApi', () => {
 
 	it('does not retry another error', async () => {
 		const { api, manager } = await createFixture();
-		api.nextTurn.mockRejectedValue(buildError('unavailable'));
+		api.nextTurn.mockRejectedValue(createApiError('unavailable'));
 
 		await expect(manager.paidApi.nextTurn({})).rejects.toMatchObject({ code: 'unavailable' });
 

@@ -1,5 +1,6 @@
 import { waitForActiveEntitlement } from '../../../src/domain/access/purchaseVerification.js';
 import { createVirtualClock } from '../../fakes/virtualClock.js';
+import { createPendingPromise } from '../../support/faults.js';
 
 function startVerification(fetchEntitlement) {
 	const clock = createVirtualClock();
@@ -26,7 +27,7 @@ describe('waitForActiveEntitlement', () => {
 		[29_999, 0],
 		[30_000, 1],
 	])('after %d ms of a stalled request has timed out %d times', async (elapsedMs, expectedCount) => {
-		const { clock, onTimeout } = startVerification(() => new Promise(() => {}));
+		const { clock, onTimeout } = startVerification(createPendingPromise);
 
 		await clock.advanceTime(elapsedMs);
 

@@ -68,7 +68,7 @@ describe('parseRecoveryCode', () => {
 		expect(listAcceptedTypos(typos)).toEqual([]);
 	});
 
-	it('rejects every swap of two neighbours', () => {
+	it('rejects every swap of two adjacent characters', () => {
 		const typos = CHARACTERS.slice(1).map((next, index) =>
 			CHARACTERS.with(index, next).with(index + 1, CHARACTERS[index])
 		);

@@ -3,6 +3,7 @@ import { encodeWav } from '../../../src/domain/audio/wav.js';
 import { extractTranscripts } from '../../fakes/embeddedTranscript.js';
 import { createFakeMicrophone } from '../../fakes/fakeMicrophone.js';
 import { createVirtualClock } from '../../fakes/virtualClock.js';
+import { createPendingPromise } from '../../support/faults.js';
 
 const LINE = 'It depends on the budget';
 
@@ -47,7 +48,7 @@ describe('startAnswerCapture', () => {
 		expect(await captureLine({ delayMs: 1500 })).toMatchObject({ outcome: 'answered', latencyMs: 1500 });
 	});
 
-	it('measures a line of 25 s as one stretch of speech', async () => {
+	it('measures a line of 25 s as one speech interval', async () => {
 		const result = await captureLine({ durationMs: 25_000, endOfAnswerTimeoutMs: 200 });
 
 		expect(result.speakingMs).toBeCloseTo(25_000, -2);
@@ -143,9 +144,9 @@ describe('startAnswerCapture', () => {
 	});
 
 	it('gives microphoneFailed when the microphone never responds', async () => {
-		const waitForever = () => new Promise(() => {});
+		const microphone = { startCapture: createPendingPromise, stopCapture: createPendingPromise };
 
-		const capture = startCapture({ microphone: { startCapture: waitForever, stopCapture: waitForever } });
+		const capture = startCapture({ microphone });
 
 		expect(await waitForResult(capture)).toEqual({ outcome: 'microphoneFailed' });
 	});

@@ -1,13 +1,6 @@
 import { FALLBACK_HINTS } from '../../../constants/counterpartLines.js';
-import {
-	connectCall,
-	createApiError,
-	createCall,
-	createPendingPromise,
-	GREETING,
-	matchDuration,
-	SUGGESTION,
-} from './callHarness.js';
+import { createApiError, createPendingPromise } from '../../support/faults.js';
+import { connectCall, createCall, GREETING, matchDuration, SUGGESTION } from './callHarness.js';
 
 async function startGreeting() {
 	const call = createCall();

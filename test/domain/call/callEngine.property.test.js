@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { createApiError, createCall, createPendingPromise } from './callHarness.js';
+import { createApiError, createPendingPromise } from '../../support/faults.js';
+import { createCall } from './callHarness.js';
 
 const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 100 };
 // The call limit, an expired pause and the closing timeout.

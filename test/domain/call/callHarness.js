@@ -14,14 +14,6 @@ export const USER_LINE = 'We can offer ten percent.';
 const TIME_STEP_MS = 10;
 const WAIT_TIMEOUT_MS = 120_000;
 
-export function createApiError(code) {
-	return Object.assign(new Error(`Request failed with code ${code}`), { code });
-}
-
-export function createPendingPromise() {
-	return new Promise(() => {});
-}
-
 function decodeUpload({ audio }) {
 	return extractTranscripts(Buffer.from(audio, 'base64')).join(' ');
 }

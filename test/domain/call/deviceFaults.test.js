@@ -1,13 +1,7 @@
 import { applyTimeout, waitForDelay } from '../../../src/domain/time/timeout.js';
 import { synthesizeNoise, synthesizeSpeech } from '../../fakes/syntheticAudio.js';
-import {
-	connectCall,
-	createCall,
-	createPendingPromise,
-	GREETING,
-	matchDuration,
-	USER_LINE,
-} from './callHarness.js';
+import { createPendingPromise } from '../../support/faults.js';
+import { connectCall, createCall, GREETING, matchDuration, USER_LINE } from './callHarness.js';
 
 describe('speech that fails', () => {
 	it('shows the line as text for its reading time, then awaits the reply', async () => {

@@ -1,4 +1,5 @@
-import { connectCall, createCall, createPendingPromise, GREETING, REPLY, USER_LINE } from './callHarness.js';
+import { createPendingPromise } from '../../support/faults.js';
+import { connectCall, createCall, GREETING, REPLY, USER_LINE } from './callHarness.js';
 
 describe('endCall', () => {
 	it('completes the call with its call time, a jump of the clock included', async () => {

@@ -1,4 +1,5 @@
-import { connectCall, createApiError, createCall, GREETING, REPLY, USER_LINE } from './callHarness.js';
+import { createApiError } from '../../support/faults.js';
+import { connectCall, createCall, GREETING, REPLY, USER_LINE } from './callHarness.js';
 
 describe('pauseCall', () => {
 	it('stops call time', async () => {

@@ -1,14 +1,6 @@
 import { FILLER_LINES } from '../../../constants/counterpartLines.js';
-import {
-	connectCall,
-	createApiError,
-	createCall,
-	createPendingPromise,
-	GREETING,
-	matchDuration,
-	REPLY,
-	USER_LINE,
-} from './callHarness.js';
+import { createApiError, createPendingPromise } from '../../support/faults.js';
+import { connectCall, createCall, GREETING, matchDuration, REPLY, USER_LINE } from './callHarness.js';
 
 describe.each([
 	['transcribe', USER_LINE],

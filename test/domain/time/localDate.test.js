@@ -7,7 +7,7 @@ describe('getLocalDate in Rome', () => {
 		['2027-07-31T21:59:59.999Z', '2027-07-31'],
 		['2027-07-31T22:00:00.000Z', '2027-08-01'],
 		['2026-12-31T23:00:00.000Z', '2027-01-01'],
-	])('places %s on %s', (instant, expectedDate) => {
+	])('converts %s to %s', (instant, expectedDate) => {
 		expect(getLocalDate(instant)).toBe(expectedDate);
 	});
 });
