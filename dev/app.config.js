@@ -1,6 +1,7 @@
 import { buildExpoConfig } from '../app.config.js';
 import { DEV_BUILD_VARIABLES } from './buildVariables.js';
 
+// Prebuild resolves image paths from the working directory, so the native builds run as scripts of this workspace.
 const config = buildExpoConfig({ variables: DEV_BUILD_VARIABLES, rootPath: '..' });
 
 export default {
