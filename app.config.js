@@ -56,7 +56,11 @@ export function buildExpoConfig({ variables, rootPath }) {
 		ios: {
 			bundleIdentifier: BUNDLE_ID,
 			config: { usesNonExemptEncryption: false },
-			infoPlist: { CFBundleDevelopmentRegion: 'it' },
+			infoPlist: {
+				CFBundleDevelopmentRegion: 'it',
+				// A debug build loads its bundle over HTTP from the local network.
+				NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+			},
 			privacyManifests: PRIVACY_MANIFEST,
 		},
 		android: {
@@ -68,13 +72,19 @@ export function buildExpoConfig({ variables, rootPath }) {
 				monochromeImage: `${rootPath}/assets/adaptive-icon.png`,
 				backgroundColor: BRAND_COLOR,
 			},
+			// The project template and the libraries declare these for features that the app does not use.
 			blockedPermissions: [
 				'android.permission.READ_EXTERNAL_STORAGE',
 				'android.permission.WRITE_EXTERNAL_STORAGE',
 				'android.permission.SYSTEM_ALERT_WINDOW',
+				'android.permission.ACCESS_WIFI_STATE',
+				'android.permission.USE_BIOMETRIC',
+				'android.permission.USE_FINGERPRINT',
 			],
 		},
 		plugins: [
+			// Plugins modify a file in reverse order, so this one must precede expo-notifications.
+			`${rootPath}/plugins/withoutPushEntitlement.cjs`,
 			[
 				'expo-audio',
 				{
