@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 const LOADING_STATE = { isLoading: true, value: null, error: null };
 
-/** Calls `loadValue` on mount and after each `reload()`. The result of a superseded attempt is discarded. */
+/** Calls `loadValue` on mount and after each `reloadValue()`. The result of a superseded attempt is discarded. */
 export function useAsyncValue(loadValue) {
 	const [state, setState] = useState(LOADING_STATE);
 	const [attemptCount, setAttemptCount] = useState(1);
@@ -19,10 +19,10 @@ export function useAsyncValue(loadValue) {
 		};
 	}, [attemptCount]);
 
-	function reload() {
+	function reloadValue() {
 		setState(LOADING_STATE);
 		setAttemptCount(attemptCount + 1);
 	}
 
-	return { ...state, reload };
+	return { ...state, reloadValue };
 }

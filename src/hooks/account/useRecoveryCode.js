@@ -18,7 +18,7 @@ export function useRecoveryCode() {
 	return {
 		code: storedCode.value,
 		loadError: storedCode.error,
-		reloadCode: storedCode.reload,
+		reloadCode: storedCode.reloadValue,
 		shareCode: share.runAction,
 		shareError: share.error,
 	};

@@ -5,7 +5,7 @@ import { useRecord, useRecordStore } from '../useRecords.js';
 export function useCallDetail(callId) {
 	const store = useRecordStore();
 	const detail = useRecord('callDetails', callId);
-	const { isLoading, reload } = useAsyncValue(() => store.loadRecord('callDetails', callId));
+	const { isLoading, reloadValue } = useAsyncValue(() => store.loadRecord('callDetails', callId));
 
-	return { detail, isLoading: isLoading && detail === null, reloadDetail: reload };
+	return { detail, isLoading: isLoading && detail === null, reloadDetail: reloadValue };
 }

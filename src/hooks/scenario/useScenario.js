@@ -15,7 +15,7 @@ export function useScenario({ callType, rehearsalId }) {
 		value: scenario,
 		isLoading,
 		error,
-		reload,
+		reloadValue,
 	} = useAsyncValue(() =>
 		rehearsalId
 			? fetchRehearsalScenario({ api, store, clock, rehearsalId })
@@ -24,8 +24,8 @@ export function useScenario({ callType, rehearsalId }) {
 
 	function skipScenario() {
 		setSkippedTitles([...skippedTitles, scenario.title]);
-		reload();
+		reloadValue();
 	}
 
-	return { scenario, isLoading, error, retryRequest: reload, skipScenario };
+	return { scenario, isLoading, error, retryRequest: reloadValue, skipScenario };
 }

@@ -25,7 +25,7 @@ export default function EntitlementCheckScreen() {
 			tone="warning"
 			title="Collegati per verificare"
 			description="Non siamo riusciti a controllare il tuo abbonamento. Basta un attimo di connessione."
-			action={<AppButton label="Riprova" icon="refresh" onPress={check.reload} />}
+			action={<AppButton label="Riprova" icon="refresh" onPress={check.reloadValue} />}
 		/>
 	);
 }

@@ -42,7 +42,7 @@ export default function PaywallScreen({ navigation }) {
 		return <OffersLoadingView />;
 	}
 	if (offers.error) {
-		return <StoreUnavailableView purchaseFlow={purchaseFlow} onRetry={offers.reload} />;
+		return <StoreUnavailableView purchaseFlow={purchaseFlow} onRetry={offers.reloadValue} />;
 	}
 	return <OffersView offers={offers.value} purchaseFlow={purchaseFlow} />;
 }

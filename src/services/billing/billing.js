@@ -12,13 +12,13 @@ const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePla
  * `productIds` maps each plan id to its store product id. Every failure rejects with a BillingError.
  */
 export function createBilling({ nativeModule, platform, productIds, packageName }) {
-	const store = nativeModule
+	const storeAdapter = nativeModule
 		? ADAPTER_FACTORIES[platform]({ nativeModule, productIds: Object.values(productIds), packageName })
 		: createUnavailableAdapter(platform);
 	let isPurchasing = false;
 
 	async function getOffers() {
-		const products = await store.fetchProducts();
+		const products = await storeAdapter.fetchProducts();
 		const offers = PLAN_IDS.flatMap((planId) => {
 			const product = products.find(({ productId }) => productId === productIds[planId]);
 			return product ? [buildOffer(planId, product)] : [];
@@ -38,7 +38,7 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 		}
 		isPurchasing = true;
 		try {
-			return await store.purchaseProduct(productIds[planId]);
+			return await storeAdapter.purchaseProduct(productIds[planId]);
 		} finally {
 			isPurchasing = false;
 		}
@@ -47,13 +47,13 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 	return {
 		getOffers: applyErrorCode('store-unavailable', getOffers),
 		purchase: applyErrorCode('purchase-failed', purchase),
-		restore: applyErrorCode('store-unavailable', store.restoreReceipt),
-		currentReceipt: applyErrorCode('store-unavailable', store.findReceipt),
+		restore: applyErrorCode('store-unavailable', storeAdapter.restoreReceipt),
+		currentReceipt: applyErrorCode('store-unavailable', storeAdapter.findReceipt),
 		/** Call it after the server has verified the receipt. */
-		finishPurchase: applyErrorCode('store-unavailable', store.finishPurchase),
+		finishPurchase: applyErrorCode('store-unavailable', storeAdapter.finishPurchase),
 		/** Reports receipts that arrive outside `purchase`, such as that of a completed pending payment. */
-		subscribeToPurchases: store.subscribeToPurchases,
-		getManagementUrl: store.getManagementUrl,
+		subscribeToPurchases: storeAdapter.subscribeToPurchases,
+		getManagementUrl: storeAdapter.getManagementUrl,
 	};
 }
 
