@@ -3,6 +3,8 @@ import { createSerialCapture } from '../../src/domain/audio/serialCapture.js';
 
 // 128 ms. The size must be a power of two.
 const BUFFER_SAMPLE_COUNT = 2048;
+// Reopening the device for each turn would prompt again in some browsers, and rewind Chromium's fake audio file.
+const DEVICE_RELEASE_DELAY_MS = 30_000;
 const MAX_AMPLITUDE = 32_767;
 // A phone's PCM stream has none of this processing.
 const CONSTRAINTS = { audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } };
@@ -15,23 +17,33 @@ function stopTracks(mediaStream) {
 	mediaStream.getTracks().forEach((track) => track.stop());
 }
 
-async function openStream(onSamples) {
-	const mediaStream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+/** Returns the AudioContext that delivers the samples until it is closed. */
+function connectListener(mediaStream, onSamples) {
 	const context = new AudioContext({ sampleRate: SAMPLE_RATE });
 	// An AudioWorklet would need a script file of its own, outside the bundle.
 	const processor = context.createScriptProcessor(BUFFER_SAMPLE_COUNT, 1, 1);
 	processor.onaudioprocess = ({ inputBuffer }) => onSamples(convertToInt16(inputBuffer.getChannelData(0)));
 	context.createMediaStreamSource(mediaStream).connect(processor).connect(context.destination);
-
-	return () => {
-		stopTracks(mediaStream);
-		return context.close();
-	};
+	return context;
 }
 
 export function createBrowserMicrophone() {
 	// Some browsers report 'prompt' again after a grant that is valid for this page only.
 	let lastRequestResult = 'undetermined';
+	let mediaStream = null;
+	let releaseTimerId = null;
+
+	async function openStream(onSamples) {
+		clearTimeout(releaseTimerId);
+		if (!mediaStream?.active) {
+			mediaStream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+		}
+		const context = connectListener(mediaStream, onSamples);
+		return () => {
+			releaseTimerId = setTimeout(() => stopTracks(mediaStream), DEVICE_RELEASE_DELAY_MS);
+			return context.close();
+		};
+	}
 
 	return {
 		async getPermission() {
