@@ -10,6 +10,7 @@ import { createSubscribedBackend } from './support/testBackend.js';
 
 const buildText = (length) => 'x'.repeat(length);
 const buildHistoryRequest = (lines) => buildTurnRequest({ history: buildTurns(...lines) });
+const buildScenarioTurnRequest = (fields) => buildTurnRequest({ scenario: buildScenario(fields) });
 const buildIndustryRequest = (industry) =>
 	buildScenarioRequest({ profile: { industry, role: 'CEO', level: 'B1' } });
 const buildRehearsalRequest = (fields) =>
@@ -46,11 +47,18 @@ describe('input validation', () => {
 		['nextTurn', 'history', 400, (size) => buildHistoryRequest([...buildText(size)])],
 		['nextTurn', 'history', 40_000, (size) => buildHistoryRequest(buildText(size).match(/x{1,5000}/g))],
 		['nextTurn', 'history.0.text', 6000, (size) => buildHistoryRequest([buildText(size)])],
+		['nextTurn', 'scenario.difficulty', 10, (difficulty) => buildScenarioTurnRequest({ difficulty })],
 		[
 			'nextTurn',
-			'scenario.difficulty',
-			10,
-			(difficulty) => buildTurnRequest({ scenario: buildScenario({ difficulty }) }),
+			'scenario.hiddenObjections',
+			4,
+			(size) => buildScenarioTurnRequest({ hiddenObjections: [...buildText(size)] }),
+		],
+		[
+			'nextTurn',
+			'scenario.targetWeakPoints',
+			3,
+			(size) => buildScenarioTurnRequest({ targetWeakPoints: Array(size).fill('grammar') }),
 		],
 		['reportContent', 'content', 4000, (size) => buildReportRequest({ content: buildText(size) })],
 		['reportContent', 'comment', 500, (size) => buildReportRequest({ comment: buildText(size) })],
@@ -70,12 +78,25 @@ describe('input validation', () => {
 		});
 	});
 
+	it('accepts an industry of 2 characters', async () => {
+		const backend = await createSubscribedBackend();
+
+		await expect(backend.callFunction('generateScenario', buildIndustryRequest('IT'))).resolves.toBeDefined();
+	});
+
 	it.each([
 		[
 			'an industry of one character and spaces',
 			'generateScenario',
 			buildIndustryRequest(' x '),
 			'profile.industry',
+		],
+		['a difficulty of 0', 'nextTurn', buildScenarioTurnRequest({ difficulty: 0 }), 'scenario.difficulty'],
+		[
+			'a scenario without objections',
+			'nextTurn',
+			buildScenarioTurnRequest({ hiddenObjections: [] }),
+			'scenario.hiddenObjections',
 		],
 		['a callId that is a path', 'buildDebrief', buildDebriefRequest({ callId: 'a/calls/b' }), 'callId'],
 		['data that is not an object', 'nextTurn', 'hello', 'data'],

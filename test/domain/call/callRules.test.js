@@ -1,5 +1,6 @@
 import {
 	getCounterpartSpeed,
+	getEndOfTurnTimeoutMs,
 	getInterruptionThresholdMs,
 	getReplyWindowMs,
 } from '../../../src/domain/call/callRules.js';
@@ -34,5 +35,16 @@ describe('getInterruptionThresholdMs', () => {
 		[10, 15_000],
 	])('at difficulty %i returns %d', (difficulty, expectedMs) => {
 		expect(getInterruptionThresholdMs(difficulty)).toBe(expectedMs);
+	});
+});
+
+describe('getEndOfTurnTimeoutMs', () => {
+	it.each([
+		['A2', 3000],
+		['B1', 2500],
+		['B2', 2000],
+		['C1', 2000],
+	])('at level %s returns %i', (level, expectedMs) => {
+		expect(getEndOfTurnTimeoutMs(level)).toBe(expectedMs);
 	});
 });

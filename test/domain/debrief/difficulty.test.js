@@ -78,6 +78,10 @@ describe('getNextLevel', () => {
 		expect(getLevelAfterCalls([{ score: 30, startedAt: '2026-12-31T08:00:00.000Z' }, { score: 30 }])).toBe(3);
 	});
 
+	it('counts a call that started at the time of the last change of level', () => {
+		expect(getLevelAfterCalls([{ score: 90, startedAt: buildDifficulty().lastChangedAt }])).toBe(4);
+	});
+
 	it('ignores a call that was played at another level', () => {
 		expect(getLevelAfterCalls([{ score: 90, difficulty: 2 }])).toBe(3);
 	});

@@ -20,6 +20,7 @@ describe('calculateScore', () => {
 
 	it.each([
 		{ goalProgress: 0, goal: 0 },
+		{ goalProgress: 0.49, goal: 20 },
 		{ goalProgress: 0.85, goal: 34 },
 	])('gives $goal goal points for goalProgress $goalProgress', ({ goalProgress, goal }) => {
 		expect(scoreCall({ goalProgress }).goal).toBe(goal);

@@ -58,6 +58,21 @@ describe('countPracticeMinutes', () => {
 		expect(countPracticeMinutes(records, TODAY)).toBe(4);
 	});
 
+	it.each([
+		[59, 0],
+		[60, 1],
+	])('counts %i s as %i minutes', (durationSec, expectedMinutes) => {
+		const records = { ...NO_RECORDS, calls: [buildCall({ durationSec })] };
+
+		expect(countPracticeMinutes(records, TODAY)).toBe(expectedMinutes);
+	});
+
+	it('includes an activity that starts at local midnight', () => {
+		const calls = [buildCall({ startedAt: '2027-01-07T23:00:00.000Z', durationSec: 120 })];
+
+		expect(countPracticeMinutes({ ...NO_RECORDS, calls }, TODAY)).toBe(2);
+	});
+
 	it('ignores other days', () => {
 		expect(countPracticeMinutes(buildDrillRecords('2027-01-07T23:59', '2027-01-09T00:00'), TODAY)).toBe(0);
 	});

@@ -39,6 +39,15 @@ describe('getDueCards', () => {
 		expect(getDueCards(cards, TODAY)).toHaveLength(expectedCount);
 	});
 
+	it('keeps the 20 longest overdue when one of them is stored last', () => {
+		const todayCards = buildCards(20, { dueAt: TODAY });
+		const overdueCard = buildRepairCard({ dueAt: '2026-12-30' });
+
+		const dueCards = getDueCards([...todayCards, overdueCard], TODAY);
+
+		expect(dueCards).toEqual([overdueCard, ...todayCards.slice(0, 19)]);
+	});
+
 	it('carries the cards above the limit over to the next day', () => {
 		const cards = [...buildCards(5, { dueAt: TODAY }), ...buildCards(20, REVIEWED_TODAY)];
 

@@ -114,6 +114,12 @@ describe('gradeAttempt', () => {
 			);
 		});
 
+		it('grades as hard when the attempt is as close to said as to native', () => {
+			const phrases = { said: 'Please call to Sam.', native: 'Please call Sam.' };
+
+			expect(getGrade('Please call Sam today', phrases)).toBe('hard');
+		});
+
 		it('grades as hard when the rest of the phrase differs', () => {
 			expect(getGrade('It depends on the size of your contract', PREPOSITION_MISTAKE)).toBe('hard');
 		});

@@ -39,6 +39,12 @@ describe('scheduleReview', () => {
 		expect(scheduleReview(card, 'good', NOW)).toMatchObject({ intervalDays: 3, dueAt: '2027-01-11' });
 	});
 
+	it('makes easy 1 day longer than good when its multiplier would not', () => {
+		const card = buildRepairCard({ intervalDays: 1, repetitions: 1, ease: 1.3 });
+
+		expect(scheduleReview(card, 'easy', NOW).intervalDays).toBe(4);
+	});
+
 	it('rounds the interval up', () => {
 		const card = buildRepairCard({ intervalDays: 3, repetitions: 2, ease: 2.1 });
 
