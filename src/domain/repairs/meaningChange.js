@@ -3,7 +3,7 @@ import { joinTokens } from '../text/tokenizer.js';
 
 const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|minus|half)$`);
 const UNIT_PATTERN = new RegExp(
-	`^(?:${CURRENCY}|cent|percent|am|pm|minute|hour|week|month|quarter|year|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
+	`^(?:${CURRENCY}|cent|percent|am|pm|minute|hour|week|month|quarter|year|today|tomorrow|yesterday|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
 );
 const NEGATION_PATTERN = /^(?:not|no|never|none|nothing|nobody|nowhere|neither|nor|without)$/;
 const NEGATIVE_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non'];

@@ -134,6 +134,7 @@ describe('gradeAttempt', () => {
 			['Our standard payment term is thirty weeks', 'Our standard payment term is 30 days.'],
 			['We can deliver everything by May 30th', 'We can deliver everything by May 13th.'],
 			['We can deliver everything by Thursday', 'We can deliver everything by Tuesday.'],
+			['I will send you the updated proposal today', 'I will send you the updated proposal tomorrow.'],
 			['Shall we schedule the demo at 8 a.m.', 'Shall we schedule the demo at 8 p.m.?'],
 			['Our gross margin last year was 25%', 'Our gross margin last year was 20.5%.'],
 			['The rollout is planned for Q2', 'The rollout is planned for Q3.'],
