@@ -1,5 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from './tokens.js';
+import { RADIUS, SPACING } from './tokens.js';
+
+const BUBBLE = {
+	flexShrink: 1,
+	paddingHorizontal: SPACING.lg,
+	paddingVertical: SPACING.md,
+	borderRadius: RADIUS.card,
+};
+const BUBBLE_TAIL_RADIUS = 6;
 
 /** Arrangements that do not depend on the palette. */
 export const layouts = StyleSheet.create({
@@ -14,4 +22,6 @@ export const layouts = StyleSheet.create({
 	stack: { gap: SPACING.md },
 	tightStack: { gap: SPACING.sm },
 	textStack: { gap: SPACING.xs },
+	incomingBubble: { ...BUBBLE, borderBottomLeftRadius: BUBBLE_TAIL_RADIUS },
+	outgoingBubble: { ...BUBBLE, borderBottomRightRadius: BUBBLE_TAIL_RADIUS },
 });

@@ -7,7 +7,7 @@ import AppText from '../ui/AppText.js';
 /** The content of a paused or ended call. It announces `title`, so render it only while the microphone is closed. */
 export default function CallMessage({ illustration, title, children }) {
 	const styles = useCallStyles();
-	const isCompact = useIsCompactLayout();
+	const isCompactLayout = useIsCompactLayout();
 	useAnnouncement(title);
 
 	return (
@@ -15,7 +15,7 @@ export default function CallMessage({ illustration, title, children }) {
 			{illustration}
 			<AppText
 				role="heading"
-				variant={isCompact ? 'heading' : 'title'}
+				variant={isCompactLayout ? 'heading' : 'title'}
 				align="center"
 				style={styles.messageTitle}
 			>

@@ -9,7 +9,7 @@ import Card from '../ui/Card.js';
 /** A caption or a hint. `heading` is `{ icon, text }`; without one the line is centred. */
 export default function LineCard({ heading, text, ...textProps }) {
 	const styles = useCallStyles();
-	const isCompact = useIsCompactLayout();
+	const isCompactLayout = useIsCompactLayout();
 
 	return (
 		<Card style={styles.lineCard}>
@@ -21,7 +21,11 @@ export default function LineCard({ heading, text, ...textProps }) {
 					</AppText>
 				</View>
 			)}
-			<AppText align={heading ? 'left' : 'center'} style={!isCompact && styles.regularLine} {...textProps}>
+			<AppText
+				align={heading ? 'left' : 'center'}
+				style={!isCompactLayout && styles.regularLine}
+				{...textProps}
+			>
 				{text}
 			</AppText>
 		</Card>

@@ -9,7 +9,7 @@ import ScrollScreen from '../ui/ScrollScreen.js';
 import CallControls from './CallControls.js';
 import CallGuidance from './CallGuidance.js';
 import CallHeader from './CallHeader.js';
-import CounterpartStage from './CounterpartStage.js';
+import CounterpartPanel from './CounterpartPanel.js';
 import LineCard from './LineCard.js';
 import TurnStatus from './TurnStatus.js';
 
@@ -72,7 +72,7 @@ export default function LiveCallView({ scenario, session, snapshot, level, onEnd
 			header={<CallHeader scenario={scenario} getElapsedMs={session.getElapsedMs} />}
 			footer={footer}
 		>
-			<CounterpartStage scenario={scenario} snapshot={snapshot} onInterrupt={session.interruptCounterpart} />
+			<CounterpartPanel scenario={scenario} snapshot={snapshot} onInterrupt={session.interruptCounterpart} />
 			<View style={styles.status}>
 				<TurnStatus snapshot={snapshot} level={level} />
 			</View>

@@ -6,6 +6,7 @@ import { layouts } from '../../styles/layouts.js';
 import { STATUS_HEIGHT, useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
+import PulsingWaveform from '../ui/PulsingWaveform.js';
 import Waveform from '../ui/Waveform.js';
 import PulsingDots from './PulsingDots.js';
 
@@ -78,7 +79,7 @@ export default function TurnStatus({ snapshot, level }) {
 		case 'counterpartSpeaking':
 			return (
 				<StatusLine
-					indicator={<Waveform height={22} barWidth={4} barCount={5} color="violet" />}
+					indicator={<PulsingWaveform height={22} barWidth={4} barCount={6} color="violet" />}
 					color="violet"
 					text="Sta parlando"
 					instruction="Tocca l’avatar per interrompere"

@@ -53,7 +53,7 @@ export default function ChunkBuildStep({ chunk, onSubmit }) {
 			footer={<AppButton label="Controlla" isDisabled={isEmpty} onPress={() => onSubmit(selectedTiles)} />}
 		>
 			<ChunkPrompt chunk={chunk} />
-			<Card style={[styles.tileTray, isEmpty && styles.emptyTileTray]}>
+			<Card style={[styles.selectedTiles, isEmpty && styles.emptySelection]}>
 				{isEmpty && (
 					<AppText variant="secondary" color="textMuted" align="center">
 						Tocca le tessere nell’ordine giusto.{'\n'}Non servono tutte.
@@ -63,7 +63,7 @@ export default function ChunkBuildStep({ chunk, onSubmit }) {
 					<ChunkTile key={tile} tile={tile} actionLabel="Togli" onPress={() => toggleTile(tile)} />
 				))}
 			</Card>
-			<View style={styles.tileBank}>
+			<View style={styles.availableTiles}>
 				{tiles.map((tile) => (
 					<ChunkTile
 						key={tile}

@@ -1,10 +1,7 @@
 import { DRILL_MODES } from '../../../constants/drillModes.js';
 import SessionSummary from '../answer/SessionSummary.js';
 import AppButton from '../ui/AppButton.js';
-import ListGroup from '../ui/ListGroup.js';
-import ListRow from '../ui/ListRow.js';
-import PlayButton from '../ui/PlayButton.js';
-import SectionTitle from '../ui/SectionTitle.js';
+import PhraseSection from '../ui/PhraseSection.js';
 
 const MIN_HIGH_SCORE = 8;
 const MIN_MEDIUM_SCORE = 5;
@@ -19,12 +16,12 @@ function getTitle({ mode, correct }) {
 
 /**
  * Lists the missed items of a finished `session`, or all of them when none was missed.
- * `describeItem(item)` returns the row's `{ title, description, utterance? }`; `utterance` defaults to `title`.
+ * `describeItem(item)` returns a phrase of PhraseSection.
  */
 export default function DrillSummary({ session, detail, describeItem }) {
 	const { record, items, missedItems, restartSession } = session;
 	const hasMissedItems = missedItems.length > 0;
-	const rows = (hasMissedItems ? missedItems : items).map(describeItem);
+	const phrases = (hasMissedItems ? missedItems : items).map(describeItem);
 
 	return (
 		<SessionSummary
@@ -36,18 +33,7 @@ export default function DrillSummary({ session, detail, describeItem }) {
 				<AppButton label={`Altre ${record.items} frasi`} variant="text" onPress={restartSession} />
 			}
 		>
-			<SectionTitle title={hasMissedItems ? 'Da riascoltare' : 'Tutte giuste'} />
-			<ListGroup>
-				{rows.map(({ title, description, utterance = { text: title } }) => (
-					<ListRow
-						key={title}
-						title={title}
-						description={description}
-						isEnglish
-						trailing={<PlayButton {...utterance} />}
-					/>
-				))}
-			</ListGroup>
+			<PhraseSection title={hasMissedItems ? 'Da riascoltare' : 'Tutte giuste'} phrases={phrases} />
 		</SessionSummary>
 	);
 }

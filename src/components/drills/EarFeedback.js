@@ -9,8 +9,8 @@ import AppIcon from '../ui/AppIcon.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import SectionTitle from '../ui/SectionTitle.js';
+import TipText from '../ui/TipText.js';
 import ConfusedPair from './ConfusedPair.js';
-import DrillTip from './DrillTip.js';
 import DrillTitle from './DrillTitle.js';
 
 const SENTENCE_VARIANTS = {
@@ -49,7 +49,7 @@ export default function EarFeedback({ question, result, player, onContinue, chil
 			<GradedSentence variant="correct" text={sentence} parts={nativeParts} />
 			{!isCompactLayout && <SectionTitle title="Senti la differenza" />}
 			<ConfusedPair pair={pair} player={player} />
-			<DrillTip text={tipIt} />
+			<TipText text={tipIt} />
 		</ScrollScreen>
 	);
 }

@@ -1,26 +1,16 @@
 import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 import { getAccent } from '../../../constants/accents.js';
 import { SLOW_REPLAY_SPEED } from '../../domain/drills/earVoices.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
-import { usePulse } from '../../hooks/ui/usePulse.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
+import PulsingWaveform from '../ui/PulsingWaveform.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import Tag from '../ui/Tag.js';
 import Waveform from '../ui/Waveform.js';
-
-const PULSE_DURATION_MS = 260;
-
-function PulsingWaveform() {
-	const pulse = usePulse(PULSE_DURATION_MS);
-	const level = useDerivedValue(() => 1 - pulse.get() / 2);
-
-	return <Waveform level={level} />;
-}
 
 /** The replay controls of `player`, the result of useEarPlayer. */
 export default function EarPlayer({ player, speedLabel }) {

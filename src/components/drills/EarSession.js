@@ -10,8 +10,8 @@ import EarItem from './EarItem.js';
 
 function describeQuestion({ sentence, spokenText, voice, speed }) {
 	return {
-		title: sentence,
-		description: getAccent(voice.language).accentLabel,
+		english: sentence,
+		italian: getAccent(voice.language).accentLabel,
 		utterance: { text: spokenText, voiceId: voice.id, speed },
 	};
 }

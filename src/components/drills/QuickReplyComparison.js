@@ -3,7 +3,7 @@ import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import DrillTip from './DrillTip.js';
+import TipText from '../ui/TipText.js';
 
 export default function QuickReplyComparison({ item, transcript = null }) {
 	return (
@@ -23,7 +23,7 @@ export default function QuickReplyComparison({ item, transcript = null }) {
 			</Card>
 			<Card>
 				<PhraseRow caption="Una risposta modello" text={item.modelAnswer} />
-				<DrillTip text={item.tipIt} />
+				<TipText text={item.tipIt} />
 			</Card>
 		</>
 	);

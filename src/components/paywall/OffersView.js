@@ -30,7 +30,7 @@ function getTitle(offer) {
 export default function OffersView({ offers, purchaseFlow }) {
 	const styles = usePaywallStyles();
 	const today = useToday();
-	const isCompact = useIsCompactLayout();
+	const isCompactLayout = useIsCompactLayout();
 	const [selectedOffer, setSelectedOffer] = useState(offers[0]);
 	const hasTrial = selectedOffer.trialDays > 0;
 
@@ -55,7 +55,7 @@ export default function OffersView({ offers, purchaseFlow }) {
 			<AppText variant="secondaryStrong" align="center">
 				{describeCharge(selectedOffer)}
 			</AppText>
-			{isCompact ? (
+			{isCompactLayout ? (
 				<AppText variant="caption" color="textMuted" align="center">
 					Si rinnova in automatico
 				</AppText>
@@ -68,7 +68,7 @@ export default function OffersView({ offers, purchaseFlow }) {
 	return (
 		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
 			<ScreenTitle title={getTitle(selectedOffer)} />
-			{!isCompact && overview}
+			{!isCompactLayout && overview}
 			<View role="radiogroup" aria-label="Piano" style={styles.plans}>
 				{offers.map((offer) => (
 					<PlanOption
@@ -80,8 +80,8 @@ export default function OffersView({ offers, purchaseFlow }) {
 					/>
 				))}
 			</View>
-			{isCompact && overview}
-			{isCompact && terms}
+			{isCompactLayout && overview}
+			{isCompactLayout && terms}
 		</ScrollScreen>
 	);
 }

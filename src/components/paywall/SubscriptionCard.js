@@ -1,15 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
 import { isInTrial } from '../../domain/access/trial.js';
 import { getLocalDate } from '../../domain/time/localDate.js';
-import { layouts } from '../../styles/layouts.js';
-import { GRADIENTS } from '../../styles/palettes.js';
-import { usePaywallStyles } from '../../styles/screens/paywall.js';
 import { formatLongDate, prefixArticle } from '../../utils/formatDate.js';
 import { PLAN_NAMES } from '../../utils/subscriptionMessages.js';
 import AppIcon from '../ui/AppIcon.js';
-import AppText from '../ui/AppText.js';
-import Card from '../ui/Card.js';
+import HeroCard from '../ui/HeroCard.js';
 
 const STATUS_LABELS = {
 	granted: { icon: 'checkmark-circle', label: 'Attivo' },
@@ -54,32 +48,14 @@ function describePlan(entitlement, accessStatus) {
 }
 
 export default function SubscriptionCard({ entitlement, accessStatus }) {
-	const styles = usePaywallStyles();
 	const { icon, label } = STATUS_LABELS[accessStatus];
-	const { title, description } = describePlan(entitlement, accessStatus);
-	const isGranted = accessStatus === 'granted';
-	const detailColor = isGranted ? 'onFill' : 'textMuted';
 
-	const content = (
-		<>
-			<View style={layouts.tightRow}>
-				<AppIcon name={icon} size={18} color={detailColor} />
-				<AppText variant="secondaryStrong" color={detailColor}>
-					{label}
-				</AppText>
-			</View>
-			<AppText role="heading" variant="metric" color={isGranted ? 'onFill' : 'text'}>
-				{title}
-			</AppText>
-			<AppText color={detailColor}>{description}</AppText>
-		</>
-	);
-
-	return isGranted ? (
-		<LinearGradient {...GRADIENTS.brand} style={styles.statusCard}>
-			{content}
-		</LinearGradient>
-	) : (
-		<Card style={styles.statusCard}>{content}</Card>
+	return (
+		<HeroCard
+			caption={label}
+			{...describePlan(entitlement, accessStatus)}
+			isActive={accessStatus === 'granted'}
+			renderIllustration={(color) => <AppIcon name={icon} size={56} color={color} />}
+		/>
 	);
 }

@@ -5,8 +5,8 @@ import { useRecords } from '../../hooks/useRecords.js';
 import DifficultyMeter from '../metrics/DifficultyMeter.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroup from '../ui/ListGroup.js';
+import MeterRow from '../ui/MeterRow.js';
 import SectionTitle from '../ui/SectionTitle.js';
-import MeterRow from './MeterRow.js';
 
 export default function DifficultySection({ profile }) {
 	const difficulties = useRecords('difficulties');

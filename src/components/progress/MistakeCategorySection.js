@@ -7,9 +7,9 @@ import { progressStyles as styles } from '../../styles/screens/progress.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
+import MeterRow from '../ui/MeterRow.js';
 import ProgressBar from '../ui/ProgressBar.js';
 import SectionTitle from '../ui/SectionTitle.js';
-import MeterRow from './MeterRow.js';
 
 export default function MistakeCategorySection({ period }) {
 	const mistakes = useRecords('mistakes');

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
 import { layouts } from '../../styles/layouts.js';
 import AppText from '../ui/AppText.js';
-import ChipScroller from './ChipScroller.js';
+import ChipScroller from '../ui/ChipScroller.js';
 
 const OPTIONS = Object.entries(CALL_TYPES).map(([value, { label }]) => ({ value, label }));
 

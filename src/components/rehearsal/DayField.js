@@ -3,7 +3,7 @@ import { addDays } from '../../domain/time/localDate.js';
 import { layouts } from '../../styles/layouts.js';
 import { formatRelativeDate, formatShortWeekday, formatWeekdayDate } from '../../utils/formatDate.js';
 import AppText from '../ui/AppText.js';
-import ChipScroller from './ChipScroller.js';
+import ChipScroller from '../ui/ChipScroller.js';
 
 const SELECTABLE_DAY_COUNT = 28;
 

@@ -8,14 +8,14 @@ import ContextLineCard from './ContextLineCard.js';
 
 export default function RepairPrompt({ mistake, isCapturing }) {
 	const styles = useRepairStyles();
-	const isCompact = useIsCompactLayout();
+	const isCompactLayout = useIsCompactLayout();
 
 	return (
-		<View style={[styles.prompt, isCompact && styles.compactPrompt]}>
+		<View style={[styles.prompt, isCompactLayout && styles.compactPrompt]}>
 			{mistake.contextLine !== '' && <ContextLineCard text={mistake.contextLine} isCapturing={isCapturing} />}
 			<View style={styles.intent}>
 				<AppText color="textMuted">Dillo in inglese</AppText>
-				<AppText role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
+				<AppText role="heading" variant={isCompactLayout ? 'heading' : 'title'} align="center">
 					«{mistake.intentIt}»
 				</AppText>
 				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />

@@ -4,7 +4,7 @@ import { FONTS, RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import ScalePressable from './ScalePressable.js';
 
-export default function ChoiceChip({ label, isSelected, onPress }) {
+export default function ChoiceChip({ label, isSelected, onPress, onLayout }) {
 	const styles = useChipStyles();
 
 	return (
@@ -12,6 +12,7 @@ export default function ChoiceChip({ label, isSelected, onPress }) {
 			role="radio"
 			aria-checked={isSelected}
 			onPress={() => onPress()}
+			onLayout={onLayout}
 			style={[styles.chip, isSelected && styles.selectedChip]}
 		>
 			<AppText color={isSelected ? 'onFill' : 'text'} style={styles.label}>

@@ -3,7 +3,7 @@ import ListRow from './ListRow.js';
 import PlayButton from './PlayButton.js';
 import SectionTitle from './SectionTitle.js';
 
-/** `phrases` is `[{ english, italian? }]`. Renders nothing when it is empty. */
+/** `phrases` is `[{ english, italian?, utterance? }]`. Renders nothing when it is empty. */
 export default function PhraseSection({ title, phrases }) {
 	if (phrases.length === 0) {
 		return null;
@@ -12,13 +12,13 @@ export default function PhraseSection({ title, phrases }) {
 		<>
 			<SectionTitle title={title} />
 			<ListGroup>
-				{phrases.map(({ english, italian }, index) => (
+				{phrases.map(({ english, italian, utterance = { text: english } }, index) => (
 					<ListRow
 						key={index}
 						title={english}
 						description={italian}
 						isEnglish
-						trailing={<PlayButton text={english} />}
+						trailing={<PlayButton {...utterance} />}
 					/>
 				))}
 			</ListGroup>

@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { usePalette } from '../../context/PaletteContext.js';
 
 const BAR_HEIGHT_RATIOS = [0.12, 0.26, 0.5, 0.34, 0.74, 1, 0.6, 0.84, 0.42, 0.66, 0.3, 0.48, 0.22, 0.12];
+// A waveform with fewer bars takes them from both sides of this index.
+const CENTER_BAR_INDEX = 6;
+// The scale at level 0, so that an open microphone in a silent room still shows a waveform.
+const MIN_SCALE = 0.35;
 
 function WaveformBar({ level, width, maxHeight, color }) {
 	const heightStyle = useAnimatedStyle(() => ({
-		height: Math.max(width, maxHeight * (level ? level.get() : 1)),
+		height: Math.max(width, maxHeight * (level ? interpolate(level.get(), [0, 1], [MIN_SCALE, 1]) : 1)),
 	}));
 
 	return <Animated.View style={[{ width, borderRadius: width / 2, backgroundColor: color }, heightStyle]} />;
@@ -22,7 +26,7 @@ export default function Waveform({
 	style,
 }) {
 	const colors = usePalette();
-	const startIndex = Math.floor((BAR_HEIGHT_RATIOS.length - barCount) / 2);
+	const startIndex = Math.max(0, CENTER_BAR_INDEX - Math.floor(barCount / 2));
 
 	return (
 		<View aria-hidden style={[styles.waveform, { height, gap: barWidth * 0.8 }, style]}>

@@ -5,7 +5,7 @@ import { joinTiles } from '../../domain/drills/chunks.js';
 import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 
 function describeChunk({ tiles, meaningIt }) {
-	return { title: joinTiles(tiles), description: meaningIt };
+	return { english: joinTiles(tiles), italian: meaningIt };
 }
 
 export default function ChunkMachineScreen() {

@@ -7,7 +7,7 @@ import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 
 function describeItem({ prompt, modelAnswer }) {
-	return { title: modelAnswer, description: `In risposta a «${prompt}»` };
+	return { english: modelAnswer, italian: `In risposta a «${prompt}»` };
 }
 
 function QuickReplySession() {

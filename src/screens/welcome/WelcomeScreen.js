@@ -46,7 +46,7 @@ export default function WelcomeScreen({ navigation }) {
 				/>
 			</View>
 			{!isCompactLayout && <SampleConversation />}
-			<View style={styles.pitch}>
+			<View style={styles.headline}>
 				<AppText role="heading" variant="display">
 					Le tue call in inglese, senza bloccarti.
 				</AppText>

@@ -1,14 +1,6 @@
 import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
-import { RADIUS, SIZES, SPACING } from '../tokens.js';
-
-const BUBBLE = {
-	flexShrink: 1,
-	paddingHorizontal: SPACING.lg,
-	paddingVertical: SPACING.md,
-	borderRadius: RADIUS.card,
-};
-const BUBBLE_TAIL_RADIUS = 6;
+import { SIZES, SPACING } from '../tokens.js';
 
 export const useDebriefStyles = createStyleHook((colors) => ({
 	listContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
@@ -30,14 +22,9 @@ export const useDebriefStyles = createStyleHook((colors) => ({
 		maxWidth: '94%',
 		marginBottom: SPACING.md,
 	},
-	counterpartBubble: { ...BUBBLE, borderBottomLeftRadius: BUBBLE_TAIL_RADIUS, backgroundColor: colors.card },
+	counterpartBubble: { ...layouts.incomingBubble, backgroundColor: colors.card },
 	userTurn: { alignItems: 'flex-end' },
-	userBubble: {
-		...BUBBLE,
-		maxWidth: '84%',
-		borderBottomRightRadius: BUBBLE_TAIL_RADIUS,
-		backgroundColor: colors.accentTint,
-	},
+	userBubble: { ...layouts.outgoingBubble, maxWidth: '84%', backgroundColor: colors.accentTint },
 	turnFooter: { ...layouts.wrappingRow, justifyContent: 'flex-end', columnGap: SPACING.md, rowGap: 0 },
 	turnTiming: { paddingVertical: SPACING.xs },
 	turnAction: { ...layouts.tightRow, gap: SPACING.xs, minHeight: SIZES.touchTarget },

@@ -13,14 +13,14 @@ export const useDrillStyles = createStyleHook((colors) => ({
 	countdown: { ...layouts.centered, flexGrow: 1 },
 	countdownNumber: { fontSize: 64, lineHeight: 68, fontVariant: ['tabular-nums'] },
 
-	tileTray: {
+	selectedTiles: {
 		...layouts.wrappingRow,
 		alignContent: 'flex-start',
 		minHeight: 2 * TILE_HEIGHT + SPACING.sm + 2 * SPACING.md,
 		padding: SPACING.md,
 	},
-	emptyTileTray: { alignContent: 'center', justifyContent: 'center' },
-	tileBank: { ...layouts.wrappingRow, justifyContent: 'center', marginTop: SPACING.sm },
+	emptySelection: { alignContent: 'center', justifyContent: 'center' },
+	availableTiles: { ...layouts.wrappingRow, justifyContent: 'center', marginTop: SPACING.sm },
 	tile: {
 		...layouts.centered,
 		minWidth: SIZES.touchTarget,

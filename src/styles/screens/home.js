@@ -12,9 +12,6 @@ export const useHomeStyles = createStyleHook((colors) => ({
 		borderRadius: RADIUS.pill,
 		backgroundColor: colors.warningTint,
 	},
-	callCard: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADIUS.hero },
-	callCardText: { ...layouts.textStack, flex: 1 },
-	callCardWaveform: { opacity: 0.3 },
 	drillTile: {
 		flexGrow: 1,
 		gap: SPACING.sm,

@@ -1,6 +1,6 @@
 import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
-import { RADIUS, SIZES, SPACING } from '../tokens.js';
+import { SIZES, SPACING } from '../tokens.js';
 
 const CONNECTOR_WIDTH = 2;
 
@@ -14,5 +14,4 @@ export const usePaywallStyles = createStyleHook((colors) => ({
 	planPrice: { alignItems: 'flex-end' },
 	stackedPlanPrice: { ...layouts.wrappingRow, alignItems: 'baseline', rowGap: 0 },
 	links: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0 },
-	statusCard: { gap: SPACING.sm, padding: SPACING.page, borderRadius: RADIUS.hero },
 }));

@@ -14,8 +14,6 @@ export const progressStyles = StyleSheet.create({
 	chartValueRow: { ...layouts.spreadRow, gap: SPACING.sm },
 	chart: { height: CHART_HEIGHT },
 	chartReveal: { position: 'absolute', height: CHART_HEIGHT, overflow: 'hidden' },
-	meterRow: { ...layouts.row, paddingVertical: SPACING.md },
-	meterLabels: { ...layouts.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
 	categoryCard: { gap: 0, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 	historyList: { paddingHorizontal: SPACING.page },
 	historyDate: { marginVertical: SPACING.md },

@@ -5,9 +5,6 @@ import { FONTS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens.js';
 export const useRepairStyles = createStyleHook((colors) => ({
 	list: { paddingHorizontal: SPACING.page, paddingTop: SPACING.sm, paddingBottom: SPACING.page },
 	listHeader: { ...layouts.stack, marginBottom: SPACING.md },
-	dueCard: { gap: SPACING.lg, padding: SPACING.page, borderRadius: RADIUS.hero },
-	dueCardText: { ...layouts.textStack, flex: 1 },
-	dueCardIcon: { opacity: 0.3 },
 	nothingDueCard: { padding: SPACING.md },
 	searchField: {
 		...layouts.tightRow,

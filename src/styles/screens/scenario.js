@@ -7,6 +7,4 @@ export const scenarioStyles = StyleSheet.create({
 	callTypeLevel: { ...layouts.tightStack, marginTop: 'auto' },
 	counterpart: { ...layouts.tightStack, alignItems: 'center' },
 	tags: { ...layouts.wrappingRow, justifyContent: 'center', marginBottom: SPACING.xs },
-	chipScroller: { flexGrow: 0, marginHorizontal: -SPACING.page },
-	chips: { gap: SPACING.sm, paddingHorizontal: SPACING.page },
 });

@@ -27,13 +27,13 @@ function ReplyRing({ replyWindow, isMuted }) {
 	);
 }
 
-export default function CounterpartStage({ scenario, snapshot, onInterrupt }) {
+export default function CounterpartPanel({ scenario, snapshot, onInterrupt }) {
 	const styles = useCallStyles();
 	const sizes = useCallSizes();
-	const isCompact = useIsCompactLayout();
+	const isCompactLayout = useIsCompactLayout();
 
 	return (
-		<View style={[styles.stage, !isCompact && styles.regularStage]}>
+		<View style={[styles.counterpartPanel, !isCompactLayout && styles.regularCounterpartPanel]}>
 			<ScalePressable
 				aria-label="Prendi la parola"
 				onPress={() => onInterrupt()}
@@ -46,7 +46,7 @@ export default function CounterpartStage({ scenario, snapshot, onInterrupt }) {
 			<View style={styles.identity}>
 				<AppText
 					role="heading"
-					variant={isCompact ? 'heading' : 'title'}
+					variant={isCompactLayout ? 'heading' : 'title'}
 					align="center"
 					numberOfLines={1}
 					isEnglish

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import AppIcon from '../ui/AppIcon.js';
-import AppText from '../ui/AppText.js';
+import AppIcon from './AppIcon.js';
+import AppText from './AppText.js';
 
-export default function DrillTip({ text }) {
+export default function TipText({ text }) {
 	return (
 		<View style={layouts.tightRow}>
 			<AppIcon name="bulb" size={18} color="warning" />

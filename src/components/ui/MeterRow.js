@@ -1,15 +1,15 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import { progressStyles as styles } from '../../styles/screens/progress.js';
-import AppText from '../ui/AppText.js';
+import { SPACING } from '../../styles/tokens.js';
+import AppText from './AppText.js';
 
 /** A row with `label` and `valueText` above `children`, the bar that draws the value. */
 export default function MeterRow({ leading, label, valueText, children }) {
 	return (
-		<View accessible aria-label={`${label}: ${valueText}`} style={styles.meterRow}>
+		<View accessible aria-label={`${label}: ${valueText}`} style={styles.row}>
 			{leading}
 			<View style={[layouts.fill, layouts.tightStack]}>
-				<View style={styles.meterLabels}>
+				<View style={styles.labels}>
 					<AppText variant="bodyStrong">{label}</AppText>
 					<AppText variant="secondary" color="textMuted">
 						{valueText}
@@ -20,3 +20,8 @@ export default function MeterRow({ leading, label, valueText, children }) {
 		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	row: { ...layouts.row, paddingVertical: SPACING.md },
+	labels: { ...layouts.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
+});
