@@ -111,6 +111,7 @@ export function buildMistake(overrides) {
 		category: 'grammar',
 		contextLine: 'Can you do better on the price?',
 		saved: true,
+		previousSchedule: null,
 		createdAt: CREATED_AT,
 		...overrides,
 	};

@@ -1,8 +1,10 @@
 import { buildDeletion, buildSave } from '../records/changes.js';
 import { normalizeText } from '../text/normalizer.js';
-import { createSchedule, restartSchedule } from './spacedRepetition.js';
+import { createSchedule, getSchedule, restartSchedule, restoreSchedule } from './spacedRepetition.js';
 
 // Each plan is a change list, ordered so that an interrupted write never leaves a card without its mistake.
+// A mistake's `previousSchedule` is its card's schedule before the mistake was last saved or unsaved, so that
+// the opposite action can restore it.
 
 function assignMistakeIds(card, mistakeIds) {
 	return { ...card, mistakeIds, mistakeId: mistakeIds.at(-1) };
@@ -17,8 +19,17 @@ function attachMistake(card, mistake, mistakes) {
 	return assignMistakeIds(card, [...olderIds, mistake.id, ...newerIds]);
 }
 
+// The restart by a newer mistake of the same card stands.
+function undoScheduleChange(card, mistake) {
+	return card.mistakeId === mistake.id ? restoreSchedule(card, mistake.previousSchedule) : card;
+}
+
+function findCard(cards, mistake) {
+	return cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
+}
+
 function planMistakeDetachment(mistake, cards) {
-	const card = cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
+	const card = findCard(cards, mistake);
 	if (!card) {
 		return [];
 	}
@@ -26,7 +37,7 @@ function planMistakeDetachment(mistake, cards) {
 	if (remainingIds.length === 0) {
 		return [buildDeletion('repairCards', card.id)];
 	}
-	return [buildSave('repairCards', assignMistakeIds(card, remainingIds))];
+	return [buildSave('repairCards', assignMistakeIds(undoScheduleChange(card, mistake), remainingIds))];
 }
 
 /**
@@ -36,6 +47,7 @@ function planMistakeDetachment(mistake, cards) {
  */
 export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createId }) {
 	const allMistakes = mistakes.concat(mistakesToSave);
+	const savedMistakes = [];
 	const changedCardsByPhrase = new Map();
 	for (const mistake of mistakesToSave) {
 		const normalizedNative = normalizeText(mistake.native);
@@ -45,22 +57,31 @@ export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createI
 				(card) => card.normalizedNative === normalizedNative || card.mistakeIds.includes(mistake.id)
 			);
 		if (existingCard?.mistakeIds.includes(mistake.id)) {
+			savedMistakes.push({ ...allMistakes.find(({ id }) => id === mistake.id), saved: true });
 			continue;
 		}
 		const card = existingCard
 			? restartSchedule(existingCard, now)
 			: { id: createId(), normalizedNative, mistakeIds: [], ...createSchedule(now) };
-		changedCardsByPhrase.set(normalizedNative, attachMistake(card, mistake, allMistakes));
+		changedCardsByPhrase.set(
+			normalizedNative,
+			undoScheduleChange(attachMistake(card, mistake, allMistakes), mistake)
+		);
+		savedMistakes.push({ ...mistake, saved: true, previousSchedule: getSchedule(existingCard) });
 	}
 	return [
-		...mistakesToSave.map((mistake) => buildSave('mistakes', { ...mistake, saved: true })),
+		...savedMistakes.map((mistake) => buildSave('mistakes', mistake)),
 		...Array.from(changedCardsByPhrase.values(), (card) => buildSave('repairCards', card)),
 	];
 }
 
 /** Stores `mistake` as not saved. Its card is deleted unless another mistake shares it. */
 export function planMistakeUnsave({ mistake, cards }) {
-	return [...planMistakeDetachment(mistake, cards), buildSave('mistakes', { ...mistake, saved: false })];
+	const previousSchedule = getSchedule(findCard(cards, mistake)) ?? mistake.previousSchedule;
+	return [
+		...planMistakeDetachment(mistake, cards),
+		buildSave('mistakes', { ...mistake, saved: false, previousSchedule }),
+	];
 }
 
 /** Deletes `mistake`. Its card is deleted unless another mistake shares it. */
@@ -72,7 +93,9 @@ export function planMistakeDeletion({ mistake, cards }) {
 export function planCardDeletion({ card, mistakes }) {
 	const cardMistakes = mistakes.filter((mistake) => card.mistakeIds.includes(mistake.id));
 	return [
-		...cardMistakes.map((mistake) => buildSave('mistakes', { ...mistake, saved: false })),
+		...cardMistakes.map((mistake) =>
+			buildSave('mistakes', { ...mistake, saved: false, previousSchedule: null })
+		),
 		buildDeletion('repairCards', card.id),
 	];
 }

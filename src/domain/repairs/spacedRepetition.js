@@ -81,3 +81,18 @@ export function restartSchedule(card, now) {
 	const { intervalDays, repetitions, dueAt, suspended } = createSchedule(now);
 	return { ...card, intervalDays, repetitions, suspended, dueAt: card.dueAt < dueAt ? card.dueAt : dueAt };
 }
+
+/** Returns the scheduling fields of `card`, or null without a card. */
+export function getSchedule(card) {
+	if (!card) {
+		return null;
+	}
+	const { ease, intervalDays, repetitions, dueAt, lastGrade, lastReviewedOn, suspended } = card;
+	return { ease, intervalDays, repetitions, dueAt, lastGrade, lastReviewedOn, suspended };
+}
+
+/** Returns `card` with `schedule`, unless that is null or the card has been reviewed since. */
+export function restoreSchedule(card, schedule) {
+	const wasReviewedSince = (card.lastReviewedOn ?? '') > (schedule?.lastReviewedOn ?? '');
+	return wasReviewedSince ? card : { ...card, ...schedule };
+}

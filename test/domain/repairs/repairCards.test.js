@@ -144,7 +144,15 @@ describe('planMistakeUnsave', () => {
 	it('deletes the card, then stores the mistake as not saved', () => {
 		expect(planMistakeUnsave({ mistake: NEW_MISTAKE, cards: [buildCardWithMistakes(['new'])] })).toEqual([
 			{ collection: 'repairCards', id: 'card-1', record: null },
-			{ collection: 'mistakes', id: 'new', record: { ...NEW_MISTAKE, saved: false } },
+			{
+				collection: 'mistakes',
+				id: 'new',
+				record: {
+					...NEW_MISTAKE,
+					saved: false,
+					previousSchedule: expect.objectContaining({ dueAt: '2027-01-08' }),
+				},
+			},
 		]);
 	});
 
