@@ -95,6 +95,16 @@ describe('Pausing a call', () => {
 		expect(screen.getByText('La pausa è scaduta')).toBeOnTheScreen();
 	});
 
+	it('ends a call on returning to the app after more than 5 minutes', async () => {
+		const { appState } = await renderCall();
+		await setAppState(appState, 'background');
+		jest.setSystemTime(Date.now() + 300_001);
+
+		await setAppState(appState, 'active');
+
+		expect(screen.getByText('La pausa è scaduta')).toBeOnTheScreen();
+	});
+
 	it('goes from the pause to the debrief after 2 minutes', async () => {
 		const services = await renderCall();
 		await fillCallTime(120_000);
@@ -114,7 +124,7 @@ describe('Ending a call', () => {
 
 		await pressText('Termina');
 
-		expect(screen.getByText('Vuoi già terminare?')).toBeOnTheScreen();
+		expect(screen.getByText('Terminare già la call?')).toBeOnTheScreen();
 	});
 
 	it('opens the debrief without confirmation at 120 s', async () => {
@@ -169,7 +179,7 @@ describe('Ending a call', () => {
 
 	if (Platform.OS === 'android') {
 		it.each([
-			[0, 'Vuoi già terminare?'],
+			[0, 'Terminare già la call?'],
 			[120_000, 'Terminare la call?'],
 		])('asks for confirmation at the back button after %i ms', async (elapsedMs, title) => {
 			await renderCall();

@@ -49,6 +49,7 @@ export function createCallEngine(options) {
 		endCall: () => dispatchEvent('endCall'),
 		pauseCall: () => dispatchEvent('pauseCall'),
 		resumeCall: () => dispatchEvent('resumeCall'),
+		checkPauseExpiry: () => dispatchEvent('checkPauseExpiry'),
 		finishTurn: () => dispatchEvent('finishTurn'),
 		interruptCounterpart: () => dispatchEvent('interruptCounterpart'),
 		repeatLastLine: () => dispatchEvent('repeatLastLine'),

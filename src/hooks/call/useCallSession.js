@@ -3,6 +3,7 @@ import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { createCallSession } from '../../services/call/callSession.js';
 import { useMicrophoneLevel } from '../audio/useMicrophoneLevel.js';
+import { useForegroundListener } from '../useAppStateListener.js';
 import { useProfile } from '../useProfile.js';
 import { useRecordStore } from '../useRecords.js';
 import { useInterruptionListener } from './useInterruptionListener.js';
@@ -24,6 +25,7 @@ export function useCallSession(scenario) {
 		return session.endCall;
 	}, [session]);
 	useInterruptionListener(session.pauseCall);
+	useForegroundListener(session.checkPauseExpiry);
 
 	return { session, snapshot, level };
 }

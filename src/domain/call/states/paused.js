@@ -22,6 +22,11 @@ export function enterPaused(call, scope, { reason, isReplyDue = false }) {
 	scope.startTimer('pauseLimit', MAX_PAUSE_DURATION_MS, endExpiredCall);
 
 	return {
+		checkPauseExpiry() {
+			if (hasPauseExpired()) {
+				endExpiredCall();
+			}
+		},
 		resumeCall() {
 			if (hasPauseExpired()) {
 				endExpiredCall();
