@@ -177,7 +177,7 @@ describe('A drill session', () => {
 		]);
 	});
 
-	it('updates only the pool when it is left early', async () => {
+	it('updates the pool when it is left early', async () => {
 		const services = await openDrill(DRILL_LABEL);
 		await completeItems(services, 9);
 
@@ -185,7 +185,15 @@ describe('A drill session', () => {
 
 		const [drillPool] = await readStoredRecords(services, 'drillPools');
 		expect(drillPool.usedItemIds).toHaveLength(9);
-		expect(await readStoredRecords(services, 'drillSessions')).toEqual([]);
+	});
+
+	it('stores the items played so far when it is left early', async () => {
+		const services = await openDrill(DRILL_LABEL);
+		await completeItems(services, 2);
+
+		await pressText('Chiudi');
+
+		expect(await readStoredRecords(services, 'drillSessions')).toMatchObject([{ items: 2 }]);
 	});
 
 	it('excludes time in the background from durationSec', async () => {

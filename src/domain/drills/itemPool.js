@@ -1,11 +1,11 @@
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
+import { DRILL_ITEM_COUNT } from '../../../constants/drillModes.js';
 import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
 import { EAR_ITEMS } from '../../../constants/drills/earItems.js';
 import { QUICK_REPLY_ITEMS } from '../../../constants/drills/quickReplyItems.js';
 import { ENGLISH_LEVELS } from '../../../constants/englishLevels.js';
 import { shuffleValues } from './sampling.js';
 
-const SESSION_ITEM_COUNT = 10;
 const DEFAULT_PROFILE = { level: 'B1', focusTypes: CALL_TYPE_IDS };
 const ASCENDING_LEVELS = Object.keys(ENGLISH_LEVELS);
 const ITEMS_BY_MODE = { quickReply: QUICK_REPLY_ITEMS, chunk: CHUNK_ITEMS, ear: EAR_ITEMS };
@@ -25,7 +25,7 @@ export function selectSessionItems({ mode, profile, drillPool, random }) {
 	const items = shuffleValues(getPoolItems(mode, profile), random);
 	const unusedItems = items.filter((item) => !usedItemIds.has(item.id));
 	const usedItems = items.filter((item) => usedItemIds.has(item.id));
-	return [...unusedItems, ...usedItems].slice(0, SESSION_ITEM_COUNT);
+	return [...unusedItems, ...usedItems].slice(0, DRILL_ITEM_COUNT);
 }
 
 /**

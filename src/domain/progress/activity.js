@@ -1,4 +1,5 @@
 // `records` is the stored `{ calls, repairSessions, drillSessions }`.
+import { DRILL_ITEM_COUNT } from '../../../constants/drillModes.js';
 import { calculateSum } from '../math/statistics.js';
 import { addDays, getLocalDate } from '../time/localDate.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
@@ -6,7 +7,11 @@ import { filterByStartDate } from './dateFilter.js';
 
 /** Counts consecutive days with a debriefed call, a review or a finished drill. The streak survives until today ends. */
 export function countStreakDays({ calls, repairSessions, drillSessions }, today) {
-	const activities = [...calls.filter((call) => call.status === 'done'), ...repairSessions, ...drillSessions];
+	const activities = [
+		...calls.filter((call) => call.status === 'done'),
+		...repairSessions,
+		...drillSessions.filter((session) => session.items === DRILL_ITEM_COUNT),
+	];
 	const activeDates = new Set(activities.map((activity) => getLocalDate(activity.startedAt)));
 
 	let dayCount = activeDates.has(today) ? 1 : 0;

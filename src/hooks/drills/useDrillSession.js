@@ -42,8 +42,8 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		if (nextState.results.length > results.length) {
 			store.saveRecord('drillPools', markItemPlayed({ ...readPoolOptions(), itemId: item.id }));
 		}
-		// Stored with the last result, so that closing the last feedback does not lose the session.
-		if (nextState.results.length === items.length) {
+		// Stored with each result, so that the time of an unfinished session counts for the daily goal.
+		if (nextState.results.length > 0) {
 			store.saveRecord('drillSessions', createDrillSession(nextState));
 		}
 		setState(nextState);

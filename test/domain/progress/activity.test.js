@@ -28,6 +28,12 @@ describe('countStreakDays', () => {
 		expect(countStreakDays({ ...NO_RECORDS, calls: [buildCall({ status: 'abandoned' })] }, TODAY)).toBe(0);
 	});
 
+	it('ignores an unfinished drill', () => {
+		expect(countStreakDays({ ...NO_RECORDS, drillSessions: [buildDrillSession({ items: 9 })] }, TODAY)).toBe(
+			0
+		);
+	});
+
 	it('keeps the streak while today has no activity yet', () => {
 		expect(countStreakDays(buildDrillRecords('2027-01-07T10:00', '2027-01-06T10:00'), TODAY)).toBe(2);
 	});
