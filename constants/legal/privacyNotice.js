@@ -27,7 +27,7 @@ export function buildPrivacyNotice({ providerList, privacyUrl }) {
 				title: 'Che cosa ricevono i servizi AI',
 				paragraphs: [
 					`Solo con il tuo consenso, il nostro server invia dati a questi fornitori: ${providerList}.`,
-					'L’audio delle tue risposte, nelle call e negli esercizi, serve a trascriverle. Trascrizioni, scenari, settore, ruolo, livello, punti deboli, frasi da ripassare e descrizioni delle call che prepari servono a creare scenari, risposte e debrief.',
+					'L’audio delle tue risposte, in call, ripassi e allenamenti, serve a trascriverle. Trascrizioni, scenari, settore, ruolo, livello, punti deboli, frasi da ripassare e descrizioni delle call che prepari servono a creare scenari, risposte e debrief.',
 					'I fornitori non ricevono l’identificativo del tuo account. Per quanto tempo conservano i dati dipende dalle loro condizioni.',
 				],
 			},
@@ -36,7 +36,7 @@ export function buildPrivacyNotice({ providerList, privacyUrl }) {
 				title: 'Che cosa conserviamo sul server',
 				paragraphs: [
 					'Usiamo Firebase, un servizio di Google. Sul server non conserviamo l’audio.',
-					'Dal primo abbonamento, prova compresa, conserviamo un backup dei dati del telefono, con le trascrizioni e senza le registrazioni, perché tu possa recuperarli. Conserviamo anche gli scenari e i debrief generati, le tue segnalazioni, lo stato dell’abbonamento e il riferimento dell’acquisto. Restano finché non li elimini.',
+					'Dal primo abbonamento, prova gratuita inclusa, conserviamo un backup dei dati del telefono, con le trascrizioni e senza le registrazioni, perché tu possa recuperarli. Conserviamo anche gli scenari e i debrief generati, le tue segnalazioni, lo stato dell’abbonamento e il riferimento dell’acquisto. Restano finché non li elimini.',
 					'Verifichiamo l’acquisto con Apple o Google e non vediamo i tuoi dati di pagamento. I log tecnici possono contenere l’indirizzo IP, ma non audio, trascrizioni o il codice di recupero.',
 				],
 			},

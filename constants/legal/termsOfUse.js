@@ -9,7 +9,7 @@ export function buildTermsOfUse({ providerList, termsUrl }) {
 				icon: 'call',
 				title: 'Il servizio',
 				paragraphs: [
-					'Sciolto ti allena a parlare inglese nelle call di lavoro, con simulazioni, debrief ed esercizi. Non rilascia certificazioni e non offre consulenza legale, commerciale o finanziaria.',
+					'Sciolto ti allena a parlare inglese nelle call di lavoro, con simulazioni, debrief, ripassi e allenamenti rapidi. Non rilascia certificazioni e non offre consulenza legale, commerciale o finanziaria.',
 				],
 			},
 			{

@@ -20,7 +20,7 @@ export function describeGoalOutcome({ goalAchieved, goalProgress }) {
 	if (goalAchieved) {
 		return 'Obiettivo raggiunto';
 	}
-	return goalProgress >= NEAR_GOAL_MIN_PROGRESS ? 'Obiettivo vicino' : 'Obiettivo mancato';
+	return goalProgress >= NEAR_GOAL_MIN_PROGRESS ? 'Obiettivo sfiorato' : 'Obiettivo mancato';
 }
 
 function formatScore({ score, scoreParts }) {

@@ -10,7 +10,7 @@ describe('Deleting all data', () => {
 		const { billing, linking } = await renderSignedInApp();
 		await openSettingsItem('Elimina tutti i dati');
 
-		await pressText(/continua finché non lo disdici/);
+		await pressText(/resta attivo finché non lo disdici/);
 
 		expect(linking.openURL).toHaveBeenCalledWith(billing.getManagementUrl());
 	});

@@ -123,7 +123,7 @@ describe('Answer transcription', () => {
 	it('discards a transcript that arrives after "Non me lo ricordo"', async () => {
 		const services = await startSpeaking();
 		services.transport.setFault('transcribe', { delayMs: 2000 });
-		await waitUntil(() => screen.queryByText('Controllo la risposta…'));
+		await waitUntil(() => screen.queryByText('Controlliamo la risposta…'));
 
 		await pressText('Non me lo ricordo');
 		await advanceTime(2000);

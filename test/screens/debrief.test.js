@@ -20,7 +20,7 @@ describe('Debrief overview', () => {
 
 	it.each([
 		{ goalAchieved: true, goalProgress: 0.9, expectedTitle: 'Obiettivo raggiunto' },
-		{ goalAchieved: false, goalProgress: 0.5, expectedTitle: 'Obiettivo vicino' },
+		{ goalAchieved: false, goalProgress: 0.5, expectedTitle: 'Obiettivo sfiorato' },
 		{ goalAchieved: false, goalProgress: 0.49, expectedTitle: 'Obiettivo mancato' },
 	])(
 		'has the title "$expectedTitle" at goalProgress $goalProgress',

@@ -83,9 +83,9 @@ describe('Quick reply', () => {
 
 	it('ignores a tap on the waveform before the reply starts', async () => {
 		const { microphone } = await startDrill();
-		await waitUntil(() => screen.queryByText('Ti ascolto…'));
+		await waitUntil(() => screen.queryByText('Ti ascoltiamo…'));
 
-		await pressText('Ti ascolto…');
+		await pressText('Ti ascoltiamo…');
 
 		expect(microphone.isCapturing()).toBe(true);
 	});

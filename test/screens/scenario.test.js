@@ -34,8 +34,8 @@ describe('Scenario Picker', () => {
 	it('shows the difficulty of each call type', async () => {
 		await openPicker({ difficulties: [buildDifficulty({ callType: 'pitch', level: 7 })] });
 
-		expect(screen.getByRole('radio', { name: 'Pitch' })).toHaveTextContent(/Livello 7 di 10/);
-		expect(screen.getByRole('radio', { name: 'Discovery' })).toHaveTextContent(/Livello 3 di 10/);
+		expect(screen.getByRole('radio', { name: 'Pitch' })).toHaveTextContent(/Livello 7 su 10/);
+		expect(screen.getByRole('radio', { name: 'Discovery' })).toHaveTextContent(/Livello 3 su 10/);
 	});
 
 	it('disables generation when the network is lost', async () => {

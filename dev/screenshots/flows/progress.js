@@ -21,7 +21,7 @@ export async function captureProgress(app) {
 	await app.pressText('90 giorni');
 	await app.captureScreenshot('progress-90-days');
 
-	await app.scrollToText('Difficoltà per tipo di call');
+	await app.scrollToText('Livello per tipo di call');
 	await app.captureScreenshot('progress-categories');
 }
 
@@ -45,7 +45,7 @@ export async function captureCallHistory(app) {
 		planCall('abandoned-call', DAY_MS, {
 			status: 'abandoned',
 			callType: 'objection',
-			title: '«Non c’è budget»',
+			title: '«Ci devo pensare»',
 			durationSec: 48,
 		}),
 		planCall('failed-call', 2 * DAY_MS, { status: 'failed', durationSec: 75 }),

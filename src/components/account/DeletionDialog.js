@@ -29,7 +29,7 @@ export default function DeletionDialog({ onClose }) {
 			<NoticeBanner
 				icon="card"
 				tone="warning"
-				message={`Se hai un abbonamento, continua finché non lo disdici su ${STORE_NAME}.`}
+				message={`Se hai un abbonamento, resta attivo finché non lo disdici su ${STORE_NAME}.`}
 				onPress={storeLink.runAction}
 			/>
 			<OfflineBanner message="Sei offline. Per eliminare i dati serve la rete." />

@@ -33,7 +33,7 @@ export default function SignOutDialog({ onClose }) {
 	}
 	return (
 		<ConfirmDialog
-			title="Vuoi uscire?"
+			title="Uscire da Sciolto?"
 			message="I tuoi dati restano su questo telefono: con «Continua» riprendi da dove eri."
 			confirmLabel="Esci da Sciolto"
 			onConfirm={signOut.runAction}

@@ -12,9 +12,9 @@ import Waveform from '../ui/Waveform.js';
 const STATUS_LABELS = {
 	idle: 'Tocca e parla',
 	opening: 'Un attimo…',
-	awaitingSpeech: 'Ti ascolto…',
+	awaitingSpeech: 'Ti ascoltiamo…',
 	speaking: 'Tocca quando hai finito',
-	transcribing: 'Controllo la risposta…',
+	transcribing: 'Controlliamo la risposta…',
 };
 
 function StatusIndicator({ status, level }) {

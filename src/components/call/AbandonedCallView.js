@@ -43,7 +43,7 @@ export default function AbandonedCallView({ scenario, call, result, onOpenCall }
 	return (
 		<CallResultFrame actions={actions}>
 			<CallMessage illustration={<DurationRing durationMs={result.durationMs} />} title={title}>
-				Per il debrief servono 2 minuti di call.{'\n'}Il tuo livello resta com’era.
+				Per il debrief servono almeno 2 minuti.{'\n'}Il tuo livello resta com’era.
 			</CallMessage>
 		</CallResultFrame>
 	);

@@ -10,7 +10,7 @@ export default function ClosingCallView() {
 	return (
 		<ScrollScreen>
 			<CallMessage illustration={<LoadingRing icon="call" />} title="Chiudiamo la call">
-				Salviamo le tue ultime parole.
+				Salviamo la tua ultima risposta.
 			</CallMessage>
 		</ScrollScreen>
 	);

@@ -6,7 +6,7 @@ const WITH_DEBRIEF = {
 	confirmLabel: 'Vai al debrief',
 };
 const WITHOUT_DEBRIEF = {
-	title: 'Vuoi già terminare?',
+	title: 'Terminare già la call?',
 	message:
 		'Per avere il debrief servono almeno 2 minuti. Se chiudi adesso, non avrai né punteggio né correzioni.',
 	confirmLabel: 'Termina senza debrief',

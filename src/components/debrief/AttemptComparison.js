@@ -17,7 +17,7 @@ const VERDICTS = {
 	mixed: {
 		icon: 'swap-vertical',
 		tone: 'accent',
-		title: 'Meglio a metà',
+		title: 'Meglio, in parte',
 		subtitle: 'Ora prova a partire subito e a non fermarti.',
 	},
 	equal: {

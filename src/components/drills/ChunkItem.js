@@ -9,7 +9,7 @@ import SelfCheckView from './SelfCheckView.js';
 
 function describeSpeakingTime(speakingMs) {
 	return speakingMs === null
-		? 'Ascolta il modello e confronta.'
+		? 'Ascolta la frase e confrontala con la tua.'
 		: `Hai parlato per ${formatSeconds(speakingMs)}`;
 }
 

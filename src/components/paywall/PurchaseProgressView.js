@@ -22,7 +22,7 @@ const MESSAGES = {
 		icon: 'time',
 		tone: 'warning',
 		title: 'Manca solo la verifica',
-		description: 'Il tuo acquisto è al sicuro e non lo paghi due volte. Controlla la rete e riprova.',
+		description: 'Il tuo acquisto è al sicuro e non lo paghi due volte. Controlla la connessione e riprova.',
 	},
 };
 

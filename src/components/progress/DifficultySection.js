@@ -13,7 +13,7 @@ export default function DifficultySection({ profile }) {
 
 	return (
 		<>
-			<SectionTitle title="Difficoltà per tipo di call" />
+			<SectionTitle title="Livello per tipo di call" />
 			<ListGroup>
 				{Object.entries(CALL_TYPES).map(([callType, { label, icon, tone }]) => {
 					const { level } = getDifficulty({ difficulties, callType, profile });

@@ -12,7 +12,7 @@ export default function ProgressIntroduction() {
 			<NoCallsCard
 				icon="trending-up"
 				title="Ancora nessun dato"
-				description="I tuoi grafici partono dal primo debrief. Bastano due minuti di call."
+				description="I tuoi grafici partono dal primo debrief. Bastano 2 minuti di call."
 			/>
 			<SectionTitle title="Che cosa misuriamo" />
 			<ListGroup>

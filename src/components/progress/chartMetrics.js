@@ -29,7 +29,7 @@ export const CHART_METRICS = [
 	{
 		name: 'avgLatencyMs',
 		label: 'Tempo di risposta',
-		description: 'Quanto passa prima che parli',
+		description: 'Quanto ci metti a rispondere',
 		icon: 'stopwatch',
 		tone: 'warning',
 		buildAxis: (values) => buildZeroBasedAxis(values, SECOND_MS),

@@ -31,7 +31,7 @@ export default function ContentReportSheet({ contentType, content, onClose }) {
 		return (
 			<BottomSheet title="Segnalazione inviata" onClose={onClose}>
 				<AppText color="textMuted">Grazie. La useremo per correggere i contenuti dell’AI.</AppText>
-				<AppButton label="Va bene" onPress={onClose} />
+				<AppButton label="Chiudi" onPress={onClose} />
 			</BottomSheet>
 		);
 	}

@@ -14,14 +14,14 @@ export default function CallTypeTile({ callType, level, isSelected, onPress }) {
 		<SelectableCard isSelected={isSelected} onPress={onPress} style={styles.callTypeTile}>
 			<IconBadge icon={icon} tone={tone} isFilled={isSelected} />
 			<View>
-				<AppText variant="label">{label}</AppText>
+				<AppText variant="bodyStrong">{label}</AppText>
 				<AppText variant="secondary" color="textMuted">
 					{description}
 				</AppText>
 			</View>
 			<View style={styles.callTypeLevel}>
 				<AppText variant="caption" color="textMuted">
-					Livello {level} di {MAX_DIFFICULTY}
+					Livello {level} su {MAX_DIFFICULTY}
 				</AppText>
 				<DifficultyMeter level={level} tone={tone} />
 			</View>

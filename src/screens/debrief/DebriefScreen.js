@@ -25,7 +25,7 @@ export default function DebriefScreen({ route }) {
 				icon="document-text"
 				tone="warning"
 				title="Questa call non si apre"
-				description="I suoi dettagli non si leggono su questo telefono. I tuoi progressi e i ripassi restano."
+				description="Non riusciamo a leggerne i dettagli su questo telefono. Progressi e ripassi sono al sicuro."
 				action={<AppButton label="Riprova" icon="refresh" onPress={reloadDetail} />}
 			/>
 		);

@@ -55,7 +55,7 @@ export default function PendingDebriefView({ call, detail }) {
 			<DebriefHero
 				illustration={<LoadingRing />}
 				title="Analizziamo la tua call"
-				description="Puoi uscire: la ritrovi in Home."
+				description="Puoi chiudere: la ritrovi nella Home."
 			/>
 			<CallMetrics call={call} />
 		</DebriefSkeleton>

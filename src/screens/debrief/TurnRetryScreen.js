@@ -43,7 +43,7 @@ export default function TurnRetryScreen({ route }) {
 
 	return (
 		<ScrollScreen
-			header={<TopBar title="Riprova il momento" />}
+			header={<TopBar title="Riprova la risposta" />}
 			footer={<RetryFooter retry={retry} />}
 			contentKey={isAnswered ? 'comparison' : 'prompt'}
 		>

@@ -24,7 +24,7 @@ export default function EntitlementCheckScreen() {
 			icon="wifi"
 			tone="warning"
 			title="Collegati per verificare"
-			description="Non siamo riusciti a controllare il tuo abbonamento. Basta un attimo di connessione."
+			description="Non riusciamo a controllare il tuo abbonamento. Basta un attimo di connessione."
 			action={<AppButton label="Riprova" icon="refresh" onPress={check.reloadValue} />}
 		/>
 	);

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import CallTypeField from '../../components/rehearsal/CallTypeField.js';
 import DayField from '../../components/rehearsal/DayField.js';
 import AppButton from '../../components/ui/AppButton.js';
-import AppText from '../../components/ui/AppText.js';
 import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
 import IconButton from '../../components/ui/IconButton.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
+import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TextField from '../../components/ui/TextField.js';
 import TopBar from '../../components/ui/TopBar.js';
@@ -53,9 +53,7 @@ export default function RehearsalFormScreen({ navigation, route }) {
 				/>
 			}
 		>
-			<AppText role="heading" variant="title">
-				Prepara una call vera
-			</AppText>
+			<ScreenTitle title="Prepara una call vera" />
 			<DayField today={today} value={form.date} onChange={setDate} />
 			<CallTypeField value={form.callType} onChange={(callType) => setFields({ callType })} />
 			<TextField
@@ -84,7 +82,7 @@ export default function RehearsalFormScreen({ navigation, route }) {
 			<DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
 			{isConfirmingDeletion && (
 				<ConfirmDialog
-					title="Eliminare la prova?"
+					title="Eliminare la prova generale?"
 					message="Sparisce dalla Home. Le call che hai già fatto restano."
 					confirmLabel="Elimina"
 					isDestructive

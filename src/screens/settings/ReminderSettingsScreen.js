@@ -30,7 +30,7 @@ export default function ReminderSettingsScreen() {
 				/>
 			</ListGroup>
 			{isBlocked && (
-				<ErrorBanner message="Le notifiche di Sciolto sono disattivate. Consentile nelle impostazioni del telefono, poi torna qui." />
+				<ErrorBanner message="Le notifiche di Sciolto sono disattivate. Attivale nelle impostazioni del telefono, poi torna qui." />
 			)}
 			{isEnabled && (
 				<>
