@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { completeProfileSteps, openOnboarding } from '../support/firstRunSteps.js';
 import { fillField, pressText } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
@@ -59,6 +59,28 @@ describe('Onboarding', () => {
 			minimumValue: 5,
 			maximumValue: 30,
 		});
+	});
+
+	it('shows the monthly total of the selected daily goal', async () => {
+		await openOnboarding();
+		await completeProfileSteps();
+		await pressText('Indietro');
+
+		fireEvent(screen.getByTestId('slider'), 'valueChange', 15);
+
+		expect(screen.getByText('In un mese sono 7,5 ore di inglese.')).toBeOnTheScreen();
+	});
+
+	it('divides the selected daily goal among the activities', async () => {
+		await openOnboarding();
+		await completeProfileSteps();
+		await pressText('Indietro');
+
+		fireEvent(screen.getByTestId('slider'), 'valueChange', 15);
+
+		expect(screen.getByLabelText('Call: 9 minuti')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Ripassi: 3 minuti')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Allenamenti rapidi: 3 minuti')).toBeOnTheScreen();
 	});
 
 	it('names the configured AI providers on the consent step', async () => {

@@ -1,14 +1,14 @@
 import { DAILY_GOAL_RANGE } from '../../domain/profile/profile.js';
+import { formatNumber } from '../../utils/formatNumber.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import SliderCard from '../ui/SliderCard.js';
+import DailyPlanExample from './DailyPlanExample.js';
 
-function describeDailyGoal(dailyGoalMin) {
-	if (dailyGoalMin < 10) {
-		return 'Il tempo di una call breve o dei ripassi del giorno.';
-	}
-	return dailyGoalMin < 20
-		? 'Il tempo di una call e dei ripassi del giorno.'
-		: 'Il tempo di due call, dei ripassi e di un allenamento rapido.';
+const DAYS_PER_MONTH = 30;
+
+function describeMonthlyTotal(dailyGoalMin) {
+	const hourCount = (dailyGoalMin * DAYS_PER_MONTH) / 60;
+	return `In un mese sono ${formatNumber(hourCount)} ore di inglese.`;
 }
 
 export default function DailyGoalField({ form, onChange }) {
@@ -21,7 +21,8 @@ export default function DailyGoalField({ form, onChange }) {
 				formatValue={(minutes) => `${minutes} minuti`}
 				onChange={(dailyGoalMin) => onChange({ dailyGoalMin })}
 			/>
-			<NoticeBanner icon="time" message={describeDailyGoal(form.dailyGoalMin)} />
+			<NoticeBanner icon="time" message={describeMonthlyTotal(form.dailyGoalMin)} />
+			<DailyPlanExample dailyGoalMin={form.dailyGoalMin} />
 		</>
 	);
 }

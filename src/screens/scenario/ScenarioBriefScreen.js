@@ -2,6 +2,7 @@ import ReportButton from '../../components/report/ReportButton.js';
 import CounterpartSummary from '../../components/scenario/CounterpartSummary.js';
 import ScenarioConditions from '../../components/scenario/ScenarioConditions.js';
 import ScenarioGoalCard from '../../components/scenario/ScenarioGoalCard.js';
+import ScenarioLoadingView from '../../components/scenario/ScenarioLoadingView.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
@@ -32,14 +33,7 @@ export default function ScenarioBriefScreen({ navigation, route }) {
 	const isRehearsal = Boolean(route.params.rehearsalId);
 
 	if (isLoading) {
-		return (
-			<StatusScreen
-				isLoading
-				title="Prepariamo il tuo scenario"
-				description="Un interlocutore del tuo settore, con le sue cifre e le sue obiezioni."
-				dismissLabel="Annulla"
-			/>
-		);
+		return <ScenarioLoadingView callType={route.params.callType} />;
 	}
 	if (error) {
 		return (
@@ -55,7 +49,7 @@ export default function ScenarioBriefScreen({ navigation, route }) {
 
 	const header = (
 		<TopBar
-			title={isRehearsal ? 'La tua prova' : 'Il tuo scenario'}
+			title={isRehearsal ? 'Prova generale' : 'Il tuo scenario'}
 			trailing={
 				<ReportButton
 					label="Segnala questo scenario"
