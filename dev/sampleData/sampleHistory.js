@@ -6,8 +6,8 @@ import { getDifficulty } from '../../src/domain/debrief/difficulty.js';
 import { buildSave } from '../../src/domain/records/changes.js';
 import { getDueCards } from '../../src/domain/repairs/dueQueue.js';
 import { scheduleReview } from '../../src/domain/repairs/spacedRepetition.js';
-import { getLocalDate } from '../../src/domain/time/localDate.js';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/time/units.js';
+import { addDays, getLocalDate } from '../../src/domain/time/localDate.js';
+import { MINUTE_MS } from '../../src/domain/time/units.js';
 import { readCallRecords } from '../../src/services/debriefs.js';
 import { createRecordCache } from '../../src/services/storage/recordCache.js';
 import { COLLECTIONS } from '../../src/services/storage/storedFormat.js';
@@ -18,7 +18,8 @@ import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sa
 export const HISTORY_DAY_COUNT = 90;
 
 const STREAK_DAY_COUNT = 6;
-const CALL_DURATION_MS = 4 * MINUTE_MS;
+const CALL_DURATIONS_MIN = [6, 4, 7, 5, 9];
+const SESSION_TIMES = ['12:52', '08:47', '18:21', '13:36', '09:14', '17:58', '21:09'];
 const SEED = 7;
 const CORRECT_LINES = [
 	'That is a fair point. Most of our customers had the same concern before they started, and they saw the first results within a couple of months.',
@@ -28,6 +29,16 @@ const CORRECT_LINES = [
 
 function hasCallOnDay(daysAgo) {
 	return daysAgo < STREAK_DAY_COUNT || daysAgo % 3 === 2;
+}
+
+/** Today's session has just ended. The earlier ones cycle through SESSION_TIMES. */
+function getSessionEnd(nowMs, daysAgo) {
+	if (daysAgo === 0) {
+		return new Date(nowMs);
+	}
+	return new Date(
+		`${addDays(getLocalDate(nowMs), -daysAgo)}T${SESSION_TIMES[daysAgo % SESSION_TIMES.length]}:00`
+	);
 }
 
 /** `skill` rises from 0 on the first day to 1 today. */
@@ -44,7 +55,7 @@ function simulateDelivery(skill, random) {
 	};
 }
 
-function simulateCall({ cache, callType, delivery, now, createId }) {
+function simulateCall({ cache, callType, delivery, durationMs, now, createId }) {
 	const callId = createId();
 	const { records } = readCallRecords(cache, callId);
 	const scenario = buildSampleScenario({
@@ -54,14 +65,14 @@ function simulateCall({ cache, callType, delivery, now, createId }) {
 		difficulty: getDifficulty({ ...records, callType }).level,
 		recentTitles: records.calls.slice(-CALL_TYPE_IDS.length).map((call) => call.title),
 	});
-	planCallStart({ callId, scenario, now: new Date(now - CALL_DURATION_MS) }).forEach(cache.applyChange);
+	planCallStart({ callId, scenario, now: new Date(now - durationMs) }).forEach(cache.applyChange);
 
 	const turns = buildSampleTurns({ callId, scenario, ...delivery, createId });
 	const { call, detail } = readCallRecords(cache, callId);
 	planCallEnd({
 		call,
 		detail: { ...detail, turns },
-		durationMs: CALL_DURATION_MS,
+		durationMs,
 		hasFailed: false,
 		now,
 	}).forEach(cache.applyChange);
@@ -85,14 +96,15 @@ export function planSampleHistory({ profile, nowMs, createId }) {
 	cache.applyChange(buildSave('profiles', profile));
 
 	for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
-		const now = new Date(nowMs - daysAgo * DAY_MS);
+		const now = getSessionEnd(nowMs, daysAgo);
 		if (daysAgo >= STREAK_DAY_COUNT) {
 			simulateReviews(cache, now);
 		}
 		if (hasCallOnDay(daysAgo)) {
 			const callType = CALL_TYPE_IDS[(daysAgo + 1) % CALL_TYPE_IDS.length];
 			const delivery = simulateDelivery(1 - daysAgo / HISTORY_DAY_COUNT, random);
-			simulateCall({ cache, callType, delivery, now, createId });
+			const durationMs = CALL_DURATIONS_MIN[daysAgo % CALL_DURATIONS_MIN.length] * MINUTE_MS;
+			simulateCall({ cache, callType, delivery, durationMs, now, createId });
 		}
 	}
 	return collections.flatMap((collection) =>
