@@ -29,6 +29,8 @@ export default function BottomTabs() {
 	const insets = useSafeAreaInsets();
 	const screenOptions = {
 		headerShown: false,
+		// The bar has a fixed height, which would clip scaled labels.
+		tabBarAllowFontScaling: false,
 		tabBarInactiveTintColor: colors.textMuted,
 		tabBarLabelStyle: { fontFamily: FONTS.semibold, fontWeight: 'normal', fontSize: 11, lineHeight: 14 },
 		tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

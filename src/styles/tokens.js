@@ -25,4 +25,7 @@ export const TYPOGRAPHY = {
 	captionStrong: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
 };
 
+/** The limits of the system text size. `constrained` is for text in a pinned bar or a narrow column. */
+export const MAX_FONT_SCALES = { regular: 2, constrained: 1.4 };
+
 export const DURATIONS_MS = { press: 90, reveal: 600, pulse: 900 };

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DAY_MS } from '../../src/domain/time/units.js';
 import { advanceTime, pressText, selectSegment, setAppState, triggerEvent } from '../support/interactions.js';
@@ -7,6 +8,7 @@ import { renderSignedInApp } from '../support/renderApp.js';
 
 const WPM_CHART_LABEL = /^Parole al minuto:/;
 const CHART_WIDTH = 320;
+const DEFAULT_WINDOW = Dimensions.get('window');
 
 function buildCallOn(date, metrics) {
 	return buildCall({ id: date, startedAt: `${date}T08:00:00.000Z`, metrics: buildMetrics(metrics) });
@@ -33,6 +35,8 @@ async function touchWpmChart(gestureName, events) {
 }
 
 describe('Progress', () => {
+	afterEach(() => act(() => Dimensions.set({ window: DEFAULT_WINDOW })));
+
 	it.each([
 		{ metricName: 'wpm', value: '118', change: '↑ 32 in 30 giorni' },
 		{ metricName: 'hesitationsPerMin', value: '2,8', change: '↓ 4,4 in 30 giorni' },
@@ -48,6 +52,15 @@ describe('Progress', () => {
 		await openProgress({ calls: CALLS });
 
 		await selectSegment('90 giorni');
+
+		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
+	});
+
+	it('offers the periods as chips when large text does not fit in segments', async () => {
+		Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 390, fontScale: 2 } });
+		await openProgress({ calls: CALLS });
+
+		await triggerEvent(() => fireEvent.press(screen.getByRole('radio', { name: '90 giorni' })));
 
 		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
 	});

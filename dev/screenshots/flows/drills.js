@@ -57,13 +57,14 @@ async function speakAnswer(app, text) {
 	await app.pressText('Tocca e parla');
 }
 
-/** A browser shows no keyboard, so the viewport is reduced by its height. */
+/** A browser has no keyboard and no keyboard event, so this reduces the viewport and scrolls to the field. */
 async function captureAboveKeyboard(app, screenshotId) {
 	const viewport = app.page.viewportSize();
 	await app.page.setViewportSize({
 		...viewport,
 		height: Math.round(viewport.height * (1 - KEYBOARD_HEIGHT_RATIO)),
 	});
+	await app.page.locator(':focus').scrollIntoViewIfNeeded();
 	await app.captureScreenshot(screenshotId);
 	await app.page.setViewportSize(viewport);
 }

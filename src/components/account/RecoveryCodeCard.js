@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAccountStyles } from '../../styles/screens/account.js';
 import AppText from '../ui/AppText.js';
@@ -8,7 +9,8 @@ import ErrorBanner from '../ui/ErrorBanner.js';
 /** `recoveryCode` is the result of useRecoveryCode. */
 export default function RecoveryCodeCard({ recoveryCode }) {
 	const styles = useAccountStyles();
-	const textVariant = useIsCompactLayout() ? 'label' : 'heading';
+	const textVariant = useIsCompactLayout() ? 'bodyStrong' : 'heading';
+	const groupWidth = useHasLargeText() ? '50%' : '33.3%';
 	const { code, loadError, reloadCode, shareError } = recoveryCode;
 
 	if (loadError) {
@@ -30,7 +32,14 @@ export default function RecoveryCodeCard({ recoveryCode }) {
 		<>
 			<Card accessible aria-label={`Il tuo codice: ${spelledCode}`} style={styles.codeCard}>
 				{groups.map((group, index) => (
-					<AppText key={index} variant={textVariant} align="center" style={styles.codeGroup}>
+					<AppText
+						key={index}
+						variant={textVariant}
+						align="center"
+						numberOfLines={1}
+						adjustsFontSizeToFit
+						style={[styles.codeGroup, { width: groupWidth }]}
+					>
 						{group}
 					</AppText>
 				))}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';
@@ -9,9 +10,6 @@ import ControlCircle from './ControlCircle.js';
 // The engine states that handle each command.
 const REPEAT_STATES = ['counterpartSpeaking', 'awaitingReply'];
 const HINT_STATES = [...REPEAT_STATES, 'userSpeaking'];
-
-// Four labels must fit side by side on a narrow phone.
-const MAX_LABEL_SCALE = 1.4;
 
 function CallControl({
 	icon,
@@ -44,7 +42,7 @@ function CallControl({
 			<AppText
 				variant="captionStrong"
 				color={isDisabled ? 'textMuted' : 'text'}
-				maxFontSizeMultiplier={MAX_LABEL_SCALE}
+				maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
 			>
 				{label}
 			</AppText>

@@ -2,6 +2,7 @@ import { MIN_DEBRIEF_DURATION_MS, WRAP_UP_START_MS } from '../../domain/call/cal
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useElapsedSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 
@@ -25,7 +26,14 @@ export default function CallGuidance({ goalSummary, getElapsedMs }) {
 	const { text, label, color = 'textMuted' } = getGuidance(elapsedMs, goalSummary);
 
 	return (
-		<AppText variant="caption" color={color} align="center" aria-label={label} style={styles.tabularFigures}>
+		<AppText
+			variant="caption"
+			color={color}
+			align="center"
+			aria-label={label}
+			maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+			style={styles.tabularFigures}
+		>
 			{text}
 		</AppText>
 	);

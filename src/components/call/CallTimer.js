@@ -3,10 +3,9 @@ import { MAX_CALL_DURATION_MS } from '../../domain/call/callRules.js';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units.js';
 import { useElapsedSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import { formatCount, formatTimer } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
-
-const MAX_TIMER_SCALE = 1.6;
 
 export default function CallTimer({ getElapsedMs }) {
 	const styles = useCallStyles();
@@ -17,7 +16,7 @@ export default function CallTimer({ getElapsedMs }) {
 		<AppText
 			variant="label"
 			aria-label={`${minutesText} su ${MAX_CALL_DURATION_MS / MINUTE_MS}`}
-			maxFontSizeMultiplier={MAX_TIMER_SCALE}
+			maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
 			style={styles.tabularFigures}
 		>
 			{formatTimer(elapsedMs)}

@@ -3,6 +3,7 @@ import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 import CountdownRing from '../ui/CountdownRing.js';
 import CounterpartAvatar from '../ui/CounterpartAvatar.js';
@@ -54,10 +55,22 @@ export default function CounterpartPanel({ scenario, snapshot, onInterrupt }) {
 					{scenario.counterpartName}
 				</AppText>
 				<View style={styles.roleLine}>
-					<AppText variant="secondary" color="textMuted" numberOfLines={1} isEnglish style={layouts.shrink}>
+					<AppText
+						variant="secondary"
+						color="textMuted"
+						maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+						numberOfLines={1}
+						isEnglish
+						style={layouts.shrink}
+					>
 						{scenario.counterpartRole}, {scenario.company}
 					</AppText>
-					<AppText variant="secondary" color="textMuted" style={styles.aiLabel}>
+					<AppText
+						variant="secondary"
+						color="textMuted"
+						maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+						style={styles.aiLabel}
+					>
 						· voce AI
 					</AppText>
 				</View>

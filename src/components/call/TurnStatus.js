@@ -4,6 +4,7 @@ import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { playLightHaptic } from '../../services/device/haptics.js';
 import { layouts } from '../../styles/layouts.js';
 import { STATUS_HEIGHT, useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import PulsingWaveform from '../ui/PulsingWaveform.js';
@@ -29,7 +30,12 @@ function StatusLine({ indicator, text, label = text, color = 'textMuted', instru
 				</AppText>
 			</View>
 			{instruction && (
-				<AppText variant="caption" color="textMuted" align="center">
+				<AppText
+					variant="caption"
+					color="textMuted"
+					align="center"
+					maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+				>
 					{instruction}
 				</AppText>
 			)}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../styles/tokens.js';
+import { MAX_FONT_SCALES, SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 
 export default function MetricTile({ value, label, children }) {
@@ -8,7 +8,12 @@ export default function MetricTile({ value, label, children }) {
 			<AppText variant="metric" maxFontSizeMultiplier={1.2}>
 				{value}
 			</AppText>
-			<AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+			<AppText
+				variant="caption"
+				color="textMuted"
+				align="center"
+				maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+			>
 				{label}
 			</AppText>
 			{children}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { compareMetric } from '../../domain/debrief/metricComparison.js';
-import { SPACING } from '../../styles/tokens.js';
+import { MAX_FONT_SCALES, SPACING } from '../../styles/tokens.js';
 import { formatNumber, formatSeconds } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
@@ -30,6 +30,7 @@ function MetricChange({ comparison, formatValue }) {
 			color={color}
 			align="center"
 			aria-label={`${text}, ${description}`}
+			maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
 			style={styles.change}
 		>
 			{text}

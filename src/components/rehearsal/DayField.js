@@ -17,7 +17,7 @@ export default function DayField({ today, value, onChange }) {
 		<View style={layouts.tightStack}>
 			<View style={layouts.spreadRow}>
 				<AppText variant="secondaryStrong">Quando?</AppText>
-				<AppText variant="secondary" color="textMuted" style={layouts.shrink}>
+				<AppText variant="secondary" color="textMuted" align="right" style={layouts.shrink}>
 					{formatWeekdayDate(value)}
 				</AppText>
 			</View>

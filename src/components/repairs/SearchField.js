@@ -1,6 +1,7 @@
 import { Keyboard, TextInput, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppIcon from '../ui/AppIcon.js';
 import IconButton from '../ui/IconButton.js';
 
@@ -23,6 +24,7 @@ export default function SearchField({ query, onChange }) {
 				placeholder="Cerca"
 				placeholderTextColor={colors.textMuted}
 				keyboardAppearance={colors.colorScheme}
+				maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
 				enterKeyHint="search"
 				autoCapitalize="none"
 				autoCorrect={false}

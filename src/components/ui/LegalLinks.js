@@ -7,7 +7,7 @@ export default function LegalLinks() {
 	const navigation = useNavigation();
 
 	return (
-		<View style={layouts.tightRow}>
+		<View style={layouts.row}>
 			<TextLink label="Termini" onPress={() => navigation.navigate('Legal', { documentName: 'terms' })} />
 			<TextLink label="Privacy" onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })} />
 		</View>

@@ -9,7 +9,7 @@ import { SPACING } from '../../styles/tokens.js';
  * Places `header` below the status bar and pins `footer` above the bottom inset or the keyboard.
  * `children` is the scrolling content: use this with a virtualized list, and ScrollScreen otherwise.
  */
-export default function ScreenFrame({ header, footer, children }) {
+export default function ScreenFrame({ header, footer, hasFooterDivider = true, children }) {
 	const styles = useFrameStyles();
 	const { top: topInset } = useSafeAreaInsets();
 	const bottomInset = useBottomInset();
@@ -23,12 +23,29 @@ export default function ScreenFrame({ header, footer, children }) {
 		>
 			{header}
 			<View style={layouts.fill}>{children}</View>
-			{footer && <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>{footer}</View>}
+			{footer && (
+				<View
+					style={[
+						styles.footer,
+						hasFooterDivider && styles.footerDivider,
+						{ paddingBottom: bottomInset + SPACING.sm },
+					]}
+				>
+					{footer}
+				</View>
+			)}
 		</KeyboardAvoidingView>
 	);
 }
 
 const useFrameStyles = createStyleHook((colors) => ({
 	frame: { flex: 1, backgroundColor: colors.background },
-	footer: { gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingTop: SPACING.sm },
+	footer: {
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.page,
+		paddingTop: SPACING.md,
+		borderTopWidth: 1,
+		borderTopColor: 'transparent',
+	},
+	footerDivider: { borderTopColor: colors.divider },
 }));

@@ -15,5 +15,5 @@ export default function SectionTitle({ title, trailing }) {
 }
 
 const styles = StyleSheet.create({
-	row: { ...layouts.spreadRow, marginTop: SPACING.sm },
+	row: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, marginTop: SPACING.sm },
 });

@@ -1,14 +1,22 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
 import { FONTS, SIZES } from '../../styles/tokens.js';
+import ChipScroller from './ChipScroller.js';
 
-/** `options` is `[{ value, label }]`. */
+// The window width, at the default text size, from which three segment labels fit without overlapping.
+const MIN_SEGMENTED_WIDTH = 320;
+
+/** `options` is `[{ value, label }]`. With large text they become scrolling chips. */
 export default function SegmentedTabs({ options, value, onChange }) {
 	const colors = usePalette();
+	const { width, fontScale } = useWindowDimensions();
 	const labels = options.map((option) => option.label);
 	const fontStyle = { fontFamily: FONTS.semibold, fontSize: 14, fontWeight: 'normal' };
 
+	if (width / fontScale < MIN_SEGMENTED_WIDTH) {
+		return <ChipScroller options={options} value={value} onChange={onChange} />;
+	}
 	return (
 		<SegmentedControl
 			values={labels}

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
 import { layouts } from '../../styles/layouts.js';
 import { createStyleHook } from '../../styles/styleHook.js';
-import { FONTS, RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
+import { FONTS, MAX_FONT_SCALES, RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import FieldError from './FieldError.js';
 
@@ -18,6 +18,7 @@ export default function TextField({ label, errorMessage, style, ...inputProps })
 			<TextInput
 				aria-label={label}
 				keyboardAppearance={colors.colorScheme}
+				maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
 				placeholderTextColor={colors.textMuted}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING } from '../../styles/tokens.js';
+import { RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
 
 /** Floats `children` over the current screen, below its top bar. */
 export default function ToastOverlay({ children }) {
@@ -10,5 +10,11 @@ export default function ToastOverlay({ children }) {
 }
 
 const styles = StyleSheet.create({
-	overlay: { position: 'absolute', left: SPACING.page, right: SPACING.page },
+	overlay: {
+		position: 'absolute',
+		left: SPACING.page,
+		right: SPACING.page,
+		borderRadius: RADIUS.badge,
+		boxShadow: '0 6px 24px rgba(4, 7, 16, 0.25)',
+	},
 });

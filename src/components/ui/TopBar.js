@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import { SIZES, SPACING } from '../../styles/tokens.js';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
@@ -24,7 +24,13 @@ export default function TopBar({ exitType = 'back', onExit, title, trailing, chi
 			)}
 			<View style={layouts.fill}>
 				{title && (
-					<AppText role="heading" variant="label" align="center" numberOfLines={1}>
+					<AppText
+						role="heading"
+						variant="label"
+						align="center"
+						numberOfLines={1}
+						maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+					>
 						{title}
 					</AppText>
 				)}

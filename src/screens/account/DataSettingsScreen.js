@@ -16,8 +16,7 @@ export default function DataSettingsScreen({ navigation }) {
 			<ListGroup>
 				<AiConsentRow />
 				<SettingsRow
-					icon="document-text"
-					tone="violet"
+					icon="shield-checkmark"
 					title="Informativa sulla privacy"
 					onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })}
 				/>

@@ -5,7 +5,7 @@ import MetricCharts from '../../components/progress/MetricCharts.js';
 import MistakeCategorySection from '../../components/progress/MistakeCategorySection.js';
 import ProgressIntroduction from '../../components/progress/ProgressIntroduction.js';
 import AppButton from '../../components/ui/AppButton.js';
-import AppText from '../../components/ui/AppText.js';
+import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { getScoredCalls } from '../../domain/debrief/callRecords.js';
@@ -28,9 +28,7 @@ export default function ProgressScreen({ navigation }) {
 	return (
 		<ScrollScreen>
 			<View style={styles.header}>
-				<AppText role="heading" variant="title">
-					Progressi
-				</AppText>
+				<ScreenTitle title="Progressi" />
 				{calls.length > 0 && (
 					<AppButton
 						label="Tutte le call"

@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import CaptureFailureBanner from '../../components/answer/CaptureFailureBanner.js';
 import SelfCheckBanner from '../../components/answer/SelfCheckBanner.js';
 import GradePicker from '../../components/repairs/GradePicker.js';
@@ -12,16 +11,14 @@ import StatusScreen from '../../components/ui/StatusScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
 import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
 import { useRepairSession } from '../../hooks/repairs/useRepairSession.js';
-
-// Above this the grades need two rows, and scroll with the content instead of covering it.
-const MAX_PINNED_GRADES_FONT_SCALE = 1.15;
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 
 export default function RepairSessionScreen({ route }) {
 	const mistakeIds = route.params?.mistakeIds;
 	const isPractice = mistakeIds !== undefined;
 	const { reviews, review, reviewIndex, ...session } = useRepairSession(mistakeIds);
 	const answerCapture = useAnswerCapture();
-	const hasLargeText = useWindowDimensions().fontScale > MAX_PINNED_GRADES_FONT_SCALE;
+	const hasLargeText = useHasLargeText();
 
 	if (reviews.length === 0) {
 		return (
@@ -59,16 +56,22 @@ export default function RepairSessionScreen({ route }) {
 	const gradePicker = (
 		<GradePicker review={review} hasTwoColumns={hasLargeText} onSelect={session.selectGrade} />
 	);
-	const resultFooter = (
+	const resultActions = (
+		<ResultActions review={review} onRetry={session.retryReview} onAdvance={session.advanceSession} />
+	);
+	// With large text the grades scroll with the content. A self-check needs a grade, so its actions follow them.
+	const areActionsPinned = !hasLargeText || Boolean(review.answer.proposedGrade);
+	const resultFooter = areActionsPinned && (
 		<>
 			{!hasLargeText && gradePicker}
-			<ResultActions review={review} onRetry={session.retryReview} onAdvance={session.advanceSession} />
+			{resultActions}
 		</>
 	);
 	return (
 		<ScrollScreen header={header} footer={resultFooter} contentKey="result">
 			<RepairResult mistake={review.mistake} answer={review.answer} />
 			{hasLargeText && gradePicker}
+			{!areActionsPinned && resultActions}
 		</ScrollScreen>
 	);
 }

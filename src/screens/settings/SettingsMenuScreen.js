@@ -4,9 +4,9 @@ import AccountActions from '../../components/account/AccountActions.js';
 import ProfileCard from '../../components/settings/ProfileCard.js';
 import SettingsRow from '../../components/settings/SettingsRow.js';
 import ThemeSheet from '../../components/settings/ThemeSheet.js';
-import AppText from '../../components/ui/AppText.js';
 import GroupTitle from '../../components/ui/GroupTitle.js';
 import ListGroup from '../../components/ui/ListGroup.js';
+import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
@@ -29,9 +29,7 @@ export default function SettingsMenuScreen({ navigation }) {
 
 	return (
 		<ScrollScreen>
-			<AppText role="heading" variant="title">
-				Impostazioni
-			</AppText>
+			<ScreenTitle title="Impostazioni" />
 			<ProfileCard profile={profile} onPress={() => navigation.navigate('ProfileSettings')} />
 			<GroupTitle title="Preferenze" />
 			<ListGroup>

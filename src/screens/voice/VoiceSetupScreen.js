@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import AppButton from '../../components/ui/AppButton.js';
-import AppText from '../../components/ui/AppText.js';
+import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import TopBar from '../../components/ui/TopBar.js';
@@ -40,9 +40,7 @@ export default function VoiceSetupScreen({ navigation }) {
 				/>
 			}
 		>
-			<AppText role="heading" variant="title">
-				Dai una voce vera al tuo interlocutore
-			</AppText>
+			<ScreenTitle title="Dai una voce vera al tuo interlocutore" />
 			<VoiceDownloadSteps />
 			<SectionTitle title="Voci sul tuo telefono" />
 			<VoiceList

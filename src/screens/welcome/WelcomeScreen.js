@@ -5,10 +5,12 @@ import BrandMark from '../../components/ui/BrandMark.js';
 import ErrorBanner from '../../components/ui/ErrorBanner.js';
 import LegalLinks from '../../components/ui/LegalLinks.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import Waveform from '../../components/ui/Waveform.js';
 import SampleConversation from '../../components/welcome/SampleConversation.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { layouts } from '../../styles/layouts.js';
 import { useWelcomeStyles } from '../../styles/screens/welcome.js';
 
 export default function WelcomeScreen({ navigation }) {
@@ -45,8 +47,8 @@ export default function WelcomeScreen({ navigation }) {
 					style={styles.recoveryLink}
 				/>
 			</View>
-			{!isCompactLayout && <SampleConversation />}
-			<View style={styles.headline}>
+			{isCompactLayout ? <Waveform style={layouts.grow} /> : <SampleConversation />}
+			<View style={layouts.stack}>
 				<AppText role="heading" variant="display">
 					Le tue call in inglese, senza bloccarti.
 				</AppText>

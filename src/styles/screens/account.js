@@ -8,17 +8,11 @@ export const useAccountStyles = createStyleHook(() => ({
 	codeCard: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',
-		columnGap: SPACING.xs,
+		columnGap: 0,
 		paddingHorizontal: SPACING.sm,
 		paddingVertical: SPACING.page,
 	},
-	// Three groups fit on a line, and two with large text.
-	codeGroup: {
-		flexGrow: 1,
-		minWidth: '30%',
-		letterSpacing: CODE_LETTER_SPACING,
-		fontVariant: ['tabular-nums'],
-	},
+	codeGroup: { letterSpacing: CODE_LETTER_SPACING, fontVariant: ['tabular-nums'] },
 	codeInput: {
 		minHeight: 80,
 		lineHeight: 26,

@@ -20,6 +20,6 @@ export const useHomeStyles = createStyleHook((colors) => ({
 		borderRadius: RADIUS.card,
 		backgroundColor: colors.card,
 	},
-	sectionLink: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
+	sectionLink: { marginVertical: -SPACING.md, paddingHorizontal: 0 },
 	rehearsalCard: { gap: 0, paddingTop: SPACING.xs },
 }));

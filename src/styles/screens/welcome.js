@@ -12,6 +12,5 @@ export const useWelcomeStyles = createStyleHook((colors) => ({
 	counterpartBubble: { ...layouts.incomingBubble, backgroundColor: colors.raised },
 	userBubble: { ...layouts.outgoingBubble, alignSelf: 'flex-end', backgroundColor: colors.buttonFill },
 	suggestion: { gap: SPACING.xs, marginLeft: SAMPLE_AVATAR_SIZE + SPACING.sm },
-	headline: { ...layouts.stack, marginTop: 'auto' },
-	legalRow: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0, marginVertical: -SPACING.sm },
+	legalRow: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0, marginBottom: -SPACING.sm },
 }));
