@@ -10,12 +10,15 @@ const REACT_NATIVE_PACKAGES = [
 	'@?firebase',
 	'standard-navigation',
 ];
+// Reading a global is slow in Jest's sandbox, and the audio and rendering code reads these in its inner loops.
+const INJECTED_GLOBALS = ['Array', 'Math', 'Object'];
 
 function buildNodeProject(displayName, directories) {
 	return {
 		displayName,
 		testEnvironment: 'node',
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js`),
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
 		transform: {
 			'\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
 		},
@@ -29,6 +32,7 @@ function buildPlatformProject(platform) {
 		preset: `jest-expo/${platform}`,
 		testMatch: ['<rootDir>/test/(services|screens|acceptance)/**/*.test.js'],
 		setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.js'],
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
 		transform: { '\\.mjs$': 'babel-jest' },
 		transformIgnorePatterns: [
 			`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')})`,

@@ -65,6 +65,15 @@ describe('Progress', () => {
 		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
 	});
 
+	it('excludes older calls when the period returns to 30 days', async () => {
+		await openProgress({ calls: CALLS });
+		await selectSegment('90 giorni');
+
+		await selectSegment('30 giorni');
+
+		expect(screen.getByText('↑ 32 in 30 giorni')).toBeOnTheScreen();
+	});
+
 	it('summarizes a chart for screen readers', async () => {
 		await openProgress({ calls: CALLS });
 

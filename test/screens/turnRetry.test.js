@@ -1,22 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { convertMsToSamples } from '../../src/domain/audio/pcm.js';
-import { encodeWav } from '../../src/domain/audio/wav.js';
-import { AUDIO_PATH, COUNTERPART_LINE, openDebrief } from '../support/debriefSteps.js';
+import { COUNTERPART_LINE, openDebrief } from '../support/debriefSteps.js';
 import { advanceTime, pressText, selectSegment, waitUntil } from '../support/interactions.js';
 import { buildScenario } from '../support/recordBuilders.js';
 
 const RETRY_LABEL = 'Ridillo, minuto 00:05';
 const NEW_ANSWER = 'That depends on your volume.';
 
-async function openTranscript(options) {
-	const services = await openDebrief(options);
-	await services.recordings.saveRecording(AUDIO_PATH, encodeWav(new Int16Array(convertMsToSamples(6000))));
-	await selectSegment('Trascrizione');
-	return services;
-}
-
 async function startRetry(options) {
-	const services = await openTranscript(options);
+	const services = await openDebrief(options);
+	await selectSegment('Trascrizione');
 	await pressText(RETRY_LABEL);
 	await pressText('Ascolta e rispondi');
 	return services;

@@ -16,6 +16,9 @@ jest.mock('react-native-reanimated', () => ({
 
 setUpTests();
 
+// Jest raises the limit to 100, and a stack is captured for every React element and every worklet.
+Error.stackTraceLimit = 10;
+
 // A warning fails its test. A test that expects one calls mockClear() on the spy.
 beforeEach(() => {
 	jest.spyOn(console, 'error').mockClear();

@@ -117,7 +117,7 @@ describe('gradeAttempt', () => {
 		it('grades as hard when the attempt is as close to said as to native', () => {
 			const phrases = { said: 'Please call to Sam.', native: 'Please call Sam.' };
 
-			expect(getGrade('Please call Sam today', phrases)).toBe('hard');
+			expect(getGrade('Please call Sam instead', phrases)).toBe('hard');
 		});
 
 		it('grades as hard when the rest of the phrase differs', () => {
