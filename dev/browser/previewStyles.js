@@ -1,8 +1,10 @@
-// A wide window shows the app at a phone's width. React Native Web ignores `thumbColor` while a switch is on.
+// A wide window shows the app at a phone's width. React Native Web ignores `thumbColor` while a switch is on,
+// and its multiline field does not grow with the text as a phone's does.
 const PREVIEW_CSS = `
 	#root, [aria-modal='true'] { width: 100%; max-width: 430px; margin-inline: auto !important; }
 	div:has(+ input[role='switch']) { background-color: white !important; }
 	input, textarea { outline: none; }
+	textarea { field-sizing: content; }
 `;
 
 export function applyPreviewStyles() {
