@@ -1,6 +1,9 @@
 // The users' time zone. It has daylight-saving changes, which UTC would hide.
 process.env.TZ = 'Europe/Rome';
 process.env.METADATA_SERVER_DETECTION = 'none';
+// Workers inherit this. Without it each one accumulates up to 3 GB of garbage, and releasing that takes longer
+// than the 500 ms after which Jest kills a worker and reports a leak.
+process.env.NODE_OPTIONS = `--max-old-space-size=1024 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const ESM_ONLY_PACKAGES = ['jose', 'n2words', 'diff'];
 const REACT_NATIVE_PACKAGES = [
