@@ -42,7 +42,7 @@ describe('Voice Setup', () => {
 		expect(speech.utterances).toMatchObject([{ voiceId: EVAN_VOICE_ID }]);
 	});
 
-	it('says so when the sample does not play', async () => {
+	it('shows an error when the sample does not play', async () => {
 		const { speech } = await openVoiceSetup();
 		speech.failNextUtterance();
 
