@@ -1,5 +1,6 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTap.js';
 import { LOOPBACK_HOST } from '../emulatorConfig.js';
 import { EXPO_URL } from '../scripts/expoServer.js';
 
@@ -47,7 +48,10 @@ function createDriver(page) {
 	return {
 		page,
 		/** `text` is the visible text or the accessibility label, as a string or a regular expression. */
-		pressText: (text) => locateText(text).click(),
+		async pressText(text) {
+			await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+			await locateText(text).click();
+		},
 		waitForText: (text) => locateText(text).waitFor(),
 		scrollToText: (text) =>
 			locateText(text).evaluate((element) => element.scrollIntoView({ block: 'start' })),

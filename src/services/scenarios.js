@@ -5,6 +5,16 @@ import { getTopCategories } from '../domain/scenario/weakPoints.js';
 
 const RECENT_TITLE_COUNT = 10;
 
+function getCurrentDifficulty(store, callType) {
+	const [profile] = store.getRecords('profiles');
+	return getDifficulty({ difficulties: store.getRecords('difficulties'), callType, profile }).level;
+}
+
+/** Returns the stored scenario of `rehearsal` at the current difficulty, so that each attempt counts for it. */
+export function getRehearsalScenario(store, { scenario }) {
+	return { ...scenario, difficulty: getCurrentDifficulty(store, scenario.callType) };
+}
+
 async function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
 	await store.loadCollection('mistakes');
 	const [profile] = store.getRecords('profiles');
@@ -18,7 +28,7 @@ async function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
 	return {
 		profile: { industry: profile.industry, role: profile.role, level: profile.level },
 		callType,
-		difficulty: getDifficulty({ difficulties: store.getRecords('difficulties'), callType, profile }).level,
+		difficulty: getCurrentDifficulty(store, callType),
 		topCategories: getTopCategories(store.getRecords('mistakes'), new Date(clock.now())),
 		recentTitles: [...playedTitles, ...skippedTitles].slice(-RECENT_TITLE_COUNT),
 		practicePhrases: practiceMistakes.map((mistake) => mistake.native),
@@ -33,7 +43,7 @@ export async function fetchScenario({ api, ...requestOptions }) {
 export async function fetchRehearsalScenario({ api, store, clock, rehearsalId }) {
 	const rehearsal = store.getRecord('rehearsals', rehearsalId);
 	if (rehearsal.scenario) {
-		return rehearsal.scenario;
+		return getRehearsalScenario(store, rehearsal);
 	}
 	const { callType, situation, goal, fearedObjection } = rehearsal;
 	const scenario = await api.generateScenario({

@@ -30,7 +30,10 @@ function formatScore({ score, scoreParts }) {
 	return `${score} su ${MAX_SCORE} (${parts.join(', ')})`;
 }
 
-function formatMetrics({ wpm, hesitations, avgLatencyMs }) {
+function formatMetrics({ wordCount, wpm, hesitations, avgLatencyMs }) {
+	if (wordCount === 0) {
+		return 'Nessuna risposta in questa call';
+	}
 	return [
 		`${formatCount(Math.round(wpm), 'parola', 'parole')} al minuto`,
 		formatCount(hesitations, 'esitazione', 'esitazioni'),

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { normalizeText } from '../../src/domain/text/normalizer.js';
 import { openDrill, repeatStep } from '../support/drillSteps.js';
-import { advanceTime, fillField, pressText, setAppState, triggerEvent } from '../support/interactions.js';
+import { advanceTime, fillField, pressElement, pressText, setAppState } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 const DRILL_LABEL = 'Palestra d’ascolto';
@@ -70,7 +70,7 @@ describe('Ear gym', () => {
 		const { text, voiceId } = getLastUtterance(services);
 		await pickOption(services, { isCorrect: false });
 
-		await triggerEvent(() => fireEvent.press(screen.getAllByLabelText(/^Ascolta: /)[1]));
+		await pressElement(screen.getAllByLabelText(/^Ascolta: /)[1]);
 
 		expect(getLastUtterance(services).text).not.toBe(text);
 		expect(getLastUtterance(services).voiceId).toBe(voiceId);

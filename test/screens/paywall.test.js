@@ -39,6 +39,12 @@ describe('Paywall offers', () => {
 		expect(screen.getByText(/^Primo addebito il 15 gennaio\. Si rinnova in automatico/)).toBeOnTheScreen();
 	});
 
+	it('first tells a subscriber on a new phone about the existing subscription', async () => {
+		await openPaywallBoundElsewhere();
+
+		expect(screen.getByText('L’abbonamento è su un altro account')).toBeOnTheScreen();
+	});
+
 	it('shows the annual plan with its saving and its price per month', async () => {
 		await openPaywall();
 
@@ -154,6 +160,7 @@ describe('Paywall purchase', () => {
 
 	it('moves a subscription that is bound to another uid', async () => {
 		await openPaywallBoundElsewhere(EXPIRED_SUBSCRIPTION);
+		await pressText('Annulla');
 
 		await pressText('Abbonati');
 
@@ -241,6 +248,7 @@ describe('Paywall restore', () => {
 
 	it('offers the recovery code without moving a subscription that is bound to another uid', async () => {
 		const { backend } = await openPaywallBoundElsewhere();
+		await pressText('Annulla');
 		await pressText(RESTORE_BUTTON);
 
 		await pressText('Usa il codice di recupero');
@@ -251,6 +259,7 @@ describe('Paywall restore', () => {
 
 	it('moves the subscription after the user confirms', async () => {
 		await openPaywallBoundElsewhere();
+		await pressText('Annulla');
 		await pressText(RESTORE_BUTTON);
 
 		await pressText('Sposta qui l’abbonamento');

@@ -30,7 +30,7 @@ function renderHomeWithRehearsal(date = '2027-01-11') {
 		situation: SITUATION,
 		goal: GOAL,
 		fearedObjection: '',
-		scenario: buildScenario(),
+		scenario: buildScenario({ difficulty: 1 }),
 	};
 	return renderSignedInApp({ records: { rehearsals: [rehearsal] } });
 }
@@ -127,6 +127,14 @@ describe('A rehearsal on Home', () => {
 		await advanceTime(500);
 
 		expect(speech.utterances).toMatchObject([{ text: 'Hello, Sam Whitfield speaking.' }]);
+	});
+
+	it('is played at the current difficulty, not that of its scenario', async () => {
+		await renderHomeWithRehearsal();
+
+		await pressText('Fai una prova');
+
+		expect(screen.getByText(/Livello 3/)).toBeOnTheScreen();
 	});
 
 	it('keeps its scenario when only the day changes', async () => {

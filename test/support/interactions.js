@@ -4,6 +4,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 // React renders when an act() scope ends, so time advances in steps between which effects can start timers.
 const TIME_STEP_MS = 1000;
 const POLL_INTERVAL_MS = 100;
+const PRESS_INTERVAL_MS = 1000;
+
+let lastPressTimeMs = 0;
 
 export async function advanceTime(durationMs) {
 	for (let remainingMs = durationMs; remainingMs >= 0; remainingMs -= TIME_STEP_MS) {
@@ -32,10 +35,16 @@ export async function waitUntil(isConditionMet, timeoutMs = 60_000) {
 	}
 }
 
-/** Presses the control that has `text` as its accessibility label or visible text. */
-export async function pressText(text) {
-	fireEvent.press(screen.queryByLabelText(text) ?? screen.getByText(text));
+/** The event's timestamp is `intervalMs` after that of the previous press. The clock does not advance. */
+export async function pressElement(element, { intervalMs = PRESS_INTERVAL_MS } = {}) {
+	lastPressTimeMs += intervalMs;
+	fireEvent.press(element, { timeStamp: lastPressTimeMs });
 	await advanceTime(0);
+}
+
+/** Presses the control that has `text` as its accessibility label or visible text. */
+export async function pressText(text, options) {
+	await pressElement(screen.queryByLabelText(text) ?? screen.getByText(text), options);
 }
 
 export function fillField(label, text) {

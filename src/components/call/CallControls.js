@@ -28,7 +28,7 @@ function CallControl({
 		<ScalePressable
 			aria-label={label}
 			disabled={isDisabled}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={styles.control}
 			{...pressableProps}
 		>

@@ -37,7 +37,7 @@ export default function CounterpartPanel({ scenario, snapshot, onInterrupt }) {
 		<View style={[styles.counterpartPanel, !isCompactLayout && styles.regularCounterpartPanel]}>
 			<ScalePressable
 				aria-label="Prendi la parola"
-				onPress={() => onInterrupt()}
+				onPress={onInterrupt}
 				style={[layouts.centered, { width: sizes.ring, height: sizes.ring }]}
 			>
 				{snapshot.state === 'counterpartSpeaking' && <PulsingHalo size={sizes.ring} />}

@@ -37,7 +37,7 @@ function FinishTurnButton({ onPress }) {
 	const styles = useCallStyles();
 
 	return (
-		<ScalePressable onPress={() => onPress()} style={styles.finishButton}>
+		<ScalePressable onPress={onPress} style={styles.finishButton}>
 			<AppIcon name="checkmark" />
 			<AppText variant="label">Ho finito</AppText>
 		</ScalePressable>

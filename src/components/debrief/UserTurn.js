@@ -16,7 +16,7 @@ function TurnAction({ turn, icon, label, onPress }) {
 	return (
 		<ScalePressable
 			aria-label={`${label}, minuto ${formatTimer(turn.startMs)}`}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={styles.turnAction}
 		>
 			<AppIcon name={icon} size={18} color="accent" />

@@ -24,7 +24,12 @@ export default function ChunkTile({ tile, actionLabel, isPlaceholder = false, on
 		);
 	}
 	return (
-		<ScalePressable aria-label={`${actionLabel}: ${label}`} onPress={() => onPress()} style={styles.tile}>
+		<ScalePressable
+			allowsRapidTaps
+			aria-label={`${actionLabel}: ${label}`}
+			onPress={onPress}
+			style={styles.tile}
+		>
 			{content}
 		</ScalePressable>
 	);

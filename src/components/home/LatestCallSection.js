@@ -34,7 +34,8 @@ export default function LatestCallSection({ calls }) {
 			) : (
 				<Card>
 					<AppText variant="secondary" color="textMuted">
-						Ritmo, esitazioni e tempo di risposta compaiono qui dopo il primo debrief.
+						Ritmo, esitazioni e tempo di risposta compaiono qui dopo una call di 2 minuti in cui dici almeno
+						20 parole.
 					</AppText>
 				</Card>
 			)}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { countDaysBetween } from '../../domain/time/localDate.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useRecordStore } from '../../hooks/useRecords.js';
+import { getRehearsalScenario } from '../../services/scenarios.js';
 import { layouts } from '../../styles/layouts.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
 import AppButton from '../ui/AppButton.js';
@@ -18,10 +20,15 @@ export default function RehearsalCard({ rehearsal, today }) {
 	const styles = useHomeStyles();
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
+	const store = useRecordStore();
 	const { id: rehearsalId, date, goal, scenario } = rehearsal;
 
 	function openBrief() {
 		navigation.navigate('ScenarioBrief', { rehearsalId });
+	}
+
+	function openCall() {
+		navigation.navigate('Call', { scenario: getRehearsalScenario(store, rehearsal) });
 	}
 
 	return (
@@ -38,7 +45,7 @@ export default function RehearsalCard({ rehearsal, today }) {
 					icon="call"
 					variant="secondary"
 					isDisabled={!isOnline}
-					onPress={scenario ? () => navigation.navigate('Call', { scenario }) : openBrief}
+					onPress={scenario ? openCall : openBrief}
 					style={layouts.fill}
 				/>
 				<IconButton

@@ -7,9 +7,14 @@ import Card from '../ui/Card.js';
 import MetricTile from './MetricTile.js';
 
 const METRICS = [
-	{ name: 'wpm', label: 'parole al minuto', formatValue: (wpm) => formatNumber(Math.round(wpm)) },
+	{
+		name: 'wpm',
+		label: 'parole al minuto',
+		formatValue: (wpm) => formatNumber(Math.round(wpm)),
+		needsSpeech: true,
+	},
 	{ name: 'hesitations', label: 'esitazioni', singularLabel: 'esitazione', formatValue: formatNumber },
-	{ name: 'avgLatencyMs', label: 'per rispondere', formatValue: formatSeconds },
+	{ name: 'avgLatencyMs', label: 'per rispondere', formatValue: formatSeconds, needsSpeech: true },
 ];
 
 const TRENDS = {
@@ -42,10 +47,10 @@ function MetricChange({ comparison, formatValue }) {
 export default function MetricsCard({ metrics, previousMetrics }) {
 	return (
 		<Card style={styles.card}>
-			{METRICS.map(({ name, label, singularLabel = label, formatValue }) => (
+			{METRICS.map(({ name, label, singularLabel = label, formatValue, needsSpeech }) => (
 				<MetricTile
 					key={name}
-					value={formatValue(metrics[name])}
+					value={needsSpeech && metrics.wordCount === 0 ? '–' : formatValue(metrics[name])}
 					label={metrics[name] === 1 ? singularLabel : label}
 				>
 					{previousMetrics && (

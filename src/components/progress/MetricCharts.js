@@ -21,7 +21,7 @@ export default function MetricCharts({ calls, period }) {
 			{series.length === 1 && (
 				<NoticeBanner
 					icon="trending-up"
-					message="Ecco il tuo punto di partenza. Con un altro giorno di call vedrai l’andamento."
+					message="In questo periodo c’è un solo giorno di call. Con il prossimo vedrai l’andamento."
 				/>
 			)}
 			{CHART_METRICS.map((metric) => (

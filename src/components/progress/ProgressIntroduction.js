@@ -12,7 +12,7 @@ export default function ProgressIntroduction() {
 			<NoCallsCard
 				icon="trending-up"
 				title="Ancora nessun dato"
-				description="I tuoi grafici partono dal primo debrief. Bastano 2 minuti di call."
+				description="I grafici partono dalla prima call di 2 minuti in cui dici almeno 20 parole."
 			/>
 			<SectionTitle title="Che cosa misuriamo" />
 			<ListGroup>

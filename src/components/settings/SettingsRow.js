@@ -10,7 +10,7 @@ export default function SettingsRow({ icon, tone, title, value, onPress }) {
 	const styles = useSettingsStyles();
 
 	return (
-		<ScalePressable onPress={() => onPress()} style={styles.row}>
+		<ScalePressable onPress={onPress} style={styles.row}>
 			<IconBadge icon={icon} tone={tone} size={32} />
 			<View style={styles.rowText}>
 				<AppText style={layouts.shrink}>{title}</AppText>

@@ -37,7 +37,7 @@ export default function AppButton({
 			aria-label={label}
 			aria-busy={isLoading}
 			disabled={isDisabled || isLoading}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={[styles.button, fill && { minHeight: SIZES.button, backgroundColor: colors[fill] }, style]}
 		>
 			{isLoading && <ActivityIndicator color={colors[labelColor]} />}

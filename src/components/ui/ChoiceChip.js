@@ -11,7 +11,7 @@ export default function ChoiceChip({ label, isSelected, onPress, onLayout }) {
 		<ScalePressable
 			role="radio"
 			aria-checked={isSelected}
-			onPress={() => onPress()}
+			onPress={onPress}
 			onLayout={onLayout}
 			style={[styles.chip, isSelected && styles.selectedChip]}
 		>

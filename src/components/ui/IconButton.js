@@ -6,7 +6,7 @@ import ScalePressable from './ScalePressable.js';
 
 export default function IconButton({ icon, label, size = 24, color, onPress, style }) {
 	return (
-		<ScalePressable aria-label={label} onPress={() => onPress()} style={[styles.button, style]}>
+		<ScalePressable aria-label={label} onPress={onPress} style={[styles.button, style]}>
 			<AppIcon name={icon} size={size} color={color} />
 		</ScalePressable>
 	);

@@ -17,7 +17,7 @@ export default function ListRow({ leading, trailing, onPress, ...textProps }) {
 		);
 	}
 	return (
-		<ScalePressable onPress={() => onPress()} style={styles.row}>
+		<ScalePressable onPress={onPress} style={styles.row}>
 			{leading}
 			<RowText {...textProps} />
 			{trailing ?? <AppIcon name="chevron-forward" size={18} color="textMuted" />}

@@ -23,7 +23,7 @@ export default function NoticeBanner({ icon, message, tone = 'accent', onPress }
 		return <View style={bannerStyle}>{content}</View>;
 	}
 	return (
-		<ScalePressable onPress={() => onPress()} style={bannerStyle}>
+		<ScalePressable onPress={onPress} style={bannerStyle}>
 			{content}
 			<AppIcon name="chevron-forward" size={16} color={tone} />
 		</ScalePressable>

@@ -9,7 +9,7 @@ export default function SelectableCard({ role = 'radio', isSelected, onPress, st
 		<ScalePressable
 			role={role}
 			aria-checked={isSelected}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={[styles.card, isSelected && styles.selectedCard, style]}
 			{...pressableProps}
 		/>

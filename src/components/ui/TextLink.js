@@ -6,7 +6,7 @@ import ScalePressable from './ScalePressable.js';
 
 export default function TextLink({ label, variant = 'caption', onPress, style }) {
 	return (
-		<ScalePressable role="link" onPress={() => onPress()} style={[styles.link, style]}>
+		<ScalePressable role="link" onPress={onPress} style={[styles.link, style]}>
 			<AppText variant={variant} color="textMuted" style={styles.label}>
 				{label}
 			</AppText>

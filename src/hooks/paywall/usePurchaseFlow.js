@@ -11,15 +11,15 @@ function getRestoreStatus({ active, isBoundElsewhere }) {
 }
 
 /**
- * Runs a purchase or a restore. `status` starts as 'idle', and then follows one of:
+ * Runs a purchase or a restore. `status` starts as `initialStatus`, and then follows one of:
  *   purchasing -> cancelled | pending | purchaseFailed | storeUnavailable | verifying -> unverified
  *   restoring -> restored | nothingToRestore | boundElsewhere | restoreFailed | storeUnavailable
  * A verified purchase has no status of its own: it appears as an active entitlement.
  */
-export function usePurchaseFlow() {
+export function usePurchaseFlow(initialStatus = 'idle') {
 	const { billing, clock } = useServices();
 	const { purchasePlan, verifyReceipt } = useEntitlement();
-	const [state, setState] = useState({ status: 'idle' });
+	const [state, setState] = useState({ status: initialStatus });
 
 	function reportFailure(error, status) {
 		setState({ status: error.code === 'store-unavailable' ? 'storeUnavailable' : status });

@@ -9,17 +9,26 @@ import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useRecoveryCode } from '../../hooks/account/useRecoveryCode.js';
+import { useProfile } from '../../hooks/useProfile.js';
 
 export default function RecoveryCodeScreen() {
 	const recoveryCode = useRecoveryCode();
 	const { status } = useBackupStatus();
+	const { profile, saveProfile } = useProfile();
+
+	function saveCode() {
+		recoveryCode.shareCode();
+		if (profile) {
+			saveProfile({ hasSeenRecoveryPrompt: true });
+		}
+	}
 
 	const footer = (
 		<AppButton
 			label="Salva il codice"
 			icon="share-outline"
 			isDisabled={recoveryCode.code === null}
-			onPress={recoveryCode.shareCode}
+			onPress={saveCode}
 		/>
 	);
 

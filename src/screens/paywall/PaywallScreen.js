@@ -22,7 +22,8 @@ export default function PaywallScreen({ navigation }) {
 	const { entitlement } = useEntitlement();
 	const [initialEntitlement] = useState(entitlement);
 	const isFocused = useIsFocused();
-	const purchaseFlow = usePurchaseFlow();
+	// A subscriber on a new phone is offered the subscription that they have before the plans.
+	const purchaseFlow = usePurchaseFlow(entitlement?.isBoundElsewhere ? 'boundElsewhere' : 'idle');
 	const offers = useAsyncValue(() =>
 		applyTimeout(billing.getOffers(), { clock, timeoutMs: OFFERS_TIMEOUT_MS, operationName: 'getOffers' })
 	);
