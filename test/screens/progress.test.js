@@ -2,7 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DAY_MS } from '../../src/domain/time/units.js';
-import { advanceTime, pressText, selectSegment, setAppState, triggerEvent } from '../support/interactions.js';
+import {
+	advanceTime,
+	pressElement,
+	pressText,
+	selectSegment,
+	setAppState,
+	triggerEvent,
+} from '../support/interactions.js';
 import { buildCall, buildDifficulty, buildMetrics, buildMistake } from '../support/recordBuilders.js';
 import { renderSignedInApp } from '../support/renderApp.js';
 
@@ -60,7 +67,7 @@ describe('Progress', () => {
 		Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 390, fontScale: 2 } });
 		await openProgress({ calls: CALLS });
 
-		await triggerEvent(() => fireEvent.press(screen.getByRole('radio', { name: '90 giorni' })));
+		await pressElement(screen.getByRole('radio', { name: '90 giorni' }));
 
 		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
 	});

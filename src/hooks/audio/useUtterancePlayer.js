@@ -5,7 +5,7 @@ import { useErrorToast } from '../../context/ToastContext.js';
 import { useProfile } from '../useProfile.js';
 
 /** Speaks English text outside a call. Speech stops when the screen loses focus or the component unmounts. */
-export function useUtterancePlayer() {
+export function useUtterancePlayer({ shouldShowErrorToast = true } = {}) {
 	const { speech } = useServices();
 	const { profile } = useProfile();
 	const showErrorToast = useErrorToast();
@@ -32,7 +32,9 @@ export function useUtterancePlayer() {
 				speed: utterance.speed ?? profile?.speechRate ?? 1,
 			});
 		} catch {
-			showErrorToast('La voce non è partita. Riprova, o scegline un’altra nelle Impostazioni.');
+			if (shouldShowErrorToast) {
+				showErrorToast('La voce non è partita. Riprova, o scegline un’altra nelle Impostazioni.');
+			}
 			return 'failed';
 		} finally {
 			pendingCountRef.current -= 1;

@@ -18,7 +18,7 @@ const INITIAL_STATE = { phase: 'playingPrompt', deadlineMs: null };
  */
 export function useQuickReplyAttempt({ prompt, onReply, onNoReply }) {
 	const { clock } = useServices();
-	const { playUtterance, stopUtterance } = useUtterancePlayer();
+	const { playUtterance, stopUtterance } = useUtterancePlayer({ shouldShowErrorToast: false });
 	const answerCapture = useAnswerCapture();
 	const [state, setState] = useState(INITIAL_STATE);
 
