@@ -1,13 +1,27 @@
-import { SAMPLE_RATE } from '../../src/domain/audio/pcm.js';
+import { convertMsToSamples, SAMPLE_RATE } from '../../src/domain/audio/pcm.js';
 import { createSerialCapture } from '../../src/domain/audio/serialCapture.js';
 
-// 128 ms. The size must be a power of two.
-const BUFFER_SAMPLE_COUNT = 2048;
+const BUFFER_SAMPLE_COUNT = convertMsToSamples(100);
 // Reopening the device for each turn would prompt again in some browsers, and rewind Chromium's fake audio file.
 const DEVICE_RELEASE_DELAY_MS = 30_000;
 const MAX_AMPLITUDE = 32_767;
 // A phone's PCM stream has none of this processing.
 const CONSTRAINTS = { audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } };
+
+// An audio worklet runs on its own thread, so its source cannot be a module of the bundle.
+const WORKLET_SOURCE = `
+	registerProcessor('capture', class extends AudioWorkletProcessor {
+		samples = [];
+
+		process([[channel = []]]) {
+			this.samples.push(...channel);
+			if (this.samples.length >= ${BUFFER_SAMPLE_COUNT}) {
+				this.port.postMessage(this.samples.splice(0));
+			}
+			return true;
+		}
+	});
+`;
 
 function convertToInt16(floatSamples) {
 	return Int16Array.from(floatSamples, (sample) => Math.max(-1, Math.min(1, sample)) * MAX_AMPLITUDE);
@@ -18,11 +32,11 @@ function stopTracks(mediaStream) {
 }
 
 /** Returns the AudioContext that delivers the samples until it is closed. */
-function connectListener(mediaStream, onSamples) {
+async function connectListener(mediaStream, onSamples) {
 	const context = new AudioContext({ sampleRate: SAMPLE_RATE });
-	// An AudioWorklet would need a script file of its own, outside the bundle.
-	const processor = context.createScriptProcessor(BUFFER_SAMPLE_COUNT, 1, 1);
-	processor.onaudioprocess = ({ inputBuffer }) => onSamples(convertToInt16(inputBuffer.getChannelData(0)));
+	await context.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(WORKLET_SOURCE)}`);
+	const processor = new AudioWorkletNode(context, 'capture');
+	processor.port.onmessage = ({ data }) => onSamples(convertToInt16(data));
 	context.createMediaStreamSource(mediaStream).connect(processor).connect(context.destination);
 	return context;
 }
@@ -38,7 +52,7 @@ export function createBrowserMicrophone() {
 		if (!mediaStream?.active) {
 			mediaStream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
 		}
-		const context = connectListener(mediaStream, onSamples);
+		const context = await connectListener(mediaStream, onSamples);
 		return () => {
 			releaseTimerId = setTimeout(() => stopTracks(mediaStream), DEVICE_RELEASE_DELAY_MS);
 			return context.close();
