@@ -2,6 +2,7 @@
 // and its multiline field does not grow with the text as a phone's does.
 const PREVIEW_CSS = `
 	#root, [aria-modal='true'] { width: 100%; max-width: 430px; margin-inline: auto !important; }
+	#root { position: relative; outline: 1px solid rgba(128, 128, 128, 0.3); }
 	div:has(+ input[role='switch']) { background-color: white !important; }
 	input, textarea { outline: none; }
 	textarea { field-sizing: content; }

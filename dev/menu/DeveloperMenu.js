@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppButton from '../../src/components/ui/AppButton.js';
 import AppText from '../../src/components/ui/AppText.js';
 import BottomSheet from '../../src/components/ui/BottomSheet.js';
 import ChoiceChip from '../../src/components/ui/ChoiceChip.js';
@@ -74,6 +75,7 @@ export default function DeveloperMenu({ devControls }) {
 								onSelect={(option) => selectOption(section, option)}
 							/>
 						))}
+						<AppButton label="Close" variant="text" onPress={() => setIsOpen(false)} />
 					</BottomSheet>
 				</AppearanceProvider>
 			</ServicesProvider>
