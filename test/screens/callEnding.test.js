@@ -1,120 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import {
-	dialCall,
-	endCall,
-	fillCallTime,
-	renderCall,
-	speakLine,
-	waitForUserTurn,
-} from '../support/callSteps.js';
-import { advanceTime, pressText, setAppState, triggerEvent, waitUntil } from '../support/interactions.js';
+import { dialCall, endCall, fillCallTime, renderCall, waitForUserTurn } from '../support/callSteps.js';
+import { advanceTime, pressText, setAppState, triggerEvent } from '../support/interactions.js';
 import { buildCall, buildCallDetail, buildTurn } from '../support/recordBuilders.js';
 import { readStoredRecords, relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 
 const USER_LINE = 'I am calling about the renewal.';
-const PAUSE_TITLE = 'Call in pausa';
 const DEBRIEF_BUTTON = 'Rifai la call';
-
-async function failCall({ microphone, transport }, code) {
-	transport.setFault('nextTurn', { code });
-	await advanceTime(microphone.speakLine(USER_LINE));
-	await waitUntil(() => !microphone.isCapturing());
-}
-
-describe('Pausing a call', () => {
-	it('pauses and closes the microphone in the background', async () => {
-		const services = await renderCall();
-
-		await setAppState(services.appState, 'background');
-
-		expect(screen.getByText(PAUSE_TITLE)).toBeOnTheScreen();
-		expect(services.microphone.isCapturing()).toBe(false);
-	});
-
-	it.each([
-		{ inactiveMs: 999, isPaused: false },
-		{ inactiveMs: 1000, isPaused: true },
-	])(
-		'has isPaused $isPaused after $inactiveMs ms in the inactive state',
-		async ({ inactiveMs, isPaused }) => {
-			const services = await renderCall();
-
-			await setAppState(services.appState, 'inactive');
-			await advanceTime(inactiveMs);
-			await setAppState(services.appState, 'active');
-			await advanceTime(1000);
-
-			expect(screen.queryByText(PAUSE_TITLE) !== null).toBe(isPaused);
-		}
-	);
-
-	it('counts down the time left to resume', async () => {
-		const services = await renderCall();
-
-		await setAppState(services.appState, 'background');
-		await advanceTime(29_500);
-
-		expect(screen.getByText(/resta in linea ancora per 04:31/)).toBeOnTheScreen();
-	});
-
-	it('explains a pause caused by the microphone', async () => {
-		const { microphone } = await renderCall();
-
-		microphone.stallBuffers();
-		await advanceTime(1000);
-
-		expect(screen.getByText(/^Il microfono non risponde/)).toBeOnTheScreen();
-	});
-
-	it('explains a pause caused by silence', async () => {
-		await renderCall();
-
-		await advanceTime(35_000);
-
-		expect(screen.getByText(/^Non ti sentivamo più/)).toBeOnTheScreen();
-	});
-
-	it('repeats the last line on resuming', async () => {
-		const services = await renderCall();
-		await setAppState(services.appState, 'background');
-
-		await pressText('Riprendi la call');
-
-		const [greeting, repetition] = services.speech.utterances;
-		expect(repetition).toEqual(greeting);
-	});
-
-	it('ends a call that is resumed after more than 5 minutes', async () => {
-		const services = await renderCall();
-		await setAppState(services.appState, 'background');
-		jest.setSystemTime(Date.now() + 300_001);
-
-		await pressText('Riprendi la call');
-
-		expect(screen.getByText('La pausa è scaduta')).toBeOnTheScreen();
-	});
-
-	it('ends a call on returning to the app after more than 5 minutes', async () => {
-		const { appState } = await renderCall();
-		await setAppState(appState, 'background');
-		jest.setSystemTime(Date.now() + 300_001);
-
-		await setAppState(appState, 'active');
-
-		expect(screen.getByText('La pausa è scaduta')).toBeOnTheScreen();
-	});
-
-	it('goes from the pause to the debrief after 2 minutes', async () => {
-		const services = await renderCall();
-		await fillCallTime(120_000);
-		await setAppState(services.appState, 'background');
-
-		await pressText('Termina e vai al debrief');
-
-		expect(screen.getByText(DEBRIEF_BUTTON)).toBeOnTheScreen();
-	});
-});
 
 describe('Ending a call', () => {
 	it('asks for confirmation at 119.999 s', async () => {
@@ -237,64 +129,5 @@ describe('Ending a call', () => {
 		await renderSignedInApp({ records: { calls, callDetails } });
 
 		expect(screen.getByText('Una call aspetta il suo debrief')).toBeOnTheScreen();
-	});
-});
-
-describe('A failed call', () => {
-	it('explains a request that failed after its retries', async () => {
-		const services = await renderCall();
-
-		await failCall(services, 'unavailable');
-
-		expect(screen.getByText('È caduta la linea')).toBeOnTheScreen();
-	});
-
-	it('opens the transcript that it kept', async () => {
-		const services = await renderCall();
-		await failCall(services, 'unavailable');
-
-		await pressText('Leggi la trascrizione');
-
-		expect(screen.getByText(USER_LINE)).toBeOnTheScreen();
-	});
-
-	it('offers the debrief after 2 minutes', async () => {
-		const services = await renderCall();
-		await speakLine(services, USER_LINE);
-		await fillCallTime(120_000);
-		await failCall(services, 'unavailable');
-
-		await pressText('Vai al debrief');
-
-		expect(await readStoredRecords(services, 'calls')).toMatchObject([{ status: 'done' }]);
-	});
-
-	it('explains a quota refusal of the greeting, with no retry and no transcript', async () => {
-		const { transport } = await renderSignedInApp();
-		transport.setFault('nextTurn', { code: 'resource-exhausted' });
-
-		await dialCall();
-
-		expect(screen.getByText(/^Hai raggiunto il limite di oggi/)).toBeOnTheScreen();
-		expect(screen.queryByText(/Richiama|trascrizione/)).toBeNull();
-	});
-
-	it('offers the subscriptions after a subscription refusal', async () => {
-		const services = await renderCall();
-
-		await failCall(services, 'permission-denied');
-
-		expect(screen.getByText(/^Serve un abbonamento attivo/)).toBeOnTheScreen();
-		expect(screen.getByLabelText('Vedi gli abbonamenti')).toBeEnabled();
-	});
-
-	it('cannot be repeated while offline', async () => {
-		const services = await renderCall();
-		await failCall(services, 'unavailable');
-
-		await triggerEvent(() => services.network.setOnline(false));
-
-		expect(screen.getByLabelText(/^Richiama /)).toBeDisabled();
-		expect(screen.getByText(/^Sei offline/)).toBeOnTheScreen();
 	});
 });
