@@ -21,6 +21,14 @@ describe('Onboarding', () => {
 		expect(screen.queryByText(LEVEL_STEP_TITLE)).toBeNull();
 	});
 
+	it('counts the invalid fields beside the button', async () => {
+		await openOnboarding();
+
+		await submitJobStep({ industry: 'SaaS', role: '' });
+
+		expect(screen.getByText('1 campo da sistemare')).toBeOnTheScreen();
+	});
+
 	it('removes the error once the field is valid', async () => {
 		await openOnboarding();
 		await submitJobStep({ industry: 'S' });

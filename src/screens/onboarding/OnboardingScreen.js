@@ -8,6 +8,7 @@ import AppButton from '../../components/ui/AppButton.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
+import SubmitButton from '../../components/ui/SubmitButton.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/profile/profile.js';
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
@@ -77,7 +78,7 @@ export default function OnboardingScreen({ navigation }) {
 			<ScrollScreen
 				contentKey={stepIndex}
 				header={header}
-				footer={<AppButton label="Avanti" onPress={showNextStep} />}
+				footer={<SubmitButton errors={fieldProps.errors} label="Avanti" onPress={showNextStep} />}
 			>
 				<ScreenTitle title={formStep.title} subtitle={formStep.subtitle} />
 				<formStep.Fields {...fieldProps} />

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import CallTypeField from '../../components/rehearsal/CallTypeField.js';
 import DayField from '../../components/rehearsal/DayField.js';
-import AppButton from '../../components/ui/AppButton.js';
 import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
 import IconButton from '../../components/ui/IconButton.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import SubmitButton from '../../components/ui/SubmitButton.js';
 import TextField from '../../components/ui/TextField.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useRehearsalForm } from '../../hooks/scenario/useRehearsalForm.js';
@@ -46,7 +46,8 @@ export default function RehearsalFormScreen({ navigation, route }) {
 		<ScrollScreen
 			header={<TopBar trailing={deleteButton} />}
 			footer={
-				<AppButton
+				<SubmitButton
+					errors={errors}
 					label={isEditing ? 'Aggiorna la prova' : 'Crea la prova'}
 					icon="sparkles"
 					onPress={submitForm}
