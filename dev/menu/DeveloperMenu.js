@@ -12,6 +12,9 @@ import { LEARNER_LINES } from '../../test/fakes/learnerLines.js';
 import { buildMenuSections } from './menuSections.js';
 import SpeakLineForm from './SpeakLineForm.js';
 
+// Speech in the first buffer counts as truncated, and the debrief would skip the mistakes at its edges.
+const LEADING_SILENCE_MS = 500;
+
 function MenuSection({ section, selectedLabel = section.options[0].label, onSelect }) {
 	return (
 		<View style={layouts.tightStack}>
@@ -42,7 +45,7 @@ export default function DeveloperMenu({ devControls }) {
 	}
 
 	function speakLine(line) {
-		devControls.services.microphone.speakLine(line);
+		devControls.services.microphone.speakLine(line, { leadingSilenceMs: LEADING_SILENCE_MS });
 		setSelectedLabelsByTitle({ ...selectedLabelsByTitle, Microphone: 'Fake' });
 		setSpokenLineCount(spokenLineCount + 1);
 		setIsOpen(false);

@@ -1,4 +1,4 @@
-import { convertMsToSamples } from '../../src/domain/audio/pcm.js';
+import { concatenateSamples, convertMsToSamples } from '../../src/domain/audio/pcm.js';
 import { embedTranscript } from './embeddedTranscript.js';
 import { estimateSpeechMs } from './speechDuration.js';
 import { synthesizeNoise, synthesizeSpeech } from './syntheticAudio.js';
@@ -84,8 +84,10 @@ export function createFakeMicrophone({ clock, permission: initialPermission = 'g
 		stopCapture: async () => closeCapture(),
 
 		/** Queues `text` until capture is open, and returns its duration in ms. */
-		speakLine(text, { durationMs = estimateSpeechMs(text, WORDS_PER_MINUTE) } = {}) {
-			queuedLines.push(synthesizeLine(text, durationMs));
+		speakLine(text, { durationMs = estimateSpeechMs(text, WORDS_PER_MINUTE), leadingSilenceMs = 0 } = {}) {
+			queuedLines.push(
+				concatenateSamples([synthesizeNoise(leadingSilenceMs), synthesizeLine(text, durationMs)])
+			);
 			return durationMs;
 		},
 		setPermission(status) {
