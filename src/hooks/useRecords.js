@@ -24,9 +24,10 @@ export function useRecord(collection, id) {
 export function useIsCollectionLoaded(collection) {
 	const store = useRecordStore();
 	const { error } = useAsyncValue(() => store.loadCollection(collection));
+	const isLoaded = useSyncExternalStore(store.subscribe, () => store.isCollectionLoaded(collection));
 
 	if (error) {
 		throw error;
 	}
-	return store.isCollectionLoaded(collection);
+	return isLoaded;
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { countDueCards, getNextReviewDate } from '../../domain/repairs/dueQueue.js';
-import { buildRepairQueue } from '../../domain/repairs/repairItems.js';
+import { buildRepairItems, buildRepairQueue } from '../../domain/repairs/repairItems.js';
 import { useToday } from '../useClockValue.js';
 import { useIsCollectionLoaded, useRecords } from '../useRecords.js';
 
@@ -16,9 +16,17 @@ export function useRepairQueue() {
 /** Returns `{ dueCount, nextReviewDate }` without waiting for the mistakes: until they load, every card counts. */
 export function useDueSummary() {
 	const allCards = useRecords('repairCards');
-	const { items } = useRepairQueue();
+	const mistakes = useRecords('mistakes');
+	const areMistakesLoaded = useIsCollectionLoaded('mistakes');
 	const today = useToday();
-	const cards = useIsCollectionLoaded('mistakes') ? items.map((item) => item.card) : allCards;
 
-	return { dueCount: countDueCards(cards, today).dueCount, nextReviewDate: getNextReviewDate(cards, today) };
+	return useMemo(() => {
+		const cards = areMistakesLoaded
+			? buildRepairItems(allCards, mistakes).map((item) => item.card)
+			: allCards;
+		return {
+			dueCount: countDueCards(cards, today).dueCount,
+			nextReviewDate: getNextReviewDate(cards, today),
+		};
+	}, [allCards, areMistakesLoaded, mistakes, today]);
 }
