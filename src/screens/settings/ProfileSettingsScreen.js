@@ -2,11 +2,11 @@ import DailyGoalField from '../../components/profile/DailyGoalField.js';
 import FocusTypesField from '../../components/profile/FocusTypesField.js';
 import JobFields from '../../components/profile/JobFields.js';
 import LevelField from '../../components/profile/LevelField.js';
+import AppButton from '../../components/ui/AppButton.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
 import FieldError from '../../components/ui/FieldError.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
-import SubmitButton from '../../components/ui/SubmitButton.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { parseProfileForm } from '../../domain/profile/profile.js';
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
@@ -40,12 +40,7 @@ export default function ProfileSettingsScreen({ navigation }) {
 			{invalidFieldLabels.length > 0 && (
 				<FieldError message={`Controlla ${formatList(invalidFieldLabels)}.`} />
 			)}
-			<SubmitButton
-				errors={fieldProps.errors}
-				label="Salva"
-				isDisabled={!hasUnsavedChanges}
-				onPress={submitForm}
-			/>
+			<AppButton label="Salva" isDisabled={!hasUnsavedChanges} onPress={submitForm} />
 		</>
 	);
 
