@@ -11,6 +11,7 @@ const IMPORT_ZONES = [
 	{ target: PRODUCTION_PATHS, from: ['dev', 'test', 'benchmarks', 'functions'] },
 	{ target: 'functions', from: ['dev', 'test', 'benchmarks', ...PRODUCTION_PATHS] },
 	{ target: UI_PATHS, from: SCREEN_PATHS },
+	{ target: [...SCREEN_PATHS, ...UI_PATHS], from: 'src/domain/records/collections.js' },
 	{ target: 'src/services', from: [...SCREEN_PATHS, ...UI_PATHS] },
 	{ target: 'src/domain', from: [...SCREEN_PATHS, ...UI_PATHS, 'src/services', 'src/config', 'src/styles'] },
 ];
@@ -63,5 +64,7 @@ export default defineConfig([
 		files: ['*.config.{js,cjs}', '{benchmarks,dev,functions,plugins,test}/**'],
 		languageOptions: { globals: globals.node },
 	},
+	// Only the native bundle of firebase/auth exports getReactNativePersistence, which the ignored files import.
+	{ ignores: ['index.js', 'dev/emulatorFirebase.js'], rules: { 'import/named': 'error' } },
 	{ files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);

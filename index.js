@@ -16,16 +16,18 @@ import { systemClock as clock } from './src/services/device/clock.js';
 import { createDeviceServices } from './src/services/device/deviceServices.js';
 import { createNetwork } from './src/services/device/network.js';
 import { systemRandom } from './src/services/device/random.js';
+import { createErrorReporter } from './src/services/errorReporter.js';
 
 const config = readAppConfig();
 const firebase = initializeFirebase({
 	firebaseOptions: config.firebaseOptions,
 	persistence: getReactNativePersistence(AsyncStorage),
 });
+const api = createApi({ callFunction: createCallableTransport(firebase.functions), clock });
 
 const services = {
 	...createDeviceServices({ clock }),
-	api: createApi({ callFunction: createCallableTransport(firebase.functions), clock }),
+	api,
 	appState: AppState,
 	auth: createAuth({ firebaseAuth: firebase.auth, clock }),
 	backup: createFirestoreBackup({ firestore: firebase.firestore, clock }),
@@ -37,6 +39,7 @@ const services = {
 	}),
 	clock,
 	config,
+	errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
 	network: createNetwork(),
 	random: systemRandom,
 	storage: AsyncStorage,

@@ -5,7 +5,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 // than the 500 ms after which Jest kills a worker and reports a leak.
 process.env.NODE_OPTIONS = `--max-old-space-size=1024 ${process.env.NODE_OPTIONS ?? ''}`;
 
-const ESM_ONLY_PACKAGES = ['jose', 'n2words', 'diff'];
+const ESM_ONLY_PACKAGES = ['jose', 'n2words', 'diff', '@dicebear'];
 const REACT_NATIVE_PACKAGES = [
 	'@?react-native',
 	'@react-navigation',

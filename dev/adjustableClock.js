@@ -7,6 +7,7 @@ export function createAdjustableClock() {
 	return {
 		...systemClock,
 		now: () => systemClock.now() + offsetMs,
+		getMonotonicMs: () => systemClock.getMonotonicMs() + offsetMs,
 		addOffset(durationMs) {
 			offsetMs += durationMs;
 		},

@@ -7,6 +7,7 @@ import { createFirestoreBackup } from '../src/services/backup/firestoreBackup.js
 import { createCallableTransport } from '../src/services/callableTransport.js';
 import { createNetwork } from '../src/services/device/network.js';
 import { systemRandom } from '../src/services/device/random.js';
+import { createErrorReporter } from '../src/services/errorReporter.js';
 import { createFakeAppState } from '../test/fakes/fakeAppState.js';
 import { createFakeNetwork } from '../test/fakes/fakeNetwork.js';
 import { createFaultyBackup } from '../test/fakes/faultyBackup.js';
@@ -54,11 +55,12 @@ export function createDevServices() {
 		clock,
 		network,
 	});
+	const api = createApi({ callFunction: transport.callFunction, clock });
 	const deviceServices = createPlatformServices({ clock, storage });
 
 	return {
 		...deviceServices,
-		api: createApi({ callFunction: transport.callFunction, clock }),
+		api,
 		appState: createAdjustableAppState(),
 		auth: createAuth({ firebaseAuth: firebase.auth, clock }),
 		backup: createFaultyBackup({
@@ -69,6 +71,7 @@ export function createDevServices() {
 		billing: createFakeBilling({ clock, storage, createId: systemRandom.createId }),
 		clock,
 		config,
+		errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
 		microphone: createScriptedMicrophone({ deviceMicrophone: deviceServices.microphone, clock }),
 		network,
 		random: systemRandom,

@@ -1,4 +1,9 @@
 import { Linking } from 'react-native';
+import {
+	createFakeAudioSession,
+	createFakeHaptics,
+	createFakeWakeLock,
+} from '../../test/fakes/fakeDeviceFeatures.js';
 import { createFakeReminders } from '../../test/fakes/fakeReminders.js';
 import { createFakeSecureStorage } from '../../test/fakes/fakeSecureStorage.js';
 import { createBrowserMicrophone } from './browserMicrophone.js';
@@ -9,6 +14,8 @@ import { createBrowserSpeech } from './browserSpeech.js';
 /** Browser stand-ins for the services of src/services/device/deviceServices.js. */
 export function createBrowserServices({ clock, storage }) {
 	return {
+		audioSession: createFakeAudioSession(),
+		haptics: createFakeHaptics(),
 		linking: {
 			openURL: (url) => Linking.openURL(url),
 			openSettings: async () => window.alert('On a phone this opens the system settings of the app.'),
@@ -19,5 +26,6 @@ export function createBrowserServices({ clock, storage }) {
 		secureStorage: createFakeSecureStorage(storage),
 		sharing: browserSharing,
 		speech: createBrowserSpeech({ clock }),
+		wakeLock: createFakeWakeLock(),
 	};
 }

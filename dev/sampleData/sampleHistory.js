@@ -4,13 +4,13 @@ import { planCallEnd, planCallStart } from '../../src/domain/debrief/callRecords
 import { planDebrief } from '../../src/domain/debrief/debriefChanges.js';
 import { getDifficulty } from '../../src/domain/debrief/difficulty.js';
 import { buildSave } from '../../src/domain/records/changes.js';
+import { COLLECTIONS } from '../../src/domain/records/collections.js';
 import { getDueCards } from '../../src/domain/repairs/dueQueue.js';
 import { scheduleReview } from '../../src/domain/repairs/spacedRepetition.js';
 import { addDays, getLocalDate } from '../../src/domain/time/localDate.js';
 import { MINUTE_MS } from '../../src/domain/time/units.js';
 import { readCallRecords } from '../../src/services/debriefs.js';
 import { createRecordCache } from '../../src/services/storage/recordCache.js';
-import { COLLECTIONS } from '../../src/services/storage/storedFormat.js';
 import { LEARNER_LINES } from '../../test/fakes/learnerLines.js';
 import { createSeededRandom } from '../../test/fakes/seededRandom.js';
 import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sampleCall.js';
@@ -91,8 +91,7 @@ function simulateReviews(cache, now) {
 /** Returns a change list. Today's repairs are still due. */
 export function planSampleHistory({ profile, nowMs, createId }) {
 	const random = createSeededRandom(SEED);
-	const collections = Object.keys(COLLECTIONS);
-	const cache = createRecordCache(collections);
+	const cache = createRecordCache(COLLECTIONS);
 	cache.applyChange(buildSave('profiles', profile));
 
 	for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
@@ -107,7 +106,7 @@ export function planSampleHistory({ profile, nowMs, createId }) {
 			simulateCall({ cache, callType, delivery, durationMs, now, createId });
 		}
 	}
-	return collections.flatMap((collection) =>
+	return COLLECTIONS.flatMap((collection) =>
 		cache.getRecords(collection).map((record) => buildSave(collection, record))
 	);
 }

@@ -13,7 +13,7 @@ const DebriefRequestsContext = createContext(null);
 export function DebriefRequestsProvider({ children }) {
 	const { clock, random } = useServices();
 	const { paidApi } = useEntitlement();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const [requestsByCallId, setRequestsByCallId] = useState({});
 
 	function setRequest(callId, request) {
@@ -26,7 +26,7 @@ export function DebriefRequestsProvider({ children }) {
 		}
 		setRequest(callId, { isPending: true, error: null });
 		try {
-			await fetchDebrief({ api: paidApi, store, clock, random, callId });
+			await fetchDebrief({ api: paidApi, recordStore, clock, random, callId });
 			setRequest(callId, { isPending: false, error: null });
 		} catch (error) {
 			setRequest(callId, { isPending: false, error });

@@ -1,12 +1,13 @@
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { getAccessStatus } from '../domain/access/entitlement.js';
+import { getEntitlement } from '../domain/records/selectors.js';
 import { MINUTE_MS } from '../domain/time/units.js';
 import { useForegroundListener } from '../hooks/useAppStateListener.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useClockValue } from '../hooks/useClockValue.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
-import { useRecord } from '../hooks/useRecords.js';
-import { createEntitlementManager, ENTITLEMENT_RECORD_ID } from '../services/entitlementManager.js';
+import { useRecords } from '../hooks/useRecords.js';
+import { createEntitlementManager } from '../services/entitlementManager.js';
 import { useServices } from './ServicesContext.js';
 import { useSession } from './SessionContext.js';
 
@@ -18,9 +19,9 @@ const EntitlementContext = createContext(null);
  */
 export function EntitlementProvider({ children }) {
 	const { billing, clock } = useServices();
-	const { api, store } = useSession().account;
-	const [manager] = useState(() => createEntitlementManager({ api, billing, clock, store }));
-	const entitlement = useRecord('entitlements', ENTITLEMENT_RECORD_ID);
+	const { api, recordStore } = useSession().account;
+	const [manager] = useState(() => createEntitlementManager({ api, billing, clock, recordStore }));
+	const entitlement = useRecords(getEntitlement);
 	const accessStatus = useClockValue((nowMs) => getAccessStatus(entitlement, nowMs), MINUTE_MS);
 	const isOnline = useIsOnline();
 	const refresh = useAsyncAction(manager.refreshEntitlement);

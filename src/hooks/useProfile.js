@@ -1,18 +1,15 @@
 import { useServices } from '../context/ServicesContext.js';
-import { createProfile } from '../domain/profile/profile.js';
+import { getProfile } from '../domain/records/selectors.js';
+import { saveProfile } from '../services/profiles.js';
 import { useRecords, useRecordStore } from './useRecords.js';
 
 /** `profile` is null before onboarding and after "delete all data". */
 export function useProfile() {
 	const { clock, random } = useServices();
-	const store = useRecordStore();
-	const [profile = null] = useRecords('profiles');
+	const recordStore = useRecordStore();
 
-	function saveProfile(changedFields) {
-		const currentProfile =
-			store.getRecords('profiles')[0] ?? createProfile({ id: random.createId(), now: new Date(clock.now()) });
-		return store.saveRecord('profiles', { ...currentProfile, ...changedFields });
-	}
-
-	return { profile, saveProfile };
+	return {
+		profile: useRecords(getProfile),
+		saveProfile: (changedFields) => saveProfile({ recordStore, clock, random, changedFields }),
+	};
 }

@@ -1,30 +1,24 @@
 import { useSyncExternalStore } from 'react';
 import { useSession } from '../context/SessionContext.js';
+import { areMistakesLoaded, loadMistakes } from '../domain/records/selectors.js';
 import { useAsyncValue } from './useAsyncValue.js';
 
 export function useRecordStore() {
-	return useSession().account.store;
+	return useSession().account.recordStore;
 }
 
-/** Returns the collection's records in no particular order. The array changes only when they do. */
-export function useRecords(collection) {
-	const store = useRecordStore();
+/** Returns `selectRecords(recordStore, argument)`, a selector of domain/records/selectors.js, and follows its changes. */
+export function useRecords(selectRecords, argument) {
+	const recordStore = useRecordStore();
 
-	return useSyncExternalStore(store.subscribe, () => store.getRecords(collection));
+	return useSyncExternalStore(recordStore.subscribe, () => selectRecords(recordStore, argument));
 }
 
-/** Returns the record, or null when it does not exist or has not been loaded. */
-export function useRecord(collection, id) {
-	const store = useRecordStore();
-
-	return useSyncExternalStore(store.subscribe, () => store.getRecord(collection, id));
-}
-
-/** Starts loading a collection that launch omits. A failed read goes to the error boundary, as it does at launch. */
-export function useIsCollectionLoaded(collection) {
-	const store = useRecordStore();
-	const { error } = useAsyncValue(() => store.loadCollection(collection));
-	const isLoaded = useSyncExternalStore(store.subscribe, () => store.isCollectionLoaded(collection));
+/** Starts loading the mistakes. A failed read goes to the error boundary, as it does at launch. */
+export function useAreMistakesLoaded() {
+	const recordStore = useRecordStore();
+	const { error } = useAsyncValue(() => loadMistakes(recordStore));
+	const isLoaded = useRecords(areMistakesLoaded);
 
 	if (error) {
 		throw error;

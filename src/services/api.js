@@ -9,8 +9,11 @@ const CALLABLE_TIMEOUTS_MS = {
 	nextTurn: CALL_REQUEST_TIMEOUT_MS,
 	transcribe: CALL_REQUEST_TIMEOUT_MS,
 	suggestReply: CALL_REQUEST_TIMEOUT_MS,
+	evaluateAnswer: 20_000,
+	translateText: 20_000,
 	buildDebrief: 100_000,
 	reportContent: 25_000,
+	reportError: 25_000,
 	deleteAllData: 60_000,
 };
 

@@ -1,49 +1,60 @@
 import { planDebrief, planMistakeDismissal } from '../domain/debrief/debriefChanges.js';
-import { planMistakeSaves, planMistakeUnsave } from '../domain/repairs/repairCards.js';
+import { CALLS } from '../domain/records/collections.js';
+import { upgradeAnalysis } from '../domain/records/formatUpgrade.js';
+import {
+	getCall,
+	getCallDetail,
+	getProfile,
+	listCalls,
+	listDifficulties,
+	listMistakes,
+	listRepairCards,
+	loadCallDetail,
+	loadMistakes,
+} from '../domain/records/selectors.js';
 
 /** Returns the stored records that scoring the call `callId` depends on. */
-export function readCallRecords(store, callId) {
+export function readCallRecords(recordStore, callId) {
 	return {
-		call: store.getRecord('calls', callId),
-		detail: store.getRecord('callDetails', callId),
+		call: getCall(recordStore, callId),
+		detail: getCallDetail(recordStore, callId),
 		records: {
-			profile: store.getRecords('profiles')[0],
-			calls: store.getRecords('calls'),
-			difficulties: store.getRecords('difficulties'),
-			mistakes: store.getRecords('mistakes'),
-			cards: store.getRecords('repairCards'),
+			profile: getProfile(recordStore),
+			calls: listCalls(recordStore),
+			difficulties: listDifficulties(recordStore),
+			mistakes: listMistakes(recordStore),
+			cards: listRepairCards(recordStore),
 		},
 	};
 }
 
-export async function fetchDebrief({ api, store, clock, random, callId }) {
-	await store.loadCollection('mistakes');
-	const { scenario, turns } = await store.loadRecord('callDetails', callId);
-	const analysis = await api.buildDebrief({
+export async function fetchDebrief({ api, recordStore, clock, random, callId }) {
+	await loadMistakes(recordStore);
+	const { scenario, turns } = await loadCallDetail(recordStore, callId);
+	const response = await api.buildDebrief({
 		callId,
 		scenario,
 		turns: turns.map(({ id, speaker, text, isTruncated }) => ({ id, speaker, text, isTruncated })),
 	});
 	const now = new Date(clock.now());
-	await store.applyChanges(
-		planDebrief({ ...readCallRecords(store, callId), analysis, now, createId: random.createId })
+	await recordStore.applyChanges(
+		planDebrief({
+			...readCallRecords(recordStore, callId),
+			analysis: upgradeAnalysis(response),
+			now,
+			createId: random.createId,
+		})
 	);
 }
 
 /** The detail record of the mistake's call must be loaded. */
-export function dismissMistake({ store, clock, mistake }) {
+export function dismissMistake({ recordStore, clock, mistake }) {
 	const now = new Date(clock.now());
-	return store.applyChanges(
-		planMistakeDismissal({ ...readCallRecords(store, mistake.callId), mistake, now })
+	return recordStore.applyChanges(
+		planMistakeDismissal({ ...readCallRecords(recordStore, mistake.callId), mistake, now })
 	);
 }
 
-export function setMistakeSaved({ store, clock, random, mistake, isSaved }) {
-	const { mistakes, cards } = readCallRecords(store, mistake.callId).records;
-	const now = new Date(clock.now());
-	return store.applyChanges(
-		isSaved
-			? planMistakeSaves({ mistakesToSave: [mistake], mistakes, cards, now, createId: random.createId })
-			: planMistakeUnsave({ mistake, cards })
-	);
+export function markDebriefRead({ recordStore, call }) {
+	return recordStore.saveRecord(CALLS, { ...call, isDebriefUnread: false });
 }

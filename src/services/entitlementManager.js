@@ -5,18 +5,19 @@ import {
 } from '../domain/access/entitlement.js';
 import { CodedError } from '../domain/errors/codedError.js';
 import { hasAiConsent } from '../domain/profile/profile.js';
+import { ENTITLEMENT_RECORD_ID, ENTITLEMENTS } from '../domain/records/collections.js';
+import { getEntitlement, getProfile } from '../domain/records/selectors.js';
 import { applyTimeout } from '../domain/time/timeout.js';
 import { wrapApi } from './api.js';
 
-export const ENTITLEMENT_RECORD_ID = 'current';
 // Stored from the start of a purchase until it is verified, so that a later launch can complete it.
 const PURCHASE_INTENT_RECORD_ID = 'purchaseIntent';
 
 const BILLING_TIMEOUT_MS = 5000;
 const BILLING_OUTAGE_CODES = ['store-unavailable', 'deadline-exceeded'];
 
-/** Verifies the subscription of one account and caches the result in its `store`. */
-export function createEntitlementManager({ api, billing, clock, store }) {
+/** Verifies the subscription of one account and caches the result in its `recordStore`. */
+export function createEntitlementManager({ api, billing, clock, recordStore }) {
 	let verificationQueue = Promise.resolve();
 
 	function getTimestamp() {
@@ -42,17 +43,17 @@ export function createEntitlementManager({ api, billing, clock, store }) {
 	async function cacheEntitlement(result) {
 		// The cache's age is measured on this device's clock, which can differ from the server's.
 		const entitlement = { ...result, id: ENTITLEMENT_RECORD_ID, verifiedAt: getTimestamp() };
-		await store.saveRecord('entitlements', entitlement);
+		await recordStore.saveRecord(ENTITLEMENTS, entitlement);
 		return entitlement;
 	}
 
 	function findPurchaseIntent() {
-		return store.getRecord('entitlements', PURCHASE_INTENT_RECORD_ID);
+		return recordStore.getRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID);
 	}
 
 	async function clearPurchaseIntent() {
 		if (findPurchaseIntent()) {
-			await store.deleteRecord('entitlements', PURCHASE_INTENT_RECORD_ID);
+			await recordStore.deleteRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID);
 		}
 	}
 
@@ -99,15 +100,15 @@ export function createEntitlementManager({ api, billing, clock, store }) {
 
 	/** Settles as `billing.purchase` does. The caller verifies the receipt. */
 	async function purchasePlan(planId) {
-		await store.saveRecord('entitlements', { id: PURCHASE_INTENT_RECORD_ID, createdAt: getTimestamp() });
+		await recordStore.saveRecord(ENTITLEMENTS, { id: PURCHASE_INTENT_RECORD_ID, createdAt: getTimestamp() });
 		try {
 			const result = await billing.purchase(planId);
 			if (result.status === 'cancelled') {
 				await clearPurchaseIntent();
 			}
-			if (result.status === 'purchased' && !store.getRecord('entitlements', ENTITLEMENT_RECORD_ID)?.active) {
+			if (result.status === 'purchased' && !getEntitlement(recordStore)?.active) {
 				// An inactive cache would send a user who has paid back to the Paywall.
-				await store.deleteRecord('entitlements', ENTITLEMENT_RECORD_ID);
+				await recordStore.deleteRecord(ENTITLEMENTS, ENTITLEMENT_RECORD_ID);
 			}
 			return result;
 		} catch (error) {
@@ -117,7 +118,7 @@ export function createEntitlementManager({ api, billing, clock, store }) {
 	}
 
 	async function sendPaidRequest(sendRequest) {
-		if (!hasAiConsent(store.getRecords('profiles')[0])) {
+		if (!hasAiConsent(getProfile(recordStore))) {
 			throw new CodedError(
 				'consent-required',
 				'An AI request needs the current aiConsentVersion in the profile'

@@ -1,35 +1,46 @@
 import { sortCalls } from '../domain/debrief/callRecords.js';
 import { getDifficulty } from '../domain/debrief/difficulty.js';
+import { REHEARSALS } from '../domain/records/collections.js';
+import {
+	getMistake,
+	getProfile,
+	getRehearsal,
+	listCalls,
+	listDifficulties,
+	listMistakes,
+	listRepairCards,
+	loadMistakes,
+} from '../domain/records/selectors.js';
 import { selectPracticeCards } from '../domain/repairs/dueQueue.js';
 import { getTopCategories } from '../domain/scenario/weakPoints.js';
 
 const RECENT_TITLE_COUNT = 10;
 
-function getCurrentDifficulty(store, callType) {
-	const [profile] = store.getRecords('profiles');
-	return getDifficulty({ difficulties: store.getRecords('difficulties'), callType, profile }).level;
+function getCurrentDifficulty(recordStore, callType) {
+	const profile = getProfile(recordStore);
+	return getDifficulty({ difficulties: listDifficulties(recordStore), callType, profile }).level;
 }
 
 /** Returns the stored scenario of `rehearsal` at the current difficulty, so that each attempt counts for it. */
-export function getRehearsalScenario(store, { scenario }) {
-	return { ...scenario, difficulty: getCurrentDifficulty(store, scenario.callType) };
+export function getRehearsalScenario(recordStore, { scenario }) {
+	return { ...scenario, difficulty: getCurrentDifficulty(recordStore, scenario.callType) };
 }
 
-async function buildScenarioRequest({ store, clock, callType, skippedTitles }) {
-	await store.loadCollection('mistakes');
-	const [profile] = store.getRecords('profiles');
-	const playedTitles = sortCalls(store.getRecords('calls').filter((call) => call.callType === callType)).map(
+async function buildScenarioRequest({ recordStore, clock, callType, skippedTitles }) {
+	await loadMistakes(recordStore);
+	const profile = getProfile(recordStore);
+	const playedTitles = sortCalls(listCalls(recordStore).filter((call) => call.callType === callType)).map(
 		(call) => call.title
 	);
-	const practiceMistakes = selectPracticeCards(store.getRecords('repairCards'))
-		.map((card) => store.getRecord('mistakes', card.mistakeId))
+	const practiceMistakes = selectPracticeCards(listRepairCards(recordStore))
+		.map((card) => getMistake(recordStore, card.mistakeId))
 		.filter((mistake) => mistake !== null);
 
 	return {
 		profile: { industry: profile.industry, role: profile.role, level: profile.level },
 		callType,
-		difficulty: getCurrentDifficulty(store, callType),
-		topCategories: getTopCategories(store.getRecords('mistakes'), new Date(clock.now())),
+		difficulty: getCurrentDifficulty(recordStore, callType),
+		topCategories: getTopCategories(listMistakes(recordStore), new Date(clock.now())),
 		recentTitles: [...playedTitles, ...skippedTitles].slice(-RECENT_TITLE_COUNT),
 		practicePhrases: practiceMistakes.map((mistake) => mistake.native),
 	};
@@ -40,19 +51,19 @@ export async function fetchScenario({ api, ...requestOptions }) {
 }
 
 /** A rehearsal's scenario is generated once and stored with it. */
-export async function fetchRehearsalScenario({ api, store, clock, rehearsalId }) {
-	const rehearsal = store.getRecord('rehearsals', rehearsalId);
+export async function fetchRehearsalScenario({ api, recordStore, clock, rehearsalId }) {
+	const rehearsal = getRehearsal(recordStore, rehearsalId);
 	if (rehearsal.scenario) {
-		return getRehearsalScenario(store, rehearsal);
+		return getRehearsalScenario(recordStore, rehearsal);
 	}
 	const { callType, situation, goal, fearedObjection } = rehearsal;
 	const scenario = await api.generateScenario({
-		...(await buildScenarioRequest({ store, clock, callType, skippedTitles: [] })),
+		...(await buildScenarioRequest({ recordStore, clock, callType, skippedTitles: [] })),
 		rehearsal: { situation, goal, fearedObjection },
 	});
 	// The user can edit or remove the rehearsal while the request is pending.
-	if (store.getRecord('rehearsals', rehearsalId) === rehearsal) {
-		await store.saveRecord('rehearsals', { ...rehearsal, scenario });
+	if (getRehearsal(recordStore, rehearsalId) === rehearsal) {
+		await recordStore.saveRecord(REHEARSALS, { ...rehearsal, scenario });
 	}
 	return scenario;
 }

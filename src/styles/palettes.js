@@ -22,7 +22,7 @@ const LIGHT_PALETTE = {
 	successTint: '#E2F5EA',
 	danger: '#C2261C',
 	dangerTint: '#FDEAE8',
-	warning: '#8F5400',
+	warning: '#B04300',
 	warningTint: '#FFF1D9',
 	violet: '#6B35D6',
 	violetTint: '#F0E9FF',
@@ -93,7 +93,6 @@ export const NIGHT_PALETTE = {
 export const GRADIENTS = {
 	night: { colors: ['#12285C', '#070C1C'], locations: [0, 0.65] },
 	brand: { colors: ['#0A5FE8', '#1230A8'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
-	avatar: { colors: ['#8B55F0', '#3F3FD8'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
 };
 
 export function getTint(colors, tone) {

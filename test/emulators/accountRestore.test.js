@@ -89,12 +89,12 @@ function createPhone() {
 async function backUpSubscriber(records) {
 	const { manager } = createPhone();
 	await manager.signIn();
-	const { uid, api, store, sync } = manager.getSnapshot().account;
+	const { uid, api, recordStore, sync } = manager.getSnapshot().account;
 	const entitlement = await api.verifyEntitlement({ receipt: buildSandboxReceipt() });
-	await store.saveRecord('entitlements', { ...entitlement, id: 'current' });
-	await store.applyChanges(buildSaves(records));
+	await recordStore.saveRecord('entitlements', { ...entitlement, id: 'current' });
+	await recordStore.applyChanges(buildSaves(records));
 	await sync.flushSyncQueue();
-	return { uid, manager, store, accountKey: await manager.readAccountKey() };
+	return { uid, manager, recordStore, accountKey: await manager.readAccountKey() };
 }
 
 // The SDK logs each request that the rules reject.
@@ -116,9 +116,9 @@ describe('an account on the emulators', () => {
 	it('is backed up past a record that the rules reject', async () => {
 		const oversizedMistake = buildMistake({ said: 'a'.repeat(30_000) });
 
-		const { store } = await backUpSubscriber({ mistakes: [oversizedMistake], calls: [buildCall()] });
+		const { recordStore } = await backUpSubscriber({ mistakes: [oversizedMistake], calls: [buildCall()] });
 
-		expect(store.listSyncEntries()).toEqual([{ collection: 'mistakes', id: 'mistake-1' }]);
+		expect(recordStore.listSyncEntries()).toEqual([{ collection: 'mistakes', id: 'mistake-1' }]);
 	});
 
 	it('has no backup and no valid key after its deletion', async () => {

@@ -1,16 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
-import { useKeepAwake } from 'expo-keep-awake';
-import { Profiler, useEffect } from 'react';
+import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import App from '../../App.js';
 import { dialCall, endCall, fillCallTime, renderCall, speakLine, startCall } from '../support/callSteps.js';
 import { advanceTime, pressText, setAppState, waitUntil } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { createSignedInServices, readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
-
-jest.mock('expo-haptics');
-jest.mock('expo-keep-awake');
 
 const GREETING = /^Hello, .+ speaking\.$/;
 const USER_LINE = 'I am calling about the renewal.';
@@ -56,12 +51,11 @@ describe('Call', () => {
 		});
 
 		it('plays one haptic for each reply window', async () => {
-			impactAsync.mockClear();
+			const { haptics } = await renderCall();
 
-			await renderCall();
 			await pressText('Spunto');
 
-			expect(impactAsync.mock.calls).toEqual([['light']]);
+			expect(haptics.countImpacts()).toBe(1);
 		});
 
 		it('closes the microphone and waits for the reply at "Ho finito"', async () => {
@@ -218,42 +212,27 @@ describe('Call', () => {
 	});
 
 	describe('wake lock', () => {
-		let isWakeLockHeld = false;
-
-		function useFakeWakeLock() {
-			useEffect(() => {
-				isWakeLockHeld = true;
-				return () => {
-					isWakeLockHeld = false;
-				};
-			}, []);
-		}
-
-		beforeAll(() => {
-			useKeepAwake.mockImplementation(useFakeWakeLock);
-		});
-
 		it('is held while the call runs', async () => {
-			await renderCall();
+			const { wakeLock } = await renderCall();
 
-			expect(isWakeLockHeld).toBe(true);
+			expect(wakeLock.isHeld()).toBe(true);
 		});
 
 		it('is released by a pause', async () => {
-			const { microphone } = await renderCall();
+			const { microphone, wakeLock } = await renderCall();
 
 			microphone.stallBuffers();
 			await waitUntil(() => !microphone.isCapturing());
 
-			expect(isWakeLockHeld).toBe(false);
+			expect(wakeLock.isHeld()).toBe(false);
 		});
 
 		it('is released when the call ends', async () => {
-			await renderCall();
+			const { wakeLock } = await renderCall();
 
 			await endCall();
 
-			expect(isWakeLockHeld).toBe(false);
+			expect(wakeLock.isHeld()).toBe(false);
 		});
 	});
 });

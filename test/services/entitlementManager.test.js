@@ -1,4 +1,5 @@
-import { createEntitlementManager, ENTITLEMENT_RECORD_ID } from '../../src/services/entitlementManager.js';
+import { getEntitlement } from '../../src/domain/records/selectors.js';
+import { createEntitlementManager } from '../../src/services/entitlementManager.js';
 import { createRecordStore } from '../../src/services/storage/recordStore.js';
 import { createApiError, createPendingPromise } from '../support/faults.js';
 import { buildProfile } from '../support/recordBuilders.js';
@@ -13,15 +14,15 @@ async function createFixture({ profile = buildProfile() } = {}) {
 	const services = createTestServices();
 	const { token, uid } = await services.api.createSignInToken({ accountKey: 'a'.repeat(32) });
 	await services.auth.signInWithToken(token);
-	const store = createRecordStore({ storage: services.storage, uid });
-	await store.saveRecord('profiles', profile);
+	const recordStore = createRecordStore({ storage: services.storage, uid });
+	await recordStore.saveRecord('profiles', profile);
 	jest.spyOn(services.api, 'verifyEntitlement');
 	jest.spyOn(services.api, 'nextTurn');
 
 	return {
 		...services,
-		manager: createEntitlementManager({ ...services, store }),
-		getCachedEntitlement: () => store.getRecord('entitlements', ENTITLEMENT_RECORD_ID),
+		manager: createEntitlementManager({ ...services, recordStore }),
+		getCachedEntitlement: () => getEntitlement(recordStore),
 	};
 }
 

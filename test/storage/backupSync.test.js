@@ -20,7 +20,7 @@ describe('the time of an upload', () => {
 		[60_000, ['card-1']],
 	])('has uploaded, %i ms after a change, %j', async (elapsedMs, expectedIds) => {
 		const session = await launchSignedInSession();
-		await session.store.saveRecord('repairCards', buildRepairCard());
+		await session.recordStore.saveRecord('repairCards', buildRepairCard());
 
 		await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -31,7 +31,7 @@ describe('the time of an upload', () => {
 		const session = await launchSignedInSession();
 
 		for (const hintCount of [1, 2, 3, 4, 5, 6]) {
-			await session.store.saveRecord('callDetails', buildCallDetail({ hintCount }));
+			await session.recordStore.saveRecord('callDetails', buildCallDetail({ hintCount }));
 			await jest.advanceTimersByTimeAsync(10_000);
 		}
 
@@ -62,7 +62,7 @@ describe('the time of an upload', () => {
 	it('uploads an offline grade after a relaunch, when the network returns', async () => {
 		const session = await launchSignedInSession();
 		session.services.network.setOnline(false);
-		await session.store.saveRecord('repairCards', buildRepairCard({ lastGrade: 'good' }));
+		await session.recordStore.saveRecord('repairCards', buildRepairCard({ lastGrade: 'good' }));
 		await relaunchSession(session);
 
 		session.services.network.setOnline(true);
@@ -95,10 +95,10 @@ describe('the subscription', () => {
 
 	it('starts the upload of the records that preceded it', async () => {
 		const session = await launchSignedInSession({ ...ONE_CALL, subscription: null });
-		const { services, api, store } = session;
+		const { services, api, recordStore } = session;
 
 		await services.billing.setSubscription(SUBSCRIPTION);
-		await createEntitlementManager({ ...services, api, store }).refreshEntitlement();
+		await createEntitlementManager({ ...services, api, recordStore }).refreshEntitlement();
 		await jest.advanceTimersByTimeAsync(60_000);
 
 		expect(listRequestedIds(session)).toEqual(['call-1']);
@@ -114,10 +114,15 @@ describe('the subscription', () => {
 	});
 
 	it('may have moved to another account', async () => {
-		const { store, sync } = await launchSignedInSession(ONE_CALL);
+		const { recordStore, sync } = await launchSignedInSession(ONE_CALL);
 		await sync.flushSyncQueue();
 
-		await store.saveRecord('entitlements', { id: 'current', active: false, plan: 'none', expiresAt: null });
+		await recordStore.saveRecord('entitlements', {
+			id: 'current',
+			active: false,
+			plan: 'none',
+			expiresAt: null,
+		});
 
 		expect(sync.getStatus()).toBe('synced');
 	});
@@ -144,16 +149,16 @@ describe('a flush', () => {
 		const session = await launchSignedInSession(ONE_CALL);
 		await session.sync.flushSyncQueue();
 
-		const { store } = await relaunchSession(session);
+		const { recordStore } = await relaunchSession(session);
 
-		expect(store.listSyncEntries()).toEqual([]);
+		expect(recordStore.listSyncEntries()).toEqual([]);
 	});
 
 	it('deletes the document of a deleted record', async () => {
 		const session = await launchSignedInSession(ONE_CALL);
 		await session.sync.flushSyncQueue();
 
-		await session.store.deleteRecord('calls', 'call-1');
+		await session.recordStore.deleteRecord('calls', 'call-1');
 		await session.sync.flushSyncQueue();
 
 		expect(await readBackupRecord(session, 'calls/call-1')).toBeNull();
@@ -162,7 +167,7 @@ describe('a flush', () => {
 	it('keeps the document of a queued record that became unreadable', async () => {
 		const session = await launchSignedInSession(ONE_CALL);
 		await session.sync.flushSyncQueue();
-		await session.store.saveRecord('calls', buildCall({ score: 90 }));
+		await session.recordStore.saveRecord('calls', buildCall({ score: 90 }));
 		await session.services.storage.setItem(`sciolto/${session.uid}/calls/call-1`, '{"ver');
 
 		await (await relaunchSession(session)).sync.flushSyncQueue();
@@ -175,19 +180,19 @@ describe('a flush', () => {
 		session.services.backup.setFault('writeDocument', { delayMs: 1000 });
 		await jest.advanceTimersByTimeAsync(60_500);
 
-		await session.store.saveRecord('calls', buildCall({ score: 90 }));
+		await session.recordStore.saveRecord('calls', buildCall({ score: 90 }));
 		await jest.advanceTimersByTimeAsync(62_000);
 
 		expect(await readBackupRecord(session, 'calls/call-1')).toMatchObject({ score: 90 });
 	});
 
 	it('continues past a rejected record, which stays queued', async () => {
-		const { services, store, sync } = await launchSignedInSession(TWO_CALLS);
+		const { services, recordStore, sync } = await launchSignedInSession(TWO_CALLS);
 		services.backup.rejectRecord('call-1');
 
 		await sync.flushSyncQueue();
 
-		expect(store.listSyncEntries()).toEqual([{ collection: 'calls', id: 'call-1' }]);
+		expect(recordStore.listSyncEntries()).toEqual([{ collection: 'calls', id: 'call-1' }]);
 		expect(sync.getStatus()).toBe('failed');
 	});
 

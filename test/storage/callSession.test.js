@@ -22,7 +22,7 @@ const WAV_HEADER_BYTE_COUNT = 44;
 
 function createHarness() {
 	const clock = createVirtualClock(Date.parse(START_TIME));
-	const store = createRecordStore({ storage: createInMemoryStorage(), uid: UID });
+	const recordStore = createRecordStore({ storage: createInMemoryStorage(), uid: UID });
 	let idCount = 0;
 	const services = {
 		clock,
@@ -39,12 +39,17 @@ function createHarness() {
 	const session = createCallSession({
 		services,
 		api,
-		store,
+		recordStore,
 		scenario: buildScenario(),
 		profile: buildProfile(),
 		onLevel: () => {},
 	});
-	return { ...services, session, store, getDetail: () => store.getRecord('callDetails', session.callId) };
+	return {
+		...services,
+		session,
+		recordStore,
+		getDetail: () => recordStore.getRecord('callDetails', session.callId),
+	};
 }
 
 async function playGreeting({ session, clock }) {
@@ -63,10 +68,10 @@ async function endCall({ session, clock }) {
 }
 
 /** Stores `callCount` earlier calls with a recording each. 'earlier-0' is the oldest. */
-async function addRecordedCalls({ store, recordings }, callCount) {
+async function addRecordedCalls({ recordStore, recordings }, callCount) {
 	for (let index = 0; index < callCount; index += 1) {
 		const call = buildCall({ id: `earlier-${index}`, startedAt: `2026-12-${10 + index}T08:00:00.000Z` });
-		await store.saveRecord('calls', call);
+		await recordStore.saveRecord('calls', call);
 		await recordings.saveRecording(`${UID}/${call.id}/turn-1.wav`, new Uint8Array());
 	}
 }
@@ -77,7 +82,9 @@ describe('createCallSession', () => {
 
 		await playFirstExchange(harness);
 
-		expect(harness.store.getRecords('calls')).toMatchObject([{ status: 'live', startedAt: START_TIME }]);
+		expect(harness.recordStore.getRecords('calls')).toMatchObject([
+			{ status: 'live', startedAt: START_TIME },
+		]);
 		expect(harness.getDetail().turns.map((turn) => turn.text)).toEqual(['Go on.', USER_LINE, 'Go on.']);
 	});
 
@@ -99,7 +106,7 @@ describe('createCallSession', () => {
 
 		await endCall(harness);
 
-		expect(harness.store.getRecords('calls')).toMatchObject([{ metrics: { hesitations: 1 } }]);
+		expect(harness.recordStore.getRecords('calls')).toMatchObject([{ metrics: { hesitations: 1 } }]);
 	});
 
 	it('stores the text and audio of speech in progress when the call ends', async () => {
@@ -121,7 +128,7 @@ describe('createCallSession', () => {
 
 		await endCall(harness);
 
-		expect(harness.store.getRecords('calls')).toEqual([]);
+		expect(harness.recordStore.getRecords('calls')).toEqual([]);
 		expect(harness.getDetail()).toBeNull();
 	});
 
@@ -177,12 +184,12 @@ describe('createCallSession', () => {
 describe('settleLiveCalls', () => {
 	async function settleCall(call, detail) {
 		const harness = createHarness();
-		await harness.store.applyChanges([
+		await harness.recordStore.applyChanges([
 			buildSave('calls', call),
 			{ collection: 'callDetails', id: call.id, record: detail },
 		]);
 		await settleLiveCalls(harness);
-		return harness.store.getRecord('calls', call.id);
+		return harness.recordStore.getRecord('calls', call.id);
 	}
 
 	it.each([

@@ -40,8 +40,8 @@ async function listRemainingData({ services, uid }) {
 	};
 }
 
-function requestDebrief({ services, api, store }) {
-	return fetchDebrief({ ...services, api, store, callId: 'call-1' });
+function requestDebrief({ services, api, recordStore }) {
+	return fetchDebrief({ ...services, api, recordStore, callId: 'call-1' });
 }
 
 let session;
@@ -57,7 +57,7 @@ describe('deleting all data', () => {
 	it('leaves only a new, empty account', async () => {
 		await requestDebrief(session);
 		await session.sync.flushSyncQueue();
-		await session.store.saveRecord('calls', buildCall({ id: 'queued' }));
+		await session.recordStore.saveRecord('calls', buildCall({ id: 'queued' }));
 		await session.api.reportContent({ contentType: 'line', content: 'Hello.', reason: 'other' });
 		await services.storage.setItem(`sciolto/${session.uid}/unreadable/calls/call-9`, '{"ver');
 		await services.recordings.saveRecording(`${session.uid}/call-1/turn-1.wav`, new Uint8Array(44));
@@ -139,7 +139,7 @@ describe('work in flight during a deletion', () => {
 	it('leaves nothing of a recording', async () => {
 		const saveRecording = () =>
 			saveTurnRecording({
-				store: session.store,
+				recordStore: session.recordStore,
 				recordings: services.recordings,
 				turn: buildTurn(),
 				samples: new Int16Array(160),

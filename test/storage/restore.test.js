@@ -13,7 +13,7 @@ function launchSecondPhone({ services }) {
 }
 
 function getStore(manager) {
-	return manager.getSnapshot().account.store;
+	return manager.getSnapshot().account.recordStore;
 }
 
 async function recoverOnSecondPhone(firstPhone) {
@@ -47,8 +47,8 @@ describe('signing in', () => {
 
 	it('keeps local saves and deletions when the session value is unreadable', async () => {
 		const session = await backUpAccount({ calls: [buildCall(), buildCall({ id: 'call-2' })] });
-		await session.store.saveRecord('calls', buildCall({ score: 90 }));
-		await session.store.deleteRecord('calls', 'call-2');
+		await session.recordStore.saveRecord('calls', buildCall({ score: 90 }));
+		await session.recordStore.deleteRecord('calls', 'call-2');
 		await session.services.storage.setItem('sciolto/session', '{"ver');
 		const { manager } = await relaunchSession(session);
 
@@ -62,39 +62,39 @@ describe('recovering an account', () => {
 	it.each([100, 101])('downloads all of %i records', async (length) => {
 		const mistakes = Array.from({ length }, (value, index) => buildMistake({ id: `mistake-${index}` }));
 
-		const store = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
+		const recordStore = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
 
-		await store.loadCollection('mistakes');
-		expect(store.getRecords('mistakes')).toHaveLength(length);
+		await recordStore.loadCollection('mistakes');
+		expect(recordStore.getRecords('mistakes')).toHaveLength(length);
 	});
 
 	it('queues no upload of what it downloaded', async () => {
-		const store = await recoverOnSecondPhone(await backUpAccount());
+		const recordStore = await recoverOnSecondPhone(await backUpAccount());
 
-		expect(store.listSyncEntries()).toEqual([]);
+		expect(recordStore.listSyncEntries()).toEqual([]);
 	});
 
 	it('keeps only the newer of two profiles', async () => {
 		const newerProfile = buildProfile({ id: 'profile-2', createdAt: '2027-01-08T08:30:00.000Z' });
 
-		const store = await recoverOnSecondPhone(
+		const recordStore = await recoverOnSecondPhone(
 			await backUpAccount({ profiles: [buildProfile(), newerProfile] })
 		);
 
-		expect(store.getRecords('profiles')).toEqual([newerProfile]);
+		expect(recordStore.getRecords('profiles')).toEqual([newerProfile]);
 	});
 
 	it('stores a document of a later format version as an unreadable record', async () => {
 		const firstPhone = await backUpAccount();
 		const { database } = firstPhone.services.backend;
 		await database.setDocument(`users/${firstPhone.uid}/calls/call-2`, {
-			version: 2,
+			version: 3,
 			json: '{"id":"call-2"}',
 		});
 
-		const store = await recoverOnSecondPhone(firstPhone);
+		const recordStore = await recoverOnSecondPhone(firstPhone);
 
-		expect(store.isUnreadable('calls', 'call-2')).toBe(true);
+		expect(recordStore.isUnreadable('calls', 'call-2')).toBe(true);
 	});
 
 	it('opens no account until the download is complete, and resumes it at launch', async () => {
@@ -105,10 +105,10 @@ describe('recovering an account', () => {
 		const interruptedSnapshot = secondPhone.manager.getSnapshot();
 		secondPhone.services.backup.setFault('listDocuments', null);
 
-		const { store } = await relaunchSession(secondPhone);
+		const { recordStore } = await relaunchSession(secondPhone);
 
 		expect(interruptedSnapshot.account).toBeNull();
-		expect(store.getRecords('calls')).toEqual([buildCall()]);
+		expect(recordStore.getRecords('calls')).toEqual([buildCall()]);
 	});
 
 	it('requests no further page after the session stops', async () => {

@@ -16,11 +16,11 @@ export function buildSaves(records) {
 export async function installAccount(services, { subscription, changes }) {
 	const sessionManager = createSessionManager(services);
 	await sessionManager.signIn();
-	const { uid, api, store } = sessionManager.getSnapshot().account;
+	const { uid, api, recordStore } = sessionManager.getSnapshot().account;
 
 	await services.billing.setSubscription(subscription);
-	await createEntitlementManager({ ...services, api, store }).refreshEntitlement();
-	await store.applyChanges(changes);
+	await createEntitlementManager({ ...services, api, recordStore }).refreshEntitlement();
+	await recordStore.applyChanges(changes);
 	await sessionManager.stopSession();
 	return uid;
 }

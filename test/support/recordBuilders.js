@@ -1,3 +1,5 @@
+import { getLocalDate } from '../../src/domain/time/localDate.js';
+
 const CREATED_AT = '2027-01-08T08:00:00.000Z';
 
 export function buildProfile(overrides) {
@@ -5,15 +7,23 @@ export function buildProfile(overrides) {
 		id: 'profile-1',
 		industry: 'SaaS',
 		role: 'Account executive',
+		offering: '',
 		level: 'B2',
 		focusTypes: ['negotiation'],
 		dailyGoalMin: 10,
 		voiceId: null,
 		speechRate: 1,
 		reminderTime: null,
+		lastReminderTime: null,
 		aiConsentVersion: 1,
 		areCaptionsEnabled: true,
+		turnMode: 'automatic',
+		endOfTurnExtensionMs: 0,
+		hasSeenHeadsetNotice: true,
+		hasSeenManualTurnsOffer: false,
 		hasSeenRecoveryPrompt: true,
+		hasSeenReminderOffer: true,
+		weeklySummaryDismissedOn: null,
 		createdAt: CREATED_AT,
 		...overrides,
 	};
@@ -38,7 +48,11 @@ export function buildScenario(overrides) {
 		situationIt: 'Norvale paga 48.000 € all’anno per 200 licenze. Il contratto scade a fine mese.',
 		counterpartBrief: 'You pay 48,000 euros a year for 200 seats and must cut software costs.',
 		hiddenObjections: ['A competitor has quoted twenty percent less.'],
+		likelyObjections: [],
+		terms: [],
+		figures: [],
 		targetWeakPoints: [],
+		targetPatternIds: [],
 		keyPhrases: [],
 		practicePhrases: [],
 		createdAt: CREATED_AT,
@@ -57,13 +71,20 @@ export function buildCall(overrides) {
 		callType: 'negotiation',
 		difficulty: 3,
 		title: 'Rinnovo con Norvale',
+		counterpartName: 'Sam Whitfield',
 		startedAt: CREATED_AT,
 		endedAt: '2027-01-08T08:04:00.000Z',
+		localDate: getLocalDate(overrides?.startedAt ?? CREATED_AT),
 		status: 'done',
 		durationSec: 240,
 		metrics: buildMetrics(),
 		score: 70,
 		mistakeCount: 1,
+		outcome: 'partial',
+		dealSummaryIt: null,
+		adviceIt: null,
+		missedCheckIds: [],
+		patternIds: [],
 		isDebriefUnread: false,
 		...overrides,
 	};
@@ -83,6 +104,9 @@ export function buildTurn(overrides) {
 		pauseCount: 0,
 		pauses: [],
 		isTruncated: false,
+		pendingSegments: [],
+		hintCount: 0,
+		retry: null,
 		...overrides,
 	};
 }
@@ -94,6 +118,7 @@ export function buildCallDetail(overrides) {
 		turns: [buildTurn()],
 		silencePromptCount: 0,
 		hintCount: 0,
+		lookups: [],
 		debrief: null,
 		...overrides,
 	};
@@ -108,7 +133,9 @@ export function buildMistake(overrides) {
 		native: 'It depends on the volume.',
 		intentIt: 'Dipende dai volumi.',
 		explanationIt: '«Dipendere da» in inglese vuole sempre on.',
+		acceptedAlternatives: [],
 		category: 'grammar',
+		patternId: null,
 		contextLine: 'Can you do better on the price?',
 		saved: true,
 		previousSchedule: null,
@@ -135,7 +162,15 @@ export function buildRepairCard({ mistakeId = 'mistake-1', ...overrides } = {}) 
 }
 
 export function buildRepairSession(overrides) {
-	return { id: 'repair-session-1', startedAt: CREATED_AT, reviewCount: 5, durationSec: 120, ...overrides };
+	return {
+		id: 'repair-session-1',
+		startedAt: CREATED_AT,
+		localDate: getLocalDate(overrides?.startedAt ?? CREATED_AT),
+		reviewCount: 5,
+		reviewedCardIds: [],
+		durationSec: 120,
+		...overrides,
+	};
 }
 
 export function buildDrillSession(overrides) {
@@ -143,8 +178,10 @@ export function buildDrillSession(overrides) {
 		id: 'drill-session-1',
 		mode: 'ear',
 		startedAt: CREATED_AT,
+		localDate: getLocalDate(overrides?.startedAt ?? CREATED_AT),
 		items: 10,
 		correct: 8,
+		contrastResults: {},
 		avgLatencyMs: null,
 		durationSec: 180,
 		...overrides,

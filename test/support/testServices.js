@@ -2,9 +2,15 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../dev/fakeBilling.js';
 import { createApi } from '../../src/services/api.js';
 import { systemClock as clock } from '../../src/services/device/clock.js';
+import { createErrorReporter } from '../../src/services/errorReporter.js';
 import { createFakeAppState } from '../fakes/fakeAppState.js';
 import { createFakeAuth } from '../fakes/fakeAuth.js';
 import { createFakeBackup } from '../fakes/fakeBackup.js';
+import {
+	createFakeAudioSession,
+	createFakeHaptics,
+	createFakeWakeLock,
+} from '../fakes/fakeDeviceFeatures.js';
 import { createFakeMicrophone } from '../fakes/fakeMicrophone.js';
 import { createFakeNetwork } from '../fakes/fakeNetwork.js';
 import { createFakeRecordings } from '../fakes/fakeRecordings.js';
@@ -41,10 +47,12 @@ export function createTestServices({ backend = createInProcessBackend({ clock })
 		clock,
 		network,
 	});
+	const api = createApi({ callFunction: transport.callFunction, clock });
 
 	return {
-		api: createApi({ callFunction: transport.callFunction, clock }),
+		api,
 		appState: createFakeAppState(),
+		audioSession: createFakeAudioSession(),
 		auth,
 		backend,
 		backup: createFaultyBackup({
@@ -55,6 +63,8 @@ export function createTestServices({ backend = createInProcessBackend({ clock })
 		billing: createFakeBilling({ clock, storage: createInMemoryStorage(), createId: randomUUID }),
 		clock,
 		config: CONFIG,
+		errorReporter: createErrorReporter({ api, appVersion: CONFIG.version, platform: 'ios' }),
+		haptics: createFakeHaptics(),
 		linking: { openSettings: jest.fn(), openURL: jest.fn(), sendIntent: jest.fn() },
 		microphone: createFakeMicrophone({ clock }),
 		network,
@@ -66,5 +76,6 @@ export function createTestServices({ backend = createInProcessBackend({ clock })
 		speech: createFakeSpeech({ clock }),
 		storage: createInMemoryStorage(),
 		transport,
+		wakeLock: createFakeWakeLock(),
 	};
 }

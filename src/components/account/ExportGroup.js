@@ -1,5 +1,6 @@
 import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
+import { listRepairCards } from '../../domain/records/selectors.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { exportData, exportPhrases } from '../../services/account/dataExport.js';
@@ -8,10 +9,10 @@ import ListGroup from '../ui/ListGroup.js';
 
 function ExportRow({ exportFile, formatLabel, ...rowProps }) {
 	const { clock, sharing, storage } = useServices();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const showErrorToast = useErrorToast();
 	const { isPending, runAction } = useAsyncAction(() =>
-		exportFile({ clock, sharing, storage, store }).catch(() =>
+		exportFile({ clock, sharing, storage, recordStore }).catch(() =>
 			showErrorToast('Esportazione non riuscita. Libera spazio sul telefono e riprova.')
 		)
 	);
@@ -27,7 +28,7 @@ function ExportRow({ exportFile, formatLabel, ...rowProps }) {
 }
 
 export default function ExportGroup() {
-	const hasPhrases = useRecords('repairCards').length > 0;
+	const hasPhrases = useRecords(listRepairCards).length > 0;
 
 	return (
 		<ListGroup>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { listCalls } from '../../domain/records/selectors.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { layouts } from '../../styles/layouts.js';
@@ -14,7 +15,7 @@ export default function RecoveryPrompt() {
 	const styles = useAccountStyles();
 	const navigation = useNavigation();
 	const { profile, saveProfile } = useProfile();
-	const calls = useRecords('calls');
+	const calls = useRecords(listCalls);
 
 	if (!profile || profile.hasSeenRecoveryPrompt || !calls.some((call) => call.status === 'done')) {
 		return null;

@@ -4,8 +4,8 @@ import { formatCount } from '../../utils/formatNumber.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 
 export default function UnreadableRecordsBanner() {
-	const store = useRecordStore();
-	const recordCount = useSyncExternalStore(store.subscribe, store.countUnreadableRecords);
+	const recordStore = useRecordStore();
+	const recordCount = useSyncExternalStore(recordStore.subscribe, recordStore.countUnreadableRecords);
 
 	if (recordCount === 0) {
 		return null;

@@ -6,7 +6,7 @@ import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 import CountdownRing from '../ui/CountdownRing.js';
-import CounterpartAvatar from '../ui/CounterpartAvatar.js';
+import Portrait from '../ui/Portrait.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import PulsingHalo from './PulsingHalo.js';
 
@@ -42,7 +42,7 @@ export default function CounterpartPanel({ scenario, snapshot, onInterrupt }) {
 			>
 				{snapshot.state === 'counterpartSpeaking' && <PulsingHalo size={sizes.ring} />}
 				{snapshot.replyWindow && <ReplyRing replyWindow={snapshot.replyWindow} isMuted={snapshot.isMuted} />}
-				<CounterpartAvatar name={scenario.counterpartName} size={sizes.avatar} />
+				<Portrait name={scenario.counterpartName} size={sizes.avatar} />
 			</ScalePressable>
 			<View style={styles.identity}>
 				<AppText

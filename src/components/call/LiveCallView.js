@@ -1,5 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';
@@ -51,8 +52,8 @@ function FinishTurnButton({ onPress }) {
 export default function LiveCallView({ scenario, session, snapshot, level, onEnd }) {
 	const styles = useCallStyles();
 	const { state, hint, caption, hasSpeechFailed } = snapshot;
-	// On Android, deactivation rejects when the activity has already been destroyed.
-	useKeepAwake('call', { suppressDeactivateWarnings: true });
+	const { wakeLock } = useServices();
+	useEffect(() => wakeLock.acquireLock(), [wakeLock]);
 
 	const footer = (
 		<>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext.js';
 import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
-import { playLightHaptic } from '../../services/device/haptics.js';
 import { layouts } from '../../styles/layouts.js';
 import { STATUS_HEIGHT, useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
@@ -57,8 +57,9 @@ function ReplyCountdown({ deadlineMs }) {
 
 function ReplyWindowStatus({ snapshot }) {
 	const { isMuted, isMicrophoneOpen, replyWindow } = snapshot;
+	const { haptics } = useServices();
 	// iOS suppresses haptics during capture, so this one does not wait for the first buffer.
-	useEffect(playLightHaptic, []);
+	useEffect(() => haptics.playLightImpact(), [haptics]);
 
 	if (isMuted) {
 		return (

@@ -6,7 +6,7 @@ import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
-import CounterpartAvatar from '../ui/CounterpartAvatar.js';
+import Portrait from '../ui/Portrait.js';
 import AnnotatedText from './AnnotatedText.js';
 
 /** The counterpart's `line` and what the user answered in the call. `originalParts` is the annotated `turn`. */
@@ -17,7 +17,7 @@ export default function RetryPrompt({ scenario, line, turn, originalParts }) {
 	return (
 		<>
 			<View style={styles.retryPrompt}>
-				{!isCompactLayout && <CounterpartAvatar name={scenario.counterpartName} size={88} />}
+				{!isCompactLayout && <Portrait name={scenario.counterpartName} size={88} />}
 				<AppText color="textMuted" align="center">
 					{getCounterpartFirstName(scenario)} ti ha detto
 				</AppText>

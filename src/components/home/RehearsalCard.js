@@ -20,7 +20,7 @@ export default function RehearsalCard({ rehearsal, today }) {
 	const styles = useHomeStyles();
 	const navigation = useNavigation();
 	const isOnline = useIsOnline();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const { id: rehearsalId, date, goal, scenario } = rehearsal;
 
 	function openBrief() {
@@ -28,7 +28,7 @@ export default function RehearsalCard({ rehearsal, today }) {
 	}
 
 	function openCall() {
-		navigation.navigate('Call', { scenario: getRehearsalScenario(store, rehearsal) });
+		navigation.navigate('Call', { scenario: getRehearsalScenario(recordStore, rehearsal) });
 	}
 
 	return (

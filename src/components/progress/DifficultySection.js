@@ -1,6 +1,7 @@
 import { CALL_TYPES } from '../../../constants/callTypes.js';
 import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
+import { listDifficulties } from '../../domain/records/selectors.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import DifficultyMeter from '../metrics/DifficultyMeter.js';
 import IconBadge from '../ui/IconBadge.js';
@@ -9,7 +10,7 @@ import MeterRow from '../ui/MeterRow.js';
 import SectionTitle from '../ui/SectionTitle.js';
 
 export default function DifficultySection({ profile }) {
-	const difficulties = useRecords('difficulties');
+	const difficulties = useRecords(listDifficulties);
 
 	return (
 		<>

@@ -1,5 +1,6 @@
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
 import { getPeriodStartDate } from '../../domain/progress/dailySeries.js';
+import { listMistakes } from '../../domain/records/selectors.js';
 import { countMistakesByCategory } from '../../domain/scenario/weakPoints.js';
 import { getStartOfDay } from '../../domain/time/localDate.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -12,7 +13,7 @@ import ProgressBar from '../ui/ProgressBar.js';
 import SectionTitle from '../ui/SectionTitle.js';
 
 export default function MistakeCategorySection({ period }) {
-	const mistakes = useRecords('mistakes');
+	const mistakes = useRecords(listMistakes);
 	const categoryCounts = countMistakesByCategory(mistakes, getStartOfDay(getPeriodStartDate(period)));
 	const fullBarCount = Math.max(1, categoryCounts[0].count);
 	const periodLabel = (

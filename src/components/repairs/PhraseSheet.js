@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
-import { planCardDeletion } from '../../domain/repairs/repairCards.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
+import { deleteCard, setCardSuspended } from '../../services/repairs.js';
 import { layouts } from '../../styles/layouts.js';
 import { describeNextReview } from '../../utils/repairMessages.js';
 import AppButton from '../ui/AppButton.js';
@@ -20,12 +20,12 @@ function ScheduleTag({ card, today }) {
 }
 
 export default function PhraseSheet({ card, mistake, today, onClose }) {
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-	function deleteCard() {
+	function confirmDeletion() {
 		onClose();
-		store.applyChanges(planCardDeletion({ card, mistakes: store.getRecords('mistakes') }));
+		deleteCard({ recordStore, card });
 	}
 
 	// The question replaces the sheet's content, because iOS cannot present one modal while it dismisses another.
@@ -38,7 +38,7 @@ export default function PhraseSheet({ card, mistake, today, onClose }) {
 				<AppText color="textMuted">
 					Non tornerà più nei ripassi e ne perderai i progressi. L’errore resta nel debrief della sua call.
 				</AppText>
-				<AppButton label="Elimina" variant="danger" onPress={deleteCard} />
+				<AppButton label="Elimina" variant="danger" onPress={confirmDeletion} />
 				<AppButton label="Annulla" variant="text" onPress={() => setIsConfirmingDeletion(false)} />
 			</BottomSheet>
 		);
@@ -55,7 +55,7 @@ export default function PhraseSheet({ card, mistake, today, onClose }) {
 					label={card.suspended ? 'Riattiva' : 'Sospendi'}
 					icon={card.suspended ? 'play' : 'pause'}
 					variant="secondary"
-					onPress={() => store.saveRecord('repairCards', { ...card, suspended: !card.suspended })}
+					onPress={() => setCardSuspended({ recordStore, card, isSuspended: !card.suspended })}
 				/>
 				<AppButton
 					label="Elimina la frase"

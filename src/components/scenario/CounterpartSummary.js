@@ -3,7 +3,7 @@ import { CALL_TYPES } from '../../../constants/callTypes.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { scenarioStyles as styles } from '../../styles/screens/scenario.js';
 import AppText from '../ui/AppText.js';
-import CounterpartAvatar from '../ui/CounterpartAvatar.js';
+import Portrait from '../ui/Portrait.js';
 import Tag from '../ui/Tag.js';
 
 export default function CounterpartSummary({ scenario }) {
@@ -12,7 +12,7 @@ export default function CounterpartSummary({ scenario }) {
 
 	return (
 		<View style={styles.counterpart}>
-			<CounterpartAvatar name={scenario.counterpartName} size={avatarSize} />
+			<Portrait name={scenario.counterpartName} size={avatarSize} />
 			<View>
 				<AppText variant="heading" align="center" isEnglish>
 					{scenario.counterpartName}

@@ -4,8 +4,8 @@ import ErrorBanner from '../ui/ErrorBanner.js';
 import ToastOverlay from '../ui/ToastOverlay.js';
 
 export default function WriteFailureBanner() {
-	const store = useRecordStore();
-	const hasFailedWrite = useSyncExternalStore(store.subscribe, store.hasFailedWrite);
+	const recordStore = useRecordStore();
+	const hasFailedWrite = useSyncExternalStore(recordStore.subscribe, recordStore.hasFailedWrite);
 
 	if (!hasFailedWrite) {
 		return null;
@@ -14,7 +14,7 @@ export default function WriteFailureBanner() {
 		<ToastOverlay>
 			<ErrorBanner
 				message="Salvataggio non riuscito. Libera spazio sul telefono e tocca qui per riprovare."
-				onPress={store.flushWrites}
+				onPress={recordStore.flushWrites}
 			/>
 		</ToastOverlay>
 	);

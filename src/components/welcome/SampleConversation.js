@@ -4,7 +4,7 @@ import { SAMPLE_AVATAR_SIZE, useWelcomeStyles } from '../../styles/screens/welco
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
-import CounterpartAvatar from '../ui/CounterpartAvatar.js';
+import Portrait from '../ui/Portrait.js';
 import Waveform from '../ui/Waveform.js';
 
 export default function SampleConversation() {
@@ -13,7 +13,7 @@ export default function SampleConversation() {
 	return (
 		<View aria-hidden style={styles.conversation}>
 			<View style={styles.counterpartRow}>
-				<CounterpartAvatar name="Sam Whitfield" size={SAMPLE_AVATAR_SIZE} />
+				<Portrait name="Sam Whitfield" size={SAMPLE_AVATAR_SIZE} />
 				<View style={styles.counterpartBubble}>
 					<AppText isEnglish>Honestly, your price is too high.</AppText>
 				</View>

@@ -1,7 +1,9 @@
 // A call is two records with the same id: a summary in `calls`, and its scenario, turns and debrief in `callDetails`.
 import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
 import { buildSave } from '../records/changes.js';
+import { CALLS, CALL_DETAILS } from '../records/collections.js';
 import { compareStrings } from '../text/stringOrder.js';
+import { getLocalDate } from '../time/localDate.js';
 import { SECOND_MS } from '../time/units.js';
 import { calculateMetrics } from './metrics.js';
 import { hasEnoughWords } from './score.js';
@@ -39,27 +41,35 @@ export function findPreviousScoredCall(calls, call) {
 
 export function planCallStart({ callId, scenario, now }) {
 	return [
-		buildSave('callDetails', {
+		buildSave(CALL_DETAILS, {
 			id: callId,
 			scenario,
 			turns: [],
 			silencePromptCount: 0,
 			hintCount: 0,
+			lookups: [],
 			debrief: null,
 		}),
-		buildSave('calls', {
+		buildSave(CALLS, {
 			id: callId,
 			scenarioId: scenario.id,
 			callType: scenario.callType,
 			difficulty: scenario.difficulty,
 			title: scenario.title,
+			counterpartName: scenario.counterpartName,
 			startedAt: now.toISOString(),
 			endedAt: null,
+			localDate: getLocalDate(now),
 			status: 'live',
 			durationSec: 0,
 			metrics: null,
 			score: null,
 			mistakeCount: null,
+			outcome: null,
+			dealSummaryIt: null,
+			adviceIt: null,
+			missedCheckIds: null,
+			patternIds: null,
 			isDebriefUnread: false,
 		}),
 	];
@@ -69,10 +79,11 @@ export function planCallEnd({ call, detail, durationMs, hasFailed, now }) {
 	const durationSec = Math.floor(durationMs / SECOND_MS);
 
 	return [
-		buildSave('callDetails', detail),
-		buildSave('calls', {
+		buildSave(CALL_DETAILS, detail),
+		buildSave(CALLS, {
 			...call,
 			endedAt: now.toISOString(),
+			localDate: getLocalDate(now),
 			status: getEndStatus({ durationSec, hasFailed }),
 			durationSec,
 			metrics: calculateMetrics(detail),

@@ -1,5 +1,6 @@
 // In both plans, `records` is the stored `{ profile, calls, difficulties, mistakes, cards }`.
 import { buildSave } from '../records/changes.js';
+import { CALLS, CALL_DETAILS, DIFFICULTIES } from '../records/collections.js';
 import { planMistakeDeletion, planMistakeSaves } from '../repairs/repairCards.js';
 import { getDifficulty, getNextLevel } from './difficulty.js';
 import { calculateScore } from './score.js';
@@ -21,11 +22,11 @@ function planScoring({ call, detail, debrief, records, now }) {
 	const newDifficulty = hasLevelChanged ? level : (detail.debrief?.newDifficulty ?? null);
 
 	return [
-		buildSave('callDetails', { ...detail, debrief: { ...debrief, score, scoreParts, newDifficulty } }),
+		buildSave(CALL_DETAILS, { ...detail, debrief: { ...debrief, score, scoreParts, newDifficulty } }),
 		...(hasLevelChanged
-			? [buildSave('difficulties', { ...difficulty, level, lastChangedAt: now.toISOString() })]
+			? [buildSave(DIFFICULTIES, { ...difficulty, level, lastChangedAt: now.toISOString() })]
 			: []),
-		buildSave('calls', scoredCall),
+		buildSave(CALLS, scoredCall),
 	];
 }
 

@@ -1,4 +1,5 @@
 import { calculateMean } from '../math/statistics.js';
+import { getLocalDate } from '../time/localDate.js';
 import { SECOND_MS } from '../time/units.js';
 
 function calculateAverageLatencyMs(results) {
@@ -7,11 +8,12 @@ function calculateAverageLatencyMs(results) {
 }
 
 /** `results` has one `{ isCorrect, latencyMs }` per item; `latencyMs` is null or absent for an untimed item. */
-export function createDrillSession({ id, mode, startedAt, durationMs, results }) {
+export function createDrillSession({ id, mode, startedAt, durationMs, results }, endTime) {
 	return {
 		id,
 		mode,
 		startedAt,
+		localDate: getLocalDate(endTime),
 		items: results.length,
 		correct: results.filter((result) => result.isCorrect).length,
 		avgLatencyMs: calculateAverageLatencyMs(results),

@@ -52,12 +52,20 @@ export function createProfile({ id, now }) {
 	return {
 		id,
 		...DEFAULT_PROFILE_FORM,
+		offering: '',
 		voiceId: null,
 		speechRate: 1,
 		reminderTime: null,
+		lastReminderTime: null,
 		aiConsentVersion: null,
 		areCaptionsEnabled: true,
+		turnMode: 'automatic',
+		endOfTurnExtensionMs: 0,
+		hasSeenHeadsetNotice: false,
+		hasSeenManualTurnsOffer: false,
 		hasSeenRecoveryPrompt: false,
+		hasSeenReminderOffer: false,
+		weeklySummaryDismissedOn: null,
 		createdAt: now.toISOString(),
 	};
 }

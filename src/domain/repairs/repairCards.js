@@ -1,4 +1,5 @@
 import { buildDeletion, buildSave } from '../records/changes.js';
+import { MISTAKES, REPAIR_CARDS } from '../records/collections.js';
 import { normalizeText } from '../text/normalizer.js';
 import { createSchedule, getSchedule, restartSchedule, restoreSchedule } from './spacedRepetition.js';
 
@@ -35,9 +36,9 @@ function planMistakeDetachment(mistake, cards) {
 	}
 	const remainingIds = card.mistakeIds.filter((id) => id !== mistake.id);
 	if (remainingIds.length === 0) {
-		return [buildDeletion('repairCards', card.id)];
+		return [buildDeletion(REPAIR_CARDS, card.id)];
 	}
-	return [buildSave('repairCards', assignMistakeIds(undoScheduleChange(card, mistake), remainingIds))];
+	return [buildSave(REPAIR_CARDS, assignMistakeIds(undoScheduleChange(card, mistake), remainingIds))];
 }
 
 /**
@@ -70,8 +71,8 @@ export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createI
 		savedMistakes.push({ ...mistake, saved: true, previousSchedule: getSchedule(existingCard) });
 	}
 	return [
-		...savedMistakes.map((mistake) => buildSave('mistakes', mistake)),
-		...Array.from(changedCardsByPhrase.values(), (card) => buildSave('repairCards', card)),
+		...savedMistakes.map((mistake) => buildSave(MISTAKES, mistake)),
+		...Array.from(changedCardsByPhrase.values(), (card) => buildSave(REPAIR_CARDS, card)),
 	];
 }
 
@@ -80,13 +81,13 @@ export function planMistakeUnsave({ mistake, cards }) {
 	const previousSchedule = getSchedule(findCard(cards, mistake)) ?? mistake.previousSchedule;
 	return [
 		...planMistakeDetachment(mistake, cards),
-		buildSave('mistakes', { ...mistake, saved: false, previousSchedule }),
+		buildSave(MISTAKES, { ...mistake, saved: false, previousSchedule }),
 	];
 }
 
 /** Deletes `mistake`. Its card is deleted unless another mistake shares it. */
 export function planMistakeDeletion({ mistake, cards }) {
-	return [...planMistakeDetachment(mistake, cards), buildDeletion('mistakes', mistake.id)];
+	return [...planMistakeDetachment(mistake, cards), buildDeletion(MISTAKES, mistake.id)];
 }
 
 /** Deletes `card` and stores its mistakes as not saved. */
@@ -94,8 +95,8 @@ export function planCardDeletion({ card, mistakes }) {
 	const cardMistakes = mistakes.filter((mistake) => card.mistakeIds.includes(mistake.id));
 	return [
 		...cardMistakes.map((mistake) =>
-			buildSave('mistakes', { ...mistake, saved: false, previousSchedule: null })
+			buildSave(MISTAKES, { ...mistake, saved: false, previousSchedule: null })
 		),
-		buildDeletion('repairCards', card.id),
+		buildDeletion(REPAIR_CARDS, card.id),
 	];
 }

@@ -20,7 +20,13 @@ export function applyReview({ cardBeforeReview, storedCard, grade, now }) {
 export function addSessionActivity(session, { reviewCount, durationMs, now, createId }) {
 	const durationSec = Math.round(durationMs / SECOND_MS);
 	if (session === null || (reviewCount > 0 && getLocalDate(session.startedAt) !== getLocalDate(now))) {
-		return { id: createId(), startedAt: now.toISOString(), reviewCount, durationSec };
+		return {
+			id: createId(),
+			startedAt: now.toISOString(),
+			localDate: getLocalDate(now),
+			reviewCount,
+			durationSec,
+		};
 	}
 	return {
 		...session,

@@ -6,9 +6,9 @@ import { useSession } from '../../context/SessionContext.js';
  * `status` is 'inactive' (before the first subscription), 'synced', 'uploading', 'pending' or 'failed'.
  */
 export function useBackupStatus() {
-	const { store, sync } = useSession().account;
+	const { recordStore, sync } = useSession().account;
 	const status = useSyncExternalStore(sync.subscribe, sync.getStatus);
-	const pendingCount = useSyncExternalStore(store.subscribe, store.countSyncEntries);
+	const pendingCount = useSyncExternalStore(recordStore.subscribe, recordStore.countSyncEntries);
 
 	useEffect(() => {
 		sync.flushSyncQueue();

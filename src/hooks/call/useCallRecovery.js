@@ -6,7 +6,7 @@ import { useRecordStore } from '../useRecords.js';
 /** Settles, at launch, the calls that a terminated app left live. After a failed read, the next launch retries. */
 export function useCallRecovery() {
 	const { recordings } = useServices();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 
-	useAsyncValue(() => settleLiveCalls({ store, recordings }));
+	useAsyncValue(() => settleLiveCalls({ recordStore, recordings }));
 }

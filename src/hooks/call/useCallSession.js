@@ -12,11 +12,11 @@ import { useInterruptionListener } from './useInterruptionListener.js';
 export function useCallSession(scenario) {
 	const services = useServices();
 	const { paidApi: api } = useEntitlement();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const { profile } = useProfile();
 	const { level, setLevel } = useMicrophoneLevel();
 	const [session] = useState(() =>
-		createCallSession({ services, api, store, scenario, profile, onLevel: setLevel })
+		createCallSession({ services, api, recordStore, scenario, profile, onLevel: setLevel })
 	);
 	const snapshot = useSyncExternalStore(session.subscribe, session.getSnapshot);
 

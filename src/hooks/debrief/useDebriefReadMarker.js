@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { markDebriefRead } from '../../services/debriefs.js';
 import { useRecordStore } from '../useRecords.js';
 
 /** Clears `call.isDebriefUnread` while the screen is focused. */
 export function useDebriefReadMarker(call) {
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const isFocused = useIsFocused();
 
 	useEffect(() => {
 		if (isFocused && call.isDebriefUnread) {
-			store.saveRecord('calls', { ...call, isDebriefUnread: false });
+			markDebriefRead({ recordStore, call });
 		}
-	}, [call, isFocused, store]);
+	}, [call, isFocused, recordStore]);
 }

@@ -1,13 +1,14 @@
 import { useServices } from '../../context/ServicesContext.js';
-import { dismissMistake, setMistakeSaved } from '../../services/debriefs.js';
+import { dismissMistake } from '../../services/debriefs.js';
+import { setMistakeSaved } from '../../services/repairs.js';
 import { useRecordStore } from '../useRecords.js';
 
 export function useMistakeActions(mistake) {
 	const { clock, random } = useServices();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 
 	return {
-		setSaved: (isSaved) => setMistakeSaved({ store, clock, random, mistake, isSaved }),
-		confirmDismissal: () => dismissMistake({ store, clock, mistake }),
+		setSaved: (isSaved) => setMistakeSaved({ recordStore, clock, random, mistake, isSaved }),
+		confirmDismissal: () => dismissMistake({ recordStore, clock, mistake }),
 	};
 }

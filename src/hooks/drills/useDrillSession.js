@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { createDrillSession } from '../../domain/drills/drillSession.js';
 import { markItemPlayed, selectSessionItems } from '../../domain/drills/itemPool.js';
+import { getDrillPool } from '../../domain/records/selectors.js';
+import { saveDrillPool, saveDrillSession } from '../../services/drills.js';
 import { useActivityTimer } from '../useActivityTimer.js';
 import { useProfile } from '../useProfile.js';
 import { useRecordStore } from '../useRecords.js';
@@ -14,11 +16,11 @@ import { useRecordStore } from '../useRecords.js';
 export function useDrillSession(mode, prepareItems = (items) => items) {
 	const { clock, random } = useServices();
 	const { profile } = useProfile();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const timer = useActivityTimer();
 
 	function readPoolOptions() {
-		return { mode, profile, drillPool: store.getRecord('drillPools', mode) };
+		return { mode, profile, drillPool: getDrillPool(recordStore, mode) };
 	}
 
 	function createState() {
@@ -40,11 +42,11 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 	function updateState(changedFields) {
 		const nextState = { ...state, ...changedFields, durationMs: state.durationMs + timer.finishLap() };
 		if (nextState.results.length > results.length) {
-			store.saveRecord('drillPools', markItemPlayed({ ...readPoolOptions(), itemId: item.id }));
+			saveDrillPool({ recordStore, drillPool: markItemPlayed({ ...readPoolOptions(), itemId: item.id }) });
 		}
 		// Stored with each result, so that the time of an unfinished session counts for the daily goal.
 		if (nextState.results.length > 0) {
-			store.saveRecord('drillSessions', createDrillSession(nextState));
+			saveDrillSession({ recordStore, drillSession: createDrillSession(nextState, clock.now()) });
 		}
 		setState(nextState);
 	}
@@ -65,7 +67,7 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		itemIndex,
 		result: results[itemIndex] ?? null,
 		missedItems: items.filter((_, index) => results[index]?.isCorrect === false),
-		record: item === null ? createDrillSession(state) : null,
+		record: item === null ? createDrillSession(state, clock.now()) : null,
 		recordResult: (result) => updateState({ results: replaceCurrentResult(result) }),
 		advanceSession: () => updateState({ itemIndex: itemIndex + 1 }),
 		recordResultAndAdvance: (result) =>

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { ANSWER_WINDOW_MS } from '../../domain/drills/quickReply.js';
-import { playLightHaptic } from '../../services/device/haptics.js';
 import { useAnswerCapture } from '../audio/useAnswerCapture.js';
 import { useUtterancePlayer } from '../audio/useUtterancePlayer.js';
 import { useAppStateListener } from '../useAppStateListener.js';
@@ -17,14 +16,14 @@ const INITIAL_STATE = { phase: 'playingPrompt', deadlineMs: null };
  * 'cancelled', 'voiceFailed' or 'microphoneFailed'.
  */
 export function useQuickReplyAttempt({ prompt, onReply, onNoReply }) {
-	const { clock } = useServices();
+	const { clock, haptics } = useServices();
 	const { playUtterance, stopUtterance } = useUtterancePlayer({ shouldShowErrorToast: false });
 	const answerCapture = useAnswerCapture();
 	const [state, setState] = useState(INITIAL_STATE);
 
 	async function captureReply() {
 		setState({ phase: 'capturing', deadlineMs: clock.now() + ANSWER_WINDOW_MS });
-		playLightHaptic();
+		haptics.playLightImpact();
 		const { outcome, ...reply } = await answerCapture.captureAnswer({
 			startTimeoutMs: ANSWER_WINDOW_MS + ONSET_DETECTION_MARGIN_MS,
 		});

@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
+import { listMistakes, listRepairCards } from '../../domain/records/selectors.js';
 import { countDueCards, getNextReviewDate } from '../../domain/repairs/dueQueue.js';
 import { buildRepairItems, buildRepairQueue } from '../../domain/repairs/repairItems.js';
 import { useToday } from '../useClockValue.js';
-import { useIsCollectionLoaded, useRecords } from '../useRecords.js';
+import { useAreMistakesLoaded, useRecords } from '../useRecords.js';
 
 /** Returns today's `{ items, dueItems, carriedOverCount, nextReviewDate }`. */
 export function useRepairQueue() {
-	const cards = useRecords('repairCards');
-	const mistakes = useRecords('mistakes');
+	const cards = useRecords(listRepairCards);
+	const mistakes = useRecords(listMistakes);
 	const today = useToday();
 
 	return useMemo(() => buildRepairQueue({ cards, mistakes, today }), [cards, mistakes, today]);
@@ -15,9 +16,9 @@ export function useRepairQueue() {
 
 /** Returns `{ dueCount, nextReviewDate }` without waiting for the mistakes: until they load, every card counts. */
 export function useDueSummary() {
-	const allCards = useRecords('repairCards');
-	const mistakes = useRecords('mistakes');
-	const areMistakesLoaded = useIsCollectionLoaded('mistakes');
+	const allCards = useRecords(listRepairCards);
+	const mistakes = useRecords(listMistakes);
+	const areMistakesLoaded = useAreMistakesLoaded();
 	const today = useToday();
 
 	return useMemo(() => {

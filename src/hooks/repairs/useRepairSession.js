@@ -1,14 +1,16 @@
 import { useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
+import { getMistake } from '../../domain/records/selectors.js';
 import { gradeAttempt } from '../../domain/repairs/grading.js';
-import { addSessionActivity, applyReview } from '../../domain/repairs/repairSession.js';
+import { addSessionActivity } from '../../domain/repairs/repairSession.js';
+import { saveRepairSession, saveReview } from '../../services/repairs.js';
 import { useActivityTimer } from '../useActivityTimer.js';
 import { useRecordStore } from '../useRecords.js';
 import { useRepairQueue } from './useRepairQueue.js';
 
-function readPracticeItems(store, mistakeIds) {
+function readPracticeItems(recordStore, mistakeIds) {
 	return mistakeIds
-		.map((mistakeId) => ({ card: null, mistake: store.getRecord('mistakes', mistakeId) }))
+		.map((mistakeId) => ({ card: null, mistake: getMistake(recordStore, mistakeId) }))
 		.filter((item) => item.mistake !== null);
 }
 
@@ -19,13 +21,13 @@ function readPracticeItems(store, mistakeIds) {
  */
 export function useRepairSession(mistakeIds) {
 	const { clock, random } = useServices();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const timer = useActivityTimer();
 	const { dueItems } = useRepairQueue();
 	const sessionRef = useRef(null);
 	const [reviewIndex, setReviewIndex] = useState(0);
 	const [reviews, setReviews] = useState(() => {
-		const items = mistakeIds ? readPracticeItems(store, mistakeIds) : dueItems;
+		const items = mistakeIds ? readPracticeItems(recordStore, mistakeIds) : dueItems;
 		return items.map((item) => ({ ...item, answer: null, grade: null }));
 	});
 	const review = reviews[reviewIndex] ?? null;
@@ -43,18 +45,12 @@ export function useRepairSession(mistakeIds) {
 			now: new Date(clock.now()),
 			createId: random.createId,
 		});
-		store.saveRecord('repairSessions', sessionRef.current);
-	}
-
-	function saveSchedule(grade) {
-		const storedCard = store.getRecord('repairCards', review.card.id);
-		const now = new Date(clock.now());
-		store.saveRecord('repairCards', applyReview({ cardBeforeReview: review.card, storedCard, grade, now }));
+		saveRepairSession({ recordStore, repairSession: sessionRef.current });
 	}
 
 	function selectGrade(grade) {
 		if (review.card) {
-			saveSchedule(grade);
+			saveReview({ recordStore, clock, cardBeforeReview: review.card, grade });
 		}
 		saveActivity({ reviewCount: review.grade === null ? 1 : 0 });
 		updateReview({ grade });

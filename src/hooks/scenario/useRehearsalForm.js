@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
+import { getRehearsal } from '../../domain/records/selectors.js';
 import { parseRehearsalForm, validateRehearsalFields } from '../../domain/scenario/rehearsal.js';
 import { addDays } from '../../domain/time/localDate.js';
+import { deleteRehearsal, saveRehearsal } from '../../services/rehearsals.js';
 import { useRecordStore } from '../useRecords.js';
 
 /** Edits the rehearsal `rehearsalId`, or a new one of `callType`. */
 export function useRehearsalForm({ rehearsalId, callType, today }) {
 	const { random } = useServices();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const [form, setForm] = useState(
 		() =>
-			store.getRecord('rehearsals', rehearsalId) ?? {
+			getRehearsal(recordStore, rehearsalId) ?? {
 				id: random.createId(),
 				date: addDays(today, 1),
 				callType,
@@ -25,19 +27,19 @@ export function useRehearsalForm({ rehearsalId, callType, today }) {
 	const errors = validateRehearsalFields(parseRehearsalForm(form));
 
 	/** Resolves with true when the form was valid and has been stored. */
-	async function saveRehearsal() {
+	async function submitForm() {
 		setAreErrorsVisible(true);
 		if (Object.values(errors).some(Boolean)) {
 			return false;
 		}
 		setSavedForm(form);
-		await store.saveRecord('rehearsals', { ...form, ...parseRehearsalForm(form) });
+		await saveRehearsal({ recordStore, rehearsal: { ...form, ...parseRehearsalForm(form) } });
 		return true;
 	}
 
-	function deleteRehearsal() {
+	function confirmDeletion() {
 		setSavedForm(form);
-		return store.deleteRecord('rehearsals', form.id);
+		return deleteRehearsal({ recordStore, rehearsalId: form.id });
 	}
 
 	return {
@@ -47,7 +49,7 @@ export function useRehearsalForm({ rehearsalId, callType, today }) {
 		setDate: (date) => setForm({ ...form, date }),
 		// The scenario depends on every field except the date, so a change to one discards it.
 		setFields: (changedFields) => setForm({ ...form, ...changedFields, scenario: null }),
-		saveRehearsal,
-		deleteRehearsal,
+		saveRehearsal: submitForm,
+		deleteRehearsal: confirmDeletion,
 	};
 }

@@ -9,7 +9,7 @@ import { useRecordStore } from '../useRecords.js';
 export function useScenario({ callType, rehearsalId }) {
 	const { clock } = useServices();
 	const { paidApi: api } = useEntitlement();
-	const store = useRecordStore();
+	const recordStore = useRecordStore();
 	const [skippedTitles, setSkippedTitles] = useState([]);
 	const {
 		value: scenario,
@@ -18,8 +18,8 @@ export function useScenario({ callType, rehearsalId }) {
 		reloadValue,
 	} = useAsyncValue(() =>
 		rehearsalId
-			? fetchRehearsalScenario({ api, store, clock, rehearsalId })
-			: fetchScenario({ api, store, clock, callType, skippedTitles })
+			? fetchRehearsalScenario({ api, recordStore, clock, rehearsalId })
+			: fetchScenario({ api, recordStore, clock, callType, skippedTitles })
 	);
 
 	function skipScenario() {

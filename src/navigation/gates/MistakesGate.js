@@ -1,10 +1,10 @@
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SkeletonCard from '../../components/ui/SkeletonCard.js';
-import { useIsCollectionLoaded } from '../../hooks/useRecords.js';
+import { useAreMistakesLoaded } from '../../hooks/useRecords.js';
 
 /** The mistakes load right after Home opens, so this skeleton appears only with a very long history. */
 export default function MistakesGate({ children }) {
-	if (useIsCollectionLoaded('mistakes')) {
+	if (useAreMistakesLoaded()) {
 		return children;
 	}
 	return (

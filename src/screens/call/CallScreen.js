@@ -3,15 +3,16 @@ import AbandonedCallView from '../../components/call/AbandonedCallView.js';
 import ClosingCallView from '../../components/call/ClosingCallView.js';
 import FailedCallView from '../../components/call/FailedCallView.js';
 import OngoingCall from '../../components/call/OngoingCall.js';
+import { getCall } from '../../domain/records/selectors.js';
 import { useCallSession } from '../../hooks/call/useCallSession.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/useRecords.js';
 
 export default function CallScreen({ navigation, route }) {
 	const { scenario } = route.params;
 	const { session, snapshot, level } = useCallSession(scenario);
 	const { callId } = session;
 	const { state, result } = snapshot;
-	const call = useRecord('calls', callId);
+	const call = useRecords(getCall, callId);
 	const isDebriefDue = call?.status === 'processing';
 
 	const openDebrief = useCallback(

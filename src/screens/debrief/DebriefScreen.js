@@ -2,16 +2,17 @@ import DebriefSkeleton from '../../components/debrief/DebriefSkeleton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
+import { getCall } from '../../domain/records/selectors.js';
 import { useCallDetail } from '../../hooks/debrief/useCallDetail.js';
 import { useDebriefReadMarker } from '../../hooks/debrief/useDebriefReadMarker.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import FinishedDebriefView from './FinishedDebriefView.js';
 import PendingDebriefView from './PendingDebriefView.js';
 import ShortCallView from './ShortCallView.js';
 
 export default function DebriefScreen({ route }) {
 	const { callId } = route.params;
-	const call = useRecord('calls', callId);
+	const call = useRecords(getCall, callId);
 	const { detail, isLoading, reloadDetail } = useCallDetail(callId);
 	useDebriefReadMarker(call);
 

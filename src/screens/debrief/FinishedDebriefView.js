@@ -4,11 +4,12 @@ import DebriefTopBar from '../../components/debrief/DebriefTopBar.js';
 import RepeatCallButtons from '../../components/debrief/RepeatCallButtons.js';
 import ShareButton from '../../components/debrief/ShareButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
+import { listMistakes } from '../../domain/records/selectors.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 export default function FinishedDebriefView({ call, detail }) {
 	const { debrief, scenario } = detail;
-	const storedMistakes = useRecords('mistakes');
+	const storedMistakes = useRecords(listMistakes);
 	const mistakes = debrief.mistakeIds
 		.map((id) => storedMistakes.find((mistake) => mistake.id === id))
 		.filter((mistake) => mistake !== undefined);

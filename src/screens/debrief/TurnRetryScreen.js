@@ -7,8 +7,9 @@ import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { annotateTurn, findAnsweredLine } from '../../domain/debrief/transcript.js';
+import { getCallDetail, listMistakes } from '../../domain/records/selectors.js';
 import { useTurnRetry } from '../../hooks/debrief/useTurnRetry.js';
-import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/useRecords.js';
 
 function RetryFooter({ retry }) {
 	const { answer, answerCapture, isLinePlaying, startAttempt } = retry;
@@ -33,8 +34,8 @@ function RetryFooter({ retry }) {
 /** Opens from the transcript, which has loaded the call's detail. */
 export default function TurnRetryScreen({ route }) {
 	const { callId, turnId } = route.params;
-	const { scenario, turns } = useRecord('callDetails', callId);
-	const mistakes = useRecords('mistakes');
+	const { scenario, turns } = useRecords(getCallDetail, callId);
+	const mistakes = useRecords(listMistakes);
 	const turn = turns.find(({ id }) => id === turnId);
 	const line = findAnsweredLine(turns, turn);
 	const originalParts = annotateTurn(turn, mistakes);

@@ -12,16 +12,22 @@ import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import { countPracticeMinutes, countStreakDays } from '../../domain/progress/activity.js';
+import {
+	listCalls,
+	listDrillSessions,
+	listRehearsals,
+	listRepairSessions,
+} from '../../domain/records/selectors.js';
 import { getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 export default function HomeScreen() {
 	const today = useToday();
-	const calls = useRecords('calls');
-	const repairSessions = useRecords('repairSessions');
-	const drillSessions = useRecords('drillSessions');
-	const rehearsals = useRecords('rehearsals');
+	const calls = useRecords(listCalls);
+	const repairSessions = useRecords(listRepairSessions);
+	const drillSessions = useRecords(listDrillSessions);
+	const rehearsals = useRecords(listRehearsals);
 	const activityRecords = { calls, repairSessions, drillSessions };
 
 	return (

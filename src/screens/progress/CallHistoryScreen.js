@@ -6,6 +6,7 @@ import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { sortCalls } from '../../domain/debrief/callRecords.js';
 import { groupCallsByDate } from '../../domain/progress/callGroups.js';
+import { listCalls } from '../../domain/records/selectors.js';
 import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -37,7 +38,7 @@ function renderCall({ item, index, section }) {
 export default function CallHistoryScreen() {
 	const today = useToday();
 	const bottomInset = useBottomInset();
-	const calls = useRecords('calls');
+	const calls = useRecords(listCalls);
 	const sections = useMemo(() => buildSections(calls), [calls]);
 
 	return (

@@ -9,6 +9,7 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { getScoredCalls } from '../../domain/debrief/callRecords.js';
+import { listCalls } from '../../domain/records/selectors.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -20,7 +21,7 @@ const DEFAULT_DAY_COUNT = 30;
 export default function ProgressScreen({ navigation }) {
 	const today = useToday();
 	const { profile } = useProfile();
-	const calls = useRecords('calls');
+	const calls = useRecords(listCalls);
 	const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
 	const period = { today, dayCount };
 	const hasScoredCalls = getScoredCalls(calls).length > 0;

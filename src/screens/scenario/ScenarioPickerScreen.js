@@ -11,6 +11,7 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
+import { listCalls, listDifficulties } from '../../domain/records/selectors.js';
 import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
@@ -18,8 +19,8 @@ import { useRecords } from '../../hooks/useRecords.js';
 
 export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();
-	const calls = useRecords('calls');
-	const difficulties = useRecords('difficulties');
+	const calls = useRecords(listCalls);
+	const difficulties = useRecords(listDifficulties);
 	const isOnline = useIsOnline();
 	const [selectedType, setSelectedType] = useState(() => getSuggestedCallType(profile.focusTypes, calls));
 

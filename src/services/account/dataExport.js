@@ -1,21 +1,22 @@
 import { buildDataFile, buildPhrasesFile } from '../../domain/account/exportFiles.js';
+import { listMistakes, listRepairCards, loadMistakes } from '../../domain/records/selectors.js';
 import { readStoredData } from '../storage/accountStorage.js';
 
-export async function exportData({ clock, sharing, storage, store }) {
-	await store.flushWrites();
-	const storedData = await readStoredData(storage, store.uid);
+export async function exportData({ clock, sharing, storage, recordStore }) {
+	await recordStore.flushWrites();
+	const storedData = await readStoredData(storage, recordStore.uid);
 	// The account can be deleted during the read, and its file would then outlive it.
-	if (!store.isClosed()) {
+	if (!recordStore.isClosed()) {
 		await sharing.shareFile(buildDataFile({ storedData, now: new Date(clock.now()) }));
 	}
 }
 
-export async function exportPhrases({ clock, sharing, store }) {
-	await store.loadCollection('mistakes');
+export async function exportPhrases({ clock, sharing, recordStore }) {
+	await loadMistakes(recordStore);
 	await sharing.shareFile(
 		buildPhrasesFile({
-			cards: store.getRecords('repairCards'),
-			mistakes: store.getRecords('mistakes'),
+			cards: listRepairCards(recordStore),
+			mistakes: listMistakes(recordStore),
 			now: new Date(clock.now()),
 		})
 	);

@@ -1,6 +1,7 @@
 import { planDuplicateProfileDeletions } from '../../domain/account/duplicateProfiles.js';
 import { EMPTY_SESSION, getPendingTaskName } from '../../domain/account/session.js';
 import { createEmitter } from '../../domain/events/emitter.js';
+import { listProfiles } from '../../domain/records/selectors.js';
 import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
 import { createRecordStore } from '../storage/recordStore.js';
@@ -45,9 +46,9 @@ export function createSessionManager(services) {
 	}
 
 	async function openAccount({ uid, isOnboardingDeferred }) {
-		const store = createRecordStore({ storage, uid });
-		await store.loadLaunchRecords();
-		await store.applyChanges(planDuplicateProfileDeletions(store.getRecords('profiles')));
+		const recordStore = createRecordStore({ storage, uid });
+		await recordStore.loadLaunchRecords();
+		await recordStore.applyChanges(planDuplicateProfileDeletions(listProfiles(recordStore)));
 		assertRunning();
 		const { api, backup } = authenticator.openConnection({
 			uid,
@@ -55,9 +56,9 @@ export function createSessionManager(services) {
 		});
 		return {
 			uid,
-			store,
+			recordStore,
 			api,
-			sync: startBackupSync({ ...services, backup, store }),
+			sync: startBackupSync({ ...services, backup, recordStore }),
 			isOnboardingDeferred,
 		};
 	}
@@ -67,7 +68,7 @@ export function createSessionManager(services) {
 		const { account } = snapshot;
 		account?.sync.stopSync();
 		setSnapshot({ task });
-		await Promise.all([account?.store.closeStore(), authenticator.closeConnection()]);
+		await Promise.all([account?.recordStore.closeStore(), authenticator.closeConnection()]);
 	}
 
 	async function runTask(name) {

@@ -1,6 +1,6 @@
+import { BACKUP_COLLECTIONS, FLAGS } from '../../domain/records/collections.js';
 import { listAccountKeys } from '../storage/accountStorage.js';
 import {
-	BACKUP_COLLECTIONS,
 	getRecordKey,
 	getSyncKey,
 	serializeBackupDocument,
@@ -47,6 +47,6 @@ export async function downloadBackup({ backup, storage, uid, onProgress }) {
 		await downloadCollection({ backup, collection, onPage: storePage });
 	}
 	if (recordCount > 0) {
-		await storage.setItem(getRecordKey(uid, 'flags', BACKUP_FLAG.id), serializeValue(BACKUP_FLAG));
+		await storage.setItem(getRecordKey(uid, FLAGS, BACKUP_FLAG.id), serializeValue(BACKUP_FLAG));
 	}
 }

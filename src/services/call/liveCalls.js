@@ -1,12 +1,13 @@
 import { planCallRecovery } from '../../domain/debrief/callRecovery.js';
+import { listCalls, loadCallDetail } from '../../domain/records/selectors.js';
 import { pruneRecordings } from './callRecordings.js';
 
 /** Ends every call whose stored status is 'live'. No call may be running. */
-export async function settleLiveCalls({ store, recordings }) {
-	const liveCalls = store.getRecords('calls').filter((call) => call.status === 'live');
+export async function settleLiveCalls({ recordStore, recordings }) {
+	const liveCalls = listCalls(recordStore).filter((call) => call.status === 'live');
 	for (const call of liveCalls) {
-		const detail = await store.loadRecord('callDetails', call.id);
-		await store.applyChanges(planCallRecovery({ call, detail }));
-		await pruneRecordings({ store, recordings });
+		const detail = await loadCallDetail(recordStore, call.id);
+		await recordStore.applyChanges(planCallRecovery({ call, detail }));
+		await pruneRecordings({ recordStore, recordings });
 	}
 }

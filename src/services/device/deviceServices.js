@@ -1,3 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { createMicrophone } from './microphone.js';
@@ -6,9 +8,25 @@ import { createReminders } from './reminders.js';
 import { createSharing } from './sharing.js';
 import { createSpeech } from './speech.js';
 
+const WAKE_LOCK_TAG = 'call';
+
+/** Keeps the screen on, and returns the function that releases it. */
+function acquireWakeLock() {
+	activateKeepAwakeAsync(WAKE_LOCK_TAG);
+	return () => {
+		// On Android, deactivation rejects when the activity has already been destroyed.
+		Promise.allSettled([deactivateKeepAwake(WAKE_LOCK_TAG)]);
+	};
+}
+
 /** The services that need a phone. */
 export function createDeviceServices({ clock }) {
 	return {
+		haptics: {
+			playLightImpact: () => {
+				impactAsync(ImpactFeedbackStyle.Light);
+			},
+		},
 		linking: Linking,
 		microphone: createMicrophone(),
 		recordings: createRecordings(),
@@ -16,5 +34,6 @@ export function createDeviceServices({ clock }) {
 		secureStorage: SecureStore,
 		sharing: createSharing(),
 		speech: createSpeech({ clock }),
+		wakeLock: { acquireLock: acquireWakeLock },
 	};
 }

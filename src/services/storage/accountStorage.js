@@ -1,7 +1,7 @@
 // Operations on all the keys of one uid.
+import { BACKUP_COLLECTIONS } from '../../domain/records/collections.js';
+import { FORMAT_VERSION } from '../../domain/records/formatUpgrade.js';
 import {
-	BACKUP_COLLECTIONS,
-	FORMAT_VERSION,
 	getAccountKeyPrefix,
 	getRecordJson,
 	getUnreadableKeyPrefix,
@@ -37,8 +37,8 @@ export async function readStoredData(storage, uid) {
 	const unreadableKeyPrefix = getUnreadableKeyPrefix(uid);
 
 	function collectValue(key, text) {
-		const { collection, id } = parseRecordKey(key);
-		if (parseRecord(text, id)) {
+		const { collection } = parseRecordKey(key);
+		if (parseRecord(key, text)) {
 			recordJsons[collection].push(getRecordJson(text));
 		} else if (text !== null) {
 			unreadableValues[key] = text;

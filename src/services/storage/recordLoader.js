@@ -1,5 +1,6 @@
+import { LAUNCH_COLLECTIONS } from '../../domain/records/collections.js';
 import { readInBatches } from './accountStorage.js';
-import { COLLECTIONS, getRecordKey, parseRecord, parseRecordKey } from './storedFormat.js';
+import { getRecordKey, parseRecord, parseRecordKey } from './storedFormat.js';
 
 // Launch makes at most five storage calls. The theme, the session and the key list take three.
 const LAUNCH_BATCH_COUNT = 2;
@@ -18,7 +19,7 @@ export function createRecordLoader({ storage, uid, cache, onLoad }) {
 			return;
 		}
 		const { collection, id } = parseRecordKey(key);
-		const record = parseRecord(text, id);
+		const record = parseRecord(key, text);
 		if (record) {
 			cache.applyChange({ collection, id, record });
 		} else {
@@ -28,7 +29,7 @@ export function createRecordLoader({ storage, uid, cache, onLoad }) {
 
 	async function loadLaunchCollections(accountKeys) {
 		keysAtLaunch = accountKeys;
-		const keys = accountKeys.filter((key) => COLLECTIONS[parseRecordKey(key).collection]?.isLoadedAtLaunch);
+		const keys = accountKeys.filter((key) => LAUNCH_COLLECTIONS.includes(parseRecordKey(key).collection));
 		const batchSize = Math.ceil(keys.length / LAUNCH_BATCH_COUNT);
 		await readInBatches({ storage, keys, batchSize, onValue: cacheStoredValue });
 	}

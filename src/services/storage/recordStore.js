@@ -1,9 +1,10 @@
 import { createEmitter } from '../../domain/events/emitter.js';
 import { buildDeletion, buildSave } from '../../domain/records/changes.js';
+import { BACKUP_COLLECTIONS, COLLECTIONS } from '../../domain/records/collections.js';
 import { listAccountKeys } from './accountStorage.js';
 import { createRecordCache } from './recordCache.js';
 import { createRecordLoader } from './recordLoader.js';
-import { COLLECTIONS, getRecordKey, getUnreadableKeyPrefix, serializeValue } from './storedFormat.js';
+import { getRecordKey, getUnreadableKeyPrefix, serializeValue } from './storedFormat.js';
 import { createSyncQueue } from './syncQueue.js';
 import { createWriteQueue } from './writeQueue.js';
 
@@ -13,7 +14,7 @@ import { createWriteQueue } from './writeQueue.js';
  */
 export function createRecordStore({ storage, uid }) {
 	const emitter = createEmitter();
-	const cache = createRecordCache(Object.keys(COLLECTIONS));
+	const cache = createRecordCache(COLLECTIONS);
 	const writeQueue = createWriteQueue({ storage, onStatusChange: emitter.emit });
 	const syncQueue = createSyncQueue({ uid, enqueueWrite: writeQueue.enqueueWrite });
 	const loader = createRecordLoader({ storage, uid, cache, onLoad: emitter.emit });
@@ -32,7 +33,7 @@ export function createRecordStore({ storage, uid }) {
 			writeQueue.enqueueWrite(`${getUnreadableKeyPrefix(uid)}${collection}/${id}`, unreadableValue);
 		}
 		// The entry is written first, so that an interruption cannot leave a change that is never uploaded.
-		if (COLLECTIONS[collection].isBackedUp) {
+		if (BACKUP_COLLECTIONS.includes(collection)) {
 			syncQueue.addEntry(collection, id);
 		}
 		writeQueue.enqueueWrite(key, record === null ? null : serializeValue(record));

@@ -1,27 +1,9 @@
 // The keys and values that the app keeps in AsyncStorage, and their form in the backup.
+import { FORMAT_VERSION, upgradeRecord } from '../../domain/records/formatUpgrade.js';
 
-export const FORMAT_VERSION = 1;
 const KEY_ROOT = 'sciolto';
 
 export const DEVICE_KEYS = { session: `${KEY_ROOT}/session`, theme: `${KEY_ROOT}/theme` };
-
-// In upload order: a record follows those that it refers to, and a call's summary marks its debrief as complete.
-export const COLLECTIONS = {
-	profiles: { isLoadedAtLaunch: true, isBackedUp: true },
-	difficulties: { isLoadedAtLaunch: true, isBackedUp: true },
-	mistakes: { isLoadedAtLaunch: false, isBackedUp: true },
-	repairCards: { isLoadedAtLaunch: true, isBackedUp: true },
-	callDetails: { isLoadedAtLaunch: false, isBackedUp: true },
-	calls: { isLoadedAtLaunch: true, isBackedUp: true },
-	repairSessions: { isLoadedAtLaunch: true, isBackedUp: true },
-	drillSessions: { isLoadedAtLaunch: true, isBackedUp: true },
-	drillPools: { isLoadedAtLaunch: true, isBackedUp: true },
-	rehearsals: { isLoadedAtLaunch: true, isBackedUp: true },
-	entitlements: { isLoadedAtLaunch: true, isBackedUp: false },
-	flags: { isLoadedAtLaunch: true, isBackedUp: false },
-};
-
-export const BACKUP_COLLECTIONS = Object.keys(COLLECTIONS).filter((name) => COLLECTIONS[name].isBackedUp);
 
 export function getAccountKeyPrefix(uid) {
 	return `${KEY_ROOT}/${uid}/`;
@@ -57,20 +39,25 @@ export function serializeValue(data) {
 	return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
-/** Returns the stored data, or null when `text` is null, is not JSON or has another format version. */
-export function parseValue(text) {
+/** Returns `{ version, data }`, or null when `text` is null, is not JSON or has an unknown format version. */
+function parseEnvelope(text) {
 	try {
-		const value = JSON.parse(text);
-		return value?.version === FORMAT_VERSION ? value.data : null;
+		const envelope = JSON.parse(text);
+		return envelope?.version >= 1 && envelope.version <= FORMAT_VERSION ? envelope : null;
 	} catch {
 		return null;
 	}
 }
 
-/** Returns null unless `text` holds the record `id`. */
-export function parseRecord(text, id) {
-	const record = parseValue(text);
-	return record?.id === id ? record : null;
+export function parseValue(text) {
+	return parseEnvelope(text)?.data ?? null;
+}
+
+/** Returns the record in the current format, or null unless `text` holds the record of `key`. */
+export function parseRecord(key, text) {
+	const { collection, id } = parseRecordKey(key);
+	const envelope = parseEnvelope(text);
+	return envelope?.data?.id === id ? upgradeRecord(collection, envelope.data, envelope.version) : null;
 }
 
 /** Returns the JSON of the record in the readable value `text`, whose last field is `data`. */

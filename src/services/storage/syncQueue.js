@@ -1,4 +1,5 @@
-import { BACKUP_COLLECTIONS, getSyncKey, parseSyncKey } from './storedFormat.js';
+import { BACKUP_COLLECTIONS } from '../../domain/records/collections.js';
+import { getSyncKey, parseSyncKey } from './storedFormat.js';
 
 const ENTRY_VALUE = '1';
 

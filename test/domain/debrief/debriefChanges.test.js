@@ -10,14 +10,14 @@ const MISTAKES = [buildMistake(), buildMistake({ id: 'mistake-2', said: 'I am ag
 
 /** Holds a call at level 3 with full fluency points. With MISTAKES it scores 54 plus its goal points. */
 async function createStore() {
-	const store = createRecordStore({ storage: createInMemoryStorage(), uid: 'user-1' });
-	await store.saveRecord('profiles', buildProfile());
-	await store.saveRecord('callDetails', buildCallDetail());
-	await store.saveRecord('calls', buildCall({ status: 'processing', score: null, mistakeCount: null }));
-	return store;
+	const recordStore = createRecordStore({ storage: createInMemoryStorage(), uid: 'user-1' });
+	await recordStore.saveRecord('profiles', buildProfile());
+	await recordStore.saveRecord('callDetails', buildCallDetail());
+	await recordStore.saveRecord('calls', buildCall({ status: 'processing', score: null, mistakeCount: null }));
+	return recordStore;
 }
 
-function planAnalysis(store, { goalProgress }) {
+function planAnalysis(recordStore, { goalProgress }) {
 	const analysis = {
 		summaryIt: 'Bene.',
 		goalAchieved: false,
@@ -25,18 +25,18 @@ function planAnalysis(store, { goalProgress }) {
 		mistakes: MISTAKES,
 		objections: [],
 	};
-	return planDebrief({ ...readCallRecords(store, 'call-1'), analysis, now: NOW, createId: randomUUID });
+	return planDebrief({ ...readCallRecords(recordStore, 'call-1'), analysis, now: NOW, createId: randomUUID });
 }
 
 async function createDebriefedStore(analysisFields) {
-	const store = await createStore();
-	await store.applyChanges(planAnalysis(store, analysisFields));
-	return store;
+	const recordStore = await createStore();
+	await recordStore.applyChanges(planAnalysis(recordStore, analysisFields));
+	return recordStore;
 }
 
-function dismissFirstMistake(store) {
-	return store.applyChanges(
-		planMistakeDismissal({ ...readCallRecords(store, 'call-1'), mistake: MISTAKES[0], now: NOW })
+function dismissFirstMistake(recordStore) {
+	return recordStore.applyChanges(
+		planMistakeDismissal({ ...readCallRecords(recordStore, 'call-1'), mistake: MISTAKES[0], now: NOW })
 	);
 }
 
@@ -51,9 +51,9 @@ describe('planDebrief', () => {
 	});
 
 	it('stores the parts of the score in the debrief', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0.5 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0.5 });
 
-		expect(store.getRecord('callDetails', 'call-1').debrief).toMatchObject({
+		expect(recordStore.getRecord('callDetails', 'call-1').debrief).toMatchObject({
 			score: 74,
 			scoreParts: { goal: 20, accuracy: 24, fluency: 30 },
 			newDifficulty: null,
@@ -61,63 +61,65 @@ describe('planDebrief', () => {
 	});
 
 	it('creates a repair card for each mistake, due the next day', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0.5 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0.5 });
 
-		expect(store.getRecords('repairCards')).toMatchObject([
+		expect(recordStore.getRecords('repairCards')).toMatchObject([
 			{ mistakeId: 'mistake-1', dueAt: '2027-01-09' },
 			{ mistakeId: 'mistake-2', dueAt: '2027-01-09' },
 		]);
 	});
 
 	it('stores a change of level with its time', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0.65 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0.65 });
 
-		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4, lastChangedAt: NOW.toISOString() }]);
+		expect(recordStore.getRecords('difficulties')).toMatchObject([
+			{ level: 4, lastChangedAt: NOW.toISOString() },
+		]);
 	});
 
 	it('changes nothing twice when it is repeated after an interrupted write', async () => {
-		const store = await createStore();
-		await store.applyChanges(planAnalysis(store, { goalProgress: 0.65 }).slice(0, -1));
+		const recordStore = await createStore();
+		await recordStore.applyChanges(planAnalysis(recordStore, { goalProgress: 0.65 }).slice(0, -1));
 
-		await store.applyChanges(planAnalysis(store, { goalProgress: 0.65 }));
+		await recordStore.applyChanges(planAnalysis(recordStore, { goalProgress: 0.65 }));
 
-		expect(store.getRecords('repairCards')).toHaveLength(2);
-		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
-		expect(store.getRecord('callDetails', 'call-1').debrief.newDifficulty).toBe(4);
+		expect(recordStore.getRecords('repairCards')).toHaveLength(2);
+		expect(recordStore.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+		expect(recordStore.getRecord('callDetails', 'call-1').debrief.newDifficulty).toBe(4);
 	});
 });
 
 describe('planMistakeDismissal', () => {
 	it('deletes the mistake and its card', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0 });
 
-		await dismissFirstMistake(store);
+		await dismissFirstMistake(recordStore);
 
-		expect(store.getRecords('mistakes')).toMatchObject([{ id: 'mistake-2' }]);
-		expect(store.getRecords('repairCards')).toMatchObject([{ mistakeId: 'mistake-2' }]);
+		expect(recordStore.getRecords('mistakes')).toMatchObject([{ id: 'mistake-2' }]);
+		expect(recordStore.getRecords('repairCards')).toMatchObject([{ mistakeId: 'mistake-2' }]);
 	});
 
 	it('adds 3 points to the score', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0 });
 
-		await dismissFirstMistake(store);
+		await dismissFirstMistake(recordStore);
 
-		expect(store.getRecord('calls', 'call-1')).toMatchObject({ score: 57, mistakeCount: 1 });
+		expect(recordStore.getRecord('calls', 'call-1')).toMatchObject({ score: 57, mistakeCount: 1 });
 	});
 
 	it('raises the level when the new score qualifies', async () => {
-		const store = await createDebriefedStore({ goalProgress: 0.5 });
+		const recordStore = await createDebriefedStore({ goalProgress: 0.5 });
 
-		await dismissFirstMistake(store);
+		await dismissFirstMistake(recordStore);
 
-		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+		expect(recordStore.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
 	});
 
 	it('does not raise the level a second time', async () => {
-		const store = await createDebriefedStore({ goalProgress: 1 });
+		const recordStore = await createDebriefedStore({ goalProgress: 1 });
 
-		await dismissFirstMistake(store);
+		await dismissFirstMistake(recordStore);
 
-		expect(store.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
+		expect(recordStore.getRecords('difficulties')).toMatchObject([{ level: 4 }]);
 	});
 });

@@ -3,7 +3,7 @@ import { createDrillSession } from '../../../src/domain/drills/drillSession.js';
 const SESSION_FIELDS = { id: 'session-1', mode: 'quickReply', startedAt: '2027-01-08T08:00:00.000Z' };
 
 function createSession(results) {
-	return createDrillSession({ ...SESSION_FIELDS, durationMs: 94_600, results });
+	return createDrillSession({ ...SESSION_FIELDS, durationMs: 94_600, results }, '2027-01-08T08:02:00.000Z');
 }
 
 describe('createDrillSession', () => {
@@ -13,7 +13,14 @@ describe('createDrillSession', () => {
 			{ isCorrect: false, latencyMs: 2001 },
 		]);
 
-		expect(session).toEqual({ ...SESSION_FIELDS, items: 2, correct: 1, avgLatencyMs: 1501, durationSec: 95 });
+		expect(session).toEqual({
+			...SESSION_FIELDS,
+			localDate: '2027-01-08',
+			items: 2,
+			correct: 1,
+			avgLatencyMs: 1501,
+			durationSec: 95,
+		});
 	});
 
 	it('averages the latency of timed items only', () => {

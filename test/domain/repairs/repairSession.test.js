@@ -35,6 +35,7 @@ describe('addSessionActivity', () => {
 		expect(addSessionActivity(session, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
 			id: 'new-id',
 			startedAt: '2027-01-08T23:01:00.000Z',
+			localDate: '2027-01-09',
 			reviewCount: 1,
 			durationSec: 10,
 		});

@@ -1,0 +1,36 @@
+const MAX_REPORTS_PER_LAUNCH = 20;
+const MAX_FRAME_COUNT = 30;
+
+// A stack starts with `error.message`, which can quote what the user said or typed.
+function getStackFrames({ stack = '', message = '' }) {
+	return stack
+		.replace(message, '')
+		.split('\n')
+		.filter((line) => line.trimStart().startsWith('at '))
+		.slice(0, MAX_FRAME_COUNT)
+		.join('\n');
+}
+
+/** Sends an error's name, code and stack frames to the server's log, once a launch. It never sends the message. */
+export function createErrorReporter({ api, appVersion, platform }) {
+	const sentReports = new Set();
+
+	return {
+		/** Never rejects: a report that cannot be sent is dropped. */
+		async reportError(thrownValue) {
+			const error = Object(thrownValue);
+			const report = {
+				name: error.name ?? 'UnknownError',
+				code: error.code?.toString() ?? null,
+				stack: getStackFrames(error),
+				appVersion,
+				platform,
+			};
+			const reportKey = JSON.stringify(report);
+			if (!sentReports.has(reportKey) && sentReports.size < MAX_REPORTS_PER_LAUNCH) {
+				sentReports.add(reportKey);
+				await Promise.allSettled([api.reportError(report)]);
+			}
+		},
+	};
+}
