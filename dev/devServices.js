@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 import { readAppConfig } from '../src/config/appConfig.js';
 import { createAuth } from '../src/services/account/auth.js';
 import { createApi } from '../src/services/api.js';
 import { createFirestoreBackup } from '../src/services/backup/firestoreBackup.js';
 import { createCallableTransport } from '../src/services/callableTransport.js';
-import { createNetwork } from '../src/services/device/network.js';
 import { systemRandom } from '../src/services/device/random.js';
 import { createErrorReporter } from '../src/services/errorReporter.js';
 import { createFakeAppState } from '../test/fakes/fakeAppState.js';
@@ -31,10 +31,10 @@ function createPlatformServices({ clock, storage }) {
 
 // These two follow the real device, and the developer menu can override them.
 
+/** Starts online, because a computer with no network still reaches its own emulators. */
 function createAdjustableNetwork() {
-	const deviceNetwork = createNetwork();
 	const network = createFakeNetwork();
-	deviceNetwork.subscribe(() => network.setOnline(deviceNetwork.isOnline()));
+	addNetworkStateListener(({ isConnected }) => network.setOnline(isConnected));
 	return network;
 }
 
