@@ -16,6 +16,8 @@ function buildSubscriptionLimits(calls) {
 		hints: calls * 150,
 		callAudioSeconds: calls * 1800,
 		debriefs: calls * 5,
+		translations: calls * 150,
+		evaluations: calls * 30,
 		practiceAudioSeconds: calls * 240,
 	};
 }
@@ -23,11 +25,17 @@ function buildSubscriptionLimits(calls) {
 const PAID_LIMITS = buildSubscriptionLimits(30);
 const STORE_SANDBOX_LIMITS = buildSubscriptionLimits(8);
 const ACCOUNT_LIMITS = { reports: 20 };
+// Shared by all callers, since a signed-out one has no identity.
+const PROJECT_LIMITS = { errorReports: 5000 };
 
 /** A subscription's usage document holds no uid, so neither a transfer nor a deletion resets it. */
-function selectQuota({ uid, entitlement, clock }) {
+function selectQuota(usage, { uid, entitlement, clock }) {
 	const date = QUOTA_DATE_FORMAT.format(clock.now());
-	if (!entitlement) {
+	const [quotaName] = Object.keys(usage);
+	if (quotaName in PROJECT_LIMITS) {
+		return { path: `usage/project_${date}`, limits: PROJECT_LIMITS };
+	}
+	if (quotaName in ACCOUNT_LIMITS) {
 		return { path: getUserDocumentPath(uid, 'usage', date), limits: ACCOUNT_LIMITS };
 	}
 	return {
@@ -46,7 +54,7 @@ function negateAmounts(usage) {
  */
 export async function runWithinQuota(usage, context, operation) {
 	const { database, clock } = context;
-	const { path, limits } = selectQuota(context);
+	const { path, limits } = selectQuota(usage, context);
 	const deleteAt = new Date(clock.now() + USAGE_RETENTION_MS);
 	const addUsage = (amounts) => database.incrementFields(path, amounts, { deleteAt });
 

@@ -45,6 +45,7 @@ export function createInProcessBackend({
 	const logger = {
 		warn: (message, fields) => logEntries.push({ severity: 'warning', message, ...fields }),
 		error: (message, fields) => logEntries.push({ severity: 'error', message, ...fields }),
+		write: (entry) => logEntries.push(entry),
 	};
 	const services = { auth, database, clock, logger, languageModel, transcriber, receiptVerifiers };
 
