@@ -5,7 +5,7 @@ import { calculateSum } from '../math/statistics.js';
 export const HESITATION_PAUSE_MS = 1200;
 
 /** Less speech than this is a cough or a knock, on which a transcriber hallucinates text. */
-export const MIN_SPEECH_MS = 300;
+export const MIN_SPEECH_MS = 150;
 
 /** The stream sends no event when it loses the microphone; it only stops delivering buffers. */
 export const BUFFER_TIMEOUT_MS = 1000;
@@ -14,7 +14,7 @@ export const BUFFER_TIMEOUT_MS = 1000;
 export const MICROPHONE_OPEN_TIMEOUT_MS = 4000;
 
 /** Audio kept on each side of detected speech, which holds weak consonants that the detector misses. */
-export const SPEECH_PADDING_MS = 200;
+export const SPEECH_PADDING_MS = 300;
 
 /** `intervals` is `[{ startMs, endMs }]`. */
 export function sumDurationsMs(intervals) {

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../time/units.js';
+import { createBackgroundSpeechFilter } from './detector/backgroundSpeech.js';
 import { createFrameAnalyzer } from './detector/frameAnalyzer.js';
 import { createFrameSplitter, FRAME_MS } from './detector/frames.js';
 import { createSpeechSegmenter } from './detector/speechSegmenter.js';
@@ -14,6 +15,7 @@ export function createVoiceDetector({ sampleRate }) {
 	}
 	const splitter = createFrameSplitter(sampleRate);
 	const analyzer = createFrameAnalyzer();
+	const backgroundFilter = createBackgroundSpeechFilter();
 	const segmenter = createSpeechSegmenter();
 	let sampleCount = 0;
 	let frameEndMs = 0;
@@ -23,7 +25,8 @@ export function createVoiceDetector({ sampleRate }) {
 		const events = [];
 		for (const frameSamples of splitter.splitFrames(samples)) {
 			frameEndMs += FRAME_MS;
-			events.push(...segmenter.pushFrame(analyzer.analyzeFrame(frameSamples), frameEndMs));
+			const frame = backgroundFilter.filterFrame(analyzer.analyzeFrame(frameSamples));
+			events.push(...segmenter.pushFrame(frame, frameEndMs));
 		}
 		return events;
 	}
@@ -33,5 +36,5 @@ export function createVoiceDetector({ sampleRate }) {
 		return segmenter.endSpeech((sampleCount * SECOND_MS) / sampleRate);
 	}
 
-	return { pushSamples, endSpeech };
+	return { pushSamples, endSpeech, hasBackgroundSpeech: backgroundFilter.hasBackgroundSpeech };
 }

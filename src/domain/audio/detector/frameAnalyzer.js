@@ -40,7 +40,7 @@ export function createFrameAnalyzer() {
 		if (isVoiced) {
 			speechLevelDbfs = Math.max(speechLevelDbfs, energyDbfs);
 		}
-		return { isAudible, isVoiced, periodicity, dbBelowSpeech };
+		return { energyDbfs, isAudible, isVoiced, periodicity, dbBelowSpeech };
 	}
 
 	return { analyzeFrame };
