@@ -7,23 +7,14 @@ import {
 	loadMistakes,
 } from '../domain/records/selectors.js';
 import {
+	buildPhrase,
 	planCardDeletion,
 	planMistakeDeletion,
-	planMistakeSaves,
+	planMistakeResave,
 	planMistakeUnsave,
+	planPhraseSave,
 } from '../domain/repairs/repairCards.js';
 import { applyReview } from '../domain/repairs/repairSession.js';
-
-const PHRASE_DEFAULTS = {
-	callId: null,
-	said: null,
-	acceptedAlternatives: [],
-	explanationIt: null,
-	category: null,
-	patternId: null,
-	contextLine: null,
-	previousSchedule: null,
-};
 
 export function setMistakeSaved({ recordStore, clock, random, mistake, isSaved }) {
 	const mistakes = listMistakes(recordStore);
@@ -31,29 +22,24 @@ export function setMistakeSaved({ recordStore, clock, random, mistake, isSaved }
 	const now = new Date(clock.now());
 	return recordStore.applyChanges(
 		isSaved
-			? planMistakeSaves({ mistakesToSave: [mistake], mistakes, cards, now, createId: random.createId })
+			? planMistakeResave({ mistake, mistakes, cards, now, createId: random.createId })
 			: planMistakeUnsave({ mistake, cards })
 	);
 }
 
-/** `phrase` is `{ native, intentIt }` with any field of PHRASE_DEFAULTS. A phrase that is not saved has no record. */
+/** `phrase` is `{ native, intentIt }` with any other field of `buildPhrase`. One that is not saved has no record. */
 export async function setPhraseSaved({ recordStore, clock, random, phrase, isSaved }) {
 	await loadMistakes(recordStore);
+	const mistakes = listMistakes(recordStore);
+	const cards = listRepairCards(recordStore);
 	const storedPhrase = getSavedPhrase(recordStore, phrase.native);
 	if (isSaved) {
-		const createdAt = new Date(clock.now()).toISOString();
-		const mistake = storedPhrase ?? {
-			...PHRASE_DEFAULTS,
-			...phrase,
-			id: random.createId(),
-			turnId: null,
-			createdAt,
-		};
-		await setMistakeSaved({ recordStore, clock, random, mistake, isSaved });
+		const { createId } = random;
+		const now = new Date(clock.now());
+		const record = storedPhrase ?? { ...buildPhrase(phrase), id: createId(), createdAt: now.toISOString() };
+		await recordStore.applyChanges(planPhraseSave({ phrase: record, mistakes, cards, now, createId }));
 	} else if (storedPhrase) {
-		await recordStore.applyChanges(
-			planMistakeDeletion({ mistake: storedPhrase, cards: listRepairCards(recordStore) })
-		);
+		await recordStore.applyChanges(planMistakeDeletion({ mistake: storedPhrase, cards }));
 	}
 }
 

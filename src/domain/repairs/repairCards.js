@@ -1,23 +1,48 @@
+// Each plan returns a change list. `mistakes` and `cards` are all the stored records.
+// A mistake's `previousSchedule` is its card's schedule before the mistake was last saved or unsaved, so that
+// the opposite action can restore it.
 import { buildDeletion, buildSave } from '../records/changes.js';
 import { MISTAKES, REPAIR_CARDS } from '../records/collections.js';
 import { normalizeText } from '../text/normalizer.js';
 import { createSchedule, getSchedule, restartSchedule, restoreSchedule } from './spacedRepetition.js';
 
-// Each plan is a change list, ordered so that an interrupted write never leaves a card without its mistake.
-// A mistake's `previousSchedule` is its card's schedule before the mistake was last saved or unsaved, so that
-// the opposite action can restore it.
+function findMistakeCard(cards, mistake) {
+	return cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
+}
+
+// A stored `normalizedNative` can predate a normalization rule, so the identical `native` text also matches.
+function findPhraseCard({ native, mistakes, cards }) {
+	const normalizedNative = normalizeText(native);
+	const identicalIds = new Set(mistakes.filter((other) => other.native === native).map(({ id }) => id));
+	return cards.find((card) => card.normalizedNative === normalizedNative || identicalIds.has(card.mistakeId));
+}
+
+function createCard({ native, now, createId }) {
+	return { id: createId(), normalizedNative: normalizeText(native), mistakeIds: [], ...createSchedule(now) };
+}
 
 function assignMistakeIds(card, mistakeIds) {
 	return { ...card, mistakeIds, mistakeId: mistakeIds.at(-1) };
 }
 
-// The mistake is not always the newest one, because it can be saved again from an old debrief.
+// `mistake` is not always the newest one, because it can come from an old debrief.
 function attachMistake(card, mistake, mistakes) {
 	const newerIds = card.mistakeIds.filter((id) =>
-		mistakes.some((other) => other.id === id && other.createdAt > mistake.createdAt)
+		mistakes.some((other) => other.id === id && other.turnId !== null && other.createdAt > mistake.createdAt)
 	);
 	const olderIds = card.mistakeIds.filter((id) => !newerIds.includes(id));
 	return assignMistakeIds(card, [...olderIds, mistake.id, ...newerIds]);
+}
+
+/** Returns `mistake` as saved, and its card: a new one, or the card of the same phrase with its schedule restarted. */
+function mergeMistake({ mistake, mistakes, cards, now, createId }) {
+	const { native } = mistake;
+	const storedCard = findPhraseCard({ native, mistakes, cards });
+	const card = storedCard ? restartSchedule(storedCard, now) : createCard({ native, now, createId });
+	return {
+		savedMistake: { ...mistake, saved: true, previousSchedule: getSchedule(storedCard) },
+		card: attachMistake(card, mistake, mistakes),
+	};
 }
 
 // The restart by a newer mistake of the same card stands.
@@ -25,12 +50,8 @@ function undoScheduleChange(card, mistake) {
 	return card.mistakeId === mistake.id ? restoreSchedule(card, mistake.previousSchedule) : card;
 }
 
-function findCard(cards, mistake) {
-	return cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
-}
-
 function planMistakeDetachment(mistake, cards) {
-	const card = findCard(cards, mistake);
+	const card = findMistakeCard(cards, mistake);
 	if (!card) {
 		return [];
 	}
@@ -41,47 +62,48 @@ function planMistakeDetachment(mistake, cards) {
 	return [buildSave(REPAIR_CARDS, assignMistakeIds(undoScheduleChange(card, mistake), remainingIds))];
 }
 
-/**
- * Stores each of `mistakesToSave` as saved, and attaches it to the card with the same normalized native
- * phrase or to a new card. A mistake that is already attached leaves its card unchanged.
- * `mistakes` and `cards` are all the stored records.
- */
+/** Saves `mistakesToSave`, the mistakes of a debrief, except those that already have a card. */
 export function planMistakeSaves({ mistakesToSave, mistakes, cards, now, createId }) {
-	const allMistakes = mistakes.concat(mistakesToSave);
 	const savedMistakes = [];
-	const changedCardsByPhrase = new Map();
-	for (const mistake of mistakesToSave) {
-		const normalizedNative = normalizeText(mistake.native);
-		const existingCard =
-			changedCardsByPhrase.get(normalizedNative) ??
-			cards.find(
-				(card) => card.normalizedNative === normalizedNative || card.mistakeIds.includes(mistake.id)
-			);
-		if (existingCard?.mistakeIds.includes(mistake.id)) {
-			savedMistakes.push({ ...allMistakes.find(({ id }) => id === mistake.id), saved: true });
-			continue;
-		}
-		const card = existingCard
-			? restartSchedule(existingCard, now)
-			: { id: createId(), normalizedNative, mistakeIds: [], ...createSchedule(now) };
-		changedCardsByPhrase.set(
-			normalizedNative,
-			undoScheduleChange(attachMistake(card, mistake, allMistakes), mistake)
-		);
-		savedMistakes.push({ ...mistake, saved: true, previousSchedule: getSchedule(existingCard) });
+	const changedCardsById = new Map();
+	for (const mistake of mistakesToSave.filter((candidate) => !findMistakeCard(cards, candidate))) {
+		const latestCards = [...changedCardsById.values(), ...cards];
+		const { savedMistake, card } = mergeMistake({ mistake, mistakes, cards: latestCards, now, createId });
+		savedMistakes.push(savedMistake);
+		changedCardsById.set(card.id, card);
 	}
 	return [
 		...savedMistakes.map((mistake) => buildSave(MISTAKES, mistake)),
-		...Array.from(changedCardsByPhrase.values(), (card) => buildSave(REPAIR_CARDS, card)),
+		...Array.from(changedCardsById.values(), (card) => buildSave(REPAIR_CARDS, card)),
 	];
 }
 
 /** Stores `mistake` as not saved. Its card is deleted unless another mistake shares it. */
 export function planMistakeUnsave({ mistake, cards }) {
-	const previousSchedule = getSchedule(findCard(cards, mistake)) ?? mistake.previousSchedule;
+	const previousSchedule = getSchedule(findMistakeCard(cards, mistake)) ?? mistake.previousSchedule;
 	return [
 		...planMistakeDetachment(mistake, cards),
 		buildSave(MISTAKES, { ...mistake, saved: false, previousSchedule }),
+	];
+}
+
+/** Undoes planMistakeUnsave: the card of `mistake` gets back the schedule that it had then. */
+export function planMistakeResave({ mistake, mistakes, cards, now, createId }) {
+	if (findMistakeCard(cards, mistake)) {
+		return [buildSave(MISTAKES, { ...mistake, saved: true })];
+	}
+	const { savedMistake, card } = mergeMistake({ mistake, mistakes, cards, now, createId });
+	return [buildSave(MISTAKES, savedMistake), buildSave(REPAIR_CARDS, undoScheduleChange(card, mistake))];
+}
+
+/** Saves `phrase`, a mistake record of no turn. A stored card is resumed, and keeps its intervals and its `mistakeId`. */
+export function planPhraseSave({ phrase, mistakes, cards, now, createId }) {
+	const { native } = phrase;
+	const card = findPhraseCard({ native, mistakes, cards }) ?? createCard({ native, now, createId });
+	const mistakeIds = [...new Set([phrase.id, ...card.mistakeIds])];
+	return [
+		buildSave(MISTAKES, { ...phrase, saved: true, previousSchedule: null }),
+		buildSave(REPAIR_CARDS, assignMistakeIds({ ...card, suspended: false }, mistakeIds)),
 	];
 }
 
@@ -90,13 +112,41 @@ export function planMistakeDeletion({ mistake, cards }) {
 	return [...planMistakeDetachment(mistake, cards), buildDeletion(MISTAKES, mistake.id)];
 }
 
-/** Deletes `card` and stores its mistakes as not saved. */
+/** Deletes `card` with its saved phrases, and stores its mistakes of a call as not saved. */
 export function planCardDeletion({ card, mistakes }) {
 	const cardMistakes = mistakes.filter((mistake) => card.mistakeIds.includes(mistake.id));
 	return [
 		...cardMistakes.map((mistake) =>
-			buildSave(MISTAKES, { ...mistake, saved: false, previousSchedule: null })
+			mistake.turnId === null
+				? buildDeletion(MISTAKES, mistake.id)
+				: buildSave(MISTAKES, { ...mistake, saved: false, previousSchedule: null })
 		),
 		buildDeletion(REPAIR_CARDS, card.id),
 	];
+}
+
+/** Returns the text fields of a mistake record for a phrase that has only `native` and `intentIt` for certain. */
+export function buildPhrase({
+	native,
+	intentIt,
+	said = null,
+	acceptedAlternatives = [],
+	explanationIt = null,
+	category = null,
+	patternId = null,
+	contextLine = null,
+	callId = null,
+}) {
+	return {
+		native,
+		intentIt,
+		said,
+		acceptedAlternatives,
+		explanationIt,
+		category,
+		patternId,
+		contextLine,
+		callId,
+		turnId: null,
+	};
 }

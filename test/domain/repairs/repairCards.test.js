@@ -3,6 +3,7 @@ import {
 	planMistakeDeletion,
 	planMistakeSaves,
 	planMistakeUnsave,
+	planPhraseSave,
 } from '../../../src/domain/repairs/repairCards.js';
 import { buildMistake, buildRepairCard } from '../../support/recordBuilders.js';
 
@@ -18,6 +19,7 @@ const NEW_MISTAKE = buildMistake({
 	native: 'we cannot offer fifteen percent',
 	createdAt: '2027-01-08T08:00:00.000Z',
 });
+const SAVED_PHRASE = { ...NEW_MISTAKE, id: 'phrase', turnId: null, said: null };
 
 function buildCardWithMistakes(mistakeIds, overrides) {
 	return buildRepairCard({
@@ -133,10 +135,46 @@ describe('planMistakeSaves', () => {
 		expect(listRecords(changes, 'repairCards')).toEqual([]);
 	});
 
-	it('creates the card after a write that stored only the mistake', () => {
-		const changes = planSaves([NEW_MISTAKE], { mistakes: [NEW_MISTAKE] });
+	it('merges into a card whose normalizedNative predates a normalization rule', () => {
+		const cards = [buildCardWithMistakes(['old'], { normalizedNative: 'an earlier form' })];
 
-		expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['new'] }]);
+		const changes = planSaves([{ ...OLD_MISTAKE, id: 'new' }], { mistakes: [OLD_MISTAKE], cards });
+
+		expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['old', 'new'] }]);
+	});
+});
+
+describe('planPhraseSave', () => {
+	function savePhrase(cards) {
+		const options = {
+			phrase: SAVED_PHRASE,
+			mistakes: [OLD_MISTAKE],
+			cards,
+			now: NOW,
+			createId: () => 'created',
+		};
+		return listRecords(planPhraseSave(options), 'repairCards')[0];
+	}
+
+	it('creates a card that is due on the next day', () => {
+		expect(savePhrase([])).toMatchObject({ mistakeId: 'phrase', dueAt: '2027-01-09' });
+	});
+
+	it('keeps the schedule of a card that is being learned', () => {
+		const schedule = { intervalDays: 20, repetitions: 4, dueAt: '2027-01-25' };
+
+		expect(savePhrase([buildCardWithMistakes(['old'], schedule)])).toMatchObject(schedule);
+	});
+
+	it('keeps a stored card on its mistake', () => {
+		expect(savePhrase([buildCardWithMistakes(['old'])])).toMatchObject({
+			mistakeId: 'old',
+			mistakeIds: ['phrase', 'old'],
+		});
+	});
+
+	it('resumes a suspended card', () => {
+		expect(savePhrase([buildCardWithMistakes(['old'], { suspended: true })]).suspended).toBe(false);
 	});
 });
 
@@ -190,6 +228,12 @@ describe('planMistakeDeletion', () => {
 });
 
 describe('planCardDeletion', () => {
+	it('deletes a saved phrase with its card', () => {
+		const changes = planCardDeletion({ card: buildCardWithMistakes(['phrase']), mistakes: [SAVED_PHRASE] });
+
+		expect(changes).toContainEqual({ collection: 'mistakes', id: 'phrase', record: null });
+	});
+
 	it('stores the mistakes of the card as not saved, then deletes the card', () => {
 		const mistakes = [OLD_MISTAKE, buildMistake({ id: 'other' }), NEW_MISTAKE];
 

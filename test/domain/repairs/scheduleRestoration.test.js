@@ -1,6 +1,7 @@
 import {
 	planCardDeletion,
 	planMistakeDeletion,
+	planMistakeResave,
 	planMistakeSaves,
 	planMistakeUnsave,
 } from '../../../src/domain/repairs/repairCards.js';
@@ -24,6 +25,12 @@ function getChangedRecords(changes) {
 function saveMistake(mistake, cards) {
 	return getChangedRecords(
 		planMistakeSaves({ mistakesToSave: [mistake], mistakes: [], cards, now: NOW, createId: () => 'new-card' })
+	);
+}
+
+function resaveMistake(mistake) {
+	return getChangedRecords(
+		planMistakeResave({ mistake, mistakes: [], cards: [], now: NOW, createId: () => 'new-card' })
 	);
 }
 
@@ -68,7 +75,7 @@ describe('saving a mistake again', () => {
 			planMistakeUnsave({ mistake: buildMistake(), cards: [LEARNED_CARD] })
 		);
 
-		expect(saveMistake(mistake, []).card).toMatchObject(LEARNED_SCHEDULE);
+		expect(resaveMistake(mistake).card).toMatchObject(LEARNED_SCHEDULE);
 	});
 
 	it('starts a new schedule after the user deleted its card', () => {
