@@ -1,6 +1,6 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/ui/doubleTap.js';
+import { DOUBLE_TAP_INTERVAL_MS, LONG_PRESS_DURATION_MS } from '../../src/components/ui/doubleTap.js';
 import { LOOPBACK_HOST } from '../emulatorConfig.js';
 import { EXPO_URL } from '../scripts/expoServer.js';
 
@@ -51,6 +51,10 @@ function createDriver(page) {
 		async pressText(text) {
 			await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 			await locateText(text).click();
+			// A dialog's confirm button asks for a long press when it is at the position of the previous click.
+			if (await locateText(/tieni premuto il pulsante/).isVisible()) {
+				await locateText(text).click({ delay: 2 * LONG_PRESS_DURATION_MS });
+			}
 		},
 		waitForText: (text) => locateText(text).waitFor(),
 		scrollToText: (text) =>

@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillCallTime, renderCall } from '../support/callSteps.js';
-import { pressText, setAppState } from '../support/interactions.js';
+import { pressText, setAppState, triggerEvent } from '../support/interactions.js';
+import { renderSignedInApp } from '../support/renderApp.js';
+
+const TAP_POSITION = { pageX: 190, pageY: 700 };
 
 async function resumeLongCall() {
 	const { appState } = await renderCall();
@@ -33,5 +36,41 @@ describe('A double tap', () => {
 		await pressText('Muto', { intervalMs: 150 });
 
 		expect(screen.getByLabelText('Muto')).not.toBeChecked();
+	});
+});
+
+describe('Repeated taps at the position that opened a dialog', () => {
+	async function openDeletionDialog() {
+		await renderSignedInApp();
+		await pressText('Impostazioni');
+		await pressText('Elimina tutti i dati', { position: TAP_POSITION });
+	}
+
+	it.each([100, 400, 1000, 10_000])('do not confirm it at intervals of %i ms', async (intervalMs) => {
+		await openDeletionDialog();
+
+		for (const offset of [0, 8, -12, 20, 0, 5]) {
+			const position = { pageX: TAP_POSITION.pageX + offset, pageY: TAP_POSITION.pageY - offset };
+			await pressText('Elimina per sempre', { intervalMs, position });
+		}
+
+		expect(screen.getByText('Per confermare, tieni premuto il pulsante.')).toBeOnTheScreen();
+	});
+
+	it('leave a long press to confirm it', async () => {
+		await openDeletionDialog();
+		await pressText('Elimina per sempre', { position: TAP_POSITION });
+
+		await triggerEvent(() => fireEvent(screen.getByLabelText('Elimina per sempre'), 'longPress'));
+
+		expect(screen.getByText(/Ancora nessuna call/)).toBeOnTheScreen();
+	});
+
+	it('are told apart from a tap at another position', async () => {
+		await openDeletionDialog();
+
+		await pressText('Elimina per sempre', { position: { pageX: 190, pageY: 640 } });
+
+		expect(screen.getByText(/Ancora nessuna call/)).toBeOnTheScreen();
 	});
 });

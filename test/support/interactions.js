@@ -35,10 +35,13 @@ export async function waitUntil(isConditionMet, timeoutMs = 60_000) {
 	}
 }
 
-/** The event's timestamp is `intervalMs` after that of the previous press. The clock does not advance. */
-export async function pressElement(element, { intervalMs = PRESS_INTERVAL_MS } = {}) {
+/**
+ * The event's timestamp is `intervalMs` after that of the previous press. The clock does not advance.
+ * `position` is `{ pageX, pageY }`; without it the press is never a repeated tap.
+ */
+export async function pressElement(element, { intervalMs = PRESS_INTERVAL_MS, position = {} } = {}) {
 	lastPressTimeMs += intervalMs;
-	fireEvent.press(element, { timeStamp: lastPressTimeMs });
+	fireEvent.press(element, { timeStamp: lastPressTimeMs, nativeEvent: position });
 	await advanceTime(0);
 }
 

@@ -26,8 +26,8 @@ export default function AppButton({
 	variant = 'primary',
 	isDisabled = false,
 	isLoading = false,
-	onPress,
 	style,
+	...pressHandlers
 }) {
 	const colors = usePalette();
 	const { fill, labelColor } = getButtonColors(variant, isDisabled);
@@ -37,7 +37,7 @@ export default function AppButton({
 			aria-label={label}
 			aria-busy={isLoading}
 			disabled={isDisabled || isLoading}
-			onPress={onPress}
+			{...pressHandlers}
 			style={[styles.button, fill && { minHeight: SIZES.button, backgroundColor: colors[fill] }, style]}
 		>
 			{isLoading && <ActivityIndicator color={colors[labelColor]} />}

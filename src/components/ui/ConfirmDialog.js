@@ -1,10 +1,28 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppButton from './AppButton.js';
 import AppText from './AppText.js';
 import BottomSheet from './BottomSheet.js';
 
-/** A question that is open while it is mounted. `children` appear between the message and the buttons. */
+const LONG_PRESS_HINT = 'Per confermare, tieni premuto il pulsante.';
+
+function LongPressHint() {
+	useAnnouncement(LONG_PRESS_HINT);
+	return (
+		<AppText variant="bodyStrong" align="center">
+			{LONG_PRESS_HINT}
+		</AppText>
+	);
+}
+
+/**
+ * A question that is open while it is mounted. `children` appear between the message and the buttons.
+ *
+ * The confirm button can appear under the finger that opened the dialog. A tap at that position never confirms,
+ * whatever the interval: from then on the button needs a long press.
+ */
 export default function ConfirmDialog({
 	title,
 	message,
@@ -16,16 +34,22 @@ export default function ConfirmDialog({
 	onCancel,
 	children,
 }) {
+	const [needsLongPress, setNeedsLongPress] = useState(false);
+	const requireLongPress = () => setNeedsLongPress(true);
+
 	return (
 		<BottomSheet title={title} onClose={onCancel}>
 			<AppText color="textMuted">{message}</AppText>
 			{children}
 			<View style={styles.buttons}>
+				{needsLongPress && <LongPressHint />}
 				<AppButton
 					label={confirmLabel}
 					variant={isDestructive ? 'danger' : 'primary'}
 					isDisabled={isConfirmDisabled}
-					onPress={onConfirm}
+					onPress={needsLongPress ? requireLongPress : onConfirm}
+					onRepeatedTap={requireLongPress}
+					onLongPress={() => onConfirm()}
 				/>
 				<AppButton label={cancelLabel} variant="text" onPress={onCancel} />
 			</View>

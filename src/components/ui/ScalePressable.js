@@ -1,18 +1,20 @@
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { DURATIONS_MS } from '../../styles/tokens.js';
-import { isSecondTap, recordActionTap } from './doubleTap.js';
+import { isAtLastTapPosition, isSecondTap, LONG_PRESS_DURATION_MS, recordTap } from './doubleTap.js';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /**
  * The base of every control. It shrinks and dims slightly while it is pressed. The tap that immediately follows
  * a press is ignored, on any control, unless the pressed one `allowsRapidTaps`, as choices and switches do.
+ * `onRepeatedTap` replaces `onPress` for a tap at the position of the previous one, after any interval.
  */
 export default function ScalePressable({
 	role = 'button',
 	allowsRapidTaps = role !== 'button',
 	onPress,
+	onRepeatedTap = onPress,
 	style,
 	...pressableProps
 }) {
@@ -30,15 +32,15 @@ export default function ScalePressable({
 		if (isSecondTap(event)) {
 			return;
 		}
-		if (!allowsRapidTaps) {
-			recordActionTap(event);
-		}
-		onPress();
+		const handleTap = isAtLastTapPosition(event) ? onRepeatedTap : onPress;
+		recordTap(event, { allowsRapidTaps });
+		handleTap();
 	}
 
 	return (
 		<AnimatedPressable
 			role={role}
+			delayLongPress={LONG_PRESS_DURATION_MS}
 			onPress={handlePress}
 			onPressIn={() => animatePress(1)}
 			onPressOut={() => animatePress(0)}
