@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { DateTime } from 'luxon';
 import { memo } from 'react';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
+import { getLocalTime } from '../../domain/time/localDate.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroupItem from '../ui/ListGroupItem.js';
@@ -10,7 +10,7 @@ import CallStatus from './CallStatus.js';
 
 /** "09:12 · 4 min · Livello 4", with no line break inside a part */
 function describeCall({ startedAt, durationSec, difficulty }) {
-	const startTime = DateTime.fromISO(startedAt).toFormat('HH:mm');
+	const startTime = getLocalTime(startedAt);
 	const duration = durationSec < 60 ? `${durationSec}\u00A0s` : `${Math.floor(durationSec / 60)}\u00A0min`;
 	return `${startTime} · ${duration} · Livello\u00A0${difficulty}`;
 }

@@ -1,18 +1,17 @@
 // `records` is the stored `{ calls, repairSessions, drillSessions }`.
 import { DRILL_ITEM_COUNT } from '../../../constants/drillModes.js';
 import { calculateSum } from '../math/statistics.js';
-import { addDays, getLocalDate } from '../time/localDate.js';
+import { addDays } from '../time/localDate.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
-import { filterByStartDate } from './dateFilter.js';
 
 /** Counts consecutive days with a debriefed call, a review or a finished drill. The streak survives until today ends. */
 export function countStreakDays({ calls, repairSessions, drillSessions }, today) {
 	const activities = [
-		...calls.filter((call) => call.status === 'done'),
+		...calls.filter((callRecord) => callRecord.status === 'done'),
 		...repairSessions,
-		...drillSessions.filter((session) => session.items === DRILL_ITEM_COUNT),
+		...drillSessions.filter((drillSession) => drillSession.items === DRILL_ITEM_COUNT),
 	];
-	const activeDates = new Set(activities.map((activity) => getLocalDate(activity.startedAt)));
+	const activeDates = new Set(activities.map((activity) => activity.localDate));
 
 	let dayCount = activeDates.has(today) ? 1 : 0;
 	for (let date = addDays(today, -1); activeDates.has(date); date = addDays(date, -1)) {
@@ -22,10 +21,9 @@ export function countStreakDays({ calls, repairSessions, drillSessions }, today)
 }
 
 export function countPracticeMinutes({ calls, repairSessions, drillSessions }, localDate) {
-	const activities = filterByStartDate([...calls, ...repairSessions, ...drillSessions], {
-		firstDate: localDate,
-		lastDate: localDate,
-	});
+	const activities = [...calls, ...repairSessions, ...drillSessions].filter(
+		(activity) => activity.localDate === localDate
+	);
 	const durationSec = calculateSum(activities.map((activity) => activity.durationSec));
 
 	return Math.floor((durationSec * SECOND_MS) / MINUTE_MS);

@@ -3,7 +3,6 @@ import { getScoredCalls } from '../debrief/callRecords.js';
 import { calculateMean } from '../math/statistics.js';
 import { addDays, countDaysBetween } from '../time/localDate.js';
 import { groupCallsByDate } from './callGroups.js';
-import { filterByStartDate } from './dateFilter.js';
 
 export function getPeriodStartDate({ today, dayCount }) {
 	return addDays(today, 1 - dayCount);
@@ -19,7 +18,7 @@ function calculateMetricMean(calls, metricName) {
  */
 export function buildDailySeries(calls, period) {
 	const startDate = getPeriodStartDate(period);
-	const periodCalls = filterByStartDate(calls, { firstDate: startDate, lastDate: period.today });
+	const periodCalls = calls.filter(({ localDate }) => localDate >= startDate && localDate <= period.today);
 
 	return groupCallsByDate(getScoredCalls(periodCalls)).map((group) => ({
 		date: group.date,

@@ -1,31 +1,34 @@
 const IDLE_TIMEOUT_MS = 30_000;
 
-/** Measures the time between a user's actions. Paused time is excluded, and a lap is at most IDLE_TIMEOUT_MS. */
+/** Measures the time between a user's actions. Paused time is excluded, and an interval is at most IDLE_TIMEOUT_MS. */
 export function createActivityTimer(clock) {
-	let lapMs = 0;
+	let elapsedMs = 0;
 	let updatedAtMs = clock.now();
 	let isPaused = false;
 
-	function updateLap() {
+	function updateElapsedTime() {
 		const nowMs = clock.now();
 		if (!isPaused) {
 			// The difference is negative when the device's clock is set back.
-			lapMs += Math.max(0, nowMs - updatedAtMs);
+			elapsedMs += Math.max(0, nowMs - updatedAtMs);
 		}
 		updatedAtMs = nowMs;
 	}
 
+	/** Returns the time in ms since the previous call, and resets it to 0. */
+	function consumeElapsedMs() {
+		updateElapsedTime();
+		const durationMs = Math.min(elapsedMs, IDLE_TIMEOUT_MS);
+		elapsedMs = 0;
+		return durationMs;
+	}
+
 	return {
 		setPaused(nextIsPaused) {
-			updateLap();
+			updateElapsedTime();
 			isPaused = nextIsPaused;
 		},
-		/** Returns the lap's duration in ms and starts the next lap. */
-		finishLap() {
-			updateLap();
-			const durationMs = Math.min(lapMs, IDLE_TIMEOUT_MS);
-			lapMs = 0;
-			return durationMs;
-		},
+		consumeElapsedMs,
+		finishLap: consumeElapsedMs,
 	};
 }

@@ -32,6 +32,7 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 			items: prepareItems(selectSessionItems({ ...readPoolOptions(), random: random.createNumber })),
 			itemIndex: 0,
 			results: [],
+			lastResultTimeMs: null,
 		};
 	}
 
@@ -40,24 +41,27 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 	const item = items[itemIndex] ?? null;
 
 	function updateState(changedFields) {
-		const nextState = { ...state, ...changedFields, durationMs: state.durationMs + timer.finishLap() };
+		const nextState = { ...state, ...changedFields, durationMs: state.durationMs + timer.consumeElapsedMs() };
 		if (nextState.results.length > results.length) {
 			saveDrillPool({ recordStore, drillPool: markItemPlayed({ ...readPoolOptions(), itemId: item.id }) });
 		}
 		// Stored with each result, so that the time of an unfinished session counts for the daily goal.
 		if (nextState.results.length > 0) {
-			saveDrillSession({ recordStore, drillSession: createDrillSession(nextState, clock.now()) });
+			saveDrillSession({
+				recordStore,
+				drillSession: createDrillSession(nextState, nextState.lastResultTimeMs),
+			});
 		}
 		setState(nextState);
 	}
 
-	function replaceCurrentResult(result) {
-		return [...results.slice(0, itemIndex), result];
+	function buildResultFields(result) {
+		return { results: [...results.slice(0, itemIndex), result], lastResultTimeMs: clock.now() };
 	}
 
 	function restartSession() {
 		// The time on the summary belongs to neither session.
-		timer.finishLap();
+		timer.consumeElapsedMs();
 		setState(createState());
 	}
 
@@ -67,11 +71,11 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		itemIndex,
 		result: results[itemIndex] ?? null,
 		missedItems: items.filter((_, index) => results[index]?.isCorrect === false),
-		record: item === null ? createDrillSession(state, clock.now()) : null,
-		recordResult: (result) => updateState({ results: replaceCurrentResult(result) }),
+		record: item === null ? createDrillSession(state, state.lastResultTimeMs) : null,
+		recordResult: (result) => updateState(buildResultFields(result)),
 		advanceSession: () => updateState({ itemIndex: itemIndex + 1 }),
 		recordResultAndAdvance: (result) =>
-			updateState({ results: replaceCurrentResult(result), itemIndex: itemIndex + 1 }),
+			updateState({ ...buildResultFields(result), itemIndex: itemIndex + 1 }),
 		restartSession,
 	};
 }

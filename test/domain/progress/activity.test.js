@@ -1,4 +1,5 @@
 import { countPracticeMinutes, countStreakDays } from '../../../src/domain/progress/activity.js';
+import { addDays } from '../../../src/domain/time/localDate.js';
 import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
 
 const TODAY = '2027-01-08';
@@ -44,6 +45,19 @@ describe('countStreakDays', () => {
 
 	it('separates days at local midnight', () => {
 		expect(countStreakDays(buildDrillRecords('2027-01-07T23:50', '2027-01-08T00:10'), TODAY)).toBe(2);
+	});
+
+	it('counts 30 daily reviews as 30 when four were done on New York evenings', () => {
+		const repairSessions = Array.from({ length: 30 }, (_, dayIndex) => {
+			const localDate = addDays(TODAY, -dayIndex);
+			const utcOffset = dayIndex >= 5 && dayIndex < 9 ? '-05:00' : '+01:00';
+			return buildRepairSession({
+				localDate,
+				startedAt: new Date(`${localDate}T20:00${utcOffset}`).toISOString(),
+			});
+		});
+
+		expect(countStreakDays({ ...NO_RECORDS, repairSessions }, TODAY)).toBe(30);
 	});
 
 	it('continues across a daylight-saving change', () => {

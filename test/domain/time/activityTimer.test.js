@@ -10,22 +10,22 @@ describe('createActivityTimer', () => {
 	it.each([
 		[29_999, 29_999],
 		[30_001, 30_000],
-	])('counts a lap of %i ms as %i ms', async (elapsedMs, expectedMs) => {
+	])('counts an interval of %i ms as %i ms', async (elapsedMs, expectedMs) => {
 		const { clock, timer } = startTimer();
 
 		await clock.advanceTime(elapsedMs);
 
-		expect(timer.finishLap()).toBe(expectedMs);
+		expect(timer.consumeElapsedMs()).toBe(expectedMs);
 	});
 
-	it('starts each lap from zero', async () => {
+	it('starts each interval from zero', async () => {
 		const { clock, timer } = startTimer();
 		await clock.advanceTime(5000);
-		timer.finishLap();
+		timer.consumeElapsedMs();
 
 		await clock.advanceTime(2000);
 
-		expect(timer.finishLap()).toBe(2000);
+		expect(timer.consumeElapsedMs()).toBe(2000);
 	});
 
 	it('excludes paused time', async () => {
@@ -37,12 +37,12 @@ describe('createActivityTimer', () => {
 		timer.setPaused(false);
 		await clock.advanceTime(2000);
 
-		expect(timer.finishLap()).toBe(3000);
+		expect(timer.consumeElapsedMs()).toBe(3000);
 	});
 
 	it('returns 0 when the clock is set back', () => {
 		const now = jest.fn().mockReturnValueOnce(5000).mockReturnValueOnce(1000);
 
-		expect(createActivityTimer({ now }).finishLap()).toBe(0);
+		expect(createActivityTimer({ now }).consumeElapsedMs()).toBe(0);
 	});
 });
