@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { getScoreTone } from '../../utils/scoreTone.js';
+import AppText from './AppText.js';
+import Ring from './Ring.js';
+
+const MAX_SCORE = 100;
+
+/** A call's score in a ring. The figure scales with `size` and not with the system text size, so that it fits. */
+export default function ScoreBadge({ score, size = 46 }) {
+	const animatedProgress = useAnimatedProgress(score / MAX_SCORE);
+
+	return (
+		<View accessible aria-label={`Punteggio: ${score} su ${MAX_SCORE}`}>
+			<Ring
+				animatedProgress={animatedProgress}
+				size={size}
+				strokeWidth={size / 11}
+				tone={getScoreTone(score)}
+			>
+				<AppText
+					variant="heading"
+					allowFontScaling={false}
+					style={{ fontSize: size / 3, lineHeight: size / 2 }}
+				>
+					{score}
+				</AppText>
+			</Ring>
+		</View>
+	);
+}

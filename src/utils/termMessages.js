@@ -1,0 +1,26 @@
+import { formatCount } from './formatNumber.js';
+
+const AMOUNT_FORMAT = new Intl.NumberFormat('it-IT', { maximumFractionDigits: 2 });
+const PRICE_FORMAT = new Intl.NumberFormat('it-IT', { minimumFractionDigits: 2 });
+const CURRENCY_SYMBOLS = { EUR: '€', USD: '$', GBP: '£' };
+const UNIT_NOUNS = {
+	days: ['giorno', 'giorni'],
+	weeks: ['settimana', 'settimane'],
+	months: ['mese', 'mesi'],
+	years: ['anno', 'anni'],
+	units: ['unità', 'unità'],
+};
+
+export const TERM_KIND_LABELS = { findOut: 'Da scoprire', getAcross: 'Da far capire' };
+
+/** (10, 'percent') -> "10%", (48000, 'EUR') -> "48.000 €", (24, 'months') -> "24 mesi" */
+export function formatAmount(value, unit) {
+	if (unit === 'percent') {
+		return `${AMOUNT_FORMAT.format(value)}%`;
+	}
+	if (unit in CURRENCY_SYMBOLS) {
+		const numberFormat = Number.isInteger(value) ? AMOUNT_FORMAT : PRICE_FORMAT;
+		return `${numberFormat.format(value)}\u00A0${CURRENCY_SYMBOLS[unit]}`;
+	}
+	return formatCount(value, ...UNIT_NOUNS[unit]);
+}
