@@ -1,11 +1,13 @@
 import { buildDebrief } from './handlers/buildDebrief.js';
 import { createSignInToken } from './handlers/createSignInToken.js';
 import { deleteAllData } from './handlers/deleteAllData.js';
+import { evaluateAnswer } from './handlers/evaluateAnswer.js';
 import { generateScenario } from './handlers/generateScenario.js';
 import { nextTurn } from './handlers/nextTurn.js';
 import { reportContent } from './handlers/reportContent.js';
 import { suggestReply } from './handlers/suggestReply.js';
 import { transcribe } from './handlers/transcribe.js';
+import { translateText } from './handlers/translateText.js';
 import { verifyEntitlement } from './handlers/verifyEntitlement.js';
 
 /**
@@ -17,10 +19,12 @@ export const CALLABLES = {
 	buildDebrief,
 	createSignInToken,
 	deleteAllData,
+	evaluateAnswer,
 	generateScenario,
 	nextTurn,
 	reportContent,
 	suggestReply,
 	transcribe,
+	translateText,
 	verifyEntitlement,
 };

@@ -1,4 +1,22 @@
+import { z } from 'zod';
 import { ServiceError } from './errors.js';
+import { sentenceSchema } from './schemas.js';
+
+// A provider enforces only types and enums, so any length or range can be violated. An output schema therefore
+// rejects an output only for a field without which the result is useless.
+
+/** An empty or invalid sentence gives null. */
+export const nullableSentenceSchema = sentenceSchema.catch(null);
+
+/** For a list that is matched to another by index. An invalid item gives null. */
+export function buildParallelListSchema(itemSchema) {
+	return z.array(itemSchema.catch(null)).catch([]);
+}
+
+/** Drops the invalid items and keeps the rest. */
+export function buildListSchema(itemSchema) {
+	return buildParallelListSchema(itemSchema).overwrite((items) => items.filter((item) => item !== null));
+}
 
 /**
  * Sends `prompt` ({ name, instructions, input, outputSchema, maxOutputTokens, timeoutMs }) and resolves with

@@ -1,13 +1,17 @@
 import { ServiceError } from '../../functions/src/errors.js';
 import { writeDebrief } from './languageModelScripts/debriefScript.js';
 import { writeCounterpartLine, writeHint } from './languageModelScripts/dialogueScript.js';
+import { writeEvaluation } from './languageModelScripts/evaluationScript.js';
 import { writeScenario } from './languageModelScripts/scenarioScript.js';
+import { writeTranslation } from './languageModelScripts/translationScript.js';
 
 const SCRIPTS = {
 	generateScenario: writeScenario,
 	nextTurn: writeCounterpartLine,
 	suggestReply: writeHint,
 	buildDebrief: writeDebrief,
+	evaluateAnswer: writeEvaluation,
+	translateText: writeTranslation,
 };
 
 /** A deterministic language model. A prompt has the name of the callable that sends it. */

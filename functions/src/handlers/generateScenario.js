@@ -8,7 +8,7 @@ import {
 	buildTextSchema,
 	callTypeSchema,
 	difficultySchema,
-	levelSchema,
+	cefrLevelSchema,
 	scenarioSchema,
 	titleSchema,
 } from '../schemas.js';
@@ -33,7 +33,7 @@ export const generateScenario = {
 	runtimeOptions: { timeoutSeconds: 42, maxInstances: 20 },
 	authorize: requireEntitlement,
 	inputSchema: z.object({
-		profile: z.object({ industry: profileTextSchema, role: profileTextSchema, level: levelSchema }),
+		profile: z.object({ industry: profileTextSchema, role: profileTextSchema, level: cefrLevelSchema }),
 		callType: callTypeSchema,
 		difficulty: difficultySchema,
 		topCategories: scenarioSchema.shape.targetWeakPoints,

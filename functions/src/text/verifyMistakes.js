@@ -1,8 +1,4 @@
-import { includesSequence, splitWords } from './words.js';
-
-function isSamePhrase(firstPhrase, secondPhrase) {
-	return splitWords(firstPhrase).join(' ') === splitWords(secondPhrase).join(' ');
-}
+import { includesSequence, isSamePhrase, splitWords } from './words.js';
 
 /** The first and last word of a truncated turn may border on speech that was not captured. */
 function getReliableWords({ text, isTruncated }) {

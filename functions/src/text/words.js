@@ -11,3 +11,11 @@ export function splitWords(text) {
 export function includesSequence(words, sequence) {
 	return sequence.length > 0 && ` ${words.join(' ')} `.includes(` ${sequence.join(' ')} `);
 }
+
+export function includesPhrase(text, phrase) {
+	return includesSequence(splitWords(text), splitWords(phrase));
+}
+
+export function isSamePhrase(firstPhrase, secondPhrase) {
+	return splitWords(firstPhrase).join(' ') === splitWords(secondPhrase).join(' ');
+}

@@ -1,5 +1,5 @@
 import { getObjectionOutcome, listLines } from './dialogueScript.js';
-import { MISTAKE_RULES } from './mistakeRules.js';
+import { findMistakes } from './findMistakes.js';
 import { getObjection } from './objections.js';
 
 const NOT_RAISED_EXPLANATION = 'Non è emersa: una domanda aperta in più l’avrebbe fatta venire fuori.';
@@ -30,22 +30,6 @@ const JUDGEMENTS = {
 	},
 };
 
-function findMistake({ category, pattern, replacement, intentIt, explanationIt, clauses }, lines) {
-	const line = lines.find((text) => pattern.test(text));
-	if (!line) {
-		return null;
-	}
-	const clause = Object.keys(clauses).find((text) => line.toLowerCase().includes(text));
-	const [said] = line.match(clause ? new RegExp(`${clause}\\w*[.?]?`, 'i') : pattern);
-	return {
-		said,
-		native: said.replace(pattern, replacement),
-		intentIt: clauses[clause] ?? intentIt,
-		explanationIt,
-		category,
-	};
-}
-
 function reviewObjection(line, transcript) {
 	const { objectionIt, handledIt, unresolvedIt, betterLine } = getObjection(line);
 	const outcome = getObjectionOutcome(line, transcript);
@@ -66,7 +50,7 @@ function judgeCall(learnerLines, objections) {
 
 export function writeDebrief({ scenario, transcript }) {
 	const learnerLines = listLines(transcript, 'learner');
-	const mistakes = MISTAKE_RULES.map((rule) => findMistake(rule, learnerLines)).filter(Boolean);
+	const mistakes = findMistakes(learnerLines);
 	const objections = scenario.hiddenObjections.map((line) => reviewObjection(line, transcript));
 	return { mistakes, objections, ...judgeCall(learnerLines, objections) };
 }

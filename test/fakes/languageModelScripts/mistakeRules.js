@@ -1,116 +1,286 @@
 /**
- * Errors typical of Italian speakers. The fake cannot translate, so it quotes a whole clause only when
- * `clauses` has its Italian meaning. Otherwise it quotes the words that match `pattern`, which mean `intentIt`.
+ * Rules by pattern id, most harmful first, as [pattern, replacement, intentIt, explanationIt]. `intentIt` is the
+ * meaning of the matched words, and `explanationIt` defaults to the lesson of the pattern. A rule matches only
+ * in a context in which the words are unlikely to be correct English.
  */
-export const MISTAKE_RULES = [
-	{
-		category: 'grammar',
-		pattern: /\b(it )?(depends?) (?:of|from)\b/i,
-		replacement: '$1$2 on',
-		intentIt: 'Dipende da…',
-		explanationIt: '«Dipendere da» in inglese vuole sempre on.',
-		clauses: {
-			'it depends of the volume': 'Dipende dai volumi.',
-			'it depends of the budget': 'Dipende dal budget.',
-		},
-	},
-	{
-		category: 'grammar',
-		pattern: /\bI(?: am|['’]m) agree\b/i,
-		replacement: 'I agree',
-		intentIt: 'Sono d’accordo.',
-		explanationIt: 'Agree è già un verbo: non serve am, anche se in italiano dici «sono d’accordo».',
-		clauses: { 'i am agree with you': 'Sono d’accordo con te.' },
-	},
-	{
-		category: 'grammar',
-		pattern: /\b(can|could) you explain me\b/i,
-		replacement: '$1 you explain',
-		intentIt: 'Puoi spiegarmi…?',
-		explanationIt: 'Dopo explain viene la cosa spiegata. La persona si omette, oppure va in fondo con to.',
-		clauses: { 'can you explain me the problem': 'Puoi spiegarmi il problema?' },
-	},
-	{
-		category: 'grammar',
-		pattern: /\b(we) are here since (\w+ (?:years|months))\b/i,
-		replacement: '$1 have been here for $2',
-		intentIt: 'Siamo qui da… (di’ da quanto tempo)',
-		explanationIt: 'Per ciò che dura ancora serve have been, e una durata vuole for, non since.',
-		clauses: { 'we are here since five years': 'Siamo qui da cinque anni.' },
-	},
-	{
-		category: 'grammar',
-		pattern: /\b(information)s\b/i,
-		replacement: '$1',
-		intentIt: 'Informazioni',
-		explanationIt: 'Information non ha il plurale, a differenza di «informazioni».',
-		clauses: {
-			'i will send you the informations': 'Ti manderò le informazioni.',
-			'i need more informations': 'Mi servono più informazioni.',
-		},
-	},
-	{
-		category: 'vocabulary',
-		pattern: /\bactually,? we (work|have|use|are)\b/i,
-		replacement: 'Currently we $1',
-		intentIt: 'Attualmente noi…',
-		explanationIt: 'Actually significa «in realtà». Per «attualmente» si dice currently.',
-		clauses: { 'actually we work with forty companies': 'Attualmente lavoriamo con quaranta aziende.' },
-	},
-	{
-		category: 'vocabulary',
-		pattern: /\bmake (you )?a question\b/i,
-		replacement: 'ask $1a question',
-		intentIt: 'Fare una domanda',
-		explanationIt: 'In inglese una domanda non si «fa»: il verbo è ask.',
-		clauses: { 'can i make you a question': 'Posso farti una domanda?' },
-	},
-	{
-		category: 'vocabulary',
-		pattern: /\b(our) society\b/i,
-		replacement: '$1 company',
-		intentIt: 'La nostra società',
-		explanationIt: 'Society è la società in cui viviamo. Un’azienda è una company.',
-		clauses: {},
-	},
-	{
-		category: 'register',
-		pattern: /\byou must\b/i,
-		replacement: 'It would help if you could',
-		intentIt: 'Sarebbe utile se poteste…',
-		explanationIt: 'You must suona come un ordine. A un cliente si chiede con il condizionale.',
-		clauses: { 'you must decide this week': 'Sarebbe utile se poteste decidere questa settimana.' },
-	},
-	{
-		category: 'register',
-		pattern: /\byou(?: are|['’]re) wrong\b/i,
-		replacement: 'I see it differently',
-		intentIt: 'La vedo diversamente.',
-		explanationIt: 'You are wrong chiude la conversazione. Parla del tuo punto di vista, non del suo errore.',
-		clauses: {},
-	},
-	{
-		category: 'pronunciation',
-		pattern: /(?<!\b(?:a|the) )\btree\b/i,
-		replacement: 'three',
-		intentIt: 'Tre',
-		explanationIt: 'Tree è «albero». Per three metti la lingua tra i denti e soffia.',
-		clauses: { 'we can start in tree weeks': 'Possiamo iniziare tra tre settimane.' },
-	},
-	{
-		category: 'structure',
-		pattern: /(?<=^|[.!?] )is important\b/i,
-		replacement: 'It is important',
-		intentIt: 'È importante.',
-		explanationIt: 'In inglese il soggetto non si sottintende: serve it.',
-		clauses: { 'is important to plan it now': 'È importante pianificarlo adesso.' },
-	},
-	{
-		category: 'structure',
-		pattern: /\b(tell me what) is (your budget)\b/i,
-		replacement: '$1 $2 is',
-		intentIt: 'Dimmi qual è il vostro budget.',
-		explanationIt: 'In una domanda indiretta il verbo va dopo il soggetto.',
-		clauses: { 'can you tell me what is your budget': 'Puoi dirmi qual è il vostro budget?' },
-	},
-];
+export const MISTAKE_RULES = {
+	falseFriend: [
+		[
+			/^actually (we|I) (work|have|use|are|am|produce|sell)\b/i,
+			'currently $1 $2',
+			'Attualmente…',
+			'«Actually» vuol dire «in realtà». «Attualmente» si dice «currently».',
+		],
+		[
+			/\beventually(,? (?:we|I|you) (?:can|could))\b/i,
+			'if necessary$1',
+			'Eventualmente possiamo…',
+			'«Eventually» vuol dire «alla fine», non «eventualmente».',
+		],
+		[
+			/\b((?:price|offer|quote|rate|proposal)s? (?:is|are) (?:\w+ )?)convenient\b/i,
+			'$1competitive',
+			'Il prezzo è conveniente.',
+			'«Convenient» vuol dire «comodo».',
+		],
+		[
+			/\bconvenient (price|offer|quote|rate)(s?)\b/i,
+			'competitive $1$2',
+			'Un prezzo conveniente',
+			'«Convenient» vuol dire «comodo».',
+		],
+		[
+			/\b(must|to|will|me|can) control(?=[.?!]?$| (?:with|if|my (?:calendar|notes)|the (?:stock|figures|numbers|order|invoice|contract|availability))\b)(?<!(?:hard|easy|difficult) to control|(?:what|something) \w+ can control)/i,
+			'$1 check',
+			'Controllare, verificare',
+			'«Control» vuol dire «comandare». «Controllare» si dice «check».',
+		],
+		[
+			/\b(my|our|your) society\b/i,
+			'$1 company',
+			'La nostra società',
+			'«Society» è la società in cui viviamo. Un’azienda è una «company».',
+		],
+		[
+			/\bpretend(s?) (a discount|a refund|too much|payment)\b/i,
+			'demand$1 $2',
+			'Pretendere',
+			'«Pretend» vuol dire «fingere».',
+		],
+	],
+	numberWord: [
+		[
+			/\b(two|three|four|five|six|seven|eight|nine|ten|\w+ty|\d+) (hundred|thousand|million)s(?: of)?\b/i,
+			'$1 $2',
+			'Una cifra in migliaia o in milioni',
+		],
+		[
+			/\b(zero|one|two|three|four|five|six|seven|eight|nine|\d+) comma (\w+)/i,
+			'$1 point $2',
+			'Una cifra con la virgola',
+		],
+	],
+	bluntRequest: [
+		[
+			/\byou must(?= (?:decide|pay|sign|send|give|accept|tell|confirm|order)\b)/i,
+			'it would help if you could',
+			'Sarebbe utile se poteste…',
+			'«You must» suona come un ordine. A un cliente si chiede con il condizionale.',
+		],
+		[/^I want (an?|the|your) (\w+)/i, 'I would like $1 $2', 'Vorrei…'],
+	],
+	bluntDisagreement: [[/^you(?: are|['’]re) wrong\b/i, 'I see it differently', 'La vedo diversamente.']],
+	verbPreposition: [
+		[
+			/\b(it )?(depends?) (?:of|from)\b(?! course)/i,
+			'$1$2 on',
+			'Dipende da…',
+			'«Dipendere da» vuole sempre «on».',
+		],
+		[
+			/\b(discuss(?:ed|ing)?) about (?=the|it|this|that|y?our|price)(\w+)/i,
+			'$1 $2',
+			'Discutere di…',
+			'«Discuss» non vuole la preposizione.',
+		],
+		[
+			/\b(wait(?:ing)?) (your|the|an?) (answer|reply|order|offer|payment|confirmation)\b/i,
+			'$1 for $2 $3',
+			'Aspettare qualcosa',
+			'Ciò che aspetti vuole «for»: «wait for».',
+		],
+		[/\blisten (me|us|them)\b/i, 'listen to $1', 'Ascoltare qualcuno'],
+	],
+	forSince: [
+		[
+			/\b(we|I|they)(?: are| am|['’]re|['’]m) ((?:\w+ ){1,4})since (\w+ (?:years|months|weeks))\b(?! ago)/i,
+			'$1 have been $2for $3',
+			'Ci siamo da… (di’ da quanto tempo)',
+			'Per ciò che dura ancora serve «have been», e una durata vuole «for».',
+		],
+		[
+			/\b(we|I|they) (work|export|sell|produc|mak|us)e? ((?:\w+ ){0,4})since (\w+ (?:years|months|weeks))\b(?! ago)/i,
+			'$1 have been $2ing $3for $4',
+			'Lo facciamo da… (di’ da quanto tempo)',
+		],
+		[/(?<=\w )since (\w+ (?:years|months|weeks))(?=[.,!?]|$| and\b)/i, 'for $1', 'Da… (di’ da quanto tempo)'],
+	],
+	beOrHave: [
+		[
+			/\b(I|we)(?: am| are|['’]m|['’]re) agree\b/i,
+			'$1 agree',
+			'Sono d’accordo.',
+			'«Agree» è già un verbo: non serve «am», anche se in italiano dici «sono d’accordo».',
+		],
+		[/\b(I|we)(?: am| are|['’]m|['’]re) not agree\b/i, '$1 don’t agree', 'Non sono d’accordo.'],
+		[/\bare you agree\b/i, 'do you agree', 'Sei d’accordo?'],
+		[/\byou have reason\b(?! to| for)/i, 'you are right', 'Hai ragione.'],
+	],
+	indirectObject: [
+		[
+			/\b((?:can|could) you )?(explain) (?:me|us|you)\b(?! (?:are|have|can|need))/i,
+			'$1$2',
+			'Spiegare a qualcuno',
+			'Dopo «explain» viene la cosa spiegata. La persona si omette, oppure va in fondo con «to».',
+		],
+	],
+	adjectivePreposition: [
+		[/\binterested (?:to|at) (y?our|the|this|an?)\b/i, 'interested in $1', 'Avere interesse per…'],
+		[/(?<=(?:am|are|['’]m|['’]re) )responsible of\b/i, 'responsible for', 'Responsabile di…'],
+	],
+	timePreposition: [
+		[/\bwithin (\w+day|tomorrow|the end of)\b(?!['’])/i, 'by $1', 'Entro… (di’ la scadenza)'],
+		[
+			/\b(meet|speak|you|start|deliver) (?:in|at) ((?:mon|tues|wednes|thurs|fri)day)\b(?!['’])/i,
+			'$1 on $2',
+			'Un appuntamento in un certo giorno',
+		],
+	],
+	pastSimple: [
+		[
+			/\b(I|we)(?: have|['’]ve) ((?:sent|made|paid|met|\w{3,}ed) (?:(?:it|you|them|the \w+) ){0,2}(?:yesterday|last (?:week|month|year)))\b(?!['’])/i,
+			'$1 $2',
+			'L’ho fatto… (di’ quando)',
+		],
+	],
+	futureWill: [
+		[
+			/^I ((?:send|call|write|confirm|tell) (?:\w+ ){1,3}(?:tomorrow|later))\b/i,
+			'I will $1',
+			'Lo faccio più tardi, promesso.',
+		],
+	],
+	conditional: [
+		[/^if (you|we|they) will (sign|order|buy|pay|accept|confirm)\b/i, 'if $1 $2', 'Se… (poni la condizione)'],
+	],
+	uncountableNoun: [
+		[
+			/\b(information)s\b/i,
+			'$1',
+			'Informazioni',
+			'«Information» non ha il plurale, a differenza di «informazioni».',
+		],
+		[/\b(advice)s\b/i, '$1', 'Consigli'],
+		[/\b(equipment)s\b/i, '$1', 'Attrezzature'],
+		[/\b(feedback)s\b/i, '$1', 'Riscontri'],
+	],
+	verbPattern: [
+		[/\b(I|we) suggest you to (?!my|our|the)(\w+)/i, '$1 suggest you $2', 'Vi suggerisco di…'],
+		[/\b(look(?:ing)? forward to) (hear|meet|work|see|speak)\b/i, '$1 $2ing', 'Non vedo l’ora di…'],
+	],
+	modalVerb: [
+		[
+			/(?<!(?:all|everything|what|whatever|best|as) )\b(I|we|you) (can|must|should|could) to (\w+)/i,
+			'$1 $2 $3',
+			'Potere o dovere fare qualcosa',
+		],
+	],
+	article: [
+		[
+			/\b(you|start|deliver|meet|speak) the next (week|month|year)\b/i,
+			'$1 next $2',
+			'La prossima settimana, il prossimo mese',
+		],
+		[/\b(I am|I['’]m) (engineer|accountant|architect)\b/i, '$1 an $2', 'Sono… (di’ la tua professione)'],
+	],
+	thirdPerson: [
+		[
+			/^(it|he|she|(?:the|our) (?:price|machine|company|offer)) (depend|include|need|work|want|produce)\b(?! is\b)/i,
+			'$1 $2s',
+			'Un verbo al presente, in terza persona',
+		],
+		[/\b(he|she|^it) don['’]t\b/i, '$1 doesn’t', 'Una negazione in terza persona'],
+	],
+	plural: [
+		[
+			/\bothers (customers|clients|suppliers|companies|products)\b/i,
+			'other $1',
+			'Altri… (clienti, fornitori)',
+		],
+		[/^(the )?people is\b/i, '$1people are', 'La gente è…'],
+	],
+	comparative: [
+		[
+			/\bmore (cheap|fast|high|low|long|small)(?:er)?(?=[.,!?]|$| than\b)/i,
+			'$1er',
+			'Più… (fai un confronto)',
+		],
+	],
+	makeOrDo: [
+		[
+			/\b(?:make|do) (you )?a question\b/i,
+			'ask $1a question',
+			'Fare una domanda',
+			'In inglese una domanda non si «fa»: il verbo è «ask».',
+		],
+		[/\bmake (you )?a discount\b/i, 'give $1a discount', 'Fare uno sconto'],
+		[/\bdid a mistake\b/i, 'made a mistake', 'Ho fatto un errore.'],
+	],
+	literalTranslation: [
+		[/\brespect (the|y?our|this) (deadlines?)\b/i, 'meet $1 $2', 'Rispettare la scadenza'],
+		[/\baccording to me\b/i, 'in my opinion', 'Secondo me'],
+	],
+	sayOrTell: [
+		[/\bsay (me|us)\b/, 'tell $1', 'Dimmi…'],
+		[/\bsaid (me|us)\b/, 'told $1', 'Mi ha detto…'],
+	],
+	overFormal: [
+		[
+			/\bI remain at your (?:\w+ )?(?:disposal|disposition)\b/i,
+			'let me know if you need anything',
+			'Resto a disposizione.',
+		],
+	],
+	thSound: [
+		[
+			/\btree (days|weeks|months|years|percent|hundred|thousand)\b/i,
+			'three $1',
+			'Tre… (giorni, settimane, mesi)',
+			'«Tree» è «albero». Per «three» metti la lingua tra i denti e soffia.',
+		],
+		[/\b(I|we) [st]ink (so|that|it|we|you)\b/i, '$1 think $2', 'Penso che…'],
+	],
+	vowelLength: [
+		[/\b(I|we) leave in (Italy|Milan|Rome|Turin|Bologna)\b/i, '$1 live in $2', 'Vivo a…'],
+		[/\b(can|will|we) sheep\b/i, '$1 ship', 'Spedire'],
+	],
+	initialH: [[/\b(too|very) eye\b(?![ -](?:catching|opening))/i, '$1 high', 'Troppo alto']],
+	missingSubject: [
+		[
+			/^is ((?:not |very |too )?(?:important|possible|impossible|difficult|necessary|expensive|better|a problem))\b(?!.*\?)/i,
+			'it is $1',
+			'È… (importante, possibile)',
+			'In inglese il soggetto non si sottintende: serve «it».',
+		],
+	],
+	wordOrder: [
+		[
+			/\b(I|we) (like|appreciate) (?:very much|a lot) (y?our|the|this) (\w+)/i,
+			'$1 really $2 $3 $4',
+			'Mi piace molto…',
+		],
+	],
+	directQuestion: [
+		[
+			/^(what|when|why|how) you (think|need|want|mean|prefer)\b(?=[^,]*\?|$)/i,
+			'$1 do you $2',
+			'Che cosa… ? (fai una domanda diretta)',
+		],
+		[/^how much (?:it costs|costs it)(?=\?|$)/i, 'how much does it cost', 'Quanto costa?'],
+	],
+	indirectQuestion: [
+		[
+			/\b((?:tell me|know) what) (is|are) ((?:the|your) \w+)(?=[.?]|$)/i,
+			'$1 $3 $2',
+			'Dimmi qual è…',
+			'In una domanda indiretta il verbo va dopo il soggetto.',
+		],
+	],
+	doubleNegative: [
+		[
+			/\b((?:don|can|didn|won)['’]t (?:do|have|know|need|pay|change|promise)) nothing\b/i,
+			'$1 anything',
+			'Non… niente',
+		],
+	],
+};

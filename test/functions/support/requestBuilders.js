@@ -65,3 +65,17 @@ export function buildDebriefRequest(overrides) {
 export function buildReportRequest(overrides) {
 	return { contentType: 'line', content: 'A rude line.', reason: 'offensive', ...overrides };
 }
+
+export function buildEvaluationRequest(overrides) {
+	return {
+		task: 'reply',
+		prompt: 'Do we have a deal?',
+		answer: 'It depends of the volume.',
+		level: 'B2',
+		...overrides,
+	};
+}
+
+export function buildTranslationRequest(overrides) {
+	return { text: 'acconto', targetLanguage: 'en', ...overrides };
+}
