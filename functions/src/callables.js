@@ -5,6 +5,7 @@ import { evaluateAnswer } from './handlers/evaluateAnswer.js';
 import { generateScenario } from './handlers/generateScenario.js';
 import { nextTurn } from './handlers/nextTurn.js';
 import { reportContent } from './handlers/reportContent.js';
+import { reportError } from './handlers/reportError.js';
 import { suggestReply } from './handlers/suggestReply.js';
 import { transcribe } from './handlers/transcribe.js';
 import { translateText } from './handlers/translateText.js';
@@ -23,6 +24,7 @@ export const CALLABLES = {
 	generateScenario,
 	nextTurn,
 	reportContent,
+	reportError,
 	suggestReply,
 	transcribe,
 	translateText,

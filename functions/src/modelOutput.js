@@ -28,7 +28,8 @@ export async function generateOutput(languageModel, prompt) {
 		const [{ path, message }] = result.error.issues;
 		throw new ServiceError(
 			'internal',
-			`Invalid ${prompt.name} model output at "${path.join('.')}": ${message}`
+			`Invalid ${prompt.name} model output at "${path.join('.')}": ${message}`,
+			{ reason: 'invalidModelOutput' }
 		);
 	}
 	return result.data;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-// Two turns a second for 12 minutes, which no call can exceed.
-const MAX_TURN_COUNT = 1440;
+// Over two turns a second for 12 minutes, which no call can reach.
+const MAX_TURN_COUNT = 1500;
 const MAX_TURN_LENGTH = 6000;
-// Twice the characters of 12 minutes of continuous speech at the fastest speech rate.
-const MAX_TRANSCRIPT_LENGTH = 40_000;
+// An interrupted line of the counterpart is stored whole, so a transcript can exceed 12 minutes of speech.
+const MAX_TRANSCRIPT_LENGTH = 200_000;
 
 export const MAX_TERM_COUNT = 3;
 

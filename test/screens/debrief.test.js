@@ -98,7 +98,7 @@ describe('Errori tab', () => {
 		expect(screen.getByText('Grammatica')).toBeOnTheScreen();
 		expect(screen.getByText('of')).toHaveStyle({ textDecorationLine: 'line-through' });
 		expect(screen.getByText('on')).toHaveStyle({ textDecorationLine: 'underline' });
-		expect(screen.getByText('«Dipendere da» in inglese vuole sempre on.')).toBeOnTheScreen();
+		expect(screen.getByText('«Dipendere da» vuole sempre «on».')).toBeOnTheScreen();
 	});
 
 	it('speaks the native phrasing', async () => {

@@ -11,7 +11,7 @@ import { saveResultOnce } from '../userDocuments.js';
 const turnSchema = lineSchema.extend({ id: idSchema, isTruncated: z.boolean().nullish() });
 
 export const buildDebrief = {
-	runtimeOptions: { timeoutSeconds: 95, maxInstances: 20 },
+	runtimeOptions: { timeoutSeconds: 95 },
 	authorize: requireEntitlement,
 	inputSchema: z.object({
 		callId: idSchema,

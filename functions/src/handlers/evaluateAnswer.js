@@ -9,7 +9,7 @@ const textSchema = buildTextSchema(2000);
 const answerSchema = z.object({ answer: textSchema, level: cefrLevelSchema });
 
 export const evaluateAnswer = {
-	runtimeOptions: { timeoutSeconds: 18, maxInstances: 20 },
+	runtimeOptions: { timeoutSeconds: 18 },
 	authorize: requireEntitlement,
 	inputSchema: z.discriminatedUnion('task', [
 		answerSchema.extend({ task: z.literal('reply'), prompt: textSchema }),

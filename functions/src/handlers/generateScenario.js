@@ -30,7 +30,7 @@ function truncateText(text, maxLength) {
 }
 
 export const generateScenario = {
-	runtimeOptions: { timeoutSeconds: 42, maxInstances: 20 },
+	runtimeOptions: { timeoutSeconds: 42 },
 	authorize: requireEntitlement,
 	inputSchema: z.object({
 		profile: z.object({ industry: profileTextSchema, role: profileTextSchema, level: cefrLevelSchema }),

@@ -7,7 +7,7 @@ import { conversationSchema } from '../schemas.js';
 const flagSchema = z.boolean().nullish().transform(Boolean);
 
 export const nextTurn = {
-	runtimeOptions: { timeoutSeconds: 11, maxInstances: 50 },
+	runtimeOptions: { timeoutSeconds: 11 },
 	authorize: requireEntitlement,
 	inputSchema: conversationSchema.extend({ isWrappingUp: flagSchema, isInterrupting: flagSchema }),
 	getUsage: ({ history }) => (history.length === 0 ? { calls: 1, turnRequests: 1 } : { turnRequests: 1 }),

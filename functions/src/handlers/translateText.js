@@ -7,7 +7,7 @@ import { buildOptionalTextSchema, buildTextSchema } from '../schemas.js';
 const contextSchema = buildOptionalTextSchema(1500);
 
 export const translateText = {
-	runtimeOptions: { timeoutSeconds: 18, maxInstances: 20 },
+	runtimeOptions: { timeoutSeconds: 18 },
 	authorize: requireEntitlement,
 	inputSchema: z.discriminatedUnion('targetLanguage', [
 		z.object({ targetLanguage: z.literal('en'), text: buildTextSchema(200), context: contextSchema }),

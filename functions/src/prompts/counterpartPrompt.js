@@ -90,6 +90,7 @@ export function buildCounterpartPrompt({ scenario, history, isWrappingUp, isInte
 			isWrappingUp,
 		},
 		outputSchema,
+		isInCall: true,
 		maxOutputTokens: 1000,
 		timeoutMs: 9000,
 	};

@@ -36,6 +36,7 @@ export function buildHintPrompt({ scenario, history }) {
 			transcript: formatTranscript(history),
 		},
 		outputSchema,
+		isInCall: true,
 		maxOutputTokens: 1000,
 		timeoutMs: 9000,
 	};

@@ -28,6 +28,7 @@ export function buildTranslationPrompt(request) {
 		instructions: buildInstructions(request),
 		input: request,
 		outputSchema,
+		isInCall: true,
 		maxOutputTokens: 1500,
 		timeoutMs: 15_000,
 	};
