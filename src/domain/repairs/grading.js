@@ -6,8 +6,10 @@ import { changesMeaning } from './meaningChange.js';
 
 const MIN_GOOD_SIMILARITY = 0.85;
 const MIN_HARD_SIMILARITY = 0.6;
+const ACKNOWLEDGMENT_PATTERN = /^(?:yes|yeah|okay|well|so|sure|right|oh|absolutely)$/;
 
-// A correction is a difference between `said` and `native`; a deviation is one between the attempt and `native`.
+// A target is a phrase that counts as correct. A correction is a difference between `said` and the target, and a
+// deviation is one between the attempt and the target.
 
 function calculateSimilarity(tokens, otherTokens) {
 	const text = joinTokens(tokens);
@@ -38,51 +40,112 @@ function lacksAddedWord(deviation, correction) {
 	return deviation.missingTokens.some((token) => correction.missingTokens.includes(token));
 }
 
-function undoesCorrection(deviation, corrections) {
-	return corrections.some(
-		(correction) => keepsRemovedWord(deviation, correction) || lacksAddedWord(deviation, correction)
-	);
+function repeatsOmission(deviation, correction) {
+	const hasReplacement = deviation.extraTokens.length > 0 || correction.extraTokens.length > 0;
+	return !hasReplacement && lacksAddedWord(deviation, correction);
 }
 
-function isCloserToSaid({ transcript, native, said }, getTokens) {
+function isCloserToSaid({ transcript, target, said }, getTokens) {
 	const attemptTokens = getTokens(transcript);
 	return (
 		calculateSimilarity(attemptTokens, getTokens(said)) >
-		calculateSimilarity(attemptTokens, getTokens(native))
+		calculateSimilarity(attemptTokens, getTokens(target))
 	);
 }
 
-function repeatsMistake(attempt, deviations, nativeTokens) {
-	const corrections = findDifferences(getCanonicalTokens(attempt.said), nativeTokens);
+/** Returns 'repeated', 'corrected', or 'replaced' when the attempt has neither the mistake nor its correction. */
+function classifyMistake({ transcript, target, said, targetTokens, deviations }) {
+	const corrections = findDifferences(getCanonicalTokens(said), targetTokens);
 	if (corrections.length === 0) {
 		// The canonical form erases this correction, as it does for "gonna" and "going to".
-		return isCloserToSaid(attempt, getSpokenTokens);
+		return isCloserToSaid({ transcript, target, said }, getSpokenTokens) ? 'repeated' : 'corrected';
 	}
 	if (deviations.length === 0) {
-		return false;
+		return 'corrected';
 	}
-	return (
-		deviations.some((deviation) => undoesCorrection(deviation, corrections)) ||
-		isCloserToSaid(attempt, getCanonicalTokens)
+	const countCorrections = (isUndoneBy) =>
+		corrections.filter((correction) => deviations.some((deviation) => isUndoneBy(deviation, correction)))
+			.length;
+	if (countCorrections(keepsRemovedWord) > 0 || countCorrections(repeatsOmission) === corrections.length) {
+		return 'repeated';
+	}
+	const lacksCorrection =
+		countCorrections(lacksAddedWord) > 0 || isCloserToSaid({ transcript, target, said }, getCanonicalTokens);
+	return lacksCorrection ? 'replaced' : 'corrected';
+}
+
+// In "Yes, I agree", "yes" answers the context line. It is kept when the target or a mistake starts with it.
+function dropAcknowledgment(attemptTokens, firstTokens) {
+	const startIndex = attemptTokens.findIndex(
+		({ word }) => !ACKNOWLEDGMENT_PATTERN.test(word) || firstTokens.some((token) => token.word === word)
 	);
+	return attemptTokens.slice(Math.max(0, startIndex));
+}
+
+/** `isIncorrect` is true when no other wording could explain the difference from `target`. */
+function compareWithTarget({ transcript, target, saidTexts }) {
+	const targetTokens = getCanonicalTokens(target);
+	const firstTokens = [targetTokens, ...saidTexts.map(getCanonicalTokens)].flatMap((tokens) =>
+		tokens.slice(0, 1)
+	);
+	const attemptTokens = dropAcknowledgment(getCanonicalTokens(transcript), firstTokens);
+	if (attemptTokens.length === 0) {
+		return { target, grade: 'again', similarity: 0, isIncorrect: true };
+	}
+	const deviations = findDifferences(attemptTokens, targetTokens);
+	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, targetTokens);
+	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, targetTokens));
+	const mistakeStates = saidTexts.map((said) =>
+		classifyMistake({ transcript, target, said, targetTokens, deviations })
+	);
+	const isCorrected = mistakeStates.every((state) => state === 'corrected');
+
+	return {
+		target,
+		grade: isCorrected && !isMeaningChanged ? gradeSimilarity(similarity) : 'again',
+		similarity,
+		isIncorrect:
+			mistakeStates.includes('repeated') || (isMeaningChanged && similarity >= MIN_HARD_SIMILARITY),
+	};
 }
 
 /**
  * Grades `transcript` against the target phrase `native`. `said`, the original mistake, is optional.
- * Returns `{ grade, similarity }`: `grade` is 'again', 'hard' or 'good', and `similarity` is from 0 to 1.
+ * Returns `{ grade, similarity }`: `grade` is 'again', 'hard' or 'good', and `similarity` is 1 only for a match.
  */
 export function gradeAttempt({ transcript, native, said }) {
-	const attemptTokens = getCanonicalTokens(transcript);
-	if (attemptTokens.length === 0) {
-		return { grade: 'again', similarity: 0 };
-	}
-	const nativeTokens = getCanonicalTokens(native);
-	const deviations = findDifferences(attemptTokens, nativeTokens);
-	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, nativeTokens);
+	const { grade, similarity } = compareWithTarget({
+		transcript,
+		target: native,
+		saidTexts: said ? [said] : [],
+	});
+	return { grade, similarity };
+}
 
-	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, nativeTokens));
-	if (isMeaningChanged || (said && repeatsMistake({ transcript, native, said }, deviations, nativeTokens))) {
-		return { grade: 'again', similarity };
+function getGoodOutcome({ target, similarity }, native) {
+	if (similarity < 1) {
+		return 'nearMatch';
 	}
-	return { grade: gradeSimilarity(similarity), similarity };
+	return target === native ? 'match' : 'alternative';
+}
+
+/**
+ * Grades `transcript` against `mistakes`, those of one card, oldest first: it must correct each of them, as the
+ * native phrase or as an accepted alternative. Returns `{ grade, outcome, target }`. A good `outcome` is 'match',
+ * 'alternative' or 'nearMatch'. Any other is 'incorrect', or 'reworded' when only the model can judge it.
+ */
+export function gradeRepair(transcript, mistakes) {
+	const { native } = mistakes.at(-1);
+	const saidTexts = [...new Set(mistakes.map(({ said }) => said))].filter((said) => said !== null);
+	const targets = new Set([native, ...mistakes.flatMap((mistake) => mistake.acceptedAlternatives)]);
+	const comparisons = Array.from(targets, (target) => compareWithTarget({ transcript, target, saidTexts }));
+	const [bestComparison] = comparisons
+		.filter(({ grade }) => grade === 'good')
+		.sort((first, second) => second.similarity - first.similarity);
+
+	if (bestComparison) {
+		return { grade: 'good', outcome: getGoodOutcome(bestComparison, native), target: bestComparison.target };
+	}
+	const [{ grade, isIncorrect }] = comparisons;
+	return { grade, outcome: isIncorrect ? 'incorrect' : 'reworded', target: native };
 }

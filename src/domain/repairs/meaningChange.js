@@ -1,12 +1,22 @@
-import { CARDINAL, CURRENCY, MONTH, ORDINAL } from '../text/numberWords.js';
+import { CARDINAL, CURRENCY, hasMixedReadings, MEASURE, MONTH, ORDINAL } from '../text/numberWords.js';
 import { joinTokens } from '../text/tokenizer.js';
 
 const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|minus|half)$`);
 const UNIT_PATTERN = new RegExp(
-	`^(?:${CURRENCY}|cent|percent|am|pm|minute|hour|week|month|quarter|year|today|tomorrow|yesterday|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
+	`^(?:${CURRENCY}|${MEASURE}|cent|percent|am|pm|minute|hour|week|month|quarter|year|today|tomorrow|yesterday|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
 );
 const NEGATION_PATTERN = /^(?:not|no|never|none|nothing|nobody|nowhere|neither|nor|without)$/;
 const NEGATIVE_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non'];
+const OPPOSITE_WORDS = [
+	['next', 'last'],
+	['before', 'after'],
+	['earlier', 'later'],
+	['more', 'less'],
+	['higher', 'lower'],
+	['minimum', 'maximum'],
+	['increase', 'decrease'],
+	['included', 'excluded'],
+];
 const SUBJECT_PATTERN = /^(?:i|you|he|she|it|we|they|that|this|there|the|our|my)$/;
 
 function filterTokens(tokens, pattern) {
@@ -36,7 +46,7 @@ function isLeadingNo({ extraTokens, missingTokens, expectedIndex }, nativeTokens
 function changesNumber({ extraTokens, missingTokens }) {
 	const extraNumber = joinTokens(filterTokens(extraTokens, NUMBER_PATTERN));
 	const missingNumber = joinTokens(filterTokens(missingTokens, NUMBER_PATTERN));
-	return extraNumber !== missingNumber;
+	return extraNumber !== missingNumber || hasMixedReadings([...extraTokens, ...missingTokens]);
 }
 
 // "Point" is a decimal separator only after a number word; elsewhere it is a noun.
@@ -55,21 +65,31 @@ function changesUnit({ extraTokens, missingTokens }) {
 	return missingUnits.length > 0 && listUnits(extraTokens).some((unit) => !missingUnits.includes(unit));
 }
 
-function hasPrefixedAntonym(tokens, otherTokens) {
-	const words = new Set(tokens.map((token) => token.word));
-	return otherTokens.some((token) => NEGATIVE_PREFIXES.some((prefix) => words.has(prefix + token.word)));
+function hasWord(tokens, word) {
+	return tokens.some((token) => token.word === word);
+}
+
+// "Impossible" counts as a negation when `otherTokens` has "possible".
+function countNegations(tokens, otherTokens) {
+	const negatedTokens = otherTokens.filter(({ word }) =>
+		NEGATIVE_PREFIXES.some((prefix) => hasWord(tokens, prefix + word))
+	);
+	return filterTokens(tokens, NEGATION_PATTERN).length + negatedTokens.length;
 }
 
 function changesNegation({ extraTokens, missingTokens }) {
-	return (
-		filterTokens(extraTokens, NEGATION_PATTERN).length !==
-			filterTokens(missingTokens, NEGATION_PATTERN).length ||
-		hasPrefixedAntonym(extraTokens, missingTokens) ||
-		hasPrefixedAntonym(missingTokens, extraTokens)
+	return countNegations(extraTokens, missingTokens) !== countNegations(missingTokens, extraTokens);
+}
+
+function swapsOpposites({ extraTokens, missingTokens }) {
+	const replacesWord = (word, replacement) =>
+		hasWord(missingTokens, word) && hasWord(extraTokens, replacement);
+	return OPPOSITE_WORDS.some(
+		([word, opposite]) => replacesWord(word, opposite) || replacesWord(opposite, word)
 	);
 }
 
-/** Returns whether `difference`, between an attempt and `nativeTokens`, alters an amount, a date or a negation. */
+/** Returns whether `difference` from `nativeTokens` alters an amount, a date or a negation, or says the opposite. */
 export function changesMeaning(difference, nativeTokens) {
 	if (isRepetition(difference, nativeTokens) || isLeadingNo(difference, nativeTokens)) {
 		return false;
@@ -78,6 +98,7 @@ export function changesMeaning(difference, nativeTokens) {
 		changesNumber(difference) ||
 		changesDecimalPoint(difference, nativeTokens) ||
 		changesUnit(difference) ||
-		changesNegation(difference)
+		changesNegation(difference) ||
+		swapsOpposites(difference)
 	);
 }

@@ -1,21 +1,26 @@
-const HESITATION_SOUND = 'u+h+m*|u+m+|e+h+m*|e+r+m*|a+h+m*|h+m+|m{2,}';
+const HESITATION_SOUND = 'u+h+m*|u+m+|e+h+m*|e+r+m*|e{3,}m*|a+h+m*|h+m+|m{2,}h*';
+// The normalizer removes accents before it applies FILLER_PATTERN, and findFillers does not.
+const ITALIAN_FILLER = String.raw`allora|cio(?:[èé]|e\u0300?)|bo+h|come\s+si\s+dice`;
 // Expressions that contain a hesitation sound and have a meaning, such as "uh-huh" or "5 mm".
 const LITERAL_SOUND = String.raw`uh[- ](?:huh|oh)|m+-h+m+|(?<=m-)h+m+|(?<=\d\s)mm|err\son`;
 
-// "You know" is literal after a word that needs a subject ("do you know") and before an object.
-const WORD_BEFORE_LITERAL = String.raw`(?:do|did|would)(?:n['’]?t)?|as|if|once|until|unless|lets?|letting|hope|sure|just\sso`;
-const WORD_AFTER_LITERAL = 'what|how|why|where|who|which|whether|that|about|me|us|him|her|them|my|our|your';
-const YOU_KNOW = [
-	String.raw`you(?<!\b(?:${WORD_BEFORE_LITERAL})\s+you)`,
-	String.raw`know(?!\s+(?:${WORD_AFTER_LITERAL})(?![\w'’]))`,
-].join(String.raw`\s+`);
+// After these words "you" is a subject, whatever follows: "as you know", "what you know".
+const WORD_BEFORE_SUBJECT = String.raw`(?:do|did|would)(?:n['’]?t)?|as|if|once|until|unless|lets?|letting|hope|sure|just\sso|what|than|people|(?:any|every|some)(?:one|thing)`;
+// No clause starts after these words: "it is you know a bit expensive".
+const WORD_BEFORE_ASIDE = 'is|are|was|were|be|an?|the|our|your|of|to|for|with|very|quite';
+// No object starts with these words: "we can ship you know next week".
+const WORD_AFTER_ASIDE = `${HESITATION_SOUND}|maybe|like|just|next|at|in|on|for|with|and|but`;
+const YOU_KNOW_ASIDE = [
+	String.raw`you(?<!\b(?:${WORD_BEFORE_SUBJECT})\s+you)\s+know(?=\s*(?:[,.;:!?…—–-]|$)|\s+(?:${WORD_AFTER_ASIDE})\b)`,
+	String.raw`you(?<=\b(?:${WORD_BEFORE_ASIDE})\s+you)\s+know`,
+].join('|');
 
 // \b alone also matches next to an accented letter, and would find "hm" in "Böhm".
 const WORD_START = String.raw`\b(?<![À-ž])`;
-const WORD_END = String.raw`\b(?![À-ž])`;
+const WORD_END = String.raw`(?![\wÀ-ž])`;
 
 export const FILLER_PATTERN = new RegExp(
-	String.raw`${WORD_START}(?!(?:${LITERAL_SOUND})\b)(?:${HESITATION_SOUND}|${YOU_KNOW})${WORD_END}`,
+	String.raw`${WORD_START}(?!(?:${LITERAL_SOUND})\b)(?:${HESITATION_SOUND}|${ITALIAN_FILLER}|${YOU_KNOW_ASIDE})${WORD_END}`,
 	'gi'
 );
 

@@ -35,7 +35,19 @@ export const SCALE = '(?:thousand|million|billion)\\b';
 export const CARDINAL = `(?:zero\\b|${buildAlternation(SINGLE_WORD_VALUES, toCardinal)}|hundred\\b|${SCALE})`;
 export const ORDINAL = buildAlternation(SINGLE_WORD_VALUES, toOrdinal);
 export const CURRENCY = '(?:euro|dollar|pound)';
+export const MEASURE = '(?:(?:milli|centi|kilo)?meter|kilo|liter|ton)';
 export const MONTH = `(?:${MONTH_NAMES.join('|')})`;
+
+// Token fields. "3:30" and "330" are both normalized to "three thirty", and only `reading` tells them apart.
+export const TIME_READING = { reading: 'time' };
+export const AMOUNT_READING = { reading: 'amount' };
+
+/** Returns whether `tokens` hold both a time and an amount. */
+export function hasMixedReadings(tokens) {
+	return [TIME_READING, AMOUNT_READING].every(({ reading }) =>
+		tokens.some((token) => token.reading === reading)
+	);
+}
 
 /** Returns the value of `words`, a cardinal from "zero" to "ninety nine". */
 export function parseSmallNumber(words) {

@@ -1,4 +1,5 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
+import { hasMixedReadings } from './numberWords.js';
 import { joinTokens } from './tokenizer.js';
 
 // The diff is quadratic in the number of edits. Above this limit the texts are reported as one difference.
@@ -8,12 +9,17 @@ function contractTokens(tokens) {
 	return joinTokens(tokens)
 		.replace(/\b(?:is|has|us)\b/g, 's')
 		.replace(/\b(?:would|had)\b/g, 'd')
+		.replace(/\b(?:million|meter)\b/g, 'm')
 		.replaceAll(' ', '');
 }
 
 // Equivalences that need both texts: "followup" is "follow up", and "it's" is either "it is" or "it has".
 function isSignificant({ extraTokens, missingTokens }) {
-	if ([...extraTokens, ...missingTokens].some((token) => token.isAmbiguous)) {
+	const tokens = [...extraTokens, ...missingTokens];
+	if (hasMixedReadings(tokens)) {
+		return true;
+	}
+	if (tokens.some((token) => token.isAmbiguous)) {
 		return contractTokens(extraTokens) !== contractTokens(missingTokens);
 	}
 	return joinTokens(extraTokens, '') !== joinTokens(missingTokens, '');
@@ -26,7 +32,7 @@ function isSignificant({ extraTokens, missingTokens }) {
  */
 export function findDifferences(actualTokens, expectedTokens) {
 	const changes = diffArrays(actualTokens, expectedTokens, {
-		comparator: (actual, expected) => actual.word === expected.word,
+		comparator: (actual, expected) => actual.word === expected.word && !hasMixedReadings([actual, expected]),
 		maxEditLength: MAX_EDIT_COUNT,
 	});
 	if (!changes) {

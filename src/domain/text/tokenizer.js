@@ -29,12 +29,12 @@ function appendSlice(output, input, startIndex, endIndex) {
 
 function getSourceRange({ sourceRanges }, match) {
 	return {
-		startIndex: sourceRanges[match.index].startIndex,
+		...sourceRanges[match.index],
 		endIndex: sourceRanges[match.index + match[0].length - 1].endIndex,
 	};
 }
 
-function applyRule(input, [pattern, replacement]) {
+function applyRule(input, [pattern, replacement, tokenFields]) {
 	if (input.text.search(pattern) === -1) {
 		return input;
 	}
@@ -43,7 +43,7 @@ function applyRule(input, [pattern, replacement]) {
 	for (const match of input.text.matchAll(pattern)) {
 		const replacementText = typeof replacement === 'function' ? replacement(match) : replacement;
 		appendSlice(output, input, inputIndex, match.index);
-		appendText(output, replacementText, getSourceRange(input, match));
+		appendText(output, replacementText, { ...getSourceRange(input, match), ...tokenFields });
 		inputIndex = match.index + match[0].length;
 	}
 	appendSlice(output, input, inputIndex, input.text.length);
@@ -52,8 +52,8 @@ function applyRule(input, [pattern, replacement]) {
 
 /**
  * Folds the characters of `source`, applies `rules` in order and splits the result at whitespace.
- * A rule is `[pattern, replacement]`: a global pattern that never matches the empty string, and either
- * a literal string or a function of the match array.
+ * A rule is `[pattern, replacement, tokenFields?]`: a global pattern that never matches the empty string, either
+ * a literal string or a function of the match array, and fields to add to the tokens of the replacement.
  * Returns `[{ word, startIndex, endIndex }]`, with the range of `source` that produced each word.
  */
 export function tokenizeText(source, rules) {

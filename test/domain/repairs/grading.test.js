@@ -1,4 +1,5 @@
-import { gradeAttempt } from '../../../src/domain/repairs/grading.js';
+import { gradeAttempt, gradeRepair } from '../../../src/domain/repairs/grading.js';
+import { buildMistake } from '../../support/recordBuilders.js';
 
 const PREPOSITION_MISTAKE = {
 	said: 'It depends of the size of the order.',
@@ -36,6 +37,13 @@ describe('gradeAttempt', () => {
 			["The contract's ready", 'The contract is ready.'],
 			['its fine', "It's fine."],
 			['a followup', 'A follow-up.'],
+			['500 m', 'five hundred million'],
+			['500m', 'five hundred metres'],
+			['three thirty', '3.30'],
+			['three thirty', '330'],
+			['Yes, I agree with you', 'I agree with you.'],
+			['Okay, well, I agree', 'I agree.'],
+			['Well, yes, I agree', 'Yes, I agree.'],
 		])('gives %j a similarity of 1 to %j', (transcript, native) => {
 			expect(gradeAttempt({ transcript, native })).toEqual({ grade: 'good', similarity: 1 });
 		});
@@ -137,6 +145,12 @@ describe('gradeAttempt', () => {
 			['I will send you the updated proposal today', 'I will send you the updated proposal tomorrow.'],
 			['Shall we schedule the demo at 8 a.m.', 'Shall we schedule the demo at 8 p.m.?'],
 			['Our gross margin last year was 25%', 'Our gross margin last year was 20.5%.'],
+			['Can we speak tomorrow at 330', 'Can we speak tomorrow at 3.30?'],
+			['Can we speak tomorrow at three hundred and five', 'Can we speak tomorrow at 3:05?'],
+			['The minimum order is half past three units', 'The minimum order is 330 units.'],
+			['I will send you the updated proposal last week', 'I will send you the updated proposal next week.'],
+			['We need the payment after the delivery date', 'We need the payment before the delivery date.'],
+			['The tolerance of this part is 5 cm', 'The tolerance of this part is 5 mm.'],
 			['The rollout is planned for Q2', 'The rollout is planned for Q3.'],
 			['We have been their supplier since twenty', 'We have been their supplier since 2020.'],
 		])('grades %j for %j as again', (transcript, native) => {
@@ -186,5 +200,68 @@ describe('gradeAttempt', () => {
 				getGrade("We can't, we can't go any lower than that", { native: "We can't go any lower than that." })
 			).toBe('hard');
 		});
+	});
+});
+
+describe('gradeRepair', () => {
+	const AGREE_MISTAKE = buildMistake({ said: 'I am agree with you.', native: 'I agree with you.' });
+
+	it('grades an accepted alternative as good', () => {
+		const mistake = { ...AGREE_MISTAKE, acceptedAlternatives: ['You’re right.', 'I completely agree.'] };
+
+		expect(gradeRepair('I completely agree', [mistake])).toEqual({
+			grade: 'good',
+			outcome: 'alternative',
+			target: 'I completely agree.',
+		});
+	});
+
+	it('rejects the mistake inside an accepted alternative', () => {
+		const mistake = { ...AGREE_MISTAKE, acceptedAlternatives: ['I agree with you on that point.'] };
+
+		expect(gradeRepair('I am agree with you on that point', [mistake]).grade).toBe('again');
+	});
+
+	it('rejects the older of two merged mistakes', () => {
+		const native = 'It depends on the quantity.';
+		const mistakes = [
+			buildMistake({ said: 'It depend on the quantity.', native }),
+			buildMistake({ said: 'It depends of the quantity.', native }),
+		];
+
+		expect(gradeRepair('It depend on the quantity', mistakes)).toMatchObject({
+			grade: 'again',
+			outcome: 'incorrect',
+		});
+	});
+
+	it('does not call a good attempt with a different word a match', () => {
+		expect(gradeRepair('It depend on the volume', [buildMistake()])).toMatchObject({
+			grade: 'good',
+			outcome: 'nearMatch',
+		});
+	});
+
+	it('grades a saved phrase that has no said', () => {
+		expect(gradeRepair('It depends on the volume', [buildMistake({ said: null })]).outcome).toBe('match');
+	});
+
+	it.each([
+		['Honestly I am agree', 'I am agree with you.', 'I agree with you.'],
+		['I am account manager in Milan', 'I am account manager.', 'I am an account manager.'],
+		['We wanna sign', 'We wanna sign.', 'We want to sign.'],
+		['We can offer fifty percent', 'We can to offer 15%.', 'We can offer 15%.'],
+	])('finds %j incorrect without the model', (transcript, said, native) => {
+		expect(gradeRepair(transcript, [buildMistake({ said, native })]).outcome).toBe('incorrect');
+	});
+
+	it.each([
+		['I completely agree', 'I am agree with you.', 'I agree with you.'],
+		['It depends upon the volume', 'It depends of the volume.', 'It depends on the volume.'],
+		['Can you explain that?', 'Can you explain me that?', 'Can you explain that to me?'],
+		['That is our final price', 'We no can go lower.', 'We can’t go lower.'],
+		['That deadline is not possible', 'That deadline is unpossible.', 'That deadline is impossible.'],
+	])('leaves the other wording %j to the model', (transcript, said, native) => {
+		expect(gradeRepair(transcript, [buildMistake({ said, native })]).outcome).toBe('reworded');
 	});
 });

@@ -8,6 +8,13 @@ describe('countFillers', () => {
 		}
 	);
 
+	it.each(['eee', 'mmh', 'allora', 'Cioè', 'cioe', 'boh', 'come si dice'])(
+		'counts the Italian %j',
+		(filler) => {
+			expect(countFillers(`The price is ${filler} fixed.`)).toBe(1);
+		}
+	);
+
 	it('counts consecutive fillers separately', () => {
 		expect(countFillers('Um, uh... you know, it depends.')).toBe(3);
 	});
@@ -29,7 +36,8 @@ describe('countFillers', () => {
 		'it is you know a bit expensive',
 		'That is what we do, you know.',
 		'So, you know, what can we do?',
-		'You know that’s too much.',
+		'We can ship, you know next week',
+		'You know - it depends',
 	])('counts "you know" in %j', (text) => {
 		expect(countFillers(text)).toBe(1);
 	});
@@ -42,6 +50,12 @@ describe('countFillers', () => {
 		'Call me once you know the volume.',
 		'You know what we need.',
 		'You know our product.',
+		'You know the market',
+		'Well, you know the market better than me.',
+		'You know Sam, right?',
+		'You know that’s too much.',
+		'You know we can’t go lower.',
+		'Tell me what you know.',
 	])('treats "you know" as literal in %j', (text) => {
 		expect(countFillers(text)).toBe(0);
 	});

@@ -1,11 +1,13 @@
 import {
 	CURRENCY,
+	MEASURE,
 	MONTH,
 	MONTH_NAMES,
 	SCALE,
 	spellCardinal,
 	spellDigits,
 	spellOrdinal,
+	TIME_READING,
 } from '../numberWords.js';
 import { buildWordPattern } from './wordPattern.js';
 
@@ -21,11 +23,19 @@ const CURRENCY_NAMES = {
 	gbp: 'pounds',
 };
 const SCALE_NAMES = { k: 'thousand', m: 'million', mln: 'million', b: 'billion', bn: 'billion' };
+const MEASURE_NAMES = {
+	mm: 'millimeters',
+	cm: 'centimeters',
+	km: 'kilometers',
+	kg: 'kilos',
+	'm²': 'square meters',
+	sqm: 'square meters',
+};
 
 const NUMERAL = String.raw`\d+(?:[.,]\d+)*`;
 const AMOUNT = `${NUMERAL}(?: ${SCALE})?`;
 const CURRENCY_SIGN = '[€$£]|(?<![a-z])(?:eur|usd|gbp)(?![a-z])';
-const UNIT = `(?:percent|${SCALE}|${CURRENCY})`;
+const UNIT = `(?:percent|${SCALE}|${CURRENCY}|${MEASURE}s?\\b)`;
 const DAY = String.raw`0?([1-9]|[12]\d|3[01])`;
 const SHORT_MONTH = String.raw`(?:jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\b\.?`;
 const HOUR = String.raw`([01]?\d|2[0-4])`;
@@ -56,10 +66,27 @@ function expandMonth([abbreviation]) {
 	return MONTH_NAMES.find((name) => name.startsWith(abbreviation.replace('.', '')));
 }
 
+// "12 500" -> "12500". The lookbehind excludes the day in "May 12 500 units".
+const DIGIT_GROUP_RULES = [
+	[
+		buildWordPattern`(?=\d)(?<!\d[.,:]|${MONTH} )[1-9]\d{0,2}(?: \d{3})+`,
+		([numeral]) => numeral.replaceAll(' ', ''),
+	],
+];
+
 const ABBREVIATION_RULES = [
 	// At the start of a sentence, "No." is an answer: "No. 15% is too much."
 	[/(?:#|(?<=[a-z] )no\. ?)(?=\d)/g, ' number '],
 	[/\b([bd])2([bc])\b/g, ([, seller, buyer]) => `${seller} to ${buyer}`],
+	[
+		new RegExp(String.raw`(?<=\d) ?(${Object.keys(MEASURE_NAMES).join('|')})(?![a-z])`, 'g'),
+		([, symbol]) => ` ${MEASURE_NAMES[symbol]}`,
+	],
+	// "500 m" is a length. With a currency or without the space, "m" is "million".
+	[
+		buildWordPattern`m(?<=\d m)(?<!(?:${CURRENCY_SIGN}) ?[\d.,–-]+ m)(?! ?(?:${CURRENCY_SIGN}|${CURRENCY}))`,
+		'meters',
+	],
 	[/(?<=\d) ?(k|m|mln|b|bn)\b/g, ([, abbreviation]) => ` ${SCALE_NAMES[abbreviation]}`],
 	[/(?<=\d)[ap]m\b/g, ([period]) => ` ${period}`],
 ];
@@ -91,16 +118,15 @@ const THOUSANDS_SEPARATOR_RULES = [
 		buildWordPattern`(?<!\d[.,])[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?! +(?:percent|${SCALE}))`,
 		([numeral, separator]) => numeral.replaceAll(separator, ''),
 	],
-	[/(?<=\d) (?=000\b)/g, ''],
 ];
 
 const TIME_RULES = [
 	[buildWordPattern`${HOUR}:([0-5]\d)`, spellTime],
 	// A dot separates the minutes before "pm", after a preposition of time, and in "3.30" without a unit.
 	[buildWordPattern`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime],
-	[buildWordPattern`(?<=\b(?:at|until|till|before|after) )${HOUR}\.(00|15|45)(?! +${UNIT})`, spellTime],
+	[buildWordPattern`(?<=\b(?:at|until|till|before|after) )${HOUR}\.([0-5]\d)(?! +${UNIT})`, spellTime],
 	[buildWordPattern`${HOUR}\.(30)(?! +${UNIT})`, spellTime],
-];
+].map((rule) => [...rule, TIME_READING]);
 
 const DATE_RULES = [
 	[new RegExp(String.raw`\b${SHORT_MONTH}(?= \d)|(?<=\d(?:st|nd|rd|th)? )${SHORT_MONTH}`, 'g'), expandMonth],
@@ -122,6 +148,7 @@ const DIGIT_RULES = [
 
 /** Replace digits and symbols with the words that a speaker says for them. */
 export const NUMERAL_RULES = [
+	...DIGIT_GROUP_RULES,
 	...ABBREVIATION_RULES,
 	...SYMBOL_RULES,
 	...THOUSANDS_SEPARATOR_RULES,

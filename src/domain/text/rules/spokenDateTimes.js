@@ -7,6 +7,7 @@ import {
 	SMALL_NUMBER,
 	spellCardinal,
 	spellOrdinal,
+	TIME_READING,
 	TWO_DIGITS,
 } from '../numberWords.js';
 import { buildWordPattern } from './wordPattern.js';
@@ -29,7 +30,7 @@ export const SPOKEN_TIME_RULES = [
 		buildWordPattern`(?<=^|\b(?:at|by|is|until|about|around|say) )(?:a )?quarter to (${SMALL_NUMBER})`,
 		([, hour]) => `${spellPreviousHour(hour)} forty five`,
 	],
-];
+].map((rule) => [...rule, TIME_READING]);
 
 /** Rewrite a date as the month followed by an ordinal: "may fifth". */
 export const SPOKEN_DATE_RULES = [

@@ -1,7 +1,9 @@
 import {
+	AMOUNT_READING,
 	CARDINAL,
 	CURRENCY,
 	DIGIT,
+	MEASURE,
 	parseSmallNumber,
 	SCALE,
 	SMALL_NUMBER,
@@ -36,7 +38,8 @@ function spellHundredCount(thousands, hundreds = 'zero') {
 const SYNONYM_RULES = [
 	[/\bper cent\b/g, 'percent'],
 	[/\bpence\b/g, 'cent'],
-	[buildWordPattern`(${CURRENCY}|cent)s`, ([, unit]) => unit],
+	[/\bkilogram(?:me)?(?=s?\b)/g, 'kilo'],
+	[buildWordPattern`(${CURRENCY}|cent|${MEASURE})s`, ([, unit]) => unit],
 	[buildWordPattern`(?<=\b${CARDINAL} )(?:k|grand)`, 'thousand'],
 	[buildWordPattern`(?<=\b${CARDINAL} )x`, 'times'],
 	[buildWordPattern`nought|oh(?= point)|(?<=\b(?:${CARDINAL}|point) )oh?(?= ${DIGIT})`, 'zero'],
@@ -98,8 +101,8 @@ const DIGIT_PAIR_RULES = [
 		([, thousands, hundreds]) => `${spellHundredCount(thousands, hundreds)} hundred`,
 	],
 	// "three hundred twenty" -> "three twenty", "three hundred five" -> "three zero five"
-	[buildWordPattern`hundred (?=${TWO_DIGITS})`, ''],
-	[buildWordPattern`hundred(?= ${DIGIT}(?! hundred))`, 'zero'],
+	[buildWordPattern`hundred (${TWO_DIGITS})`, ([, lastDigits]) => lastDigits, AMOUNT_READING],
+	[buildWordPattern`hundred(?= ${DIGIT}(?! hundred))`, 'zero', AMOUNT_READING],
 ];
 
 // "ten thousand to twelve thousand" -> "ten to twelve thousand"
