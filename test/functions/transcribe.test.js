@@ -24,6 +24,13 @@ describe('transcribe', () => {
 		'Transcription by our engine is twice as fast as yours.',
 		'Our warehouse has forty pallets.',
 		'Ehm.',
+		'We need forty pallets of, er, tiles.',
+		'We have forty pallets of...',
+		'Forty pallets.',
+		'Uh, it have, ehm...',
+		'No, no, no, no, no.',
+		'I think, I think, I think it is very very good.',
+		'It costs 3.5 million. You can subscribe.',
 	])('keeps "%s"', async (text) => {
 		expect(await transcribeAudio(buildAudio({ text }))).toBe(text);
 	});
@@ -36,9 +43,51 @@ describe('transcribe', () => {
 		['an English subtitle credit', 'Subtitles by the Amara.org community'],
 		['the prompt', TRANSCRIPTION_PROMPT],
 		['five words of the prompt', 'Our Lisbon warehouse, uh, it'],
-		['a repetition loop', 'and the '.repeat(200)],
+		['four words of the prompt', 'Um, our Lisbon warehouse.'],
+		['the prompt in digits and without fillers', '40 pallets of blue folders.'],
+		['a loop of sign-offs', 'Thanks for watching! '.repeat(20)],
+		['a loop of characters', 'a'.repeat(500)],
 	])('returns no text for %s', async (description, text) => {
 		expect(await transcribeAudio(buildAudio({ text }))).toBe('');
+	});
+
+	it.each([
+		['a trailing prompt', `I agree with you. ${TRANSCRIPTION_PROMPT}`],
+		['a leading prompt', `${TRANSCRIPTION_PROMPT} I agree with you.`],
+		['the end of the prompt', 'of, er, blue folders. I agree with you.'],
+		['an echo inside the sentence', 'I agree forty pallets of, er, blue folders with you.'],
+		['a trailing sign-off', 'I agree with you. Thanks for watching!'],
+		['two sign-offs', 'I agree with you. Thank you for watching. Please subscribe to my channel!'],
+		['39 repetitions in 2 s', 'I agree with you. '.repeat(40)],
+		['a loop that the token limit truncated', `${'I agree with you. '.repeat(5)} I agree`],
+	])('removes %s and keeps the sentence', async (description, text) => {
+		expect(await transcribeAudio(buildAudio({ durationMs: 2000, text }))).toBe('I agree with you.');
+	});
+
+	it('removes a sign-off that follows speech with no full stop', async () => {
+		const text = 'I agree with you Thanks for watching!';
+
+		expect(await transcribeAudio(buildAudio({ text }))).toBe('I agree with you');
+	});
+
+	it('keeps the speech around a loop in long audio', async () => {
+		const text = `No, no, no. We offer ${'the price '.repeat(20)}of last year.`;
+
+		expect(await transcribeAudio(buildAudio({ durationMs: 30_000, text }))).toBe(
+			'No, no, no. We offer the price of last year.'
+		);
+	});
+
+	it.each([
+		[null, { language: 'en', prompt: TRANSCRIPTION_PROMPT }],
+		['it', { language: 'it', prompt: null }],
+	])('selects the prompt for language %s', async (language, expectedFields) => {
+		const backend = await createSubscribedBackend();
+		jest.spyOn(backend.transcriber, 'transcribeAudio');
+
+		await backend.callFunction('transcribe', { audio: buildAudio(), language });
+
+		expect(backend.transcriber.transcribeAudio).toHaveBeenCalledWith(expect.objectContaining(expectedFields));
 	});
 
 	it('removes sound tags from speech', async () => {

@@ -9,11 +9,16 @@ const PROVIDER_TIMEOUT_MS = 9000;
 // Providers reject shorter audio.
 const MIN_DURATION_SECONDS = 0.1;
 
+const languageSchema = z
+	.enum(['en', 'it'])
+	.nullish()
+	.transform((language) => language ?? 'en');
+
 export const transcribe = {
 	// Each request holds several copies of up to 1.5 MB of audio in memory.
-	runtimeOptions: { timeoutSeconds: 11, concurrency: 20, maxInstances: 100 },
+	runtimeOptions: { timeoutSeconds: 11, concurrency: 20 },
 	authorize: requireEntitlement,
-	inputSchema: z.object({ audio: wavSchema, callId: idSchema.nullish() }),
+	inputSchema: z.object({ audio: wavSchema, callId: idSchema.nullish(), language: languageSchema }),
 
 	// Repairs and drills have their own quota, so they cannot exhaust that of a call.
 	getUsage({ audio, callId }) {
@@ -21,15 +26,18 @@ export const transcribe = {
 		return callId ? { callAudioSeconds: seconds } : { practiceAudioSeconds: seconds };
 	},
 
-	async handleRequest({ audio }, { transcriber }) {
-		if (getDurationSeconds(audio) < MIN_DURATION_SECONDS) {
+	async handleRequest({ audio, language }, { transcriber }) {
+		const durationSeconds = getDurationSeconds(audio);
+		if (durationSeconds < MIN_DURATION_SECONDS) {
 			return { text: '' };
 		}
 		const rawText = await transcriber.transcribeAudio({
 			wavBytes: audio,
-			prompt: TRANSCRIPTION_PROMPT,
+			language,
+			// An English prompt can make the transcriber translate Italian speech.
+			prompt: language === 'en' ? TRANSCRIPTION_PROMPT : null,
 			timeoutMs: PROVIDER_TIMEOUT_MS,
 		});
-		return { text: cleanTranscript(rawText, TRANSCRIPTION_PROMPT) };
+		return { text: cleanTranscript(rawText, durationSeconds) };
 	},
 };

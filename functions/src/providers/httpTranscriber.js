@@ -3,14 +3,16 @@ import { postToProvider } from './providerRequest.js';
 
 const responseSchema = z.object({ text: z.string() });
 
-function buildForm({ model, languageField }, { wavBytes, prompt }) {
+function buildForm({ model, languageField }, { wavBytes, language = 'en', prompt }) {
 	const form = new FormData();
 	form.set('file', new Blob([wavBytes], { type: 'audio/wav' }), 'speech.wav');
 	form.set('model', model);
 	form.set('response_format', 'json');
 	// Language detection can take an Italian accent for Italian.
-	form.set(languageField, 'en');
-	form.set('prompt', prompt);
+	form.set(languageField, language);
+	if (prompt) {
+		form.set('prompt', prompt);
+	}
 	return form;
 }
 
