@@ -1,10 +1,8 @@
-import { ServiceError } from './errors.js';
-
-/** The SyntaxError is not passed on, because its message quotes `text` and would be logged. */
-export function parseJson(text, description) {
+/** Returns null when `text` is not JSON. The SyntaxError is not passed on, because its message quotes `text`. */
+export function parseJson(text) {
 	try {
 		return JSON.parse(text);
 	} catch {
-		throw new ServiceError('internal', `${description} is not valid JSON`);
+		return null;
 	}
 }

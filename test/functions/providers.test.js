@@ -13,7 +13,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 describe('createHttpLanguageModel', () => {
-	function generateJson({ env, timeoutMs = 30_000 } = {}) {
+	function generateJson({ env, ...promptOverrides } = {}) {
 		const config = readLanguageModelConfig({
 			LANGUAGE_MODEL_BASE_URL: server.baseUrl,
 			LANGUAGE_MODEL_NAME: 'chat-model',
@@ -28,7 +28,8 @@ describe('createHttpLanguageModel', () => {
 				tones: z.array(z.enum(['warm', 'curt'])).min(1),
 			}),
 			maxOutputTokens: 100,
-			timeoutMs,
+			timeoutMs: 30_000,
+			...promptOverrides,
 		});
 	}
 
@@ -89,6 +90,55 @@ describe('createHttpLanguageModel', () => {
 
 			expect(await server.requests[0].json()).toMatchObject({ max_tokens: 100, store: false });
 		});
+
+		it.each([
+			[true, { model: 'fast-model', reasoning_effort: 'none' }],
+			[false, { model: 'chat-model', reasoning_effort: 'high' }],
+		])('selects the model settings for isInCall: %s', async (isInCall, expectedFields) => {
+			const env = {
+				LANGUAGE_MODEL_EXTRA_BODY: '{"reasoning_effort":"high"}',
+				CALL_LANGUAGE_MODEL_NAME: 'fast-model',
+				CALL_LANGUAGE_MODEL_EXTRA_BODY: '{"reasoning_effort":"none"}',
+			};
+
+			await generateJson({ env, isInCall });
+
+			expect(await server.requests[0].json()).toMatchObject(expectedFields);
+		});
+
+		it('sends both alternatives of a nullable object', async () => {
+			await generateJson({ outputSchema: z.object({ note: z.object({ text: z.string() }).nullable() }) });
+
+			const body = await server.requests[0].json();
+			expect(body.response_format.json_schema.schema.properties.note).toEqual({
+				anyOf: [
+					{
+						type: 'object',
+						properties: { text: { type: 'string' } },
+						required: ['text'],
+						additionalProperties: false,
+					},
+					{ type: 'null' },
+				],
+			});
+		});
+	});
+
+	it.each([
+		['in a code fence', '```json\n{"text":"Hello"}\n```'],
+		['after a think block', '<think>Maybe {"text":"Hi"}?</think>\n{"text":"Hello"}'],
+		['after a think block with no opening tag', 'Maybe {"text":"Hi"}?</think>{"text":"Hello"}'],
+		['between sentences', 'Here it is:\n```\n{"text":"Hello"}\n```\nAnything else?'],
+	])('reads JSON %s', async (description, content) => {
+		server.setReply(buildCompletion({ content }));
+
+		expect(await generateJson()).toEqual({ text: 'Hello' });
+	});
+
+	it('keeps a think block inside a JSON string', async () => {
+		server.setReply(buildCompletion({ content: '{"text":"<think>Be brief.</think>Hello"}' }));
+
+		expect(await generateJson()).toEqual({ text: '<think>Be brief.</think>Hello' });
 	});
 
 	it.each([
@@ -107,11 +157,47 @@ describe('createHttpLanguageModel', () => {
 		});
 	});
 
-	it.each([401, 429, 500])('reports HTTP %i as unavailable, without a retry', async (status) => {
-		server.setReply({ error: 'Failed' }, status);
+	it.each([408, 429, 500, 503])(
+		'reports HTTP %i as retryable, and leaves the retry to the app',
+		async (status) => {
+			server.setReply({ error: 'Failed' }, status);
 
-		await expect(generateJson()).rejects.toMatchObject({ code: 'unavailable' });
-		expect(server.requests).toHaveLength(1);
+			await expect(generateJson()).rejects.toMatchObject({
+				code: 'unavailable',
+				details: { isRetryable: true },
+			});
+			expect(server.requests).toHaveLength(1);
+		}
+	);
+
+	it.each([
+		[400, 'unsupported_parameter'],
+		[401, 'invalid_api_key'],
+		[404, 'model_not_found'],
+		[429, 'insufficient_quota'],
+	])('reports HTTP %i with %s as not retryable', async (status, code) => {
+		server.setReply({ error: { code } }, status);
+
+		await expect(generateJson()).rejects.toMatchObject({ code: 'internal', details: { isRetryable: false } });
+	});
+
+	it("keeps a provider error's code, type and param, and not its message", async () => {
+		const cause = { code: 'invalid_value', type: 'invalid_request_error', param: 'messages[1].content' };
+		server.setReply({ error: { ...cause, message: 'Invalid text: Ada' } }, 400);
+
+		await expect(generateJson()).rejects.toMatchObject({
+			message: `POST /chat/completions returned HTTP 400 ${JSON.stringify(cause)}`,
+		});
+	});
+
+	it.each([
+		['3', 3000],
+		['Thu, 01 Jan 2026 00:00:00 GMT', 0],
+		['soon', null],
+	])('reads Retry-After "%s" as %s ms', async (header, retryAfterMs) => {
+		server.setReply({}, 429, { 'Retry-After': header });
+
+		await expect(generateJson()).rejects.toMatchObject({ details: { retryAfterMs } });
 	});
 
 	it('reports a timeout as unavailable', async () => {
@@ -120,7 +206,7 @@ describe('createHttpLanguageModel', () => {
 });
 
 describe('createHttpTranscriber', () => {
-	function transcribeAudio(env) {
+	function transcribeAudio(env, requestOverrides) {
 		const config = readTranscriberConfig({
 			TRANSCRIBER_BASE_URL: server.baseUrl,
 			TRANSCRIBER_MODEL_NAME: 'speech-model',
@@ -130,6 +216,7 @@ describe('createHttpTranscriber', () => {
 			wavBytes: Buffer.from('RIFF'),
 			prompt: 'Um, hello.',
 			timeoutMs: 30_000,
+			...requestOverrides,
 		});
 	}
 
@@ -158,6 +245,13 @@ describe('createHttpTranscriber', () => {
 
 		const form = await server.requests[0].formData();
 		expect([form.get('languages[]'), form.get('language')]).toEqual(['en', null]);
+	});
+
+	it('omits a null prompt', async () => {
+		await transcribeAudio({}, { language: 'it', prompt: null });
+
+		const form = await server.requests[0].formData();
+		expect([form.get('language'), form.has('prompt')]).toEqual(['it', false]);
 	});
 
 	it('rejects a successful response that has no text', async () => {

@@ -4,6 +4,8 @@ import { parseJson } from '../parseJson.js';
 import { postToProvider } from './providerRequest.js';
 
 const INCOMPLETE_FINISH_REASONS = ['length', 'content_filter'];
+// Some chat templates put the opening <think> tag in the prompt, so the content has only the closing one.
+const REASONING_PATTERN = /^(?!\s*[{`]).*?<\/think>/s;
 
 const choiceSchema = z.object({
 	finish_reason: z.string().nullish(),
@@ -12,7 +14,10 @@ const choiceSchema = z.object({
 const responseSchema = z.object({ choices: z.array(choiceSchema).min(1) });
 
 /** Keeps the JSON Schema keywords that every server supports. `generateOutput` enforces lengths and ranges. */
-function selectPortableKeywords({ type, enum: values, items, properties }) {
+function selectPortableKeywords({ type, enum: values, items, properties, anyOf }) {
+	if (anyOf) {
+		return { anyOf: anyOf.map(selectPortableKeywords) };
+	}
 	if (type === 'array') {
 		return { type, items: selectPortableKeywords(items) };
 	}
@@ -45,17 +50,28 @@ function buildRequestBody({ model, maxTokensField, extraBody }, prompt) {
 	};
 }
 
+/** Servers that do not enforce the schema can put reasoning, prose or a code fence around the object. */
+function extractJsonObject(content) {
+	const answer = content.replace(REASONING_PATTERN, '');
+	return answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
+}
+
+function buildOutputError(message) {
+	return new ServiceError('internal', message, { reason: 'invalidModelOutput' });
+}
+
 function parseChoice({ finish_reason: finishReason, message }, promptName) {
 	if (message.refusal) {
-		throw new ServiceError('internal', `The model refused the ${promptName} prompt`);
+		throw buildOutputError(`The model refused the ${promptName} prompt`);
 	}
 	if (!message.content || INCOMPLETE_FINISH_REASONS.includes(finishReason)) {
-		throw new ServiceError(
-			'internal',
-			`The ${promptName} output is incomplete (finish_reason: ${finishReason})`
-		);
+		throw buildOutputError(`The ${promptName} output is incomplete (finish_reason: ${finishReason})`);
 	}
-	return parseJson(message.content, `The ${promptName} output`);
+	const output = parseJson(extractJsonObject(message.content));
+	if (!output) {
+		throw buildOutputError(`The ${promptName} output is not valid JSON`);
+	}
+	return output;
 }
 
 /** `readConfig` is called for each request, because secrets are not available when the module loads. */
@@ -63,10 +79,11 @@ export function createHttpLanguageModel(readConfig) {
 	return {
 		async generateJson(prompt) {
 			const config = readConfig();
+			const modelSettings = prompt.isInCall ? { ...config, ...config.callOverrides } : config;
 			const { choices } = await postToProvider(config, {
 				path: '/chat/completions',
 				headers: { 'Content-Type': 'application/json' },
-				body: JSON.stringify(buildRequestBody(config, prompt)),
+				body: JSON.stringify(buildRequestBody(modelSettings, prompt)),
 				timeoutMs: prompt.timeoutMs,
 				responseSchema,
 			});

@@ -13,16 +13,22 @@ export async function startProviderServer() {
 			new Request(`http://${headers.host}${url}`, { method, headers, body: await buffer(message) })
 		);
 		if (reply) {
-			response.writeHead(reply.status).end(JSON.stringify(reply.body));
+			response.writeHead(reply.status, reply.headers).end(JSON.stringify(reply.body));
 		}
+		server.emit('requestRecorded');
 	}).listen(0, '127.0.0.1');
 	await once(server, 'listening');
 
 	return {
 		baseUrl: `http://127.0.0.1:${server.address().port}/v1`,
 		requests,
-		setReply(body, status = 200) {
-			reply = { body, status };
+		setReply(body, status = 200, headers = {}) {
+			reply = { body, status, headers };
+		},
+		async waitForRequests(requestCount) {
+			while (requests.length < requestCount) {
+				await once(server, 'requestRecorded');
+			}
 		},
 		close: () => server.close().closeAllConnections(),
 	};
