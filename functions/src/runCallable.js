@@ -8,13 +8,18 @@ function parseInput(inputSchema, data) {
 	if (!result.success) {
 		const [issue] = result.error.issues;
 		const field = issue.path.join('.') || 'data';
-		throw new ServiceError('invalid-argument', `Invalid ${field}: ${issue.message}`, { field });
+		const reason = issue.code === 'too_big' && issue.origin === 'string' ? 'textTooLong' : 'invalidInput';
+		throw new ServiceError('invalid-argument', `Invalid ${field}: ${issue.message}`, { reason, field });
 	}
 	return result.data;
 }
 
 async function processRequest({ authorize, inputSchema, getUsage, handleRequest }, data, context) {
 	const entitlement = await authorize(context);
+	// A warm-up request only starts this instance and its Firestore connection.
+	if (data?.isWarmUp) {
+		return {};
+	}
 	const input = parseInput(inputSchema, data);
 	if (!getUsage) {
 		return handleRequest(input, context);

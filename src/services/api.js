@@ -1,14 +1,13 @@
-import { CALL_REQUEST_TIMEOUT_MS } from '../domain/call/callRules.js';
 import { applyTimeout } from '../domain/time/timeout.js';
 
-// Each is longer than the function's own timeout.
+// Each is longer than the function's own timeout. Null marks a callable that is only sent inside a call.
 const CALLABLE_TIMEOUTS_MS = {
 	createSignInToken: 25_000,
 	verifyEntitlement: 25_000,
 	generateScenario: 45_000,
-	nextTurn: CALL_REQUEST_TIMEOUT_MS,
-	transcribe: CALL_REQUEST_TIMEOUT_MS,
-	suggestReply: CALL_REQUEST_TIMEOUT_MS,
+	nextTurn: null,
+	transcribe: 12_000,
+	suggestReply: null,
 	evaluateAnswer: 20_000,
 	translateText: 20_000,
 	buildDebrief: 100_000,
@@ -17,6 +16,11 @@ const CALLABLE_TIMEOUTS_MS = {
 	deleteAllData: 60_000,
 };
 
+/** Returns null for a request inside a call, whose only timeout is that of `call/callRequests.js`. */
+function getTimeoutMs(name, request) {
+	return name === 'transcribe' && request.callId ? null : CALLABLE_TIMEOUTS_MS[name];
+}
+
 function buildApi(buildMethod) {
 	return Object.fromEntries(Object.keys(CALLABLE_TIMEOUTS_MS).map((name) => [name, buildMethod(name)]));
 }
@@ -24,9 +28,9 @@ function buildApi(buildMethod) {
 /** One method per callable. A method rejects with an error that has `code` and, from the server, `details`. */
 export function createApi({ callFunction, clock }) {
 	return buildApi((name) => (request) => {
-		const timeoutMs = CALLABLE_TIMEOUTS_MS[name];
-		// The timeout of a Firebase callable excludes the token refresh, so the request needs an outer one.
-		return applyTimeout(callFunction(name, request, timeoutMs), { clock, timeoutMs, operationName: name });
+		const timeoutMs = getTimeoutMs(name, request);
+		const response = callFunction(name, request);
+		return timeoutMs === null ? response : applyTimeout(response, { clock, timeoutMs, operationName: name });
 	});
 }
 

@@ -15,14 +15,28 @@ describe('createApi', () => {
 		});
 	});
 
-	it('rejects with deadline-exceeded when the transport never settles', async () => {
+	it.each([
+		['transcribe', 12_000],
+		['buildDebrief', 100_000],
+	])('rejects %s outside a call with deadline-exceeded after %i ms', async (name, timeoutMs) => {
 		const clock = createVirtualClock();
 		const api = createApi({ callFunction: createPendingPromise, clock });
 		const onError = jest.fn();
 
-		api.nextTurn({}).catch(onError);
-		await clock.advanceTime(12_000);
+		api[name]({}).catch(onError);
+		await clock.advanceTime(timeoutMs);
 
 		expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'deadline-exceeded' }));
+	});
+
+	it.each(['nextTurn', 'suggestReply', 'transcribe'])('adds no timeout to %s inside a call', async (name) => {
+		const clock = createVirtualClock();
+		const api = createApi({ callFunction: createPendingPromise, clock });
+		const onError = jest.fn();
+
+		api[name]({ callId: 'call-1' }).catch(onError);
+		await clock.advanceTime(60_000);
+
+		expect(onError).not.toHaveBeenCalled();
 	});
 });
