@@ -27,6 +27,8 @@ const languageModelApiKey = defineSecret('LANGUAGE_MODEL_API_KEY');
 const transcriberApiKey = defineSecret('TRANSCRIBER_API_KEY');
 const appStorePrivateKey = defineSecret('APP_STORE_PRIVATE_KEY');
 const minInstances = defineInt('CALL_MIN_INSTANCES', { default: 0 });
+// A new project's quota can refuse the deployment of a function with more than 10 instances.
+const maxInstances = defineInt('MAX_INSTANCES', { default: 10 });
 
 let appStoreVerifier;
 let googlePlayVerifier;
@@ -47,22 +49,28 @@ export const {
 	buildDebrief,
 	createSignInToken,
 	deleteAllData,
+	evaluateAnswer,
 	generateScenario,
 	nextTurn,
 	reportContent,
+	reportError,
 	suggestReply,
 	transcribe,
+	translateText,
 	verifyEntitlement,
 } = createFunctions({
 	languageModel: createHttpLanguageModel(readLanguageModelConfig),
 	transcriber: createHttpTranscriber(readTranscriberConfig),
 	receiptVerifiers,
+	maxInstances,
 	optionsByName: {
 		buildDebrief: { secrets: [languageModelApiKey] },
+		evaluateAnswer: { secrets: [languageModelApiKey] },
 		generateScenario: { secrets: [languageModelApiKey] },
 		nextTurn: { secrets: [languageModelApiKey], minInstances },
-		suggestReply: { secrets: [languageModelApiKey] },
+		suggestReply: { secrets: [languageModelApiKey], minInstances },
 		transcribe: { secrets: [transcriberApiKey], minInstances },
+		translateText: { secrets: [languageModelApiKey] },
 		verifyEntitlement: { secrets: [appStorePrivateKey] },
 	},
 });

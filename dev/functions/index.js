@@ -11,11 +11,14 @@ export const {
 	buildDebrief,
 	createSignInToken,
 	deleteAllData,
+	evaluateAnswer,
 	generateScenario,
 	nextTurn,
 	reportContent,
+	reportError,
 	suggestReply,
 	transcribe,
+	translateText,
 	verifyEntitlement,
 } = createFunctions({
 	languageModel: process.env.LANGUAGE_MODEL_BASE_URL

@@ -8,10 +8,10 @@ import { createFirebaseAuth } from './firebase/firebaseAuth.js';
 import { createFirestoreDatabase } from './firebase/firestoreDatabase.js';
 import { runCallable } from './runCallable.js';
 
-const DEFAULT_OPTIONS = { region: 'europe-west8', memory: '512MiB', maxInstances: 10 };
+const DEFAULT_OPTIONS = { region: 'europe-west8', memory: '512MiB' };
 
 function createCloudFunction(callable, options, services) {
-	return onCall({ ...DEFAULT_OPTIONS, ...callable.runtimeOptions, ...options }, async (request) => {
+	return onCall(options, async (request) => {
 		try {
 			return await runCallable(callable, request.data, { ...services, uid: request.auth?.uid ?? null });
 		} catch (error) {
@@ -21,7 +21,13 @@ function createCloudFunction(callable, options, services) {
 }
 
 /** Returns the Cloud Functions by name. `optionsByName` adds deployment options, such as secrets. */
-export function createFunctions({ languageModel, transcriber, receiptVerifiers, optionsByName = {} }) {
+export function createFunctions({
+	languageModel,
+	transcriber,
+	receiptVerifiers,
+	maxInstances,
+	optionsByName = {},
+}) {
 	const app = initializeApp();
 	const services = {
 		auth: createFirebaseAuth(getAuth(app)),
@@ -33,9 +39,14 @@ export function createFunctions({ languageModel, transcriber, receiptVerifiers, 
 		receiptVerifiers,
 	};
 	return Object.fromEntries(
-		Object.entries(CALLABLES).map(([name, callable]) => [
-			name,
-			createCloudFunction(callable, optionsByName[name], services),
-		])
+		Object.entries(CALLABLES).map(([name, callable]) => {
+			const options = {
+				...DEFAULT_OPTIONS,
+				maxInstances,
+				...callable.runtimeOptions,
+				...optionsByName[name],
+			};
+			return [name, createCloudFunction(callable, options, services)];
+		})
 	);
 }

@@ -7,14 +7,20 @@ const USAGE_RETENTION_MS = 48 * HOUR_MS;
 // Quotas reset at midnight in the users' time zone. The sv-SE locale formats a date as YYYY-MM-DD.
 const QUOTA_DATE_FORMAT = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/Rome' });
 
-/** Each factor exceeds what a 12-minute call can use, so `calls` is the first limit that calls reach. */
+// The reasons of failures for which no provider charges.
+const UNBILLED_REASONS = ['upstreamOutage', 'providerRejection', 'invalidConfiguration'];
+
+/**
+ * Each factor exceeds what a 12-minute call can use, so `calls` is the first limit that calls reach. The worst case
+ * is halting speech: every silence requests a speculative reply and uploads the current segment again.
+ */
 function buildSubscriptionLimits(calls) {
 	return {
 		calls,
 		scenarios: calls * 3,
-		turnRequests: calls * 400,
-		hints: calls * 150,
-		callAudioSeconds: calls * 1800,
+		turnRequests: calls * 1500,
+		hints: calls * 600,
+		callAudioSeconds: calls * 6000,
 		debriefs: calls * 5,
 		translations: calls * 150,
 		evaluations: calls * 30,
@@ -49,8 +55,8 @@ function negateAmounts(usage) {
 }
 
 /**
- * Adds `usage` ({ quota: amount }) to today's totals and runs `operation`. A refused request and a provider
- * outage are not counted.
+ * Adds `usage` ({ quota: amount }) to today's totals and runs `operation`. A refused request and an unbilled
+ * failure are not counted. Any other failure counts as a request, but never as a call.
  */
 export async function runWithinQuota(usage, context, operation) {
 	const { database, clock } = context;
@@ -72,8 +78,10 @@ export async function runWithinQuota(usage, context, operation) {
 	try {
 		return await operation();
 	} catch (error) {
-		if (error.code === 'unavailable') {
+		if (UNBILLED_REASONS.includes(error.details?.reason)) {
 			await addUsage(negateAmounts(usage));
+		} else if (usage.calls) {
+			await addUsage({ calls: -usage.calls });
 		}
 		throw error;
 	}

@@ -50,6 +50,15 @@ describe('the callables on the emulators', () => {
 		]);
 	});
 
+	it('store a text with an unpaired surrogate', async () => {
+		const user = await createUser();
+
+		await user.callFunction('reportContent', buildReportRequest({ comment: 'Rude \ud83d' }));
+
+		const { docs } = await firestore.collection(`users/${user.uid}/reports`).get();
+		expect(docs[0].get('comment')).toBe('Rude \ufffd');
+	});
+
 	it('reject a request without an ID token', async () => {
 		await expect(callFunction('nextTurn', buildTurnRequest())).rejects.toMatchObject({
 			status: 'UNAUTHENTICATED',
@@ -67,7 +76,7 @@ describe('the callables on the emulators', () => {
 	it('send the details of an error', async () => {
 		await expect(callFunction('createSignInToken', { accountKey: 'short' })).rejects.toMatchObject({
 			status: 'INVALID_ARGUMENT',
-			details: { field: 'accountKey' },
+			details: { reason: 'invalidInput', field: 'accountKey' },
 		});
 	});
 

@@ -1,3 +1,4 @@
+import { ServiceError } from '../../functions/src/errors.js';
 import {
 	buildAudio,
 	buildDebriefRequest,
@@ -28,11 +29,11 @@ function findUsagePath(backend) {
 describe('daily quotas', () => {
 	it.each([
 		['calls', 30, 'nextTurn', buildTurnRequest({ history: [] })],
-		['turnRequests', 12_000, 'nextTurn', buildTurnRequest()],
-		['hints', 4500, 'suggestReply', buildTurnRequest()],
+		['turnRequests', 45_000, 'nextTurn', buildTurnRequest()],
+		['hints', 18_000, 'suggestReply', buildTurnRequest()],
 		['scenarios', 90, 'generateScenario', buildScenarioRequest()],
 		['debriefs', 150, 'buildDebrief', buildDebriefRequest()],
-		['callAudioSeconds', 54_000, 'transcribe', { audio: buildAudio(), callId: 'call-1' }],
+		['callAudioSeconds', 180_000, 'transcribe', { audio: buildAudio(), callId: 'call-1' }],
 		['practiceAudioSeconds', 7200, 'transcribe', { audio: buildAudio() }],
 		['reports', 20, 'reportContent', buildReportRequest()],
 	])('limits %s to %i', async (quota, limit, name, request) => {
@@ -68,6 +69,33 @@ describe('daily quotas', () => {
 			calls: 0,
 			turnRequests: 0,
 		});
+	});
+
+	it.each([
+		['invalidModelOutput', 1],
+		['providerRejection', 0],
+		['invalidConfiguration', 0],
+	])('counts a greeting that fails with %s as no call and %i requests', async (reason, turnRequests) => {
+		const backend = await createSubscribedBackend();
+		backend.languageModel.setOutput('nextTurn', () => {
+			throw new ServiceError('internal', 'Failed', { reason });
+		});
+
+		await expect(startCall(backend)).rejects.toMatchObject({ details: { reason } });
+
+		expect(await backend.database.getDocument(findUsagePath(backend))).toMatchObject({
+			calls: 0,
+			turnRequests,
+		});
+	});
+
+	it('neither counts a warm-up request nor sends it to the model', async () => {
+		const backend = await createSubscribedBackend();
+
+		await backend.callFunction('suggestReply', { isWarmUp: true });
+
+		expect(findUsagePath(backend)).toBeUndefined();
+		expect(backend.languageModel.requests).toEqual([]);
 	});
 
 	it('stores only the counts and a deletion time 48 hours later', async () => {

@@ -4,19 +4,33 @@ function getSnapshotData(snapshot) {
 	return snapshot.data() ?? null;
 }
 
+/** Firestore rejects a string with an unpaired surrogate, which is what truncating an emoji leaves. */
+function replaceUnpairedSurrogates(value) {
+	if (typeof value === 'string') {
+		return value.toWellFormed();
+	}
+	if (Array.isArray(value)) {
+		return value.map(replaceUnpairedSurrogates);
+	}
+	if (value?.constructor === Object) {
+		return Object.fromEntries(Object.entries(value).map(replaceUnpairedSurrogates));
+	}
+	return value;
+}
+
 /** The database interface of the handlers. A missing document reads as null. */
 export function createFirestoreDatabase(firestore) {
 	function wrapTransaction(transaction) {
 		return {
 			getDocument: (path) => transaction.get(firestore.doc(path)).then(getSnapshotData),
-			setDocument: (path, data) => transaction.set(firestore.doc(path), data),
+			setDocument: (path, data) => transaction.set(firestore.doc(path), replaceUnpairedSurrogates(data)),
 			deleteDocument: (path) => transaction.delete(firestore.doc(path)),
 		};
 	}
 
 	return {
 		getDocument: (path) => firestore.doc(path).get().then(getSnapshotData),
-		setDocument: (path, data) => firestore.doc(path).set(data),
+		setDocument: (path, data) => firestore.doc(path).set(replaceUnpairedSurrogates(data)),
 		deleteRecursively: (path) => firestore.recursiveDelete(firestore.doc(path)),
 
 		/** Atomically adds `amounts` to the numeric fields of the same names and sets `otherFields`. */

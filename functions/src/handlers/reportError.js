@@ -5,7 +5,7 @@ const ERROR_EVENT_TYPE = 'type.googleapis.com/google.devtools.clouderrorreportin
 // Hermes and V8 print "at name (location)" or "at location". No other line is logged, since it could be a message.
 const FRAME_PATTERN = /^at (?:(?:async |new )?\S+ \((?:address at )?\S+\)|\S+:\d+:\d+)$/;
 // The bundle's directory differs for each iOS installation, which would split one error into many groups.
-const DIRECTORY_PATTERN = /[^\s(]*\//;
+const LOCATION_PREFIX_PATTERN = /address at |(?<=[ (])[^\s(]*\//g;
 
 const identifierSchema = z.string().regex(/^[\w./+-]{1,80}$/);
 
@@ -14,7 +14,7 @@ function formatStackTrace({ name, code, stack }) {
 		.split('\n')
 		.map((line) => line.trim())
 		.filter((line) => FRAME_PATTERN.test(line))
-		.map((frame) => `    ${frame.replace(DIRECTORY_PATTERN, '')}`);
+		.map((frame) => `    ${frame.replace(LOCATION_PREFIX_PATTERN, '')}`);
 	return [`${name}: ${code ?? 'no code'}`, ...frames].join('\n');
 }
 
@@ -37,6 +37,8 @@ export const reportError = {
 			'@type': ERROR_EVENT_TYPE,
 			message: formatStackTrace(report),
 			serviceContext: { service: `sciolto-${report.platform}`, version: report.appVersion },
+			// Error Reporting needs a location for a report that has no frames.
+			context: { reportLocation: { functionName: report.name } },
 		});
 		return {};
 	},
