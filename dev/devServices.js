@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 import { readAppConfig } from '../src/config/appConfig.js';
 import { createAuth } from '../src/services/account/auth.js';
@@ -31,10 +31,14 @@ function createPlatformServices({ clock, storage }) {
 
 // These two follow the real device, and the developer menu can override them.
 
-/** Starts online, because a computer with no network still reaches its own emulators. */
+/** A device that loaded the bundle with no network reaches the emulators without one, so it stays online. */
 function createAdjustableNetwork() {
 	const network = createFakeNetwork();
-	addNetworkStateListener(({ isConnected }) => network.setOnline(isConnected));
+	getNetworkStateAsync().then((initialState) => {
+		if (initialState.isConnected) {
+			addNetworkStateListener(({ isConnected }) => network.setOnline(isConnected));
+		}
+	});
 	return network;
 }
 
@@ -44,7 +48,7 @@ function createAdjustableAppState() {
 	return appState;
 }
 
-export function createDevServices() {
+export function createDevServices({ microphoneSource }) {
 	const config = readAppConfig();
 	const firebase = initializeEmulatorFirebase(config.firebaseOptions);
 	const clock = createAdjustableClock();
@@ -72,7 +76,11 @@ export function createDevServices() {
 		clock,
 		config,
 		errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
-		microphone: createScriptedMicrophone({ deviceMicrophone: deviceServices.microphone, clock }),
+		microphone: createScriptedMicrophone({
+			deviceMicrophone: deviceServices.microphone,
+			clock,
+			initialSource: microphoneSource,
+		}),
 		network,
 		random: systemRandom,
 		storage,

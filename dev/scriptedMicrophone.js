@@ -1,27 +1,34 @@
+import { createEmitter } from '../src/domain/events/emitter.js';
 import { createFakeMicrophone } from '../test/fakes/fakeMicrophone.js';
 
-/** The dev entry's microphone: the device's, until `speakLine` or `setSource` switches to the fake one. */
-export function createScriptedMicrophone({ deviceMicrophone, clock }) {
+/** The dev entry's microphone: the source 'device' or 'fake'. `speakLine` switches to the fake one. */
+export function createScriptedMicrophone({ deviceMicrophone, clock, initialSource }) {
 	const microphones = { device: deviceMicrophone, fake: createFakeMicrophone({ clock }) };
-	let source = 'device';
+	const emitter = createEmitter();
+	let source = initialSource;
 	let activeListener = null;
+
+	function setActiveListener(listener) {
+		activeListener = listener;
+		emitter.emit();
+	}
 
 	async function startCapture(onSamples) {
 		const startedSource = source;
-		activeListener = onSamples;
+		setActiveListener(onSamples);
 		try {
 			await microphones[startedSource].startCapture(onSamples);
 		} catch (error) {
 			// After a switch the capture continues on the other source, so this failure no longer matters.
 			if (source === startedSource) {
-				activeListener = null;
+				setActiveListener(null);
 				throw error;
 			}
 		}
 	}
 
 	async function stopCapture() {
-		activeListener = null;
+		setActiveListener(null);
 		await microphones[source].stopCapture();
 	}
 
@@ -34,6 +41,7 @@ export function createScriptedMicrophone({ deviceMicrophone, clock }) {
 		}
 		microphones[source].stopCapture();
 		source = newSource;
+		emitter.emit();
 		if (activeListener) {
 			startCapture(activeListener).catch((error) => {
 				console.warn(`Capture did not continue on source '${newSource}'`, error);
@@ -54,5 +62,7 @@ export function createScriptedMicrophone({ deviceMicrophone, clock }) {
 		},
 		setSource,
 		getSource: () => source,
+		/** Notifies when `getSource()` or `isCapturing()` changes. */
+		subscribe: emitter.subscribe,
 	};
 }

@@ -1,19 +1,13 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import AppButton from '../../src/components/ui/AppButton.js';
 import AppText from '../../src/components/ui/AppText.js';
-import BottomSheet from '../../src/components/ui/BottomSheet.js';
 import ChoiceChip from '../../src/components/ui/ChoiceChip.js';
-import { AppearanceProvider } from '../../src/context/AppearanceContext.js';
-import { ServicesProvider } from '../../src/context/ServicesContext.js';
 import { layouts } from '../../src/styles/layouts.js';
-import { LEARNER_LINES } from '../../test/fakes/learnerLines.js';
+import { PALETTES } from '../../src/styles/palettes.js';
+import { SPACING } from '../../src/styles/tokens.js';
 import { buildMenuSections } from './menuSections.js';
-import SpeakLineForm from './SpeakLineForm.js';
-
-// Speech in the first buffer counts as truncated, and the debrief would skip the mistakes at its edges.
-const LEADING_SILENCE_MS = 500;
 
 function MenuSection({ section, selectedLabel = section.options[0].label, onSelect }) {
 	return (
@@ -36,18 +30,10 @@ function MenuSection({ section, selectedLabel = section.options[0].label, onSele
 export default function DeveloperMenu({ devControls }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const [selectedLabelsByTitle, setSelectedLabelsByTitle] = useState({});
-	const [spokenLineCount, setSpokenLineCount] = useState(0);
 
 	function selectOption(section, option) {
 		option.onSelect();
 		setSelectedLabelsByTitle({ ...selectedLabelsByTitle, [section.title]: option.label });
-		setIsOpen(false);
-	}
-
-	function speakLine(line) {
-		devControls.services.microphone.speakLine(line, { leadingSilenceMs: LEADING_SILENCE_MS });
-		setSelectedLabelsByTitle({ ...selectedLabelsByTitle, Microphone: 'Fake' });
-		setSpokenLineCount(spokenLineCount + 1);
 		setIsOpen(false);
 	}
 
@@ -62,31 +48,30 @@ export default function DeveloperMenu({ devControls }) {
 		);
 	}
 	return (
-		<SafeAreaProvider style={StyleSheet.absoluteFill}>
-			<ServicesProvider services={devControls.services}>
-				<AppearanceProvider>
-					<BottomSheet title="Developer menu" onClose={() => setIsOpen(false)}>
-						<SpeakLineForm
-							suggestedLine={LEARNER_LINES[spokenLineCount % LEARNER_LINES.length]}
-							onSubmit={speakLine}
-						/>
-						{buildMenuSections(devControls).map((section) => (
-							<MenuSection
-								key={section.title}
-								section={section}
-								selectedLabel={selectedLabelsByTitle[section.title]}
-								onSelect={(option) => selectOption(section, option)}
-							/>
-						))}
-						<AppButton label="Close" variant="text" onPress={() => setIsOpen(false)} />
-					</BottomSheet>
-				</AppearanceProvider>
-			</ServicesProvider>
-		</SafeAreaProvider>
+		<SafeAreaView style={[StyleSheet.absoluteFill, styles.page]}>
+			<ScrollView contentContainerStyle={styles.content}>
+				<View style={layouts.spreadRow}>
+					<AppText role="heading" variant="heading">
+						Developer menu
+					</AppText>
+					<AppButton label="Close" variant="text" onPress={() => setIsOpen(false)} />
+				</View>
+				{buildMenuSections(devControls).map((section) => (
+					<MenuSection
+						key={section.title}
+						section={section}
+						selectedLabel={section.selectedLabel ?? selectedLabelsByTitle[section.title]}
+						onSelect={(option) => selectOption(section, option)}
+					/>
+				))}
+			</ScrollView>
+		</SafeAreaView>
 	);
 }
 
 const styles = StyleSheet.create({
+	page: { backgroundColor: PALETTES.light.background },
+	content: { ...layouts.stack, padding: SPACING.page },
 	// The handle is narrower than the page margin, so it covers no control.
 	handle: {
 		position: 'absolute',
@@ -96,6 +81,6 @@ const styles = StyleSheet.create({
 		height: 64,
 		borderTopLeftRadius: 8,
 		borderBottomLeftRadius: 8,
-		backgroundColor: '#FF9500',
+		backgroundColor: PALETTES.dark.warning,
 	},
 });

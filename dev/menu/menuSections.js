@@ -4,7 +4,7 @@ import { TEST_LOGINS } from '../testLogins.js';
 const MODEL_CALLABLE_NAMES = ['generateScenario', 'nextTurn', 'suggestReply', 'buildDebrief'];
 const SLOW_MODEL_DELAY_MS = 9000;
 
-/** A section with `isSetting` shows its current option, which is the first one at launch. */
+/** A section with `isSetting` shows its current option, which is `selectedLabel`, or else the first one at launch. */
 export function buildMenuSections({ services, advanceClock, logIn, reinstallApp, relaunchApp }) {
 	const { appState, billing, microphone, network, transport } = services;
 
@@ -40,6 +40,7 @@ export function buildMenuSections({ services, advanceClock, logIn, reinstallApp,
 		{
 			title: 'Microphone',
 			isSetting: true,
+			selectedLabel: microphone.getSource() === 'fake' ? 'Fake' : 'Device',
 			options: [
 				{ label: 'Device', onSelect: () => selectMicrophone('device') },
 				{ label: 'Fake', onSelect: () => selectMicrophone('fake') },

@@ -11,19 +11,24 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const FLOW_DIRECTORY = new URL('flows/', import.meta.url);
 const ANIMATION_DELAY_MS = 750;
 
-// A phone shows neither the developer menu's handle in a release nor a browser's focus outline.
-const SCREENSHOT_STYLE = '[aria-label="Developer menu"] { display: none } * { outline: none !important }';
+// A phone shows no focus outline.
+const SCREENSHOT_STYLE = '* { outline: none !important }';
+
+const COMPACT_DEVICE = { viewport: { width: 375, height: 667 }, insets: { top: 20, bottom: 0 } };
 
 const VARIANTS = {
 	light: { themeName: 'light', device: DEVICES.regular },
 	dark: { themeName: 'dark', device: DEVICES.regular },
 	dimmed: { themeName: 'dimmed', device: DEVICES.regular },
 	small: { themeName: 'light', device: DEVICES.small, hasLongText: true },
+	compact: { themeName: 'light', device: COMPACT_DEVICE },
+	largeText: { themeName: 'light', device: DEVICES.regular, fontScale: 2 },
 };
+const DEFAULT_VARIANT_NAMES = ['light', 'dark', 'dimmed', 'small'];
 
 const { values: options } = parseArgs({
 	options: {
-		variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
+		variant: { type: 'string', multiple: true, default: DEFAULT_VARIANT_NAMES },
 		area: {
 			type: 'string',
 			multiple: true,
@@ -41,7 +46,7 @@ async function loadFlows() {
 }
 
 async function runFlow(browser, flow, variantName) {
-	const { themeName, device, hasLongText = false } = VARIANTS[variantName];
+	const { themeName, device, fontScale, hasLongText = false } = VARIANTS[variantName];
 	const app = await openApp(browser, { device });
 
 	async function captureScreenshot(id, { delayMs = ANIMATION_DELAY_MS } = {}) {
@@ -54,6 +59,10 @@ async function runFlow(browser, flow, variantName) {
 	}
 
 	try {
+		await app.page.evaluate(() => globalThis.devControls.hideTools());
+		if (fontScale) {
+			await app.page.evaluate((scale) => globalThis.devControls.simulateFontScale(scale), fontScale);
+		}
 		await app.callService('storage', 'setItem', DEVICE_KEYS.theme, serializeValue(themeName));
 		await app.relaunchApp();
 		await flow({ ...app, captureScreenshot, hasLongText });

@@ -7,8 +7,13 @@ export const EXPO_URL = `http://${LOOPBACK_HOST}:${EXPO_PORT}`;
 export function startExpo({ isLan, stdio }) {
 	return startProcess('expo', ['start', 'dev', `--port=${EXPO_PORT}`, isLan ? '--lan' : '--localhost'], {
 		stdio,
-		// Expo listens on "localhost", which must be the same address as LOOPBACK_HOST.
-		env: { NODE_OPTIONS: '--dns-result-order=ipv4first', NODE_ENV: 'development' },
+		env: {
+			// Expo listens on "localhost", which must be the same address as LOOPBACK_HOST.
+			NODE_OPTIONS: '--dns-result-order=ipv4first',
+			NODE_ENV: 'development',
+			EXPO_PUBLIC_HAS_LANGUAGE_MODEL: String(Boolean(process.env.LANGUAGE_MODEL_BASE_URL)),
+			EXPO_PUBLIC_HAS_TRANSCRIBER: String(Boolean(process.env.TRANSCRIBER_BASE_URL)),
+		},
 	});
 }
 

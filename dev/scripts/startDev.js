@@ -61,7 +61,7 @@ Sciolto is running. Ctrl-C stops everything.
 
   Browser preview   ${EXPO_URL}
   Phone             ${isLan ? 'open the development build on this network' : 'npm run ios, or restart with: npm run dev -- --lan'}
-  Developer menu    the orange handle on the right edge of the app
+  Developer menu    the yellow handle on the right edge of the app
 
   Firebase          emulators of ${PROJECT_ID}, on ${isLan ? 'every interface' : LOOPBACK_HOST}
   Language model    ${describeProvider('LANGUAGE_MODEL_BASE_URL')}

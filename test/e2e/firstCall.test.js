@@ -62,12 +62,6 @@ function startTrial(app) {
 	return pressInOrder(app, ['Inizia una call', 'Inizia la prova gratuita']);
 }
 
-async function queueLineInDeveloperMenu(app, line) {
-	await app.pressText('Developer menu');
-	await app.fillField('Line for the fake microphone', line);
-	await app.pressText('Speak');
-}
-
 function isReplyToUserLine(response) {
 	return (
 		response.url().endsWith('/nextTurn') && response.ok() && response.request().postData().includes(USER_LINE)
@@ -76,23 +70,34 @@ function isReplyToUserLine(response) {
 
 /** The call runs in real time, so this waits for a response, not for a screen state that lasts seconds. */
 async function completeCall(app) {
-	await pressInOrder(app, ['Inizia una call', 'Genera per me']);
+	await pressInOrder(app, ['Inizia una call', 'Genera per me', 'Chiama Sam']);
+	await app.fillField('Line to speak', USER_LINE);
 	await Promise.all([
 		app.page.waitForResponse(isReplyToUserLine, { timeout: REPLY_TIMEOUT_MS }),
-		app.pressText('Chiama Sam'),
+		app.pressText('Speak'),
 	]);
-	// Mute stops the reply window, so the call cannot pause during the remaining steps.
-	await pressInOrder(app, ['Muto', 'Developer menu', '+2 minutes', 'Termina']);
+	await pressInOrder(app, ['+2 min', 'Termina']);
 }
 
 describe('The app in Chromium, over the emulators', () => {
+	it(
+		'says that speech and replies are simulated',
+		async () => {
+			const app = await openApp(browser);
+
+			await app.waitForText('Continua');
+
+			expect(await app.page.innerText('body')).toContain('Speech and replies are simulated');
+		},
+		TEST_TIMEOUT_MS
+	);
+
 	it(
 		'goes from Welcome to a debrief that corrects what the user said',
 		async () => {
 			const app = await openApp(browser);
 			await completeFirstRun(app);
 			await startTrial(app);
-			await queueLineInDeveloperMenu(app, USER_LINE);
 
 			await completeCall(app);
 

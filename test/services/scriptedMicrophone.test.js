@@ -13,10 +13,10 @@ describe('createScriptedMicrophone', () => {
 	beforeEach(() => {
 		clock = createVirtualClock();
 		deviceMicrophone = createFakeMicrophone({ clock });
-		microphone = createScriptedMicrophone({ deviceMicrophone, clock });
+		microphone = createScriptedMicrophone({ deviceMicrophone, clock, initialSource: 'device' });
 	});
 
-	it('starts on the device', () => {
+	it('starts on initialSource', () => {
 		microphone.startCapture(jest.fn());
 
 		expect(microphone.getSource()).toBe('device');
@@ -33,6 +33,16 @@ describe('createScriptedMicrophone', () => {
 
 		expect(deviceMicrophone.isCapturing()).toBe(false);
 		expect(extractTranscripts(encodeWav(concatenateSamples(chunks)))).toEqual(['Good morning']);
+	});
+
+	it('notifies a subscriber when capture starts and stops', () => {
+		const capturingStates = [];
+		microphone.subscribe(() => capturingStates.push(microphone.isCapturing()));
+
+		microphone.startCapture(jest.fn());
+		microphone.stopCapture();
+
+		expect(capturingStates).toEqual([true, false]);
 	});
 
 	it('opens no capture when the source changes between captures', () => {
