@@ -25,6 +25,14 @@ describe('the production entry', () => {
 		expect(Object.keys(productionFunctions).sort()).toEqual(Object.keys(CALLABLES).sort());
 	});
 
+	it('asks for no more instances than a new project may have', () => {
+		const instanceLimits = Object.values(productionFunctions).map(
+			({ __endpoint: { maxInstances } }) => maxInstances.options?.default ?? maxInstances
+		);
+
+		expect(Math.max(...instanceLimits)).toBe(10);
+	});
+
 	it('rejects a receipt of the fake store', async () => {
 		await expect(verifyReceipt(buildSandboxReceipt())).rejects.toMatchObject({
 			code: 'invalid-argument',

@@ -2,7 +2,15 @@ import { buildTurnRequest } from './support/requestBuilders.js';
 import { createSubscribedBackend, createTestBackend } from './support/testBackend.js';
 
 const MINUTE_MS = 60_000;
-const PAID_CALLABLES = ['generateScenario', 'nextTurn', 'transcribe', 'suggestReply', 'buildDebrief'];
+const PAID_CALLABLES = [
+	'generateScenario',
+	'nextTurn',
+	'transcribe',
+	'suggestReply',
+	'buildDebrief',
+	'evaluateAnswer',
+	'translateText',
+];
 
 describe('authorization', () => {
 	it.each([...PAID_CALLABLES, 'verifyEntitlement', 'reportContent', 'deleteAllData'])(

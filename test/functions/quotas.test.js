@@ -35,6 +35,13 @@ describe('daily quotas', () => {
 		['debriefs', 150, 'buildDebrief', buildDebriefRequest()],
 		['callAudioSeconds', 180_000, 'transcribe', { audio: buildAudio(), callId: 'call-1' }],
 		['practiceAudioSeconds', 7200, 'transcribe', { audio: buildAudio() }],
+		['translations', 4500, 'translateText', { text: 'sconto', targetLanguage: 'en' }],
+		[
+			'evaluations',
+			900,
+			'evaluateAnswer',
+			{ task: 'reply', prompt: 'Do we have a deal?', answer: 'Yes.', level: 'B1' },
+		],
 		['reports', 20, 'reportContent', buildReportRequest()],
 	])('limits %s to %i', async (quota, limit, name, request) => {
 		const backend = await createSubscribedBackend();
