@@ -41,10 +41,10 @@ export function createFakeBilling({ clock, storage, createId }) {
 		return loadReceipt();
 	}
 
-	async function saveSubscription({ plan, expiresAt }) {
+	async function saveSubscription(subscription) {
 		const previousReceipt = await loadReceipt();
 		const subscriptionId = previousReceipt ? JSON.parse(previousReceipt.token).subscriptionId : createId();
-		const receipt = { store: 'sandbox', token: JSON.stringify({ subscriptionId, plan, expiresAt }) };
+		const receipt = { store: 'sandbox', token: JSON.stringify({ subscriptionId, ...subscription }) };
 		await storage.setItem(RECEIPT_STORAGE_KEY, JSON.stringify(receipt));
 		return receipt;
 	}
@@ -53,7 +53,7 @@ export function createFakeBilling({ clock, storage, createId }) {
 		const plan = (await loadReceipt()) ? planId : 'trial';
 		const expiresAt = DateTime.fromMillis(clock.now()).toUTC().plus(PLAN_DURATIONS[plan]).toISO();
 		purchaseCount += 1;
-		return saveSubscription({ plan, expiresAt });
+		return saveSubscription({ plan, billingPlan: planId, expiresAt });
 	}
 
 	return {
@@ -69,8 +69,8 @@ export function createFakeBilling({ clock, storage, createId }) {
 			if (purchaseOutcome === 'failed') {
 				throw new BillingError('purchase-failed', `The fake store declined planId ${planId}`);
 			}
-			if (purchaseOutcome === 'cancelled') {
-				return { status: 'cancelled' };
+			if (purchaseOutcome === 'cancelled' || purchaseOutcome === 'suspended') {
+				return { status: purchaseOutcome };
 			}
 			if (purchaseOutcome === 'pending') {
 				pendingPlanId = planId;
@@ -92,7 +92,7 @@ export function createFakeBilling({ clock, storage, createId }) {
 		finishedReceipts,
 		/** The number of completed purchases. */
 		getPurchaseCount: () => purchaseCount,
-		/** `outcome` is 'purchased', 'cancelled', 'pending', 'failed' or 'delayed', and applies until it is set again. */
+		/** `outcome` is 'purchased', 'cancelled', 'pending', 'suspended', 'failed' or 'delayed'. */
 		setPurchaseOutcome(outcome) {
 			purchaseOutcome = outcome;
 		},
@@ -109,6 +109,10 @@ export function createFakeBilling({ clock, storage, createId }) {
 			const receipt = await completePurchase(pendingPlanId);
 			pendingPlanId = null;
 			purchaseEmitter.emit(receipt);
+		},
+		/** Reports a transaction that the app did not start, such as a renewal or a refund. */
+		async emitTransaction(subscription) {
+			purchaseEmitter.emit(await saveSubscription(subscription));
 		},
 		/** A null `subscription` resets the store account to one that never subscribed. */
 		async setSubscription(subscription) {

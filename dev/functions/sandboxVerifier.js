@@ -4,6 +4,9 @@ import { idSchema } from '../../functions/src/schemas.js';
 const purchaseSchema = z.object({
 	subscriptionId: idSchema,
 	plan: z.enum(['monthly', 'annual', 'trial']),
+	billingPlan: z.enum(['monthly', 'annual']).optional(),
+	willRenew: z.boolean().default(true),
+	hasPaymentIssue: z.boolean().default(false),
 	expiresAt: z.iso.datetime({ offset: true }),
 });
 
@@ -16,7 +19,7 @@ function parseToken(token) {
 	}
 }
 
-/** Verifies the fake Billing's receipts, whose token is `JSON.stringify({ subscriptionId, plan, expiresAt })`. */
+/** Verifies the fake Billing's receipts, whose token is JSON that matches `purchaseSchema`. */
 export function createSandboxVerifier({ clock }) {
 	async function verifyReceipt(token) {
 		const purchase = parseToken(token);
@@ -24,6 +27,7 @@ export function createSandboxVerifier({ clock }) {
 			return null;
 		}
 		return {
+			billingPlan: purchase.plan === 'trial' ? 'annual' : purchase.plan,
 			...purchase,
 			reference: { token },
 			active: Date.parse(purchase.expiresAt) > clock.now(),

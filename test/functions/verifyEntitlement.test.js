@@ -24,6 +24,9 @@ describe('verifyEntitlement', () => {
 		expect(await verifyEntitlement({ receipt })).toEqual({
 			active: true,
 			plan: 'monthly',
+			billingPlan: 'monthly',
+			willRenew: true,
+			hasPaymentIssue: false,
 			expiresAt: EXPIRES_AT,
 			verifiedAt: START_TIME,
 		});
@@ -35,7 +38,15 @@ describe('verifyEntitlement', () => {
 	])('answers inactive and stores nothing for %s', async (description, invalidReceipt) => {
 		const entitlement = await verifyEntitlement({ receipt: invalidReceipt });
 
-		expect(entitlement).toEqual({ active: false, plan: 'none', expiresAt: null, verifiedAt: START_TIME });
+		expect(entitlement).toEqual({
+			active: false,
+			plan: 'none',
+			billingPlan: null,
+			willRenew: null,
+			hasPaymentIssue: false,
+			expiresAt: null,
+			verifiedAt: START_TIME,
+		});
 		expect(backend.listDocumentPaths()).toEqual([]);
 	});
 
@@ -43,6 +54,39 @@ describe('verifyEntitlement', () => {
 		const entitlement = await verifyEntitlement({ receipt: buildSandboxReceipt({ expiresAt: PAST_TIME }) });
 
 		expect(entitlement).toMatchObject({ active: false, plan: 'none', expiresAt: PAST_TIME });
+	});
+
+	it('reports the payment issue of an inactive subscription', async () => {
+		const onHoldReceipt = buildSandboxReceipt({ expiresAt: PAST_TIME, hasPaymentIssue: true });
+
+		expect(await verifyEntitlement({ receipt: onHoldReceipt })).toMatchObject({
+			active: false,
+			hasPaymentIssue: true,
+		});
+	});
+
+	it('leaves subscriptionPath only on the last of five accounts that an expired trial moves through', async () => {
+		const trialReceipt = buildSandboxReceipt({
+			subscriptionId: 'trial',
+			plan: 'trial',
+			expiresAt: PAST_TIME,
+		});
+		const uids = ['user-1', 'user-2', 'user-3', 'user-4', 'user-5'];
+
+		for (const uid of uids) {
+			await verifyEntitlement({ receipt: trialReceipt, allowTransfer: true }, uid);
+		}
+
+		const entitlements = await Promise.all(
+			uids.map((uid) => backend.database.getDocument(`entitlements/${uid}`))
+		);
+		expect(entitlements.map(({ subscriptionPath }) => subscriptionPath)).toEqual([
+			null,
+			null,
+			null,
+			null,
+			'subscriptions/trial',
+		]);
 	});
 
 	it.each(['appStore', 'constructor'])('rejects the store %s, which has no verifier', async (store) => {
@@ -82,6 +126,37 @@ describe('verifyEntitlement', () => {
 		});
 	});
 
+	describe('with an entitlement stored in format 1', () => {
+		beforeEach(async () => {
+			await backend.database.setDocument('subscriptions/first', {
+				uid: 'user-1',
+				store: 'sandbox',
+				reference: { token: receipt.token },
+			});
+			await backend.database.setDocument('entitlements/user-1', {
+				active: true,
+				plan: 'monthly',
+				expiresAt: EXPIRES_AT,
+				verifiedAt: START_TIME,
+				subscriptionPath: 'subscriptions/first',
+				isSandbox: false,
+			});
+		});
+
+		it('grants paid requests before the next verification', async () => {
+			await expect(requestTurn()).resolves.toHaveProperty('text');
+		});
+
+		it('adds the renewal fields at the next verification', async () => {
+			expect(await verifyEntitlement({})).toMatchObject({
+				active: true,
+				billingPlan: 'monthly',
+				willRenew: true,
+				hasPaymentIssue: false,
+			});
+		});
+	});
+
 	describe('with a bound subscription', () => {
 		beforeEach(() => verifyEntitlement({ receipt }));
 
@@ -116,6 +191,12 @@ describe('verifyEntitlement', () => {
 			await verifyEntitlement({});
 
 			await expect(requestTurn()).rejects.toMatchObject({ code: 'permission-denied' });
+		});
+
+		it('still reports an end date when the store no longer knows it', async () => {
+			backend.verifier.refreshSubscription = async () => null;
+
+			expect(await verifyEntitlement({})).toMatchObject({ active: false, expiresAt: START_TIME });
 		});
 
 		it('keeps access during a store outage', async () => {

@@ -4,8 +4,11 @@ import { buildTextSchema } from '../schemas.js';
 import { bindSubscription, buildEmptyEntitlement } from '../subscriptions/bindings.js';
 import { findSubscription } from '../subscriptions/findSubscription.js';
 
-function buildResponse({ active, plan, expiresAt, verifiedAt }) {
-	return { active, plan, expiresAt, verifiedAt };
+/** The response's `expiresAt` is null exactly when the caller holds no subscription, not even an ended one. */
+function buildResponse(entitlement) {
+	const { active, plan, billingPlan, willRenew, hasPaymentIssue, verifiedAt, subscriptionPath } = entitlement;
+	const expiresAt = subscriptionPath ? (entitlement.expiresAt ?? verifiedAt) : null;
+	return { active, plan, billingPlan, willRenew, hasPaymentIssue, expiresAt, verifiedAt };
 }
 
 async function acknowledgePurchase({ store, reference }, { receiptVerifiers, logger }) {

@@ -6,7 +6,9 @@ import { findPlanId } from './plans.js';
 // SHA-256 of the public key (SubjectPublicKeyInfo) of "Apple Root CA - G3", which expires on 2039-04-30.
 const APPLE_ROOT_KEY_FINGERPRINT = '9b219d0fbff36a5fb32090571906bceea68617c833a3f61b81e962a8e64db8af';
 const STATUS_ACTIVE = 1;
+const STATUS_BILLING_RETRY = 3;
 const STATUS_GRACE_PERIOD = 4;
+const AUTO_RENEW_STATUS_ON = 1;
 const OFFER_TYPE_INTRODUCTORY = 1;
 
 /**
@@ -49,11 +51,16 @@ export function createAppStoreVerifier({
 		if (!planId) {
 			return null;
 		}
+		const { status, transaction, renewalInfo } = subscriptionStatus;
 		return {
 			subscriptionId: `${reference.environment}-${reference.originalTransactionId}`,
 			reference,
 			...getAccess(subscriptionStatus, now()),
-			plan: isFreeTrial(subscriptionStatus.transaction) ? 'trial' : planId,
+			plan: isFreeTrial(transaction) ? 'trial' : planId,
+			// autoRenewProductId differs from productId after a plan change that starts at the next renewal.
+			billingPlan: findPlanId(productIds, renewalInfo.autoRenewProductId) ?? planId,
+			willRenew: renewalInfo.autoRenewStatus === AUTO_RENEW_STATUS_ON,
+			hasPaymentIssue: status === STATUS_BILLING_RETRY || status === STATUS_GRACE_PERIOD,
 			isSandbox: reference.environment === 'Sandbox',
 			// The app finishes the transaction on the device, so this verifier has no acknowledgeSubscription.
 			needsAcknowledgement: false,

@@ -11,6 +11,7 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 const lineItemSchema = z.object({
 	productId: z.string(),
 	expiryTime: z.iso.datetime({ offset: true }).optional(),
+	autoRenewingPlan: z.object({ autoRenewEnabled: z.boolean().optional() }).optional(),
 	offerPhase: z.object({ freeTrial: z.object({}).optional() }).optional(),
 });
 const purchaseSchema = z.object({

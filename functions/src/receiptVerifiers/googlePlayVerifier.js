@@ -8,6 +8,7 @@ const GRANTED_STATES = [
 	'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
 	'SUBSCRIPTION_STATE_CANCELED',
 ];
+const PAYMENT_ISSUE_STATES = ['SUBSCRIPTION_STATE_IN_GRACE_PERIOD', 'SUBSCRIPTION_STATE_ON_HOLD'];
 const UNPAID_STATES = ['SUBSCRIPTION_STATE_PENDING', 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED'];
 
 /** The receipt verifier for Google Play purchase tokens. By default it uses the function's service account. */
@@ -41,6 +42,7 @@ export function createGooglePlayVerifier({
 		if (!lineItem) {
 			return null;
 		}
+		const planId = findPlanId(productIds, lineItem.productId);
 		const expiresAtMs = Date.parse(lineItem.expiryTime);
 		const active = GRANTED_STATES.includes(purchase.subscriptionState) && expiresAtMs > now();
 		return {
@@ -48,7 +50,11 @@ export function createGooglePlayVerifier({
 			reference: { purchaseToken, productId: lineItem.productId },
 			active,
 			expiresAt: new Date(expiresAtMs).toISOString(),
-			plan: lineItem.offerPhase?.freeTrial ? 'trial' : findPlanId(productIds, lineItem.productId),
+			plan: lineItem.offerPhase?.freeTrial ? 'trial' : planId,
+			billingPlan: planId,
+			// The API omits autoRenewEnabled when it is false.
+			willRenew: Boolean(lineItem.autoRenewingPlan?.autoRenewEnabled),
+			hasPaymentIssue: PAYMENT_ISSUE_STATES.includes(purchase.subscriptionState),
 			isSandbox: Boolean(purchase.testPurchase),
 			needsAcknowledgement: active && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
 			replacedSubscriptionId: linkedPurchaseToken ? computeSha256(linkedPurchaseToken) : null,

@@ -1,5 +1,6 @@
 // A binding (`subscriptions/{id}`) names a uid exactly when that uid's entitlement has the binding as its
 // `subscriptionPath`. Every change to either document is in this module, inside a transaction.
+// firestore.rules accepts a backup write only from a uid whose `subscriptionPath` is set.
 import { getEntitlementPath } from '../documentPaths.js';
 import { ServiceError } from '../errors.js';
 
@@ -10,6 +11,9 @@ export function buildEmptyEntitlement(verifiedAt) {
 	return {
 		active: false,
 		plan: 'none',
+		billingPlan: null,
+		willRenew: null,
+		hasPaymentIssue: false,
 		expiresAt: null,
 		verifiedAt,
 		subscriptionPath: null,
@@ -17,12 +21,16 @@ export function buildEmptyEntitlement(verifiedAt) {
 	};
 }
 
-function buildEntitlement({ active, plan, expiresAt, path, isSandbox }, verifiedAt) {
+function buildEntitlement(subscription, verifiedAt) {
+	const { active, plan, billingPlan, willRenew, hasPaymentIssue, expiresAt, path, isSandbox } = subscription;
 	// Paid callables read only `expiresAt`, and a store can revoke a subscription without moving that date.
 	const isRevokedEarly = !active && Date.parse(expiresAt) > Date.parse(verifiedAt);
 	return {
 		active,
 		plan: active ? plan : 'none',
+		billingPlan,
+		willRenew,
+		hasPaymentIssue,
 		expiresAt: isRevokedEarly ? null : expiresAt,
 		verifiedAt,
 		subscriptionPath: path,

@@ -1,6 +1,16 @@
 import { getEntitlementPath, getSubscriptionPath } from '../documentPaths.js';
 import { ServiceError } from '../errors.js';
 
+// Google Play stops answering for a token 60 days after it expired.
+const UNKNOWN_SUBSCRIPTION = {
+	active: false,
+	billingPlan: null,
+	willRenew: false,
+	hasPaymentIssue: false,
+	expiresAt: null,
+	isSandbox: false,
+};
+
 /** Adds `store` and the paths of its bindings to a verifier's result. */
 function addBindingPaths(store, subscription) {
 	const { subscriptionId, replacedSubscriptionId } = subscription;
@@ -31,10 +41,7 @@ async function verifyReceipt({ store, token }, { receiptVerifiers, database }) {
 async function refreshBinding(path, { receiptVerifiers, database }) {
 	const { store, reference } = await database.getDocument(path);
 	const result = await receiptVerifiers[store].refreshSubscription(reference);
-	// Google Play stops answering for a token 60 days after it expired.
-	return result
-		? addBindingPaths(store, result)
-		: { store, reference, path, active: false, expiresAt: null, isSandbox: false };
+	return result ? addBindingPaths(store, result) : { ...UNKNOWN_SUBSCRIPTION, store, reference, path };
 }
 
 /**

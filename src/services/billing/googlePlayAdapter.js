@@ -63,9 +63,10 @@ export function createGooglePlayAdapter({ nativeModule, productIds, packageName 
 	}
 
 	function findPurchase(purchases, purchaseState) {
-		return purchases
+		const matchingPurchases = purchases
 			.filter((purchase) => purchase.productIds.some((productId) => productIds.includes(productId)))
-			.find((purchase) => purchase.purchaseState === purchaseState && !purchase.isSuspended);
+			.filter((purchase) => purchase.purchaseState === purchaseState);
+		return matchingPurchases.find((purchase) => !purchase.isSuspended) ?? matchingPurchases[0];
 	}
 
 	function selectReceipt(purchases) {
@@ -74,6 +75,10 @@ export function createGooglePlayAdapter({ nativeModule, productIds, packageName 
 	}
 
 	function selectPurchaseResult(purchases) {
+		// A subscription that is on hold or paused keeps the state PURCHASED, and is billed again when it resumes.
+		if (findPurchase(purchases, PURCHASE_STATES.purchased)?.isSuspended) {
+			return { status: 'suspended' };
+		}
 		const receipt = selectReceipt(purchases);
 		if (receipt) {
 			return { status: 'purchased', receipt };

@@ -73,6 +73,9 @@ describe('App Store subscription state', () => {
 			reference: { environment: 'Production', originalTransactionId: '2000001' },
 			active: true,
 			plan: 'monthly',
+			billingPlan: 'monthly',
+			willRenew: true,
+			hasPaymentIssue: false,
 			expiresAt: NEXT_WEEK,
 			isSandbox: false,
 			needsAcknowledgement: false,
@@ -100,7 +103,24 @@ describe('App Store subscription state', () => {
 	it('keeps access when renewal is turned off', async () => {
 		setStatusEntries(buildStatusEntry({ renewalInfo: { autoRenewStatus: 0 } }));
 
-		await expect(verifyTransaction()).resolves.toMatchObject({ active: true });
+		await expect(verifyTransaction()).resolves.toMatchObject({ active: true, willRenew: false });
+	});
+
+	it('reports the plan that a trial renews into', async () => {
+		const renewalInfo = { autoRenewProductId: 'sciolto_annual' };
+		setStatusEntries(buildStatusEntry({ offerType: 1, offerDiscountType: 'FREE_TRIAL', renewalInfo }));
+
+		await expect(verifyTransaction()).resolves.toMatchObject({ plan: 'trial', billingPlan: 'annual' });
+	});
+
+	it.each([
+		['billing retry', 3],
+		['the grace period', 4],
+	])('reports a payment issue in %s', async (_description, status) => {
+		const renewalInfo = { gracePeriodExpiresDate: Date.parse(NEXT_WEEK) };
+		setStatusEntries(buildStatusEntry({ status, renewalInfo }));
+
+		await expect(verifyTransaction()).resolves.toMatchObject({ hasPaymentIssue: true });
 	});
 
 	it('grants access until the grace period ends', async () => {

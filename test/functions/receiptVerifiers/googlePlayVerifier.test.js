@@ -5,7 +5,12 @@ const NOW = '2027-03-10T09:00:00.000Z';
 const YESTERDAY = '2027-03-09T09:00:00.000Z';
 const NEXT_WEEK = '2027-03-17T09:00:00.000Z';
 const PURCHASES_PATH = '/androidpublisher/v3/applications/it.sciolto.app/purchases';
-const LINE_ITEM = { productId: 'sciolto_monthly', expiryTime: NEXT_WEEK, offerPhase: { basePrice: {} } };
+const LINE_ITEM = {
+	productId: 'sciolto_monthly',
+	expiryTime: NEXT_WEEK,
+	offerPhase: { basePrice: {} },
+	autoRenewingPlan: { autoRenewEnabled: true },
+};
 
 let server;
 
@@ -51,6 +56,9 @@ describe('Google Play subscription state', () => {
 			reference: { purchaseToken: 'token-1', productId: 'sciolto_monthly' },
 			active: true,
 			plan: 'monthly',
+			billingPlan: 'monthly',
+			willRenew: true,
+			hasPaymentIssue: false,
 			expiresAt: NEXT_WEEK,
 			isSandbox: false,
 			needsAcknowledgement: false,
@@ -66,6 +74,28 @@ describe('Google Play subscription state', () => {
 		setPurchase({ lineItem });
 
 		await expect(verifyToken()).resolves.toMatchObject({ active: true, plan });
+	});
+
+	it('reports the plan that a trial renews into', async () => {
+		setPurchase({ lineItem: { productId: 'sciolto_annual', offerPhase: { freeTrial: {} } } });
+
+		await expect(verifyToken()).resolves.toMatchObject({ plan: 'trial', billingPlan: 'annual' });
+	});
+
+	it('reports that renewal is off when autoRenewEnabled is omitted', async () => {
+		setPurchase({ state: 'CANCELED', lineItem: { autoRenewingPlan: {} } });
+
+		await expect(verifyToken()).resolves.toMatchObject({ willRenew: false });
+	});
+
+	it.each([
+		['IN_GRACE_PERIOD', true],
+		['ON_HOLD', true],
+		['PAUSED', false],
+	])('in state %s sets hasPaymentIssue to %s', async (state, hasPaymentIssue) => {
+		setPurchase({ state });
+
+		await expect(verifyToken()).resolves.toMatchObject({ hasPaymentIssue });
 	});
 
 	it('finds a renewal from the stored reference', async () => {

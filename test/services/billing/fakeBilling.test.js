@@ -23,7 +23,8 @@ describe('createFakeBilling', () => {
 
 		expect(receipt).toEqual({
 			store: 'sandbox',
-			token: '{"subscriptionId":"subscription-1","plan":"trial","expiresAt":"2027-03-17T09:00:00.000Z"}',
+			token:
+				'{"subscriptionId":"subscription-1","plan":"trial","billingPlan":"annual","expiresAt":"2027-03-17T09:00:00.000Z"}',
 		});
 	});
 

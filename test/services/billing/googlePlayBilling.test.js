@@ -25,6 +25,7 @@ const PURCHASE = {
 	isSuspended: false,
 };
 const PENDING_PURCHASE = { ...PURCHASE, purchaseState: 2 };
+const SUSPENDED_PURCHASE = { ...PURCHASE, isSuspended: true };
 const RECEIPT = { store: 'googlePlay', token: 'token-1' };
 
 let nativeModule;
@@ -178,6 +179,7 @@ describe('Google Play purchases', () => {
 	it.each([
 		['purchased', PURCHASE],
 		['pending', PENDING_PURCHASE],
+		['suspended', SUSPENDED_PURCHASE],
 	])('does not sell a second plan while the first is %s', async (status, purchase) => {
 		setOwnedPurchases({ ...purchase, productIds: ['sciolto_annual'] });
 
@@ -193,7 +195,19 @@ describe('Google Play receipts', () => {
 		await expect(billing[methodName]()).resolves.toEqual(RECEIPT);
 	});
 
-	it.each([{ purchaseState: 2 }, { isSuspended: true }, { productIds: ['other'] }])(
+	it('returns a suspended purchase, so that the server can report its payment issue', async () => {
+		setOwnedPurchases(SUSPENDED_PURCHASE);
+
+		await expect(billing.currentReceipt()).resolves.toEqual(RECEIPT);
+	});
+
+	it('prefers an active purchase to a suspended one', async () => {
+		setOwnedPurchases({ ...SUSPENDED_PURCHASE, purchaseToken: 'token-0' }, PURCHASE);
+
+		await expect(billing.currentReceipt()).resolves.toEqual(RECEIPT);
+	});
+
+	it.each([{ purchaseState: 2 }, { productIds: ['other'] }])(
 		'has no receipt for a purchase with %j',
 		async (overrides) => {
 			setOwnedPurchases({ ...PURCHASE, ...overrides });
@@ -234,13 +248,16 @@ describe('Google Play management URL', () => {
 		expect(billing.getManagementUrl()).toBe('https://play.google.com/store/account/subscriptions');
 	});
 
-	it('links to the owned subscription', async () => {
-		setOwnedPurchases(PURCHASE);
+	it.each([PURCHASE, SUSPENDED_PURCHASE])(
+		'links to the owned subscription when isSuspended is $isSuspended',
+		async (purchase) => {
+			setOwnedPurchases(purchase);
 
-		await billing.currentReceipt();
+			await billing.currentReceipt();
 
-		expect(billing.getManagementUrl()).toBe(
-			'https://play.google.com/store/account/subscriptions?sku=sciolto_monthly&package=it.sciolto.app'
-		);
-	});
+			expect(billing.getManagementUrl()).toBe(
+				'https://play.google.com/store/account/subscriptions?sku=sciolto_monthly&package=it.sciolto.app'
+			);
+		}
+	);
 });
