@@ -59,9 +59,9 @@ function generateDatePair(random) {
 }
 
 const PAIR_GENERATORS = {
-	smallPrice: (random) => generatePricePair({}, random),
-	mediumPrice: (random) => generatePricePair({ offset: pickRandomValue(HUNDREDS, random) }, random),
-	largePrice: (random) => generatePricePair({ multiplier: 1000 }, random),
+	twoDigitPrice: (random) => generatePricePair({}, random),
+	threeDigitPrice: (random) => generatePricePair({ offset: pickRandomValue(HUNDREDS, random) }, random),
+	fiveDigitPrice: (random) => generatePricePair({ multiplier: 1000 }, random),
 	date: generateDatePair,
 };
 

@@ -65,7 +65,11 @@ describe('buildEarQuestion', () => {
 	});
 
 	it('shows a generated price in digits and speaks it in words', () => {
-		const item = { id: 'item-1', templates: ['It costs ___.', 'We paid ___.'], pairGenerator: 'largePrice' };
+		const item = {
+			id: 'item-1',
+			templates: ['It costs ___.', 'We paid ___.'],
+			pairGenerator: 'fiveDigitPrice',
+		};
 
 		const question = buildEarQuestion(item, createSeededRandom(1));
 

@@ -3,9 +3,9 @@ import { normalizeText } from '../../../src/domain/text/normalizer.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
 
 describe.each([
-	['smallPrice', /^[€£$]\d\d$/],
-	['mediumPrice', /^[€£$]\d{3}$/],
-	['largePrice', /^[€£$]\d\d,000$/],
+	['twoDigitPrice', /^[€£$]\d\d$/],
+	['threeDigitPrice', /^[€£$]\d{3}$/],
+	['fiveDigitPrice', /^[€£$]\d\d,000$/],
 	['date', /^the \d\d(st|nd|rd|th) of [A-Z][a-z]+$/],
 ])('generatePair for %s', (pairGenerator, expectedFormat) => {
 	const random = createSeededRandom(1);
