@@ -5,6 +5,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/system/ErrorBoundary.js';
 import { AppearanceProvider } from './src/context/AppearanceContext.js';
@@ -27,17 +28,22 @@ export default function App({ services }) {
 	return (
 		<GestureHandlerRootView style={layouts.fill}>
 			<SafeAreaProvider>
-				<ServicesProvider services={services}>
-					<AppearanceProvider>
-						<ErrorBoundary renderFallback={(resetError) => <FatalErrorScreen onRetry={resetError} />}>
-							<ToastProvider>
-								<SessionProvider>
-									<RootNavigator />
-								</SessionProvider>
-							</ToastProvider>
-						</ErrorBoundary>
-					</AppearanceProvider>
-				</ServicesProvider>
+				<KeyboardProvider>
+					<ServicesProvider services={services}>
+						<AppearanceProvider>
+							<ErrorBoundary
+								onError={services.errorReporter.reportError}
+								renderFallback={(resetError) => <FatalErrorScreen onRetry={resetError} />}
+							>
+								<ToastProvider>
+									<SessionProvider>
+										<RootNavigator />
+									</SessionProvider>
+								</ToastProvider>
+							</ErrorBoundary>
+						</AppearanceProvider>
+					</ServicesProvider>
+				</KeyboardProvider>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>
 	);

@@ -58,6 +58,8 @@ export function buildExpoConfig({ variables, rootPath }) {
 			config: { usesNonExemptEncryption: false },
 			infoPlist: {
 				CFBundleDevelopmentRegion: 'it',
+				// Lets the native stack set the status bar's style.
+				UIViewControllerBasedStatusBarAppearance: true,
 				// A debug build loads its bundle over HTTP from the local network.
 				NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
 			},
@@ -93,6 +95,8 @@ export function buildExpoConfig({ variables, rootPath }) {
 					enableBackgroundPlayback: false,
 				},
 			],
+			// A build made with Xcode 27 exits at launch without the UIScene life cycle.
+			['expo-build-properties', { ios: { enableSceneSupport: true } }],
 			['expo-notifications', { icon: `${rootPath}/assets/notification-icon.png`, color: BRAND_COLOR }],
 			['expo-secure-store', { faceIDPermission: false }],
 			[
@@ -100,6 +104,7 @@ export function buildExpoConfig({ variables, rootPath }) {
 				{ image: `${rootPath}/assets/splash-icon.png`, imageWidth: 120, backgroundColor: '#070C1C' },
 			],
 			`${rootPath}/plugins/withAsyncStorageSize.cjs`,
+			`${rootPath}/plugins/withHandledConfigChanges.cjs`,
 		],
 		extra: {
 			firebaseOptions: {

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -33,7 +32,6 @@ export function AppearanceProvider({ children }) {
 	}
 	return (
 		<AppearanceContext value={{ themeName, palette, selectTheme }}>
-			<StatusBar style={palette.colorScheme === 'dark' ? 'light' : 'dark'} />
 			<PaletteProvider palette={palette}>{children}</PaletteProvider>
 		</AppearanceContext>
 	);

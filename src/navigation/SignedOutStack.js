@@ -1,15 +1,22 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import NavyBackdrop from '../components/ui/NavyBackdrop.js';
 import RecoverySignInScreen from '../screens/account/RecoverySignInScreen.js';
 import LegalScreen from '../screens/settings/LegalScreen.js';
 import WelcomeScreen from '../screens/welcome/WelcomeScreen.js';
-import { renderNightLayout } from './screenLayouts.js';
+import { useStackScreenOptions } from './useStackScreenOptions.js';
 
 const Stack = createNativeStackNavigator();
 
+function renderNavyLayout({ children }) {
+	return <NavyBackdrop>{children}</NavyBackdrop>;
+}
+
 export default function SignedOutStack() {
+	const screenOptions = useStackScreenOptions();
+
 	return (
-		<Stack.Navigator screenOptions={{ headerShown: false }}>
-			<Stack.Screen name="Welcome" component={WelcomeScreen} layout={renderNightLayout} />
+		<Stack.Navigator screenOptions={screenOptions}>
+			<Stack.Screen name="Welcome" component={WelcomeScreen} layout={renderNavyLayout} />
 			<Stack.Screen name="RecoverySignIn" component={RecoverySignInScreen} />
 			<Stack.Screen name="Legal" component={LegalScreen} />
 		</Stack.Navigator>

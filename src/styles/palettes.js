@@ -78,8 +78,8 @@ const DIMMED_PALETTE = {
 
 export const PALETTES = { light: LIGHT_PALETTE, dark: DARK_PALETTE, dimmed: DIMMED_PALETTE };
 
-/** Welcome and Call use this palette in every theme. Its surfaces are translucent over `GRADIENTS.night`. */
-export const NIGHT_PALETTE = {
+/** Welcome and Call use this palette in every theme. Its surfaces are translucent over `GRADIENTS.navy`. */
+export const NAVY_PALETTE = {
 	...DARK_PALETTE,
 	background: 'transparent',
 	card: 'rgba(255, 255, 255, 0.09)',
@@ -90,8 +90,11 @@ export const NIGHT_PALETTE = {
 	neutralTint: 'rgba(255, 255, 255, 0.1)',
 };
 
+/** The opaque variant of NAVY_PALETTE, for a sheet over the Call screen. */
+export const NAVY_SHEET_PALETTE = { ...NAVY_PALETTE, background: '#141D38' };
+
 export const GRADIENTS = {
-	night: { colors: ['#12285C', '#070C1C'], locations: [0, 0.65] },
+	navy: { colors: ['#12285C', '#070C1C'], locations: [0, 0.65] },
 	brand: { colors: ['#0A5FE8', '#1230A8'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
 };
 

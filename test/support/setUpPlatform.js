@@ -6,6 +6,18 @@ jest.mock(
 	'react-native-safe-area-context',
 	() => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@gorhom/bottom-sheet', () => {
+	const libraryMock = require('@gorhom/bottom-sheet/mock');
+
+	// The library's mock ignores close(), whereas the real sheet slides out and calls onClose.
+	class ClosableSheet extends libraryMock.default {
+		close() {
+			this.props.onClose();
+		}
+	}
+	return { __esModule: true, ...libraryMock, default: ClosableSheet };
+});
 // Animations jump to their end value. Otherwise each second of virtual time runs 60 frames of each one.
 jest.mock('react-native-reanimated', () => ({
 	__esModule: true,

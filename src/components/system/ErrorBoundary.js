@@ -7,6 +7,10 @@ export default class ErrorBoundary extends Component {
 		return { hasError: true };
 	}
 
+	componentDidCatch(error) {
+		this.props.onError(error);
+	}
+
 	render() {
 		const { renderFallback, children } = this.props;
 		return this.state.hasError ? renderFallback(() => this.setState({ hasError: false })) : children;

@@ -1,49 +1,120 @@
-import { useRef } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import DraggableSheet, {
+	BottomSheetBackdrop,
+	createBottomSheetScrollableComponent,
+	SCROLLABLE_TYPE,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext.js';
-import { PaletteProvider } from '../../context/PaletteContext.js';
-import { useScrollToFocusedField } from '../../hooks/ui/useScrollToFocusedField.js';
+import { PaletteProvider, usePalette } from '../../context/PaletteContext.js';
+import { layouts } from '../../styles/layouts.js';
 import { RADIUS, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
+import FormScrollView from './FormScrollView.js';
 
-/** A modal sheet that is open while it is mounted. It has the user's theme, also over an always-dark screen. */
-export default function BottomSheet({ title, onClose, children }) {
-	const { palette } = useAppearance();
-	const insets = useSafeAreaInsets();
-	const scrollViewRef = useRef(null);
-	useScrollToFocusedField(scrollViewRef);
+const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
+
+const SheetScrollView = createBottomSheetScrollableComponent(
+	SCROLLABLE_TYPE.SCROLLVIEW,
+	Animated.createAnimatedComponent(FormScrollView)
+);
+
+// The library's default backdrop, background and handle are accessibility elements with English labels.
+
+function SheetBackdrop({ style, ...backdropProps }) {
+	const colors = usePalette();
 
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			animationType="fade"
-			onRequestClose={() => onClose()}
-		>
-			<PaletteProvider palette={palette}>
+		<View aria-hidden style={StyleSheet.absoluteFill}>
+			<BottomSheetBackdrop
+				{...backdropProps}
+				appearsOnIndex={0}
+				disappearsOnIndex={-1}
+				opacity={1}
+				style={[style, { backgroundColor: colors.scrim }]}
+			/>
+		</View>
+	);
+}
+
+function SheetBackground({ style }) {
+	const { background, divider } = usePalette();
+
+	return <View style={[style, styles.background, { backgroundColor: background, borderColor: divider }]} />;
+}
+
+function SheetHandle() {
+	const colors = usePalette();
+
+	return <View style={[styles.handle, { backgroundColor: colors.textMuted }]} />;
+}
+
+/**
+ * A modal sheet that is open while it is mounted. It calls `onClose` once a drag, a tap on the backdrop or the
+ * back button has slid it out. `palette` defaults to the user's theme, also over an always-dark screen.
+ */
+export default function BottomSheet({ title, palette, onClose, children }) {
+	const appearance = useAppearance();
+	const insets = useSafeAreaInsets();
+	const sheetRef = useRef(null);
+	const [closeCount, setCloseCount] = useState(0);
+
+	// If `onClose` leaves the sheet mounted, it reopens. Otherwise its invisible Modal would block every touch.
+	useEffect(() => {
+		if (closeCount > 0) {
+			sheetRef.current.expand();
+		}
+	}, [closeCount]);
+
+	function closeSheet() {
+		sheetRef.current.close();
+	}
+
+	function handleClose() {
+		setCloseCount((count) => count + 1);
+		onClose();
+	}
+
+	return (
+		// Unlike the library's portal, a Modal keeps the React contexts and confines the screen reader's focus.
+		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeSheet}>
+			<PaletteProvider palette={palette ?? appearance.palette}>
 				<KeyboardAvoidingView
 					behavior="padding"
-					style={[styles.backdrop, { paddingTop: insets.top, backgroundColor: palette.scrim }]}
+					keyboardVerticalOffset={-insets.bottom}
+					onAccessibilityEscape={closeSheet}
+					style={layouts.fill}
 				>
-					<Pressable aria-hidden focusable={false} onPress={() => onClose()} style={styles.dismissArea} />
-					<View
-						onAccessibilityEscape={() => onClose()}
-						style={[styles.sheet, { backgroundColor: palette.background, borderColor: palette.divider }]}
-					>
-						<ScrollView
-							ref={scrollViewRef}
-							alwaysBounceVertical={false}
-							keyboardShouldPersistTaps="handled"
-							contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
+					<GestureHandlerRootView style={layouts.fill}>
+						<DraggableSheet
+							ref={sheetRef}
+							enablePanDownToClose
+							enableOverDrag={false}
+							overDragResistanceFactor={0}
+							accessible={false}
+							accessibilityLabel={null}
+							accessibilityRole={null}
+							animationConfigs={SLIDE_ANIMATION}
+							topInset={insets.top + SPACING.page}
+							backdropComponent={SheetBackdrop}
+							backgroundComponent={SheetBackground}
+							handleComponent={SheetHandle}
+							onClose={handleClose}
 						>
-							<AppText role="heading" variant="heading">
-								{title}
-							</AppText>
-							{children}
-						</ScrollView>
-					</View>
+							<SheetScrollView>
+								<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}>
+									<AppText role="heading" variant="heading">
+										{title}
+									</AppText>
+									{children}
+								</View>
+							</SheetScrollView>
+						</DraggableSheet>
+					</GestureHandlerRootView>
 				</KeyboardAvoidingView>
 			</PaletteProvider>
 		</Modal>
@@ -51,15 +122,19 @@ export default function BottomSheet({ title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-	backdrop: { flex: 1 },
-	dismissArea: { flexGrow: 1, minHeight: SPACING.page },
-	sheet: {
-		flexShrink: 1,
-		overflow: 'hidden',
+	background: {
 		borderWidth: 1,
 		borderBottomWidth: 0,
 		borderTopLeftRadius: RADIUS.hero,
 		borderTopRightRadius: RADIUS.hero,
 	},
-	content: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingTop: RADIUS.hero },
+	handle: {
+		alignSelf: 'center',
+		width: 36,
+		height: 5,
+		marginVertical: SPACING.sm,
+		borderRadius: 2.5,
+		opacity: 0.4,
+	},
+	content: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingTop: SPACING.sm },
 });

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { layouts } from '../../styles/layouts.js';
@@ -9,7 +10,7 @@ import { SPACING } from '../../styles/tokens.js';
  * Places `header` below the status bar and pins `footer` above the bottom inset or the keyboard.
  * `children` is the scrolling content: use this with a virtualized list, and ScrollScreen otherwise.
  */
-export default function ScreenFrame({ header, footer, hasFooterDivider = true, children }) {
+export default function ScreenFrame({ header, footer, hasFooterDivider = true, onFooterLayout, children }) {
 	const styles = useFrameStyles();
 	const { top: topInset } = useSafeAreaInsets();
 	const bottomInset = useBottomInset();
@@ -25,6 +26,7 @@ export default function ScreenFrame({ header, footer, hasFooterDivider = true, c
 			<View style={layouts.fill}>{children}</View>
 			{footer && (
 				<View
+					onLayout={onFooterLayout}
 					style={[
 						styles.footer,
 						hasFooterDivider && styles.footerDivider,

@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
-import { useScrollToFocusedField } from '../../hooks/ui/useScrollToFocusedField.js';
 import { SPACING } from '../../styles/tokens.js';
+import FormScrollView from './FormScrollView.js';
 import ScreenFrame from './ScreenFrame.js';
 
 const CONTENT_PADDING = SPACING.sm;
@@ -12,22 +12,25 @@ export default function ScrollScreen({ header, footer, contentKey, children }) {
 	const bottomInset = useBottomInset();
 	const [viewportHeight, setViewportHeight] = useState(Infinity);
 	const [contentHeight, setContentHeight] = useState(0);
+	const [footerHeight, setFooterHeight] = useState(0);
 	const isOverflowing = contentHeight - CONTENT_PADDING > viewportHeight;
-	const scrollViewRef = useRef(null);
-	useScrollToFocusedField(scrollViewRef);
 
 	return (
-		<ScreenFrame header={header} footer={footer} hasFooterDivider={isOverflowing}>
-			<ScrollView
+		<ScreenFrame
+			header={header}
+			footer={footer}
+			hasFooterDivider={isOverflowing}
+			onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
+		>
+			<FormScrollView
 				key={contentKey}
-				ref={scrollViewRef}
-				keyboardShouldPersistTaps="handled"
+				footerHeight={footer ? footerHeight : 0}
 				onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
 				onContentSizeChange={(_, height) => setContentHeight(height)}
 				contentContainerStyle={[styles.content, !footer && { paddingBottom: bottomInset + SPACING.page }]}
 			>
 				{children}
-			</ScrollView>
+			</FormScrollView>
 		</ScreenFrame>
 	);
 }

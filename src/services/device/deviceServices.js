@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
+import { createAudioSession } from './audioSession.js';
 import { createMicrophone } from './microphone.js';
 import { createRecordings } from './recordings.js';
 import { createReminders } from './reminders.js';
@@ -22,6 +23,7 @@ function acquireWakeLock() {
 /** The services that need a phone. */
 export function createDeviceServices({ clock }) {
 	return {
+		audioSession: createAudioSession({ clock }),
 		haptics: {
 			playLightImpact: () => {
 				impactAsync(ImpactFeedbackStyle.Light);

@@ -2,7 +2,7 @@ import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsA
 import { SAMPLE_RATE } from '../../domain/audio/pcm.js';
 import { createResampler } from '../../domain/audio/resampler.js';
 import { createSerialCapture } from '../../domain/audio/serialCapture.js';
-import { preparePlaybackSession } from './audioSession.js';
+import { prepareCaptureSession, preparePlaybackSession } from './audioSession.js';
 import { getPermissionStatus } from './permissionStatus.js';
 
 /** A device that does not support SAMPLE_RATE delivers another rate, which only its buffers report. */
@@ -28,6 +28,7 @@ async function openStream(onSamples) {
 		await preparePlaybackSession();
 	}
 
+	prepareCaptureSession();
 	try {
 		await stream.start();
 	} catch (error) {
