@@ -5,6 +5,7 @@ const PITCH_HZ = 125;
 const HARMONIC_NUMBERS = [1, 2, 3, 4, 5];
 const GAP_INTERVAL_MS = 1000;
 const GAP_MS = 140;
+const UNSTRESSED_SYLLABLE = { startMs: 400, endMs: 600, gain: 0.6 };
 const MIN_FINAL_VOWEL_MS = 100;
 const NOISE_PATTERN_SAMPLE_COUNT = 4800;
 
@@ -45,9 +46,12 @@ export function synthesizeTone(
 	return repeatPattern(period, countSamples(durationMs, sampleRate));
 }
 
-/** A tone with the short gaps of fluent speech, without which the detector would adopt it as the noise floor. */
+/** A tone with an unstressed syllable and the short gaps of fluent speech, without which it would be a hum. */
 export function synthesizeSpeech(durationMs, { sampleRate = SAMPLE_RATE, ...toneOptions } = {}) {
 	const samples = synthesizeTone(durationMs, { sampleRate, ...toneOptions });
+	const { startMs, endMs, gain } = UNSTRESSED_SYLLABLE;
+	const syllable = samples.subarray(countSamples(startMs, sampleRate), countSamples(endMs, sampleRate));
+	syllable.set(syllable.map((sample) => sample * gain));
 	for (
 		let gapEndMs = GAP_INTERVAL_MS;
 		gapEndMs <= durationMs - MIN_FINAL_VOWEL_MS;

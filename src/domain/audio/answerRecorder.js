@@ -31,6 +31,7 @@ export function createAnswerRecorder({ endOfAnswerTimeoutMs }) {
 				intervals.at(-1).endMs = timeMs;
 			}
 		}
+		intervals = intervals.filter(({ startMs, endMs }) => endMs !== startMs);
 		// A cough is discarded, so that the user can still answer.
 		if (isComplete() && !hasMinSpeech()) {
 			intervals = [];

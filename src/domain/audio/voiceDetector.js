@@ -6,8 +6,10 @@ import { createSpeechSegmenter } from './detector/speechSegmenter.js';
 
 /**
  * Finds speech in a stream of mono 16-bit PCM; docs/voice-detection.md explains how.
- * Both methods return `[{ type: 'speechStart' | 'speechEnd', timeMs }]`. `timeMs` counts from the first
- * sample pushed and marks the boundary itself, which precedes the event by up to 200 ms.
+ * `pushSamples` and `endSpeech` return `[{ type: 'speechStart' | 'speechEnd', timeMs }]`. `timeMs` counts from
+ * the first sample pushed and marks the boundary itself, which usually precedes the event by up to 200 ms.
+ * A speechEnd with the `timeMs` of its speechStart retracts it: the sound was a hum.
+ * `hasBackgroundSpeech()` is true while a second voice is being excluded.
  */
 export function createVoiceDetector({ sampleRate }) {
 	if (!Number.isInteger(sampleRate) || sampleRate <= 0) {
@@ -25,7 +27,7 @@ export function createVoiceDetector({ sampleRate }) {
 		const events = [];
 		for (const frameSamples of splitter.splitFrames(samples)) {
 			frameEndMs += FRAME_MS;
-			const frame = backgroundFilter.filterFrame(analyzer.analyzeFrame(frameSamples));
+			const frame = backgroundFilter.filterFrame(analyzer.analyzeFrame(frameSamples), frameEndMs);
 			events.push(...segmenter.pushFrame(frame, frameEndMs));
 		}
 		return events;
@@ -33,6 +35,7 @@ export function createVoiceDetector({ sampleRate }) {
 
 	/** Closes any open speech at the current sample, when capture stops. The noise floor is kept. */
 	function endSpeech() {
+		backgroundFilter.endCapture();
 		return segmenter.endSpeech((sampleCount * SECOND_MS) / sampleRate);
 	}
 

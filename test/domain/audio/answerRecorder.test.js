@@ -1,6 +1,6 @@
 import { createAnswerRecorder } from '../../../src/domain/audio/answerRecorder.js';
 import { convertSamplesToMs } from '../../../src/domain/audio/pcm.js';
-import { synthesizeNoise, synthesizeSpeech } from '../../fakes/syntheticAudio.js';
+import { synthesizeNoise, synthesizeSpeech, synthesizeTone } from '../../fakes/syntheticAudio.js';
 
 // The detector's filters ring for one frame, so speech seems to last this much longer.
 const RINGING_MS = 20;
@@ -16,15 +16,24 @@ function recordChunks(...chunks) {
 }
 
 describe('createAnswerRecorder', () => {
-	it('builds no answer from 149 ms of speech', () => {
-		expect(recordChunks(synthesizeSpeech(149)).buildAnswer()).toBeNull();
+	it.each([180, 280])('builds an answer from a word of %i ms', (durationMs) => {
+		const recorder = recordChunks(synthesizeSpeech(durationMs), synthesizePause(2000));
+
+		expect(recorder.buildAnswer()).toMatchObject({ onsetMs: 1500 });
 	});
 
-	it('builds an answer from 150 ms of speech', () => {
-		expect(recordChunks(synthesizeSpeech(150)).buildAnswer()).toMatchObject({
-			onsetMs: 1500,
-			speakingMs: 150,
-		});
+	it('builds no answer from a cough without a pitch', () => {
+		expect(recordChunks(synthesizeNoise(350, { amplitude: 12_000 })).buildAnswer()).toBeNull();
+	});
+
+	it('builds no answer from a tap that rings for 80 ms', () => {
+		expect(recordChunks(synthesizeTone(80), synthesizePause(500)).buildAnswer()).toBeNull();
+	});
+
+	it('does not take the start of a hum for the onset of the answer', () => {
+		const recorder = recordChunks(synthesizeTone(1500, { amplitude: 300 }), synthesizeSpeech(800));
+
+		expect(recorder.buildAnswer()).toMatchObject({ onsetMs: 3000 });
 	});
 
 	it('pads the speech with 300 ms on each side', () => {

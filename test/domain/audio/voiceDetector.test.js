@@ -7,6 +7,12 @@ function detectEvents(chunks, sampleRate = 16_000) {
 	return createVoiceDetector({ sampleRate }).pushSamples(concatenateSamples(chunks));
 }
 
+function createDetectorAfter(...chunks) {
+	const detector = createVoiceDetector({ sampleRate: 16_000 });
+	detector.pushSamples(concatenateSamples(chunks));
+	return detector;
+}
+
 /** A boundary matches within 50 ms, because the filters ring into the next frame. */
 function buildEvents(...intervals) {
 	return intervals.flatMap(([startMs, endMs]) => [
@@ -116,10 +122,25 @@ describe('pushSamples', () => {
 		expect(events).toEqual(buildEvents([2000, 2800]));
 	});
 
-	it('adopts a steady hum as the noise floor after 5 s', () => {
-		const chunks = [synthesizeNoise(2000), synthesizeTone(20_000)];
+	it.each([0, 2000])('retracts a hum that starts at %i ms', (startMs) => {
+		const chunks = [synthesizeNoise(startMs), synthesizeTone(20_000)];
 
-		expect(detectEvents(chunks)).toEqual(buildEvents([2000, 7000]));
+		expect(detectEvents(chunks)).toEqual([
+			{ type: 'speechStart', timeMs: startMs },
+			{ type: 'speechEnd', timeMs: startMs },
+		]);
+	});
+
+	it('ends speech where a hum follows it', () => {
+		const chunks = [synthesizeNoise(2000), synthesizeSpeech(800), synthesizeTone(5000, { amplitude: 4000 })];
+
+		expect(detectEvents(chunks)).toEqual(buildEvents([2000, 2800]));
+	});
+
+	it('detects speech that is louder than a hum', () => {
+		const hum = synthesizeTone(2000, { amplitude: 300 });
+
+		expect(detectEvents([hum, synthesizeSpeech(800), hum])).toEqual(buildEvents([0, 0], [2000, 2800]));
 	});
 
 	it('reports the same events for any buffer boundaries', () => {
@@ -140,13 +161,67 @@ describe('pushSamples', () => {
 	});
 });
 
-describe('endSpeech', () => {
-	function createDetectorAfter(...chunks) {
-		const detector = createVoiceDetector({ sampleRate: 16_000 });
-		detector.pushSamples(concatenateSamples(chunks));
-		return detector;
-	}
+describe('a voice 10 dB softer than the user', () => {
+	const userSpeech = synthesizeSpeech(2000);
+	const synthesizeSoftSpeech = (durationMs, options) =>
+		synthesizeSpeech(durationMs, { amplitude: 630, ...options });
+	const secondVoiceTurn = [synthesizeSoftSpeech(1000), userSpeech, synthesizeSoftSpeech(10_000)];
 
+	it('stops counting as speech within 4 s of the last word of the user', () => {
+		const lastEvent = detectEvents(secondVoiceTurn).at(-1);
+
+		expect(lastEvent.type).toBe('speechEnd');
+		expect(lastEvent.timeMs).toBeLessThanOrEqual(7000);
+	});
+
+	it('is background speech when it preceded the user', () => {
+		expect(createDetectorAfter(...secondVoiceTurn).hasBackgroundSpeech()).toBe(true);
+	});
+
+	it('is background speech when it has another pitch', () => {
+		const detector = createDetectorAfter(
+			synthesizeNoise(1500),
+			userSpeech,
+			synthesizeSoftSpeech(5000, { pitchHz: 210 })
+		);
+
+		expect(detector.hasBackgroundSpeech()).toBe(true);
+	});
+
+	it('is the user when it follows the user at the same pitch', () => {
+		const chunks = surroundWithNoise(userSpeech, synthesizeSoftSpeech(20_000));
+
+		expect(detectEvents(chunks)).toEqual(buildEvents([2000, 24_000]));
+	});
+
+	it('is the user when it starts in a quiet room and one phrase is louder', () => {
+		expect(detectEvents(surroundWithNoise(...secondVoiceTurn))).toEqual(buildEvents([2000, 15_000]));
+	});
+
+	it('is the user when it is the only voice of the next capture', () => {
+		const detector = createDetectorAfter(userSpeech);
+		detector.endSpeech();
+
+		const events = detector.pushSamples(synthesizeSoftSpeech(10_000, { pitchHz: 210 }));
+
+		expect(events).toEqual([{ type: 'speechStart', timeMs: 2000 }]);
+	});
+
+	it('starts no speech in the next capture once it is background speech', () => {
+		const detector = createDetectorAfter(...secondVoiceTurn);
+		detector.endSpeech();
+
+		const events = detector.pushSamples(concatenateSamples([synthesizeSoftSpeech(3000), userSpeech]));
+
+		expect(events).toEqual([{ type: 'speechStart', timeMs: expect.closeTo(16_000, -2.5) }]);
+	});
+
+	it('is no longer background speech after 2 s of silence', () => {
+		expect(createDetectorAfter(...secondVoiceTurn, synthesizeNoise(2000)).hasBackgroundSpeech()).toBe(false);
+	});
+});
+
+describe('endSpeech', () => {
 	it('closes open speech at the current sample', () => {
 		const detector = createDetectorAfter(synthesizeNoise(2000), synthesizeSpeech(505));
 

@@ -1,54 +1,111 @@
-import { calculateMean } from '../../math/statistics.js';
+import { calculateSum } from '../../math/statistics.js';
 import { FRAME_MS } from './frames.js';
 
 const LEVEL_FRAME_COUNT = 15;
-const MAX_DB_BELOW_USER = 7;
-const MAX_SOFT_SPEECH_MS = 3500;
-const MAX_SOFT_SPEECH_WITH_BACKGROUND_MS = 1000;
+const MIN_SOFT_DB_BELOW_USER = 6;
+const MAX_SOFT_SPEECH_MS = 3700;
+const MAX_SOFT_SPEECH_WITH_BACKGROUND_MS = 2000;
+const INITIAL_FRAME_COUNT = 10;
+const MIN_INITIAL_DB_BELOW_USER = 3;
+const MAX_INITIAL_SILENCE_MS = 1000;
+const MIN_PITCH_DIFFERENCE_OCTAVES = 0.3;
 // Just under the shortest end-of-turn timeout: a voice that stops for this long cannot keep a turn open.
 const RESET_SILENCE_MS = 1900;
 
+function calculateMedian(values) {
+	return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}
+
+/** A missing frame counts as silence, so that one loud frame does not set the level. */
+function measureLevelDbfs(frames) {
+	const totalPower = calculateSum(frames.map((frame) => 10 ** (frame.energyDbfs / 10)));
+	return 10 * Math.log10(totalPower / LEVEL_FRAME_COUNT);
+}
+
+/** Compares the voices between two long silences. The loudest one is the user's. */
+function createVoiceComparator({ initialSilenceMs }) {
+	const initialEnergiesDbfs = [];
+	const userPitchesHz = [];
+	let softPitchesHz = [];
+	let recentFrames = [];
+	let userLevelDbfs = -Infinity;
+	let lastLoudMs = 0;
+	let hasSecondVoice = false;
+
+	function didSofterVoiceSpeakFirst() {
+		const dbBelowUser = userLevelDbfs - Math.max(...initialEnergiesDbfs);
+		return initialSilenceMs < MAX_INITIAL_SILENCE_MS && dbBelowUser > MIN_INITIAL_DB_BELOW_USER;
+	}
+
+	function hasDifferentPitch() {
+		const octaves = Math.log2(calculateMedian(softPitchesHz) / calculateMedian(userPitchesHz));
+		return Math.abs(octaves) > MIN_PITCH_DIFFERENCE_OCTAVES;
+	}
+
+	function pushVoicedFrame(frame, frameEndMs) {
+		recentFrames = [...recentFrames, frame].slice(-LEVEL_FRAME_COUNT);
+		const levelDbfs = measureLevelDbfs(recentFrames);
+		const isLoud = userLevelDbfs - Math.min(levelDbfs, frame.energyDbfs) < MIN_SOFT_DB_BELOW_USER;
+		if (isLoud) {
+			lastLoudMs = frameEndMs;
+		}
+		// userLevelDbfs already separates the voices. If it rose further, it would exclude the user too.
+		if (hasSecondVoice) {
+			return;
+		}
+		userLevelDbfs = Math.max(userLevelDbfs, levelDbfs);
+		if (initialEnergiesDbfs.length < INITIAL_FRAME_COUNT) {
+			initialEnergiesDbfs.push(frame.energyDbfs);
+		}
+		softPitchesHz.push(frame.pitchHz);
+		if (isLoud) {
+			userPitchesHz.push(...softPitchesHz);
+			softPitchesHz = [];
+		} else if (frameEndMs - lastLoudMs > MAX_SOFT_SPEECH_MS) {
+			hasSecondVoice = didSofterVoiceSpeakFirst() || hasDifferentPitch();
+		}
+	}
+
+	return {
+		pushVoicedFrame,
+		hasSecondVoice: () => hasSecondVoice,
+		isSecondVoiceAt: (timeMs) => hasSecondVoice && timeMs - lastLoudMs > MAX_SOFT_SPEECH_WITH_BACKGROUND_MS,
+	};
+}
+
 /**
- * Separates the user from a second voice by level. The user is the loudest voice since the last long
- * silence, so an answer that is soft from its start sets its own level. Speech well below that level
- * counts as the user's for MAX_SOFT_SPEECH_MS, and as background speech when it continues.
+ * Removes a second voice that would keep a turn open. Speech well below the user's level is taken for one
+ * when it lasts MAX_SOFT_SPEECH_MS and either preceded the user or has another pitch. Otherwise it is the
+ * user, speaking more softly.
  */
 export function createBackgroundSpeechFilter() {
-	let vowelEnergiesDbfs = [];
-	let userLevelDbfs = -Infinity;
-	let softSpeechMs = 0;
+	let comparator = null;
 	let silenceMs = 0;
-	let hasBackgroundSpeech = false;
 
-	function resetLevels() {
-		vowelEnergiesDbfs = [];
-		userLevelDbfs = -Infinity;
-		softSpeechMs = 0;
-		hasBackgroundSpeech = false;
-	}
-
-	function trackVowel(energyDbfs) {
-		vowelEnergiesDbfs = [...vowelEnergiesDbfs, energyDbfs].slice(-LEVEL_FRAME_COUNT);
-		const levelDbfs = calculateMean(vowelEnergiesDbfs);
-		userLevelDbfs = Math.max(userLevelDbfs, levelDbfs);
-		if (userLevelDbfs - levelDbfs < MAX_DB_BELOW_USER) {
-			softSpeechMs = 0;
+	/** Returns `frame`, marked as not voiced when it belongs to the second voice. */
+	function filterFrame(frame, frameEndMs) {
+		if (!frame.isVoiced) {
+			silenceMs += FRAME_MS;
+			comparator = silenceMs < RESET_SILENCE_MS ? comparator : null;
+			return frame;
 		}
-		hasBackgroundSpeech ||= softSpeechMs > MAX_SOFT_SPEECH_MS;
+		comparator ??= createVoiceComparator({ initialSilenceMs: silenceMs });
+		silenceMs = 0;
+		comparator.pushVoicedFrame(frame, frameEndMs);
+		return comparator.isSecondVoiceAt(frameEndMs) ? { ...frame, isVoiced: false, periodicity: 0 } : frame;
 	}
 
-	/** Returns `frame`, with no vowel in it when it belongs to background speech. */
-	function filterFrame(frame) {
-		softSpeechMs += FRAME_MS;
-		silenceMs = frame.isVoiced ? 0 : silenceMs + FRAME_MS;
-		if (frame.isVoiced) {
-			trackVowel(frame.energyDbfs);
-		} else if (silenceMs >= RESET_SILENCE_MS) {
-			resetLevels();
+	function hasBackgroundSpeech() {
+		return comparator?.hasSecondVoice() ?? false;
+	}
+
+	/** The next capture sets its own level, unless there is a second voice to exclude from it. */
+	function endCapture() {
+		if (!hasBackgroundSpeech()) {
+			comparator = null;
+			silenceMs = 0;
 		}
-		const isBackground = hasBackgroundSpeech && softSpeechMs > MAX_SOFT_SPEECH_WITH_BACKGROUND_MS;
-		return isBackground ? { ...frame, isVoiced: false, periodicity: 0 } : frame;
 	}
 
-	return { filterFrame, hasBackgroundSpeech: () => hasBackgroundSpeech };
+	return { filterFrame, hasBackgroundSpeech, endCapture };
 }

@@ -10,12 +10,14 @@ const MAX_VOICED_DB_BELOW_SPEECH = 30;
 const MIN_VOICED_PERIODICITY = 0.5;
 const INITIAL_SPEECH_LEVEL_DBFS = -33;
 const SPEECH_LEVEL_DECAY_DB_PER_SECOND = 1;
+const NO_PITCH = { periodicity: 0, pitchHz: 0 };
 
 /**
  * Describes each frame for the segmenter:
  * - `isAudible`: it is louder than the noise floor, as a consonant is.
  * - `isVoiced`: it is loud and periodic, as a vowel is.
- * - `periodicity`: from 0 to 1; 0 when the frame is too quiet to be voiced.
+ * - `isSteady`: it ends a long stretch at one level, as in a hum.
+ * - `periodicity` (from 0 to 1) and `pitchHz`: 0 when the frame is too quiet to be voiced.
  * - `dbBelowSpeech`: its distance under the speech level, which is the energy of the loudest recent vowel.
  */
 export function createFrameAnalyzer() {
@@ -29,18 +31,21 @@ export function createFrameAnalyzer() {
 		lastTwoFrames.set(samples, FRAME_SAMPLE_COUNT);
 
 		const energyDbfs = measureEnergyDbfs(samples);
-		const dbAboveNoise = energyDbfs - noiseFloorTracker.updateNoiseFloor(energyDbfs);
+		const { noiseFloorDbfs, isSteady } = noiseFloorTracker.updateNoiseFloor(energyDbfs);
+		const dbAboveNoise = energyDbfs - noiseFloorDbfs;
 		const dbBelowSpeech = speechLevelDbfs - energyDbfs;
 		const isAudible = dbAboveNoise > MIN_AUDIBLE_DB_ABOVE_NOISE;
 		const isLoud = dbAboveNoise > MIN_VOICED_DB_ABOVE_NOISE && dbBelowSpeech < MAX_VOICED_DB_BELOW_SPEECH;
-		const periodicity = isLoud ? measurePeriodicity(lastTwoFrames, ANALYSIS_SAMPLE_RATE) : 0;
+		const { periodicity, pitchHz } = isLoud
+			? measurePeriodicity(lastTwoFrames, ANALYSIS_SAMPLE_RATE)
+			: NO_PITCH;
 		const isVoiced = periodicity > MIN_VOICED_PERIODICITY;
 
 		speechLevelDbfs -= (SPEECH_LEVEL_DECAY_DB_PER_SECOND * FRAME_MS) / SECOND_MS;
 		if (isVoiced) {
 			speechLevelDbfs = Math.max(speechLevelDbfs, energyDbfs);
 		}
-		return { energyDbfs, isAudible, isVoiced, periodicity, dbBelowSpeech };
+		return { energyDbfs, isAudible, isVoiced, isSteady, periodicity, pitchHz, dbBelowSpeech };
 	}
 
 	return { analyzeFrame };

@@ -5,6 +5,10 @@ const MIN_NOISE_FLOOR_DBFS = -78;
 const PEAK_WINDOW_MS = 100;
 const FLOOR_WINDOW_MS = 5000;
 const WARM_UP_MS = 1000;
+const MAX_STEADY_RANGE_DB = 2.5;
+
+/** No speech keeps one level for this long. */
+export const STEADY_WINDOW_MS = 1200;
 
 function appendToWindow(values, value, windowMs) {
 	values.push(value);
@@ -19,15 +23,22 @@ function appendToWindow(values, value, windowMs) {
  */
 export function createNoiseFloorTracker() {
 	const energiesDbfs = [];
-	const peaksDbfs = [];
+	let peaksDbfs = [];
 
-	/** Returns the noise floor in dBFS. */
+	/** `isSteady` is true when the last STEADY_WINDOW_MS had one level, which becomes the floor at once. */
 	function updateNoiseFloor(frameEnergyDbfs) {
 		appendToWindow(energiesDbfs, frameEnergyDbfs, PEAK_WINDOW_MS);
 		appendToWindow(peaksDbfs, Math.max(MIN_NOISE_FLOOR_DBFS, ...energiesDbfs), FLOOR_WINDOW_MS);
+		const recentPeaksDbfs = peaksDbfs.slice(-STEADY_WINDOW_MS / FRAME_MS);
+		const isSteady =
+			recentPeaksDbfs.length * FRAME_MS === STEADY_WINDOW_MS &&
+			Math.max(...recentPeaksDbfs) - Math.min(...recentPeaksDbfs) < MAX_STEADY_RANGE_DB;
+		if (isSteady) {
+			peaksDbfs = recentPeaksDbfs;
+		}
 		// A stream can start in the middle of a word, which must not be taken for the noise.
 		const isWarmingUp = peaksDbfs.length * FRAME_MS <= WARM_UP_MS;
-		return isWarmingUp ? MIN_NOISE_FLOOR_DBFS : Math.min(...peaksDbfs);
+		return { noiseFloorDbfs: isWarmingUp ? MIN_NOISE_FLOOR_DBFS : Math.min(...peaksDbfs), isSteady };
 	}
 
 	return { updateNoiseFloor };

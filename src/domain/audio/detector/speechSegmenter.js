@@ -1,4 +1,6 @@
+import { MIN_SPEECH_MS } from '../speechTiming.js';
 import { FRAME_MS } from './frames.js';
+import { STEADY_WINDOW_MS } from './noiseFloor.js';
 
 const CLEAR_VOWEL_RULE = { frameCount: 3, minPeriodicity: 0.65, maxDbBelowSpeech: 22 };
 const LOUD_VOWEL_RULE = { frameCount: 2, minPeriodicity: 0.5, maxDbBelowSpeech: 10 };
@@ -17,6 +19,7 @@ export function createSpeechSegmenter() {
 	let hasDetectedSpeech = false;
 	let audibleFrames = [];
 	let earliestStartMs = 0;
+	let startMs = 0;
 	let lastVoicedMs = 0;
 	let lastSpeechMs = 0;
 
@@ -37,11 +40,15 @@ export function createSpeechSegmenter() {
 		hasDetectedSpeech = true;
 		lastVoicedMs = frameEndMs;
 		lastSpeechMs = frameEndMs;
-		const firstAudibleMs = frameEndMs - audibleFrames.length * FRAME_MS;
-		return [{ type: 'speechStart', timeMs: Math.max(earliestStartMs, firstAudibleMs) }];
+		startMs = Math.max(earliestStartMs, frameEndMs - audibleFrames.length * FRAME_MS);
+		return [{ type: 'speechStart', timeMs: startMs }];
 	}
 
 	function detectEnd(frame, frameEndMs) {
+		if (frame.isSteady) {
+			const humStartMs = frameEndMs - STEADY_WINDOW_MS;
+			return endSpeech(humStartMs - startMs < MIN_SPEECH_MS ? startMs : humStartMs);
+		}
 		if (frame.isVoiced) {
 			lastVoicedMs = frameEndMs;
 		}
