@@ -1,5 +1,6 @@
-import { REPAIR_CARDS, REPAIR_SESSIONS } from '../domain/records/collections.js';
+import { CALL_DETAILS, REPAIR_CARDS, REPAIR_SESSIONS } from '../domain/records/collections.js';
 import {
+	getCallDetail,
 	getRepairCard,
 	getSavedPhrase,
 	listMistakes,
@@ -59,4 +60,24 @@ export function saveReview({ recordStore, clock, cardBeforeReview, grade }) {
 
 export function saveRepairSession({ recordStore, repairSession }) {
 	return recordStore.saveRecord(REPAIR_SESSIONS, repairSession);
+}
+
+function updateTurn(recordStore, { callId, id }, getChangedFields) {
+	const callDetail = getCallDetail(recordStore, callId);
+	const turns = callDetail.turns.map((turn) =>
+		turn.id === id ? { ...turn, ...getChangedFields(turn) } : turn
+	);
+	return recordStore.saveRecord(CALL_DETAILS, { ...callDetail, turns });
+}
+
+/** Stores `retry` as the latest new answer of `turn`. The detail record of its call must be loaded. */
+export function saveTurnRetry({ recordStore, turn, retry }) {
+	return updateTurn(recordStore, turn, () => ({ retry }));
+}
+
+/** Adds `evaluation` to the retry `retryId` of `turn`, unless a later one has replaced it. */
+export function saveRetryEvaluation({ recordStore, turn, retryId, evaluation }) {
+	return updateTurn(recordStore, turn, ({ retry }) => ({
+		retry: retry?.id === retryId ? { ...retry, evaluation } : retry,
+	}));
 }

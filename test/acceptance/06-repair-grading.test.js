@@ -12,7 +12,7 @@ describe('Acceptance check 6: repair grading', () => {
 
 		await speakAnswer(services, NATIVE);
 
-		expect(screen.getByRole('radio', { name: /Bene/, checked: true })).toHaveTextContent(/1 giorno/);
+		expect(screen.getByText('Torna domani')).toBeOnTheScreen();
 		expect(await readStoredRecords(services, 'repairCards')).toMatchObject([
 			{ lastGrade: 'good', intervalDays: 1, dueAt: '2027-01-09' },
 		]);
@@ -28,7 +28,7 @@ describe('Acceptance check 6: repair grading', () => {
 
 		await speakAnswer(services, NATIVE);
 
-		expect(screen.getByRole('radio', { name: /Bene/, checked: true })).toHaveTextContent(/3 giorni/);
+		expect(screen.getByText('Torna fra 3 giorni')).toBeOnTheScreen();
 		expect(await readStoredRecords(services, 'repairCards')).toMatchObject([
 			{ lastGrade: 'good', intervalDays: 3, dueAt: '2027-01-12' },
 		]);

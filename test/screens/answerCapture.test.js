@@ -73,7 +73,7 @@ describe('Answer capture', () => {
 		await pressText('Tocca e parla');
 		await advanceTime(10_000);
 
-		expect(screen.getByText(/Non abbiamo sentito niente/)).toBeOnTheScreen();
+		expect(screen.getByText(/Non abbiamo sentito una risposta/)).toBeOnTheScreen();
 	});
 
 	it('explains a microphone that does not open', async () => {

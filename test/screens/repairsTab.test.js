@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressText, setAppState } from '../support/interactions.js';
+import { buildRepairSession } from '../support/recordBuilders.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
-import { buildRepairRecords, openRepairs } from '../support/repairSteps.js';
+import { BARE_PHRASE_FIELDS, buildRepairRecords, openRepairs } from '../support/repairSteps.js';
 
 const SEARCH_LABEL = 'Cerca tra le tue frasi';
 const NATIVE = 'It depends on the volume.';
+const INTENT = '«Dipende dai volumi.»';
 const OTHER_MISTAKE = { said: 'I am agree.', native: 'I agree.', intentIt: 'Sono d’accordo.' };
 const TWO_PHRASES = buildRepairRecords([{}, { mistake: OTHER_MISTAKE }]);
 
@@ -17,11 +19,15 @@ describe('Repairs queue', () => {
 		expect(screen.getByText('Che call vuoi fare?')).toBeOnTheScreen();
 	});
 
-	it('shows the next review date when nothing is due', async () => {
-		await openRepairs({ records: buildRepairRecords([{ card: { dueAt: '2027-01-11' } }]) });
+	it.each([
+		['2027-01-09', 'Prossimo ripasso domani'],
+		['2027-01-11', 'Prossimo ripasso l’11 gennaio'],
+		['2028-01-07', 'Prossimo ripasso il 7 gennaio 2028'],
+	])('shows the next review on %s as %j when nothing is due', async (dueAt, expectedText) => {
+		await openRepairs({ records: buildRepairRecords([{ card: { dueAt, lastReviewedOn: '2027-01-07' } }]) });
 
 		expect(screen.getByText('Niente da ripassare')).toBeOnTheScreen();
-		expect(screen.getByText('Prossimo ripasso l’11 gennaio')).toBeOnTheScreen();
+		expect(screen.getByText(expectedText)).toBeOnTheScreen();
 	});
 
 	it('shows 20 due cards and carries over the rest', async () => {
@@ -38,6 +44,15 @@ describe('Repairs queue', () => {
 
 		expect(screen.getByText('Un’altra frase ti aspetta domani')).toBeOnTheScreen();
 		expect(screen.queryByText('Inizia il ripasso')).toBeNull();
+	});
+
+	it('keeps the daily limit after a reviewed card is deleted', async () => {
+		const reviewedCardIds = Array.from({ length: 20 }, (_, index) => `deleted-card-${index}`);
+		const repairSessions = [buildRepairSession({ reviewedCardIds })];
+
+		await openRepairs({ records: { ...buildRepairRecords(), repairSessions } });
+
+		expect(screen.getByText('Per oggi hai finito')).toBeOnTheScreen();
 	});
 
 	it('shows a card that became due while the app was in the background', async () => {
@@ -62,7 +77,7 @@ describe('Phrase list', () => {
 	it('renders only the first rows of a long list', async () => {
 		await openRepairs({ records: buildRepairRecords(Array(200).fill({})) });
 
-		expect(screen.getAllByText(NATIVE)).toHaveLength(10);
+		expect(screen.getAllByText(INTENT)).toHaveLength(10);
 	});
 
 	it('shows only the phrases that match the search', async () => {
@@ -70,9 +85,20 @@ describe('Phrase list', () => {
 
 		fillField(SEARCH_LABEL, " D'ACCORDO ");
 
-		expect(screen.getByText('I agree.')).toBeOnTheScreen();
-		expect(screen.queryByText(NATIVE)).toBeNull();
+		expect(screen.getByText('«Sono d’accordo.»')).toBeOnTheScreen();
+		expect(screen.queryByText(INTENT)).toBeNull();
 	});
+
+	it.each(['cannot', 'fifteen percent', '15 %'])(
+		'finds "We can’t offer 15%." by searching %j',
+		async (query) => {
+			await openRepairs({ records: buildRepairRecords([{ mistake: { native: 'We can’t offer 15%.' } }]) });
+
+			fillField(SEARCH_LABEL, query);
+
+			expect(screen.getByText(INTENT)).toBeOnTheScreen();
+		}
+	);
 
 	it('shows the empty state when no phrase matches', async () => {
 		await openRepairs();
@@ -89,7 +115,7 @@ describe('Phrase list', () => {
 		await pressText('Chiudi la ricerca');
 
 		expect(screen.getByText('Inizia il ripasso')).toBeOnTheScreen();
-		expect(screen.getByText(NATIVE)).toBeOnTheScreen();
+		expect(screen.getByText(INTENT)).toBeOnTheScreen();
 	});
 
 	it('closes the search when the tab is left', async () => {
@@ -102,8 +128,29 @@ describe('Phrase list', () => {
 		expect(screen.getByText('Inizia il ripasso')).toBeOnTheScreen();
 	});
 
-	it('plays a phrase', async () => {
-		const { speech } = await openRepairs({ records: TWO_PHRASES });
+	it('hides the English of a due card, also in its sheet', async () => {
+		await openRepairs();
+
+		await pressText(INTENT);
+
+		expect(screen.queryByText(NATIVE, { includeHiddenElements: true })).toBeNull();
+		expect(screen.queryByLabelText(`Ascolta: ${NATIVE}`, { includeHiddenElements: true })).toBeNull();
+	});
+
+	it('opens a saved phrase that has no mistake', async () => {
+		await openRepairs({ records: buildRepairRecords([{ mistake: BARE_PHRASE_FIELDS }]) });
+		await pressText(INTENT);
+
+		await pressText('Mostra l’inglese');
+
+		expect(screen.getByText(NATIVE)).toBeOnTheScreen();
+		expect(screen.queryByText('Avevi detto')).toBeNull();
+	});
+
+	it('plays a phrase that is not due', async () => {
+		const { speech } = await openRepairs({
+			records: buildRepairRecords([{ card: { dueAt: '2027-01-09' } }]),
+		});
 
 		await pressText(`Ascolta: ${NATIVE}`);
 
@@ -112,8 +159,9 @@ describe('Phrase list', () => {
 
 	it('opens a phrase with its mistake and explanation', async () => {
 		await openRepairs();
+		await pressText(INTENT);
 
-		await pressText(NATIVE);
+		await pressText('Mostra l’inglese');
 
 		expect(screen.getByText('It depends of the volume.')).toBeOnTheScreen();
 		expect(screen.getByText('«Dipendere da» in inglese vuole sempre on.')).toBeOnTheScreen();
@@ -121,7 +169,7 @@ describe('Phrase list', () => {
 
 	it('removes a suspended phrase from the queue', async () => {
 		await openRepairs();
-		await pressText(NATIVE);
+		await pressText(INTENT);
 
 		await pressText('Sospendi');
 		await pressText('Chiudi');
@@ -131,7 +179,7 @@ describe('Phrase list', () => {
 
 	it('returns a resumed phrase to the queue', async () => {
 		await openRepairs({ records: buildRepairRecords([{ card: { suspended: true } }]) });
-		await pressText(NATIVE);
+		await pressText(INTENT);
 
 		await pressText('Riattiva');
 		await pressText('Chiudi');
@@ -141,7 +189,7 @@ describe('Phrase list', () => {
 
 	it('keeps the card when its deletion is cancelled', async () => {
 		const services = await openRepairs();
-		await pressText(NATIVE);
+		await pressText(INTENT);
 
 		await pressText('Elimina la frase');
 		await pressText('Annulla');
@@ -151,7 +199,7 @@ describe('Phrase list', () => {
 
 	it('deletes the card and keeps its mistake as not saved', async () => {
 		const services = await openRepairs();
-		await pressText(NATIVE);
+		await pressText(INTENT);
 
 		await pressText('Elimina la frase');
 		await pressText('Elimina');

@@ -5,16 +5,18 @@ import { layouts } from '../../styles/layouts.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
 import IconBadge from '../ui/IconBadge.js';
+import LoadingRing from '../ui/LoadingRing.js';
 
 /** The heading of a graded answer. It is announced and plays a haptic when it appears. */
-export default function AnswerVerdict({ icon, tone, title, subtitle }) {
+export default function AnswerVerdict({ icon, tone, title, subtitle, isPending = false, isCompact = false }) {
 	const isCompactLayout = useIsCompactLayout();
+	const Badge = isPending ? LoadingRing : IconBadge;
 	useVerdictFeedback(title);
 
-	if (isCompactLayout) {
+	if (isCompact || isCompactLayout) {
 		return (
 			<View style={layouts.row}>
-				<IconBadge icon={icon} tone={tone} size={52} />
+				<Badge icon={icon} tone={tone} size={52} />
 				<View style={layouts.fill}>
 					<AppText role="heading" variant="heading">
 						{title}
@@ -28,7 +30,7 @@ export default function AnswerVerdict({ icon, tone, title, subtitle }) {
 	}
 	return (
 		<View style={styles.verdict}>
-			<IconBadge icon={icon} tone={tone} size={88} />
+			<Badge icon={icon} tone={tone} size={72} />
 			<AppText role="heading" variant="title" align="center" style={styles.title}>
 				{title}
 			</AppText>
@@ -40,6 +42,6 @@ export default function AnswerVerdict({ icon, tone, title, subtitle }) {
 }
 
 const styles = StyleSheet.create({
-	verdict: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-	title: { marginTop: SPACING.sm },
+	verdict: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+	title: { marginTop: SPACING.xs },
 });

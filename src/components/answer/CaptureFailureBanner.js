@@ -1,7 +1,7 @@
 import ErrorBanner from '../ui/ErrorBanner.js';
 
 const OUTCOME_MESSAGES = {
-	noSpeech: 'Non abbiamo sentito niente. Avvicina il telefono e riprova.',
+	noSpeech: 'Non abbiamo sentito una risposta. Avvicina il telefono e riprova.',
 	microphoneFailed: 'Il microfono non risponde. Chiudi le app che lo usano e riprova.',
 };
 

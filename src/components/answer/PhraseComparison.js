@@ -30,7 +30,7 @@ export default function PhraseComparison({
 					</CaptionedText>
 				</>
 			)}
-			<TipText text={tip} />
+			{tip && <TipText text={tip} />}
 		</Card>
 	);
 }

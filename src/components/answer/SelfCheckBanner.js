@@ -6,9 +6,10 @@ const REASONS = {
 	noConsent: { icon: 'shield-checkmark', cause: 'Senza il tuo consenso non inviamo l’audio' },
 	quotaReached: { icon: 'hourglass', cause: 'Hai finito le trascrizioni di oggi' },
 	transcriptionFailed: { icon: 'alert-circle', cause: 'La trascrizione non è arrivata' },
+	evaluationFailed: { icon: 'alert-circle', cause: 'Il controllo non è riuscito' },
 };
 
-/** `reason` is a `selfCheckReason` of useAnswerCapture. */
+/** `reason` is 'evaluationFailed' or a `selfCheckReason` of useAnswerCapture. */
 export default function SelfCheckBanner({ reason }) {
 	const { icon, cause } = REASONS[reason];
 

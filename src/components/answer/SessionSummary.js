@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
-import { SPACING } from '../../styles/tokens.js';
+import { usePalette } from '../../context/PaletteContext.js';
+import { layouts } from '../../styles/layouts.js';
+import { getTint } from '../../styles/palettes.js';
+import { RADIUS, SPACING } from '../../styles/tokens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import Portrait from '../ui/Portrait.js';
 import ScoreRing from '../ui/ScoreRing.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import TopBar from '../ui/TopBar.js';
+import { DEFAULT_PORTRAIT_NAME } from './PortraitMessage.js';
+
+const FIGURE_SIZE = 112;
 
 /** The last screen of a repair session or a drill. `children` lists what to practise again. */
 export default function SessionSummary({
@@ -18,7 +25,9 @@ export default function SessionSummary({
 	children,
 }) {
 	const navigation = useNavigation();
-	const ringSize = useIsCompactLayout() ? 128 : 168;
+	const colors = usePalette();
+	const isMostlyCorrect = correctCount >= itemCount / 2;
+	const tone = isMostlyCorrect ? 'success' : 'warning';
 	const footer = (
 		<>
 			<AppButton label="Fatto" onPress={navigation.goBack} />
@@ -28,27 +37,34 @@ export default function SessionSummary({
 
 	return (
 		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
-			<View style={styles.result}>
-				<ScoreRing
-					score={correctCount}
-					maxScore={itemCount}
-					size={ringSize}
-					strokeWidth={14}
-					tone={correctCount >= itemCount / 2 ? 'success' : 'warning'}
-				/>
-				<AppText role="heading" variant="title" align="center" style={styles.title}>
+			<Card style={[styles.result, { backgroundColor: getTint(colors, tone) }]}>
+				<View style={styles.figures}>
+					<Portrait
+						name={DEFAULT_PORTRAIT_NAME}
+						size={FIGURE_SIZE}
+						gesture={isMostlyCorrect ? 'ok' : 'point'}
+					/>
+					<ScoreRing
+						score={correctCount}
+						maxScore={itemCount}
+						size={FIGURE_SIZE}
+						strokeWidth={10}
+						tone={tone}
+					/>
+				</View>
+				<AppText role="heading" variant="metric" align="center">
 					{title}
 				</AppText>
 				<AppText color="textMuted" align="center">
 					{subtitle}
 				</AppText>
-			</View>
+			</Card>
 			{children}
 		</ScrollScreen>
 	);
 }
 
 const styles = StyleSheet.create({
-	result: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.md },
-	title: { marginTop: SPACING.md },
+	result: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.page, borderRadius: RADIUS.hero },
+	figures: { ...layouts.row, gap: SPACING.lg, marginBottom: SPACING.md },
 });

@@ -24,7 +24,7 @@ function renderPart(part, index) {
 	);
 }
 
-/** The user's English, from the `parts` of annotateTurn. */
+/** The user's English, from the `parts` of annotateText. */
 export default function AnnotatedText({ parts, ...textProps }) {
 	return (
 		<AppText isEnglish {...textProps}>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { annotateTurn } from '../../domain/debrief/transcript.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
@@ -9,27 +9,31 @@ import Card from '../ui/Card.js';
 import Portrait from '../ui/Portrait.js';
 import AnnotatedText from './AnnotatedText.js';
 
-/** The counterpart's `line` and what the user answered in the call. `originalParts` is the annotated `turn`. */
-export default function RetryPrompt({ scenario, line, turn, originalParts }) {
+/** The counterpart's `line` and the `turn` that answered it in the call. */
+export default function RetryPrompt({ scenario, line, turn, mistakes, isLinePlaying }) {
 	const styles = useDebriefStyles();
 	const isCompactLayout = useIsCompactLayout();
 
 	return (
 		<>
-			<View style={styles.retryPrompt}>
-				{!isCompactLayout && <Portrait name={scenario.counterpartName} size={88} />}
+			<Card style={styles.retryPrompt}>
+				<Portrait
+					name={scenario.counterpartName}
+					size={isCompactLayout ? 64 : 132}
+					isSpeaking={isLinePlaying}
+				/>
 				<AppText color="textMuted" align="center">
 					{getCounterpartFirstName(scenario)} ti ha detto
 				</AppText>
 				<AppText variant={isCompactLayout ? 'label' : 'heading'} align="center" isEnglish>
 					{line}
 				</AppText>
-			</View>
+			</Card>
 			<Card style={layouts.textStack}>
 				<AppText variant="caption" color="textMuted">
 					In call hai risposto dopo {formatSeconds(turn.latencyMs)}
 				</AppText>
-				<AnnotatedText parts={originalParts} />
+				<AnnotatedText parts={annotateTurn(turn, mistakes)} />
 			</Card>
 		</>
 	);

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useServices } from '../../context/ServicesContext.js';
+import { assessRetry } from '../../domain/debrief/attemptComparison.js';
 import { annotateTurn, findAnsweredLine } from '../../domain/debrief/transcript.js';
 import { useRecordingPlayer } from '../../hooks/audio/useRecordingPlayer.js';
+import { useAsyncValue } from '../../hooks/useAsyncValue.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds, formatTimer } from '../../utils/formatNumber.js';
+import { RETRY_VERDICTS } from '../../utils/turnRetryMessages.js';
+import SavePhraseButton from '../repairs/SavePhraseButton.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';
@@ -28,7 +33,11 @@ function TurnAction({ turn, icon, label, onPress }) {
 }
 
 function RecordingAction({ turn }) {
-	const { isAvailable, isPlaying, playRecording, stopPlayback } = useRecordingPlayer(turn.audioPath);
+	const { recordings } = useServices();
+	const { value: isAvailable } = useAsyncValue(() => recordings.hasRecording(turn.audioPath));
+	const { isPlaying, playRecording, stopPlayback } = useRecordingPlayer(() =>
+		recordings.playRecording(turn.audioPath)
+	);
 
 	if (!isAvailable) {
 		return null;
@@ -40,9 +49,38 @@ function RecordingAction({ turn }) {
 	);
 }
 
+function RetryBubble({ turn, line, mistakes }) {
+	const styles = useDebriefStyles();
+	const { outcome, correction, parts } = assessRetry(turn, mistakes);
+	const verdict = RETRY_VERDICTS[outcome];
+
+	return (
+		<View style={styles.retryBubble}>
+			<AppText variant="caption" color="textMuted">
+				Ultimo tentativo · risposta in {formatSeconds(turn.retry.latencyMs)}
+			</AppText>
+			{parts ? <AnnotatedText parts={parts} /> : <AppText color="textMuted">Senza trascrizione</AppText>}
+			{verdict && (
+				<AppText variant="captionStrong" color={verdict.tone}>
+					{verdict.title}
+				</AppText>
+			)}
+			{outcome === 'incorrect' && correction && (
+				<View style={layouts.spreadRow}>
+					<AppText variant="bodyStrong" isEnglish style={layouts.shrink}>
+						{correction.native}
+					</AppText>
+					<SavePhraseButton phrase={{ ...correction, contextLine: line, callId: turn.callId }} />
+				</View>
+			)}
+		</View>
+	);
+}
+
 export default function UserTurn({ turn, detail, mistakes }) {
 	const styles = useDebriefStyles();
 	const navigation = useNavigation();
+	const line = findAnsweredLine(detail.turns, turn);
 
 	return (
 		<View style={styles.userTurn}>
@@ -55,7 +93,7 @@ export default function UserTurn({ turn, detail, mistakes }) {
 				</AppText>
 				<View style={layouts.row}>
 					{turn.audioPath && <RecordingAction turn={turn} />}
-					{findAnsweredLine(detail.turns, turn) !== null && (
+					{line !== null && (
 						<TurnAction
 							turn={turn}
 							icon="mic-circle"
@@ -65,6 +103,7 @@ export default function UserTurn({ turn, detail, mistakes }) {
 					)}
 				</View>
 			</View>
+			{turn.retry && <RetryBubble turn={turn} line={line} mistakes={mistakes} />}
 		</View>
 	);
 }

@@ -1,22 +1,47 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { isCardDue } from '../../domain/repairs/dueQueue.js';
+import { diffPhrases } from '../../domain/text/wordDiff.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { deleteCard, setCardSuspended } from '../../services/repairs.js';
 import { layouts } from '../../styles/layouts.js';
-import { describeNextReview } from '../../utils/repairMessages.js';
+import { describeCardSchedule } from '../../utils/repairMessages.js';
+import PhraseComparison from '../answer/PhraseComparison.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import BottomSheet from '../ui/BottomSheet.js';
+import Card from '../ui/Card.js';
+import ConfirmDialog from '../ui/ConfirmDialog.js';
+import IconBadge from '../ui/IconBadge.js';
+import ListGroup from '../ui/ListGroup.js';
+import ListRow from '../ui/ListRow.js';
 import Tag from '../ui/Tag.js';
-import CorrectionCard from './CorrectionCard.js';
 
-function ScheduleTag({ card, today }) {
-	if (card.suspended) {
-		return <Tag icon="pause" tone="warning" label="Sospesa: non torna nei ripassi" />;
+function PhraseCard({ mistake, isInitiallyHidden }) {
+	const [isHidden, setIsHidden] = useState(isInitiallyHidden);
+	const { said, native, explanationIt } = mistake;
+
+	if (isHidden) {
+		return (
+			<ListGroup>
+				<ListRow
+					leading={<IconBadge icon="eye" />}
+					title="Mostra l’inglese"
+					description="È nascosto finché non la ripassi"
+					onPress={() => setIsHidden(false)}
+				/>
+			</ListGroup>
+		);
 	}
-	const label = card.dueAt <= today ? 'Da ripassare' : describeNextReview(card.dueAt);
-	return <Tag icon="repeat" tone="neutral" label={label} />;
+	return (
+		<PhraseComparison
+			text={native}
+			{...diffPhrases(said ?? native, native)}
+			saidCaption={said && 'Avevi detto'}
+			tip={explanationIt}
+		/>
+	);
 }
 
 export default function PhraseSheet({ card, mistake, today, onClose }) {
@@ -28,28 +53,34 @@ export default function PhraseSheet({ card, mistake, today, onClose }) {
 		deleteCard({ recordStore, card });
 	}
 
-	// The question replaces the sheet's content, because iOS cannot present one modal while it dismisses another.
 	if (isConfirmingDeletion) {
+		const debriefNote = mistake.turnId === null ? '' : ' L’errore resta nel debrief della sua call.';
 		return (
-			<BottomSheet title="Eliminare questa frase?" onClose={onClose}>
-				<AppText variant="label" isEnglish>
-					{mistake.native}
-				</AppText>
-				<AppText color="textMuted">
-					Non tornerà più nei ripassi e ne perderai i progressi. L’errore resta nel debrief della sua call.
-				</AppText>
-				<AppButton label="Elimina" variant="danger" onPress={confirmDeletion} />
-				<AppButton label="Annulla" variant="text" onPress={() => setIsConfirmingDeletion(false)} />
-			</BottomSheet>
+			<ConfirmDialog
+				title="Eliminare questa frase?"
+				message={`Non tornerà più nei ripassi e ne perderai i progressi.${debriefNote}`}
+				confirmLabel="Elimina"
+				isDestructive
+				onConfirm={confirmDeletion}
+				onCancel={() => setIsConfirmingDeletion(false)}
+			>
+				<Card>
+					<AppText variant="bodyStrong">«{mistake.intentIt}»</AppText>
+				</Card>
+			</ConfirmDialog>
 		);
 	}
 	return (
 		<BottomSheet title={`«${mistake.intentIt}»`} onClose={onClose}>
 			<View style={layouts.wrappingRow}>
-				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
-				<ScheduleTag card={card} today={today} />
+				{mistake.category && <Tag {...MISTAKE_CATEGORIES[mistake.category]} />}
+				<Tag
+					icon={card.suspended ? 'pause' : 'repeat'}
+					tone={card.suspended ? 'warning' : 'neutral'}
+					label={describeCardSchedule(card, today)}
+				/>
 			</View>
-			<CorrectionCard mistake={mistake} />
+			<PhraseCard mistake={mistake} isInitiallyHidden={isCardDue(card, today)} />
 			<View style={layouts.tightStack}>
 				<AppButton
 					label={card.suspended ? 'Riattiva' : 'Sospendi'}

@@ -6,26 +6,26 @@ import {
 	describeNextReview,
 	describeReviewDuration,
 } from '../../utils/repairMessages.js';
+import PortraitMessage from '../answer/PortraitMessage.js';
 import AppButton from '../ui/AppButton.js';
 import AppIcon from '../ui/AppIcon.js';
 import Card from '../ui/Card.js';
 import HeroCard from '../ui/HeroCard.js';
-import StatusMessage from '../ui/StatusMessage.js';
 
 const ALL_SUSPENDED_TEXT = 'Hai sospeso tutte le frasi. Aprine una per riattivarla.';
 
-function describeEmptyQueue({ carriedOverCount, nextReviewDate }) {
+function describeEmptyQueue({ carriedOverCount, nextReviewDate }, today) {
 	if (carriedOverCount > 0) {
 		return { title: 'Per oggi hai finito', description: describeCarryOver(carriedOverCount) };
 	}
 	return {
 		title: 'Niente da ripassare',
-		description: nextReviewDate ? describeNextReview(nextReviewDate) : ALL_SUSPENDED_TEXT,
+		description: nextReviewDate ? describeNextReview(nextReviewDate, today) : ALL_SUSPENDED_TEXT,
 	};
 }
 
 /** `queue` is the result of useRepairQueue. */
-export default function QueueCard({ queue }) {
+export default function QueueCard({ queue, today }) {
 	const styles = useRepairStyles();
 	const navigation = useNavigation();
 	const dueCount = queue.dueItems.length;
@@ -33,7 +33,7 @@ export default function QueueCard({ queue }) {
 	if (dueCount === 0) {
 		return (
 			<Card style={styles.nothingDueCard}>
-				<StatusMessage icon="checkmark-done" iconSize={72} tone="success" {...describeEmptyQueue(queue)} />
+				<PortraitMessage gesture="ok" {...describeEmptyQueue(queue, today)} />
 			</Card>
 		);
 	}

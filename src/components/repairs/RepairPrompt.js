@@ -1,25 +1,101 @@
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { getCall } from '../../domain/records/selectors.js';
+import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
+import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
+import AnswerControl from '../answer/AnswerControl.js';
+import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';
+import CounterpartBubble from '../answer/CounterpartBubble.js';
+import { DEFAULT_PORTRAIT_NAME } from '../answer/PortraitMessage.js';
+import SelfCheckBanner from '../answer/SelfCheckBanner.js';
+import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
-import Tag from '../ui/Tag.js';
-import ContextLineCard from './ContextLineCard.js';
+import Card from '../ui/Card.js';
+import PlayButton from '../ui/PlayButton.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
 
-export default function RepairPrompt({ mistake, isCapturing }) {
-	const styles = useRepairStyles();
-	const isCompactLayout = useIsCompactLayout();
+// The line cannot be played during capture, which would record it as the answer.
+function ContextLine({ mistake, counterpartName, isCapturing }) {
+	const callRecord = useRecords(getCall, mistake.callId);
+	const name = callRecord?.counterpartName ?? counterpartName;
 
 	return (
-		<View style={[styles.prompt, isCompactLayout && styles.compactPrompt]}>
-			{mistake.contextLine !== '' && <ContextLineCard text={mistake.contextLine} isCapturing={isCapturing} />}
-			<View style={styles.intent}>
-				<AppText color="textMuted">Dillo in inglese</AppText>
-				<AppText role="heading" variant={isCompactLayout ? 'heading' : 'title'} align="center">
-					«{mistake.intentIt}»
+		<CounterpartBubble
+			name={name ?? DEFAULT_PORTRAIT_NAME}
+			caption={name ? `${getCounterpartFirstName({ counterpartName: name })} ti dice` : 'Ti dicono'}
+			text={mistake.contextLine}
+			trailing={<PlayButton text={mistake.contextLine} shouldAutoPlay isDisabled={isCapturing} />}
+		/>
+	);
+}
+
+function IntentCard({ mistake, title }) {
+	const styles = useRepairStyles();
+	const intentVariant = useIsCompactLayout() ? 'heading' : 'title';
+	const note = title ?? MISTAKE_CATEGORIES[mistake.category]?.label;
+
+	return (
+		<Card style={styles.intent}>
+			<AppText variant="secondaryStrong" color="accent">
+				Dillo in inglese
+			</AppText>
+			<AppText role="heading" variant={intentVariant} align="center">
+				«{mistake.intentIt}»
+			</AppText>
+			{note && (
+				<AppText variant="secondary" color="textMuted" align="center">
+					{note}
 				</AppText>
-				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
+			)}
+		</Card>
+	);
+}
+
+/** Asks for the English of `mistake`. `title` and `counterpartName` are optional, and describe a practice. */
+export default function RepairPrompt({ mistake, title, counterpartName, onAnswer, onSkip }) {
+	const styles = useRepairStyles();
+	const isCompactLayout = useIsCompactLayout();
+	const answerCapture = useAnswerCapture();
+	const skipAction = useAsyncAction(async () => {
+		await answerCapture.cancelCapture();
+		onSkip();
+	});
+
+	async function startCapture() {
+		// A capture started while the previous one closes would stay open on the result.
+		if (skipAction.isPending) {
+			return;
+		}
+		const answer = await answerCapture.captureAnswer();
+		if (answer.outcome === 'answered') {
+			onAnswer(answer);
+		}
+	}
+
+	const footer = (
+		<>
+			<AnswerControl answerCapture={answerCapture} onStart={startCapture} />
+			<AppButton label="Non me lo ricordo" variant="text" onPress={skipAction.runAction} />
+		</>
+	);
+	return (
+		<ScrollScreen footer={footer}>
+			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
+			<View style={[styles.prompt, isCompactLayout && styles.compactPrompt]}>
+				{Boolean(mistake.contextLine) && (
+					<ContextLine
+						mistake={mistake}
+						counterpartName={counterpartName}
+						isCapturing={answerCapture.status !== 'idle'}
+					/>
+				)}
+				<IntentCard mistake={mistake} title={title} />
 			</View>
-		</View>
+			{answerCapture.selfCheckReason && <SelfCheckBanner reason={answerCapture.selfCheckReason} />}
+		</ScrollScreen>
 	);
 }

@@ -1,32 +1,95 @@
+import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
+import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
-import CorrectionCard from './CorrectionCard.js';
+import AppButton from '../ui/AppButton.js';
+import CaptionedText from '../ui/CaptionedText.js';
+import Card from '../ui/Card.js';
+import EqualColumns from '../ui/EqualColumns.js';
+import MarkedPhrase from '../ui/MarkedPhrase.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import TipText from '../ui/TipText.js';
+import AttemptPhrases from './AttemptPhrases.js';
+import GradeControl from './GradeControl.js';
 
-const VERDICTS = {
-	good: { icon: 'checkmark', tone: 'success', title: 'Esatto' },
-	hard: { icon: 'trending-up', tone: 'warning', title: 'Ci sei quasi' },
-	again: { icon: 'refresh', tone: 'danger', title: 'Non ancora' },
+const SUCCESS = { icon: 'checkmark', tone: 'success' };
+const WARNING = { icon: 'trending-up', tone: 'warning' };
+const FAILURE = { icon: 'refresh', tone: 'danger' };
+
+const PENDING_VERDICT = { isPending: true, title: 'Controlliamo…' };
+const VERDICTS_BY_OUTCOME = {
+	match: { ...SUCCESS, title: 'Esatto' },
+	alternative: { ...SUCCESS, title: 'Giusto anche così' },
+	nearMatch: { icon: 'git-compare', tone: 'accent', title: 'Quasi uguale' },
+	reworded: { icon: 'help', tone: 'accent', title: 'Con altre parole' },
 	skipped: { icon: 'bulb', tone: 'accent', title: 'Ecco come si dice' },
 	selfCheck: { icon: 'ear', tone: 'accent', title: 'L’hai detta così?' },
 };
+const VERDICTS_BY_OUTCOME_AND_GRADE = {
+	incorrect: { again: { ...FAILURE, title: 'Non ancora' }, hard: { ...WARNING, title: 'Ci sei quasi' } },
+	chosen: {
+		again: { ...FAILURE, title: 'È da rifare' },
+		hard: { ...WARNING, title: 'È stata difficile' },
+		good: { ...SUCCESS, title: 'È andata bene' },
+		easy: { ...SUCCESS, title: 'È stata facile' },
+	},
+};
 
-function getVerdict({ transcript, selfCheckReason, proposedGrade }) {
-	if (selfCheckReason) {
-		return VERDICTS.selfCheck;
-	}
-	return transcript === '' ? VERDICTS.skipped : VERDICTS[proposedGrade];
+function getVerdict({ outcome, grade }) {
+	return VERDICTS_BY_OUTCOME[outcome] ?? VERDICTS_BY_OUTCOME_AND_GRADE[outcome][grade];
 }
 
-export default function RepairResult({ mistake, answer }) {
+function OriginalMistake({ mistake: { said, native, explanationIt } }) {
+	if (!said && !explanationIt) {
+		return null;
+	}
 	return (
+		<Card>
+			{said !== null && (
+				<CaptionedText caption="L’errore da evitare">
+					<MarkedPhrase parts={diffPhrases(said, native).saidParts} mark="removed" />
+				</CaptionedText>
+			)}
+			{explanationIt !== null && <TipText text={explanationIt} />}
+		</Card>
+	);
+}
+
+function ResultActions({ review: { attempt, grade }, onRetry, onAdvance }) {
+	const canRetry = grade !== null && (!isCorrectGrade(attempt.grade) || attempt.outcome === 'nearMatch');
+
+	return (
+		<EqualColumns>
+			{canRetry && <AppButton label="Dilla di nuovo" variant="secondary" onPress={onRetry} />}
+			<AppButton label="Avanti" isDisabled={grade === null} onPress={onAdvance} />
+		</EqualColumns>
+	);
+}
+
+export default function RepairResult({ review, isEvaluating, onChooseGrade, onRetry, onAdvance }) {
+	const hasLargeText = useHasLargeText();
+	const { card, mistake, attempt } = review;
+	const hasEvaluationFailed = attempt.outcome === 'reworded' && !isEvaluating;
+	const selfCheckReason = hasEvaluationFailed ? 'evaluationFailed' : attempt.selfCheckReason;
+
+	const controls = (
 		<>
-			<AnswerVerdict {...getVerdict(answer)} subtitle={`«${mistake.intentIt}»`} />
-			<CorrectionCard
-				mistake={mistake}
-				transcript={answer.transcript}
-				shouldAutoPlay={answer.proposedGrade !== 'good'}
-			/>
-			{answer.selfCheckReason && <SelfCheckBanner reason={answer.selfCheckReason} />}
+			<GradeControl review={review} isEvaluating={isEvaluating} onSelect={onChooseGrade} />
+			<ResultActions review={review} onRetry={onRetry} onAdvance={onAdvance} />
 		</>
+	);
+	// With large text the pinned grades would cover the phrases, so they scroll with the content.
+	return (
+		<ScrollScreen footer={!hasLargeText && controls}>
+			<AnswerVerdict
+				{...(isEvaluating ? PENDING_VERDICT : getVerdict(attempt))}
+				subtitle={`«${mistake.intentIt}»`}
+			/>
+			<AttemptPhrases attempt={attempt} native={mistake.native} isSaved={card !== null} />
+			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
+			<OriginalMistake mistake={mistake} />
+			{hasLargeText && controls}
+		</ScrollScreen>
 	);
 }

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
-import { useRepairQueue } from '../../hooks/repairs/useRepairQueue.js';
+import { useDueSummary } from '../../hooks/repairs/useRepairQueue.js';
+import { useToday } from '../../hooks/useClockValue.js';
 import { describeNextReview } from '../../utils/repairMessages.js';
 import SessionSummary from '../answer/SessionSummary.js';
 import AppButton from '../ui/AppButton.js';
@@ -10,30 +10,32 @@ function listPhrases(reviews) {
 	return reviews.map(({ mistake }) => ({ english: mistake.native, italian: mistake.intentIt }));
 }
 
-export default function RepairSummary({ reviews, isPractice }) {
-	const navigation = useNavigation();
-	const { nextReviewDate } = useRepairQueue();
+/** `practiceTitle` is optional. `onPractise` receives the reviews to practise again. */
+export default function RepairSummary({ reviews, practiceTitle, onPractise }) {
+	const today = useToday();
+	const { nextReviewDate } = useDueSummary();
 	const correctReviews = reviews.filter((review) => isCorrectGrade(review.grade));
 	const incorrectReviews = reviews.filter((review) => !isCorrectGrade(review.grade));
-	const mistakeIds = incorrectReviews.map((review) => review.mistake.id);
+	const heading = reviews[0].card
+		? { title: 'Ripasso finito', subtitle: describeNextReview(nextReviewDate, today) }
+		: { title: 'Allenamento finito', subtitle: practiceTitle ?? 'Le date dei tuoi ripassi non cambiano' };
 
-	const practiceButton = mistakeIds.length > 0 && (
+	const practiceButton = incorrectReviews.length > 0 && (
 		<AppButton
-			label={mistakeIds.length === 1 ? 'Riprova la frase da fissare' : 'Riprova le frasi da fissare'}
+			label={incorrectReviews.length === 1 ? 'Allena la frase da rivedere' : 'Allena le frasi da rivedere'}
 			variant="text"
-			onPress={() => navigation.replace('RepairSession', { mistakeIds })}
+			onPress={() => onPractise(incorrectReviews)}
 		/>
 	);
 
 	return (
 		<SessionSummary
+			{...heading}
 			correctCount={correctReviews.length}
 			itemCount={reviews.length}
-			title={isPractice ? 'Allenamento finito' : 'Ripasso finito'}
-			subtitle={isPractice ? 'Le date dei tuoi ripassi non cambiano' : describeNextReview(nextReviewDate)}
 			secondaryAction={practiceButton}
 		>
-			<PhraseSection title="Da fissare" phrases={listPhrases(incorrectReviews)} />
+			<PhraseSection title="Da rivedere" phrases={listPhrases(incorrectReviews)} />
 			<PhraseSection title="Dette bene" phrases={listPhrases(correctReviews)} />
 		</SessionSummary>
 	);

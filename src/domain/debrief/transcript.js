@@ -26,18 +26,15 @@ function findWordEndIndex(text, textOffset) {
 }
 
 /**
- * Splits the user's `turn` into parts, in the order spoken. A part is `{ type: 'pause', durationMs }`, directly after
- * a word, or `{ type: 'plain' | 'filler' | 'mistake' | 'omission', text }`. `mistakes` may belong to any turn.
+ * Splits the user's `text` into parts, in the order spoken. A part is `{ type: 'pause', durationMs }`, directly after
+ * a word, or `{ type: 'plain' | 'filler' | 'mistake' | 'omission', text }`. A mistake is `{ said, native }`.
  */
-export function annotateTurn(turn, mistakes) {
-	const { text } = turn;
+export function annotateText(text, mistakes, turnPauses = []) {
 	const ranges = [
 		...findFillers(text).map((range) => ({ type: 'filler', ...range })),
-		...mistakes
-			.filter(({ turnId }) => turnId === turn.id)
-			.flatMap((mistake) => findMistakeRanges(text, mistake)),
+		...mistakes.flatMap((mistake) => findMistakeRanges(text, mistake)),
 	];
-	const pauses = turn.pauses.map((pause) => ({ ...pause, index: findWordEndIndex(text, pause.textOffset) }));
+	const pauses = turnPauses.map((pause) => ({ ...pause, index: findWordEndIndex(text, pause.textOffset) }));
 	const boundarySet = new Set([
 		0,
 		...ranges.flatMap((range) => [range.startIndex, range.endIndex]),
@@ -57,6 +54,12 @@ export function annotateTurn(turn, mistakes) {
 			...followingPauses.map(({ durationMs }) => ({ type: 'pause', durationMs })),
 		];
 	});
+}
+
+/** Returns the parts of `turn`, as annotateText does. `mistakes` may belong to any turn. */
+export function annotateTurn(turn, mistakes) {
+	const turnMistakes = mistakes.filter(({ turnId }) => turnId === turn.id);
+	return annotateText(turn.text, turnMistakes, turn.pauses);
 }
 
 /** Returns the text of the counterpart's line that `turn`, an element of `turns`, answered, or null. */

@@ -2,7 +2,7 @@ import { createSearchIndex } from '../text/searchIndex.js';
 import { compareStrings } from '../text/stringOrder.js';
 import { countDueCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
-// An item is `{ card, mistake }`: a card's schedule with the text that it reviews.
+// An item is `{ card, mistake, mistakes }`: a card, its stored mistakes and the newest of them, which is shown.
 
 function compareNewestFirst({ mistake }, { mistake: otherMistake }) {
 	return (
@@ -11,31 +11,35 @@ function compareNewestFirst({ mistake }, { mistake: otherMistake }) {
 	);
 }
 
-/** Pairs each card with its newest stored mistake. A card whose mistakes are all missing is omitted. */
+/** A card whose mistakes are all missing is omitted. */
 export function buildRepairItems(cards, mistakes) {
 	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
 	return cards
-		.map((card) => ({
-			card,
-			mistake: mistakesById.get(card.mistakeIds.findLast((id) => mistakesById.has(id))),
-		}))
+		.map((card) => {
+			const cardMistakes = card.mistakeIds.map((id) => mistakesById.get(id)).filter(Boolean);
+			return { card, mistake: cardMistakes.at(-1), mistakes: cardMistakes };
+		})
 		.filter((item) => item.mistake !== undefined);
 }
 
-export function buildRepairQueue({ cards, mistakes, today }) {
+export function buildRepairQueue({ cards, mistakes, repairSessions, today }) {
 	const items = buildRepairItems(cards, mistakes);
 	const reviewableCards = items.map((item) => item.card);
 
 	return {
 		items,
-		dueItems: getDueCards(reviewableCards, today).map((card) => items[reviewableCards.indexOf(card)]),
-		carriedOverCount: countDueCards(reviewableCards, today).carriedOverCount,
-		nextReviewDate: getNextReviewDate(reviewableCards, today),
+		dueItems: getDueCards(reviewableCards, today, repairSessions).map(
+			(card) => items[reviewableCards.indexOf(card)]
+		),
+		carriedOverCount: countDueCards(reviewableCards, today, repairSessions).carriedOverCount,
+		nextReviewDate: getNextReviewDate(reviewableCards, today, repairSessions),
 	};
 }
 
 export function indexRepairItems(items) {
-	return createSearchIndex(items, ({ mistake }) => `${mistake.native} ${mistake.intentIt} ${mistake.said}`);
+	return createSearchIndex(items, ({ card, mistake }) =>
+		[mistake.native, card.normalizedNative, mistake.intentIt, mistake.said].join(' ')
+	);
 }
 
 export function sortRepairItems(items) {

@@ -14,23 +14,29 @@ export function applyReview({ cardBeforeReview, storedCard, grade, now }) {
 }
 
 /**
- * Adds `reviewCount` and `durationMs` to `session`, which is null before the first review.
- * A review on a later local day starts a new record, so that the streak counts that day.
+ * Adds `reviewCount`, `reviewedCardIds` and `durationMs` to `repairSession`, which is null before the first review.
+ * A review on another local day starts a new record, so that the streak and the daily limit count it on that day.
  */
-export function addSessionActivity(session, { reviewCount, durationMs, now, createId }) {
+export function addSessionActivity(
+	repairSession,
+	{ reviewCount, reviewedCardIds = [], durationMs, now, createId }
+) {
 	const durationSec = Math.round(durationMs / SECOND_MS);
-	if (session === null || (reviewCount > 0 && getLocalDate(session.startedAt) !== getLocalDate(now))) {
+	const localDate = getLocalDate(now);
+	if (repairSession === null || (reviewCount > 0 && repairSession.localDate !== localDate)) {
 		return {
 			id: createId(),
 			startedAt: now.toISOString(),
-			localDate: getLocalDate(now),
+			localDate,
 			reviewCount,
+			reviewedCardIds,
 			durationSec,
 		};
 	}
 	return {
-		...session,
-		reviewCount: session.reviewCount + reviewCount,
-		durationSec: session.durationSec + durationSec,
+		...repairSession,
+		reviewCount: repairSession.reviewCount + reviewCount,
+		reviewedCardIds: [...repairSession.reviewedCardIds, ...reviewedCardIds],
+		durationSec: repairSession.durationSec + durationSec,
 	};
 }

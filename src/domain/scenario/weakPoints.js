@@ -7,7 +7,7 @@ const WEAK_POINT_PERIOD_MS = 30 * DAY_MS;
 /** Returns `[{ category, count }]` for every category, most frequent first. `since` is a Date. */
 export function countMistakesByCategory(mistakes, since) {
 	const sinceIso = since.toISOString();
-	const recentMistakes = mistakes.filter((mistake) => mistake.createdAt >= sinceIso);
+	const recentMistakes = mistakes.filter((mistake) => mistake.said !== null && mistake.createdAt >= sinceIso);
 
 	return Object.keys(MISTAKE_CATEGORIES)
 		.map((category) => ({

@@ -5,6 +5,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { startAnswerCapture } from '../../domain/audio/answerCapture.js';
 import { encodeWavBase64 } from '../../domain/audio/wav.js';
 import { hasAiConsent } from '../../domain/profile/profile.js';
+import { countWords } from '../../domain/text/wordCount.js';
 import { useAppStateListener } from '../useAppStateListener.js';
 import { useIsOnline } from '../useIsOnline.js';
 import { useProfile } from '../useProfile.js';
@@ -23,7 +24,8 @@ function useSelfCheckReason() {
 	if (!isOnline) {
 		return 'offline';
 	}
-	if (accessStatus !== 'granted') {
+	// An 'unverified' entitlement may be a subscriber's: paidApi verifies it when the server refuses the request.
+	if (accessStatus === 'inactive') {
 		return 'noEntitlement';
 	}
 	return hasAiConsent(profile) ? null : 'noConsent';
@@ -63,14 +65,16 @@ export function useAnswerCapture() {
 		}
 	});
 
-	async function transcribeAnswer({ samples, ...answer }) {
+	async function transcribeAnswer(answer) {
 		if (selfCheckReason) {
 			return { ...answer, transcript: null, selfCheckReason };
 		}
 		setStatus('transcribing');
 		try {
-			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(samples) });
-			return text === '' ? { outcome: 'noSpeech' } : { ...answer, transcript: text, selfCheckReason: null };
+			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(answer.samples) });
+			return countWords(text) === 0
+				? { outcome: 'noSpeech' }
+				: { ...answer, transcript: text, selfCheckReason: null };
 		} catch (error) {
 			const reason = REASONS_BY_ERROR_CODE[error.code] ?? 'transcriptionFailed';
 			return { ...answer, transcript: null, selfCheckReason: reason };
@@ -79,8 +83,8 @@ export function useAnswerCapture() {
 
 	/**
 	 * Resolves with `{ outcome: 'noSpeech' | 'cancelled' | 'microphoneFailed' }` or
-	 * `{ outcome: 'answered', transcript, selfCheckReason, latencyMs, speakingMs, pauseCount }`.
-	 * `transcript` is null exactly when `selfCheckReason` is not.
+	 * `{ outcome: 'answered', transcript, selfCheckReason, samples, latencyMs, speakingMs, pauseCount }`.
+	 * `transcript` is null exactly when `selfCheckReason` is not. An answer of fillers alone is 'noSpeech'.
 	 */
 	async function captureAnswer({
 		startTimeoutMs = DEFAULT_START_TIMEOUT_MS,

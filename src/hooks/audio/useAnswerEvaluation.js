@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 
 const IDLE_STATE = { status: 'idle', evaluation: null, error: null };
@@ -28,10 +28,10 @@ export function useAnswerEvaluation() {
 		return nextState.evaluation;
 	}
 
-	function clearEvaluation() {
+	const clearEvaluation = useCallback(() => {
 		revisionRef.current += 1;
 		setState(IDLE_STATE);
-	}
+	}, []);
 
 	return { ...state, requestEvaluation, clearEvaluation };
 }

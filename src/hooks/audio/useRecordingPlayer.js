@@ -2,13 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
-import { useAsyncValue } from '../useAsyncValue.js';
 
-/** Plays the recording at `audioPath`. Playback stops when the screen loses focus or the component unmounts. */
-export function useRecordingPlayer(audioPath) {
-	const { recordings } = useServices();
+/**
+ * Controls `startPlayback`, which plays through the recordings service and resolves when playback ends.
+ * Playback stops when the screen loses focus or the component unmounts.
+ */
+export function useRecordingPlayer(startPlayback) {
+	const { recordings, speech } = useServices();
 	const showErrorToast = useErrorToast();
-	const { value: isAvailable } = useAsyncValue(() => recordings.hasRecording(audioPath));
 	const [isPlaying, setIsPlaying] = useState(false);
 	const isPlayingRef = useRef(false);
 
@@ -24,8 +25,9 @@ export function useRecordingPlayer(audioPath) {
 	async function playRecording() {
 		isPlayingRef.current = true;
 		setIsPlaying(true);
+		speech.stopUtterance();
 		try {
-			await recordings.playRecording(audioPath);
+			await startPlayback();
 		} catch {
 			showErrorToast('La registrazione non è partita. Riprova.');
 		} finally {
@@ -34,5 +36,5 @@ export function useRecordingPlayer(audioPath) {
 		}
 	}
 
-	return { isAvailable, isPlaying, playRecording, stopPlayback };
+	return { isPlaying, playRecording, stopPlayback };
 }

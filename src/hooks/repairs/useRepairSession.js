@@ -1,36 +1,46 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { getMistake } from '../../domain/records/selectors.js';
-import { gradeAttempt } from '../../domain/repairs/grading.js';
+import { applyChosenGrade, applyEvaluation, createAttempt } from '../../domain/repairs/repairAttempt.js';
+import { buildPhrase } from '../../domain/repairs/repairCards.js';
 import { addSessionActivity } from '../../domain/repairs/repairSession.js';
 import { saveRepairSession, saveReview } from '../../services/repairs.js';
+import { useAnswerEvaluation } from '../audio/useAnswerEvaluation.js';
 import { useActivityTimer } from '../useActivityTimer.js';
+import { useProfile } from '../useProfile.js';
 import { useRecordStore } from '../useRecords.js';
 import { useRepairQueue } from './useRepairQueue.js';
 
-function readPracticeItems(recordStore, mistakeIds) {
-	return mistakeIds
-		.map((mistakeId) => ({ card: null, mistake: getMistake(recordStore, mistakeId) }))
-		.filter((item) => item.mistake !== null);
+const NO_ANSWER = { transcript: null, selfCheckReason: null, samples: null };
+
+function buildPracticeItems(recordStore, { mistakeIds = [], phrases = [] }) {
+	return [...mistakeIds.map((mistakeId) => getMistake(recordStore, mistakeId)), ...phrases.map(buildPhrase)]
+		.filter((mistake) => mistake !== null)
+		.map((mistake) => ({ card: null, mistake, mistakes: [mistake] }));
 }
 
 /**
- * Reviews today's due cards or, with `mistakeIds`, practises those mistakes without a card.
- * A review is `{ card, mistake, answer, grade }`. `card` is as it was when the session started, `answer` is
- * `{ transcript, selfCheckReason, proposedGrade }`, and `answer` and `grade` are null until they are given.
+ * Reviews today's due cards or, when `practice` is `{ mistakeIds?, phrases? }`, practises those without a card.
+ * A review is a repair item, with `card` as it was when the session started, plus its latest `attempt` and its
+ * `grade`, which are null until they are given.
  */
-export function useRepairSession(mistakeIds) {
+export function useRepairSession(practice) {
 	const { clock, random } = useServices();
 	const recordStore = useRecordStore();
+	const { profile } = useProfile();
 	const timer = useActivityTimer();
 	const { dueItems } = useRepairQueue();
-	const sessionRef = useRef(null);
+	const { status: evaluationStatus, requestEvaluation, clearEvaluation } = useAnswerEvaluation();
+	const repairSessionRef = useRef(null);
 	const [reviewIndex, setReviewIndex] = useState(0);
 	const [reviews, setReviews] = useState(() => {
-		const items = mistakeIds ? readPracticeItems(recordStore, mistakeIds) : dueItems;
-		return items.map((item) => ({ ...item, answer: null, grade: null }));
+		const items = practice ? buildPracticeItems(recordStore, practice) : dueItems;
+		return items.map((item) => ({ ...item, attempt: null, grade: null }));
 	});
 	const review = reviews[reviewIndex] ?? null;
+
+	// A verdict that the user never saw must not grade a card.
+	useEffect(() => clearEvaluation, [clearEvaluation]);
 
 	function updateReview(changedFields) {
 		setReviews((currentReviews) =>
@@ -38,46 +48,79 @@ export function useRepairSession(mistakeIds) {
 		);
 	}
 
-	function saveActivity({ reviewCount }) {
-		sessionRef.current = addSessionActivity(sessionRef.current, {
-			reviewCount,
-			durationMs: timer.finishLap(),
+	function saveActivity(gradedReviews) {
+		repairSessionRef.current = addSessionActivity(repairSessionRef.current, {
+			reviewCount: gradedReviews.length,
+			reviewedCardIds: gradedReviews.filter(({ card }) => card !== null).map(({ card }) => card.id),
+			durationMs: timer.consumeElapsedMs(),
 			now: new Date(clock.now()),
 			createId: random.createId,
 		});
-		saveRepairSession({ recordStore, repairSession: sessionRef.current });
+		saveRepairSession({ recordStore, repairSession: repairSessionRef.current });
 	}
 
-	function selectGrade(grade) {
+	function saveGrade(grade) {
 		if (review.card) {
 			saveReview({ recordStore, clock, cardBeforeReview: review.card, grade });
 		}
-		saveActivity({ reviewCount: review.grade === null ? 1 : 0 });
+		saveActivity(review.grade === null ? [review] : []);
 		updateReview({ grade });
 	}
 
-	function submitAnswer({ transcript, selfCheckReason }) {
-		const { native, said } = review.mistake;
-		const proposedGrade = selfCheckReason ? null : gradeAttempt({ transcript, native, said }).grade;
-		updateReview({ answer: { transcript, selfCheckReason, proposedGrade } });
-		if (proposedGrade) {
-			selectGrade(proposedGrade);
+	function recordAttempt(attempt) {
+		updateReview({ attempt });
+		if (review.grade === null && attempt.grade !== null) {
+			saveGrade(attempt.grade);
 		}
 	}
 
-	function advanceSession() {
-		saveActivity({ reviewCount: 0 });
+	async function submitAnswer(answer) {
+		const attempt = createAttempt(answer, review.mistakes);
+		recordAttempt(attempt);
+		if (attempt.outcome !== 'reworded') {
+			return;
+		}
+		const { intentIt, native } = review.mistake;
+		const request = { task: 'phrase', intentIt, native, answer: attempt.transcript, level: profile.level };
+		const evaluation = await requestEvaluation(request);
+		if (evaluation) {
+			recordAttempt(applyEvaluation(attempt, evaluation));
+		}
+	}
+
+	function chooseGrade(grade) {
+		clearEvaluation();
+		updateReview({ attempt: applyChosenGrade(review.attempt, grade) });
+		saveGrade(grade);
+	}
+
+	// A card keeps the grade of its first attempt, and a practice takes that of its last.
+	function retryReview() {
+		clearEvaluation();
+		updateReview({ attempt: null, grade: review.card ? review.grade : null });
+	}
+
+	function advanceReview() {
+		clearEvaluation();
+		saveActivity([]);
 		setReviewIndex(reviewIndex + 1);
+	}
+
+	function startPractice(practiceReviews) {
+		setReviews(practiceReviews.map((other) => ({ ...other, card: null, attempt: null, grade: null })));
+		setReviewIndex(0);
 	}
 
 	return {
 		reviews,
 		review,
 		reviewIndex,
+		isEvaluating: evaluationStatus === 'pending',
 		submitAnswer,
-		skipAnswer: () => submitAnswer({ transcript: '', selfCheckReason: null }),
-		selectGrade,
-		retryReview: () => updateReview({ answer: null, grade: null }),
-		advanceSession,
+		skipAnswer: () => submitAnswer(NO_ANSWER),
+		chooseGrade,
+		retryReview,
+		advanceReview,
+		startPractice,
 	};
 }

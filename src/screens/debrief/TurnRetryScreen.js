@@ -1,18 +1,18 @@
 import AnswerControl from '../../components/answer/AnswerControl.js';
 import CaptureFailureBanner from '../../components/answer/CaptureFailureBanner.js';
-import AttemptComparison from '../../components/debrief/AttemptComparison.js';
 import RepeatOrCloseButtons from '../../components/debrief/RepeatOrCloseButtons.js';
 import RetryPrompt from '../../components/debrief/RetryPrompt.js';
+import RetryResult from '../../components/debrief/RetryResult.js';
 import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
-import { annotateTurn, findAnsweredLine } from '../../domain/debrief/transcript.js';
+import { findAnsweredLine } from '../../domain/debrief/transcript.js';
 import { getCallDetail, listMistakes } from '../../domain/records/selectors.js';
 import { useTurnRetry } from '../../hooks/debrief/useTurnRetry.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
-function RetryFooter({ retry }) {
-	const { answer, answerCapture, isLinePlaying, startAttempt } = retry;
+function RetryFooter({ turnRetry }) {
+	const { answer, answerCapture, isLinePlaying, startAttempt } = turnRetry;
 
 	if (isLinePlaying) {
 		return <AppButton label="Ascolta, poi tocca a te" variant="secondary" isLoading />;
@@ -37,21 +37,20 @@ export default function TurnRetryScreen({ route }) {
 	const { scenario, turns } = useRecords(getCallDetail, callId);
 	const mistakes = useRecords(listMistakes);
 	const turn = turns.find(({ id }) => id === turnId);
-	const line = findAnsweredLine(turns, turn);
-	const originalParts = annotateTurn(turn, mistakes);
-	const retry = useTurnRetry({ scenario, line });
-	const isAnswered = retry.answer?.outcome === 'answered';
+	const exchange = { scenario, line: findAnsweredLine(turns, turn), turn, mistakes };
+	const turnRetry = useTurnRetry(exchange);
+	const isAnswered = turnRetry.answer?.outcome === 'answered' && turn.retry !== null;
 
 	return (
 		<ScrollScreen
-			header={<TopBar title="Riprova la risposta" />}
-			footer={<RetryFooter retry={retry} />}
-			contentKey={isAnswered ? 'comparison' : 'prompt'}
+			header={<TopBar title="Rispondi di nuovo" />}
+			footer={<RetryFooter turnRetry={turnRetry} />}
+			contentKey={isAnswered ? 'result' : 'prompt'}
 		>
 			{isAnswered ? (
-				<AttemptComparison turn={turn} originalParts={originalParts} answer={retry.answer} />
+				<RetryResult {...exchange} answer={turnRetry.answer} isEvaluating={turnRetry.isEvaluating} />
 			) : (
-				<RetryPrompt scenario={scenario} line={line} turn={turn} originalParts={originalParts} />
+				<RetryPrompt {...exchange} isLinePlaying={turnRetry.isLinePlaying} />
 			)}
 		</ScrollScreen>
 	);

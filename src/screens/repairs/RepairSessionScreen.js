@@ -1,77 +1,64 @@
-import CaptureFailureBanner from '../../components/answer/CaptureFailureBanner.js';
-import SelfCheckBanner from '../../components/answer/SelfCheckBanner.js';
-import GradePicker from '../../components/repairs/GradePicker.js';
-import PromptActions from '../../components/repairs/PromptActions.js';
+import PortraitMessage from '../../components/answer/PortraitMessage.js';
+import StepFrame from '../../components/answer/StepFrame.js';
 import RepairPrompt from '../../components/repairs/RepairPrompt.js';
 import RepairResult from '../../components/repairs/RepairResult.js';
 import RepairSummary from '../../components/repairs/RepairSummary.js';
-import ResultActions from '../../components/repairs/ResultActions.js';
+import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
-import StatusScreen from '../../components/ui/StatusScreen.js';
-import StepBar from '../../components/ui/StepBar.js';
-import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
+import TopBar from '../../components/ui/TopBar.js';
 import { useRepairSession } from '../../hooks/repairs/useRepairSession.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 
-export default function RepairSessionScreen({ route }) {
-	const mistakeIds = route.params?.mistakeIds;
-	const isPractice = mistakeIds !== undefined;
-	const { reviews, review, reviewIndex, ...session } = useRepairSession(mistakeIds);
-	const answerCapture = useAnswerCapture();
-	const hasLargeText = useHasLargeText();
+/**
+ * Without params it reviews the due cards. With `{ mistakeIds?, phrases?, title?, counterpartName? }` it practises
+ * those mistakes, then those phrases (`[{ native, intentIt, contextLine? }]`), and changes no card.
+ */
+export default function RepairSessionScreen({ navigation, route }) {
+	const practice = route.params;
+	const { reviews, review, reviewIndex, ...repairSession } = useRepairSession(practice);
 
 	if (reviews.length === 0) {
 		return (
-			<StatusScreen
-				icon="checkmark-done"
-				tone="success"
-				title="Niente da ripassare"
-				description="Per ora non ci sono frasi da ridire."
-				dismissLabel="Torna indietro"
-			/>
-		);
-	}
-	if (review === null) {
-		return <RepairSummary reviews={reviews} isPractice={isPractice} />;
-	}
-
-	const header = <StepBar exitType="close" stepNumber={reviewIndex + 1} stepCount={reviews.length} />;
-	if (review.answer === null) {
-		const promptFooter = (
-			<PromptActions
-				answerCapture={answerCapture}
-				onAnswer={session.submitAnswer}
-				onSkip={session.skipAnswer}
-			/>
-		);
-		return (
-			<ScrollScreen header={header} footer={promptFooter} contentKey="prompt">
-				<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
-				<RepairPrompt mistake={review.mistake} isCapturing={answerCapture.status !== 'idle'} />
-				{answerCapture.selfCheckReason && <SelfCheckBanner reason={answerCapture.selfCheckReason} />}
+			<ScrollScreen
+				header={<TopBar exitType="close" />}
+				footer={<AppButton label="Torna indietro" onPress={navigation.goBack} />}
+			>
+				<PortraitMessage
+					gesture="ok"
+					title="Niente da ripassare"
+					description="Per ora non ci sono frasi da ridire."
+				/>
 			</ScrollScreen>
 		);
 	}
+	if (review === null) {
+		return (
+			<RepairSummary
+				reviews={reviews}
+				practiceTitle={practice?.title}
+				onPractise={repairSession.startPractice}
+			/>
+		);
+	}
 
-	const gradePicker = (
-		<GradePicker review={review} hasTwoColumns={hasLargeText} onSelect={session.selectGrade} />
-	);
-	const resultActions = (
-		<ResultActions review={review} onRetry={session.retryReview} onAdvance={session.advanceSession} />
-	);
-	// With large text the grades scroll with the content. A self-check needs a grade, so its actions follow them.
-	const areActionsPinned = !hasLargeText || Boolean(review.answer.proposedGrade);
-	const resultFooter = areActionsPinned && (
-		<>
-			{!hasLargeText && gradePicker}
-			{resultActions}
-		</>
-	);
 	return (
-		<ScrollScreen header={header} footer={resultFooter} contentKey="result">
-			<RepairResult mistake={review.mistake} answer={review.answer} />
-			{hasLargeText && gradePicker}
-			{!areActionsPinned && resultActions}
-		</ScrollScreen>
+		<StepFrame stepNumber={reviewIndex + 1} stepCount={reviews.length} contentKey={reviewIndex}>
+			{review.attempt === null ? (
+				<RepairPrompt
+					mistake={review.mistake}
+					title={practice?.title}
+					counterpartName={practice?.counterpartName}
+					onAnswer={repairSession.submitAnswer}
+					onSkip={repairSession.skipAnswer}
+				/>
+			) : (
+				<RepairResult
+					review={review}
+					isEvaluating={repairSession.isEvaluating}
+					onChooseGrade={repairSession.chooseGrade}
+					onRetry={repairSession.retryReview}
+					onAdvance={repairSession.advanceReview}
+				/>
+			)}
+		</StepFrame>
 	);
 }

@@ -41,7 +41,7 @@ export default function RepairsScreen() {
 	const header = (
 		<View style={styles.listHeader}>
 			{query === null && <ScreenTitle title="Ripassi" />}
-			{query === null && <QueueCard queue={queue} />}
+			{query === null && <QueueCard queue={queue} today={today} />}
 			<SectionTitle
 				title="Le tue frasi"
 				trailing={
@@ -61,7 +61,7 @@ export default function RepairsScreen() {
 				keyExtractor={(item) => item.card.id}
 				renderItem={({ item, index }) => (
 					<ListGroupItem index={index} itemCount={matchingItems.length}>
-						<PhraseListItem {...item} today={today} onOpen={openPhrase} />
+						<PhraseListItem card={item.card} mistake={item.mistake} today={today} onOpen={openPhrase} />
 					</ListGroupItem>
 				)}
 				ListHeaderComponent={header}

@@ -1,6 +1,6 @@
 import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
-import { SIZES, SPACING } from '../tokens.js';
+import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
 export const useDebriefStyles = createStyleHook((colors) => ({
 	listContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm },
@@ -28,6 +28,21 @@ export const useDebriefStyles = createStyleHook((colors) => ({
 	turnFooter: { ...layouts.wrappingRow, justifyContent: 'flex-end', columnGap: SPACING.md, rowGap: 0 },
 	turnTiming: { paddingVertical: SPACING.xs },
 	turnAction: { ...layouts.tightRow, gap: SPACING.xs, minHeight: SIZES.touchTarget },
+	retryBubble: {
+		...layouts.outgoingBubble,
+		maxWidth: '84%',
+		gap: SPACING.xs,
+		marginBottom: SPACING.md,
+		borderWidth: 1,
+		borderColor: colors.accent,
+	},
 
-	retryPrompt: { ...layouts.centered, flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.md },
+	retryPrompt: {
+		...layouts.centered,
+		flexGrow: 1,
+		gap: SPACING.sm,
+		borderRadius: RADIUS.hero,
+		backgroundColor: colors.accentTint,
+	},
+	retryAnswer: { ...layouts.tightRow, justifyContent: 'flex-end' },
 }));

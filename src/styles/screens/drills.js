@@ -5,7 +5,6 @@ import { RADIUS, SIZES, SPACING } from '../tokens.js';
 const TILE_HEIGHT = 48;
 
 export const useDrillStyles = createStyleHook((colors) => ({
-	frame: { flex: 1, backgroundColor: colors.background },
 	equalColumns: { flexDirection: 'row', gap: 10 },
 	nonInteractive: { pointerEvents: 'none' },
 	invisible: { opacity: 0, pointerEvents: 'none' },

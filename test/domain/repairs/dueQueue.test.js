@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { getDueCards, getNextReviewDate, selectPracticeCards } from '../../../src/domain/repairs/dueQueue.js';
-import { buildRepairCard } from '../../support/recordBuilders.js';
+import { buildRepairCard, buildRepairSession } from '../../support/recordBuilders.js';
 
 const TODAY = '2027-01-08';
 const TOMORROW = '2027-01-09';
 const REVIEWED_TODAY = { lastReviewedOn: TODAY, dueAt: '2027-01-11' };
 
 function buildCards(cardCount, overrides) {
-	return Array.from({ length: cardCount }, () => buildRepairCard(overrides));
+	return Array.from({ length: cardCount }, () => buildRepairCard({ id: randomUUID(), ...overrides }));
 }
 
 function listIds(cards) {
@@ -37,6 +38,26 @@ describe('getDueCards', () => {
 		const cards = [...buildCards(25, { dueAt: TODAY }), ...buildCards(reviewedCount, REVIEWED_TODAY)];
 
 		expect(getDueCards(cards, TODAY)).toHaveLength(expectedCount);
+	});
+
+	it('counts a card once when both it and a repair session record its review', () => {
+		const reviewedCards = buildCards(5, REVIEWED_TODAY);
+		const repairSessions = [buildRepairSession({ reviewedCardIds: listIds(reviewedCards) })];
+
+		expect(getDueCards([...buildCards(25), ...reviewedCards], TODAY, repairSessions)).toHaveLength(15);
+	});
+
+	it.each([
+		['reviewed', { lastReviewedOn: '2028-01-08', dueAt: '2028-01-11' }],
+		['created', { lastReviewedOn: null, dueAt: '2028-01-09' }],
+	])('returns a card that was %s with the clock a year ahead', (_, schedule) => {
+		expect(getDueCards([buildRepairCard(schedule)], TODAY)).toHaveLength(1);
+	});
+
+	it('excludes a card that was reviewed in a time zone a day ahead', () => {
+		expect(getDueCards([buildRepairCard({ lastReviewedOn: TOMORROW, dueAt: '2027-01-12' })], TODAY)).toEqual(
+			[]
+		);
 	});
 
 	it('keeps the 20 longest overdue when one of them is stored last', () => {

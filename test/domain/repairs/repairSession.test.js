@@ -3,10 +3,10 @@ import { buildRepairCard, buildRepairSession } from '../../support/recordBuilder
 
 const BEFORE_MIDNIGHT = new Date('2027-01-08T22:59:00.000Z');
 const AFTER_MIDNIGHT = new Date('2027-01-08T23:01:00.000Z');
-const ACTIVITY = { reviewCount: 1, durationMs: 9600, createId: () => 'new-id' };
+const ACTIVITY = { reviewCount: 1, reviewedCardIds: ['card-2'], durationMs: 9600, createId: () => 'new-id' };
 
 describe('applyReview', () => {
-	it('keeps a mistake that was merged into the card during the session', () => {
+	it('keeps a mistake that was merged into the card during the repairSession', () => {
 		const storedCard = buildRepairCard({ mistakeId: 'mistake-2', mistakeIds: ['mistake-1', 'mistake-2'] });
 
 		const card = applyReview({
@@ -21,29 +21,31 @@ describe('applyReview', () => {
 });
 
 describe('addSessionActivity', () => {
-	const session = buildRepairSession({ reviewCount: 5, durationSec: 120 });
+	const repairSession = buildRepairSession({ reviewCount: 5, reviewedCardIds: ['card-1'], durationSec: 120 });
 
 	it('adds to the record of the same local day', () => {
-		expect(addSessionActivity(session, { ...ACTIVITY, now: BEFORE_MIDNIGHT })).toEqual({
-			...session,
+		expect(addSessionActivity(repairSession, { ...ACTIVITY, now: BEFORE_MIDNIGHT })).toEqual({
+			...repairSession,
 			reviewCount: 6,
+			reviewedCardIds: ['card-1', 'card-2'],
 			durationSec: 130,
 		});
 	});
 
 	it('starts a new record for a review on another local day', () => {
-		expect(addSessionActivity(session, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
+		expect(addSessionActivity(repairSession, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
 			id: 'new-id',
 			startedAt: '2027-01-08T23:01:00.000Z',
 			localDate: '2027-01-09',
 			reviewCount: 1,
+			reviewedCardIds: ['card-2'],
 			durationSec: 10,
 		});
 	});
 
 	it('starts no record on another local day without a review', () => {
-		expect(addSessionActivity(session, { ...ACTIVITY, reviewCount: 0, now: AFTER_MIDNIGHT }).id).toBe(
-			session.id
+		expect(addSessionActivity(repairSession, { ...ACTIVITY, reviewCount: 0, now: AFTER_MIDNIGHT }).id).toBe(
+			repairSession.id
 		);
 	});
 });

@@ -20,6 +20,10 @@ describe('getTopCategories', () => {
 		expect(getTopCategories([], NOW)).toEqual([]);
 	});
 
+	it('ignores a saved phrase that has no said', () => {
+		expect(getTopCategories([buildMistake({ said: null })], NOW)).toEqual([]);
+	});
+
 	it('counts a mistake from exactly 30 days ago', () => {
 		const mistake = buildMistake({ createdAt: '2027-01-01T12:00:00.000Z' });
 

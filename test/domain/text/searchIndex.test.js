@@ -20,6 +20,10 @@ describe('createSearchIndex', () => {
 		expect(searchTexts(['It depends on the volume'], 'depends price')).toEqual([]);
 	});
 
+	it('does not match everything for a query that normalizes to nothing', () => {
+		expect(searchTexts(['It depends', 'The volume'], 'um')).toEqual(['The volume']);
+	});
+
 	it('treats pattern characters as text', () => {
 		expect(searchTexts(['It depends'], '.*')).toEqual([]);
 	});
