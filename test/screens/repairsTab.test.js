@@ -179,7 +179,7 @@ describe('Phrase list', () => {
 
 	it('returns a resumed phrase to the queue', async () => {
 		await openRepairs({ records: buildRepairRecords([{ card: { suspended: true } }]) });
-		await pressText(INTENT);
+		await pressText(NATIVE);
 
 		await pressText('Riattiva');
 		await pressText('Chiudi');

@@ -1,6 +1,6 @@
 import { buildSave } from '../../../src/domain/records/changes.js';
 import { addDays, getLocalDate } from '../../../src/domain/time/localDate.js';
-import { buildMistake, buildRepairCard } from '../../../test/support/recordBuilders.js';
+import { buildCall, buildMistake, buildRepairCard } from '../../../test/support/recordBuilders.js';
 
 const MISTAKE_FIELDS = [
 	{},
@@ -8,7 +8,7 @@ const MISTAKE_FIELDS = [
 		said: 'Actually we are hiring.',
 		native: 'We’re currently hiring.',
 		intentIt: 'Attualmente stiamo assumendo.',
-		explanationIt: 'Actually significa «in realtà». Per «attualmente» si dice currently.',
+		explanationIt: '«Actually» significa «in realtà». «Attualmente» si dice «currently».',
 		category: 'vocabulary',
 		contextLine: 'Is your team big enough for this project?',
 	},
@@ -16,14 +16,14 @@ const MISTAKE_FIELDS = [
 		said: 'I am agree with you.',
 		native: 'I agree with you.',
 		intentIt: 'Sono d’accordo con te.',
-		explanationIt: 'Agree è già un verbo: non serve am.',
+		explanationIt: '«Agree» è già un verbo: non serve «am».',
 		contextLine: 'I think we should start with a pilot.',
 	},
 	{
 		said: 'Can you explain me that?',
 		native: 'Can you explain that to me?',
 		intentIt: 'Me lo puoi spiegare?',
-		explanationIt: 'Dopo explain viene la cosa spiegata. La persona va in fondo, con to.',
+		explanationIt: 'Dopo «explain» viene la cosa spiegata. La persona va in fondo, con «to».',
 		contextLine: 'Our approval process has changed this year.',
 	},
 ];
@@ -58,7 +58,7 @@ async function openRepairs(app, { dueInDays }) {
 		});
 		return [buildSave('mistakes', mistake), buildSave('repairCards', card)];
 	});
-	await app.logIn('newSubscriber', changes);
+	await app.logIn('newSubscriber', [buildSave('calls', buildCall()), ...changes]);
 	await app.pressText('Ripassi');
 	return mistakes;
 }
@@ -152,12 +152,36 @@ export async function captureRepairSession(app) {
 	await app.pressText('Avanti');
 	await app.captureScreenshot('repair-summary');
 
-	await app.pressText('Riprova le frasi da fissare');
+	await app.pressText('Allena le frasi da rivedere');
 	await speakAnswer(app, mistakes[1].native);
 	await app.captureScreenshot('repair-practice-offline');
 
 	await app.callService('network', 'setOnline', true);
-	await app.pressText('Riprova');
-	await speakAnswer(app, mistakes[1].native.replace(/\.$/, ' in Milan.'));
+	await app.pressText('Da rifare');
+	await app.pressText('Dilla di nuovo');
+	await speakAnswer(app, mistakes[1].native.replace(/\.$/, ' now.'));
 	await app.captureScreenshot('repair-practice');
+}
+
+export async function captureAlternative(app) {
+	await openRepairs(app, { dueInDays: -5 });
+	await app.pressText('Inizia il ripasso');
+	for (const label of ['Non me lo ricordo', 'Avanti', 'Non me lo ricordo', 'Avanti']) {
+		await app.pressText(label);
+	}
+	await app.callService('transport', 'setFault', 'evaluateAnswer', { delayMs: 4000 });
+	await speakAnswer(app, 'I completely agree.');
+	await app.captureScreenshot('repair-evaluating');
+
+	await app.waitForText('Giusto anche così');
+	await app.captureScreenshot('repair-alternative');
+
+	await app.pressText('Cambia voto');
+	await app.pressText('Difficile');
+	await app.captureScreenshot('repair-override');
+
+	await app.pressText('Avanti');
+	await app.callService('transport', 'setFault', 'evaluateAnswer', { code: 'unavailable' });
+	await speakAnswer(app, 'Could you tell us more about it?');
+	await app.captureScreenshot('repair-evaluation-failed');
 }

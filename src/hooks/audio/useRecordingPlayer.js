@@ -28,8 +28,8 @@ export function useRecordingPlayer(startPlayback) {
 		speech.stopUtterance();
 		try {
 			await startPlayback();
-		} catch {
-			showErrorToast('La registrazione non è partita. Riprova.');
+		} catch (error) {
+			showErrorToast('La registrazione non è partita. Riprova.', error);
 		} finally {
 			isPlayingRef.current = false;
 			setIsPlaying(false);
