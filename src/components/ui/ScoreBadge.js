@@ -1,10 +1,9 @@
 import { View } from 'react-native';
+import { MAX_SCORE } from '../../domain/debrief/score.js';
 import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
 import { getScoreTone } from '../../utils/scoreTone.js';
 import AppText from './AppText.js';
 import Ring from './Ring.js';
-
-const MAX_SCORE = 100;
 
 /** A call's score in a ring. The figure scales with `size` and not with the system text size, so that it fits. */
 export default function ScoreBadge({ score, size = 46 }) {
