@@ -6,7 +6,8 @@ const MIN_SOFT_DB_BELOW_USER = 6;
 const MAX_SOFT_SPEECH_MS = 3700;
 const MAX_SOFT_SPEECH_WITH_BACKGROUND_MS = 2000;
 const INITIAL_FRAME_COUNT = 10;
-const MIN_INITIAL_DB_BELOW_USER = 3;
+// A sound that is further below the user is the room, not a voice.
+const INITIAL_DB_BELOW_USER = { min: 3, max: 20 };
 const MAX_INITIAL_SILENCE_MS = 1000;
 const MIN_PITCH_DIFFERENCE_OCTAVES = 0.3;
 // Just under the shortest end-of-turn timeout: a voice that stops for this long cannot keep a turn open.
@@ -34,7 +35,11 @@ function createVoiceComparator({ initialSilenceMs }) {
 
 	function didSofterVoiceSpeakFirst() {
 		const dbBelowUser = userLevelDbfs - Math.max(...initialEnergiesDbfs);
-		return initialSilenceMs < MAX_INITIAL_SILENCE_MS && dbBelowUser > MIN_INITIAL_DB_BELOW_USER;
+		return (
+			initialSilenceMs < MAX_INITIAL_SILENCE_MS &&
+			dbBelowUser > INITIAL_DB_BELOW_USER.min &&
+			dbBelowUser < INITIAL_DB_BELOW_USER.max
+		);
 	}
 
 	function hasDifferentPitch() {
