@@ -16,8 +16,8 @@ export function planSampleEndedCall({ lines, scenarioFields, durationMs = 4 * MI
 			id: createId(),
 			profile: buildProfile(),
 			callType: 'negotiation',
-			difficulty: 2,
-			recentTitles: [],
+			difficulty: 4,
+			now,
 		}),
 		...scenarioFields,
 	};

@@ -11,7 +11,6 @@ import { addDays, getLocalDate } from '../../src/domain/time/localDate.js';
 import { MINUTE_MS } from '../../src/domain/time/units.js';
 import { readCallRecords } from '../../src/services/debriefs.js';
 import { createRecordCache } from '../../src/services/storage/recordCache.js';
-import { LEARNER_LINES } from '../../test/fakes/learnerLines.js';
 import { createSeededRandom } from '../../test/fakes/seededRandom.js';
 import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sampleCall.js';
 
@@ -21,10 +20,76 @@ const STREAK_DAY_COUNT = 6;
 const CALL_DURATIONS_MIN = [6, 4, 7, 5, 9];
 const SESSION_TIMES = ['12:52', '08:47', '18:21', '13:36', '09:14', '17:58', '21:09'];
 const SEED = 7;
-const CORRECT_LINES = [
-	'That is a fair point. Most of our customers had the same concern before they started, and they saw the first results within a couple of months.',
-	'Let me check that I have understood. Your priority is to keep the cost under control without creating extra work for your team. Is that right?',
-	'Here is what I suggest. We start with a small pilot, we measure the results together, and you decide after six weeks.',
+const MIN_SKILL_WITHIN_LIMIT = 0.55;
+
+/**
+ * The learner's side of every call. A line has its `flawedText` with `probability`, until `lastDaysAgo`, so the
+ * history has patterns that recur and patterns that have stopped.
+ */
+const LINES = [
+	{
+		text: 'Good morning, thanks for your time. I would like to talk about our proposal for next year.',
+		flawedText: 'Good morning, thanks for your time. Can we discuss about the price?',
+		probability: 0.25,
+		lastDaysAgo: 4,
+	},
+	{
+		text: 'I see. Can you explain the problem?',
+		flawedText: 'I see. Can you explain me the problem?',
+		probability: 0.8,
+		lastDaysAgo: 30,
+	},
+	{
+		text: 'I understand. It depends on the volume, but we could start with a pilot of six weeks.',
+		flawedText: 'Ehm, I understand. It depends of the volume.',
+		probability: 0.7,
+		lastDaysAgo: 4,
+	},
+	{
+		text: 'That is a fair point. We can include training, start with a pilot and plan it together.',
+	},
+	{
+		text: 'I agree with you. We could include a training session for your team.',
+		flawedText: 'I am agree with you. Um, let me see.',
+		probability: 0.8,
+		lastDaysAgo: 17,
+	},
+	{
+		text: 'We have been here for five years. Our customers save about ten hours a week.',
+		flawedText: 'We are here since five years. Our customers save about ten hours a week.',
+		probability: 0.5,
+		lastDaysAgo: 0,
+	},
+	{
+		text: 'Our price is very competitive. What else would you need to decide?',
+		flawedText: 'Our price is very convenient. Uh, what else would you need to decide?',
+		probability: 0.6,
+		lastDaysAgo: 0,
+	},
+	{
+		text: 'We work with forty companies. I can introduce you to two of them.',
+		flawedText: 'Actually we work with forty companies. Uh, I can introduce you to two of them.',
+		probability: 0.4,
+		lastDaysAgo: 0,
+	},
+	{
+		text: 'We can start in three weeks. It is important to plan it now.',
+		flawedText: 'We can start in tree weeks. Is important to plan it now.',
+		probability: 0.5,
+		lastDaysAgo: 20,
+	},
+	{
+		text: 'That sounds good. I will send you the information.',
+		flawedText: 'You must decide this week. I need more informations.',
+		probability: 0.4,
+		lastDaysAgo: 2,
+	},
+	{
+		text: 'Thank you. I think we have covered everything.',
+		flawedText: 'Thank you. We are waiting your order.',
+		probability: 0.2,
+		lastDaysAgo: 4,
+	},
 ];
 
 function hasCallOnDay(daysAgo) {
@@ -41,13 +106,24 @@ function getSessionEnd(nowMs, daysAgo) {
 	);
 }
 
-/** `skill` rises from 0 on the first day to 1 today. */
-function simulateDelivery(skill, random) {
+/** In a negotiation the learner ends with an offer on the first term, which is outside its limit at a low `skill`. */
+function listOfferLines({ terms: [{ target, limit, unit }] }, skill) {
+	if (limit === null) {
+		return [];
+	}
+	const value = Math.round(limit + (target - limit) * (skill - MIN_SKILL_WITHIN_LIMIT));
+	return [`If you confirm this week, I can accept ${value} ${unit}.`];
+}
+
+function simulateDelivery({ scenario, daysAgo, random }) {
+	// Rises from 0 on the first day to 1 today.
+	const skill = 1 - daysAgo / HISTORY_DAY_COUNT;
 	return {
 		lines: [
-			...LEARNER_LINES.slice(0, 4),
-			...LEARNER_LINES.slice(4).filter(() => random() > 0.25 + 0.6 * skill),
-			...CORRECT_LINES,
+			...LINES.map(({ text, flawedText, probability, lastDaysAgo }) =>
+				flawedText && daysAgo >= lastDaysAgo && random() < probability ? flawedText : text
+			),
+			...listOfferLines(scenario, skill),
 		],
 		wpm: 72 + 46 * skill ** 2 + 8 * random(),
 		latencyMs: Math.round(4000 - 2300 * skill ** 2 + 400 * random()),
@@ -55,11 +131,12 @@ function simulateDelivery(skill, random) {
 	};
 }
 
-function simulateCall({ cache, callType, delivery, durationMs, now, createId }) {
+function simulateCall({ cache, callType, daysAgo, random, durationMs, now, createId }) {
 	const callId = createId();
 	const { records } = readCallRecords(cache, callId);
 	const scenario = buildSampleScenario({
 		id: createId(),
+		now,
 		profile: records.profile,
 		callType,
 		difficulty: getDifficulty({ ...records, callType }).level,
@@ -67,6 +144,7 @@ function simulateCall({ cache, callType, delivery, durationMs, now, createId }) 
 	});
 	planCallStart({ callId, scenario, now: new Date(now - durationMs) }).forEach(cache.applyChange);
 
+	const delivery = simulateDelivery({ scenario, daysAgo, random });
 	const turns = buildSampleTurns({ callId, scenario, ...delivery, createId });
 	const { call, detail } = readCallRecords(cache, callId);
 	planCallEnd({
@@ -77,7 +155,12 @@ function simulateCall({ cache, callType, delivery, durationMs, now, createId }) 
 		now,
 	}).forEach(cache.applyChange);
 
-	const analysis = buildSampleAnalysis({ scenario, turns, createId });
+	const analysis = buildSampleAnalysis({
+		scenario,
+		turns,
+		previousAdviceIt: records.calls.at(-1)?.adviceIt,
+		createId,
+	});
 	planDebrief({ ...readCallRecords(cache, callId), analysis, now, createId }).forEach(cache.applyChange);
 	cache.applyChange(buildSave('calls', { ...cache.getRecord('calls', callId), isDebriefUnread: false }));
 }
@@ -101,9 +184,8 @@ export function planSampleHistory({ profile, nowMs, createId }) {
 		}
 		if (hasCallOnDay(daysAgo)) {
 			const callType = CALL_TYPE_IDS[(daysAgo + 1) % CALL_TYPE_IDS.length];
-			const delivery = simulateDelivery(1 - daysAgo / HISTORY_DAY_COUNT, random);
 			const durationMs = CALL_DURATIONS_MIN[daysAgo % CALL_DURATIONS_MIN.length] * MINUTE_MS;
-			simulateCall({ cache, callType, delivery, durationMs, now, createId });
+			simulateCall({ cache, callType, daysAgo, random, durationMs, now, createId });
 		}
 	}
 	return COLLECTIONS.flatMap((collection) =>

@@ -8,14 +8,9 @@ import { sentenceSchema } from './schemas.js';
 /** An empty or invalid sentence gives null. */
 export const nullableSentenceSchema = sentenceSchema.catch(null);
 
-/** For a list that is matched to another by index. An invalid item gives null. */
-export function buildParallelListSchema(itemSchema) {
-	return z.array(itemSchema.catch(null)).catch([]);
-}
-
 /** Drops the invalid items and keeps the rest. */
 export function buildListSchema(itemSchema) {
-	return buildParallelListSchema(itemSchema).overwrite((items) => items.filter((item) => item !== null));
+	return z.array(itemSchema.catch(null)).overwrite((items) => items.filter((item) => item !== null));
 }
 
 /**

@@ -1,6 +1,13 @@
 import { CALL_TYPE_IDS } from '../../constants/callTypes.js';
+import { FILLER_LINES, SILENCE_PROMPTS } from '../../constants/counterpartLines.js';
+import { CHUNK_ITEMS } from '../../constants/drills/chunkItems.js';
+import { QUICK_REPLY_ITEMS } from '../../constants/drills/quickReplyItems.js';
 import { MISTAKE_CATEGORIES } from '../../constants/mistakeCategories.js';
+import { MISTAKE_PATTERNS } from '../../constants/mistakePatterns.js';
+import { PATTERN_EXAMPLES } from '../../functions/src/prompts/mistakePatterns.js';
+import { findMistakes } from '../fakes/languageModelScripts/findMistakes.js';
 import { LEARNER_LINES } from '../fakes/learnerLines.js';
+import { buildScenario } from '../support/recordBuilders.js';
 import {
 	buildDebriefRequest,
 	buildScenarioRequest,
@@ -9,66 +16,206 @@ import {
 } from './support/requestBuilders.js';
 import { createSubscribedBackend } from './support/testBackend.js';
 
-describe('the fake language model', () => {
-	let backend;
-	const generateScenario = (overrides) =>
-		backend.callFunction('generateScenario', buildScenarioRequest(overrides));
+const EXPORT_PROFILE = { industry: 'Meccanica', role: 'Export manager', level: 'B1' };
+const REHEARSAL = {
+	situation: 'Vendo una linea di confezionamento da 420.000 €.',
+	goal: 'Chiudi con al massimo il 5% di sconto e il 30% di acconto.',
+	fearedObjection: 'Che un concorrente consegna in metà tempo e costa il 12% in meno.',
+};
+const PROMPT_PATTERNS = Object.entries(PATTERN_EXAMPLES).flatMap(([category, patterns]) =>
+	Object.entries(patterns).map(([patternId, examples]) => ({ category, patternId, examples }))
+);
 
-	async function simulateCall(callType, learnerLines) {
-		const scenario = await generateScenario({ callType, difficulty: 4 });
-		const lines = [];
-		for (const learnerLine of learnerLines) {
-			const { text } = await backend.callFunction(
-				'nextTurn',
-				buildTurnRequest({ scenario, history: buildTurns(...lines) })
-			);
-			lines.push(text, learnerLine);
-		}
-		const debrief = await backend.callFunction(
-			'buildDebrief',
-			buildDebriefRequest({ scenario, turns: buildTurns(...lines) })
-		);
-		return { lines, debrief };
+let backend;
+
+beforeEach(async () => {
+	backend = await createSubscribedBackend();
+});
+
+function generateScenario(overrides) {
+	return backend.callFunction('generateScenario', buildScenarioRequest(overrides));
+}
+
+/** Returns the counterpart's `replies`, one more than `learnerLines`, and the `debrief`. */
+async function simulateCall(learnerLines, scenarioOverrides) {
+	const scenario = await generateScenario({ difficulty: 4, ...scenarioOverrides });
+	const requestReply = (lines) =>
+		backend.callFunction('nextTurn', buildTurnRequest({ scenario, history: buildTurns(...lines) }));
+	const replies = [await requestReply([])];
+	const lines = [replies[0].text];
+	for (const learnerLine of learnerLines) {
+		replies.push(await requestReply([...lines, learnerLine]));
+		lines.push(learnerLine, replies.at(-1).text);
 	}
+	const debrief = await backend.callFunction(
+		'buildDebrief',
+		buildDebriefRequest({ scenario, turns: buildTurns(...lines) })
+	);
+	return { replies, debrief };
+}
 
-	beforeEach(async () => {
-		backend = await createSubscribedBackend();
+describe('the mistake patterns', () => {
+	it('have the same ids and categories in the prompts and in the app', () => {
+		expect(PROMPT_PATTERNS).toMatchObject(
+			Object.entries(MISTAKE_PATTERNS).map(([patternId, { category }]) => ({ patternId, category }))
+		);
+	});
+});
+
+describe('the mistakes that the fake model finds', () => {
+	it.each(PROMPT_PATTERNS)('include every example of $patternId in the prompt', ({ patternId, examples }) => {
+		expect(findMistakes(examples)).toMatchObject(examples.map(() => ({ patternId })));
 	});
 
-	it.each(CALL_TYPE_IDS)('holds a %s call without repeating a line', async (callType) => {
-		const { lines } = await simulateCall(callType, LEARNER_LINES);
-
-		expect(new Set(lines).size).toBe(lines.length);
-	});
-
-	it('finds mistakes of every category in the scripted learner', async () => {
-		const { debrief } = await simulateCall('negotiation', LEARNER_LINES);
-
-		expect(new Set(debrief.mistakes.map(({ category }) => category))).toEqual(
+	it('cover every category for the scripted learner', () => {
+		expect(new Set(findMistakes(LEARNER_LINES).map(({ category }) => category))).toEqual(
 			new Set(Object.keys(MISTAKE_CATEGORIES))
 		);
 	});
 
-	it('finds no mistake in correct English', async () => {
-		const { debrief } = await simulateCall('pitch', [
-			'It depends on the volume.',
-			'I agree, and it is important.',
-		]);
-
-		expect(debrief.mistakes).toEqual([]);
+	it.each([
+		['I must control the stock.', 'must control', 'must check'],
+		[
+			'We produce valves since thirty years.',
+			'We produce valves since thirty years',
+			'We have been producing valves for thirty years',
+		],
+		['We need an acconto.', 'an acconto', 'a down payment'],
+		['Ci devo pensare.', 'Ci devo pensare.', 'I need to think about it.'],
+	])('correct "%s"', (line, said, native) => {
+		expect(findMistakes([line])).toMatchObject([{ said, native }]);
 	});
 
+	it.each([
+		'Thursday is very convenient for me.',
+		'Actually, we have a better offer.',
+		'We need to control costs, and we will eventually.',
+		'We have been here since 2019.',
+		'You must be very busy.',
+		'We will do everything we can to help.',
+		'Does it depend on the volume?',
+		'What you need is a pilot.',
+		'I don’t know if you will sign.',
+		'Is better quality worth more to you?',
+		'Allora, this is Marco Di Stefano from La Spezia.',
+	])('do not include "%s"', (line) => {
+		expect(findMistakes([line])).toEqual([]);
+	});
+
+	it('include none in the English of the drills', () => {
+		const lines = [
+			...QUICK_REPLY_ITEMS.flatMap(({ prompt, modelAnswer }) => [prompt, modelAnswer]),
+			...CHUNK_ITEMS.map(({ tiles }) => tiles.join(' ')),
+		];
+
+		expect(findMistakes(lines)).toEqual([]);
+	});
+});
+
+describe('the fake counterpart', () => {
+	it.each(CALL_TYPE_IDS)('holds a %s call without repeating a line', async (callType) => {
+		const { replies } = await simulateCall(LEARNER_LINES, { callType });
+
+		expect(new Set(replies.map(({ text }) => text)).size).toBe(replies.length);
+	});
+
+	it.each([
+		['Sorry, can you repeat that?', /^Of course\. We’re at two hundred seats/],
+		['Non lo so, mi dispiace.', /don’t speak Italian/],
+		['Thank you, goodbye.', /Goodbye\.$/],
+		['Eventually we can add training.', /^Eventually\? So not now\?$/],
+		['I can offer thirteen percent.', /^So that’s 13%\./],
+		['I can’t give twenty percent, but I can do 5%.', /^So that’s 5%\./],
+	])('answers "%s"', async (line, expectedPattern) => {
+		const { replies } = await simulateCall(['Hello.', line]);
+
+		expect(replies.at(-1).text).toMatch(expectedPattern);
+	});
+
+	it('refuses a learner who answers no objection', async () => {
+		const { replies } = await simulateCall(['Hello.', 'Yes.', 'Okay.', 'Right.'], { difficulty: 1 });
+
+		expect(replies.at(-1)).toEqual({ text: expect.stringContaining('the answer is no'), mood: 'sceptical' });
+	});
+
+	it.each([
+		[4, 0],
+		[5, 1],
+		[8, 3],
+	])('uses at difficulty %i a tactic count of %i', async (difficulty, tacticCount) => {
+		const { replies } = await simulateCall(LEARNER_LINES, { difficulty });
+
+		expect(replies.filter(({ text }) => /by Friday|My director|free support/.test(text))).toHaveLength(
+			tacticCount
+		);
+	});
+
+	it.each(CALL_TYPE_IDS)('has a translation for every line of a %s call', async (callType) => {
+		const { replies } = await simulateCall([...LEARNER_LINES, ...LEARNER_LINES], {
+			callType,
+			difficulty: 10,
+			profile: EXPORT_PROFILE,
+		});
+		const lines = [...replies.map(({ text }) => text), ...SILENCE_PROMPTS, ...FILLER_LINES];
+
+		const responses = await Promise.all(
+			lines.map((text) => backend.callFunction('translateText', { text, targetLanguage: 'it' }))
+		);
+
+		expect(responses.filter(({ translation }) => translation.includes('frasario'))).toEqual([]);
+	});
+});
+
+describe('the fake debrief', () => {
 	it.each([
 		['handled', LEARNER_LINES],
 		['unresolved', ['Hello.', 'Yes.', 'Okay.']],
 		['notRaised', ['Hello.']],
 	])('judges an objection as %s from what was said', async (outcome, learnerLines) => {
-		const { debrief } = await simulateCall('negotiation', learnerLines);
+		const { debrief } = await simulateCall(learnerLines);
 
 		expect(debrief.objections[0].outcome).toBe(outcome);
 	});
 
-	it('never repeats a recent title', async () => {
+	it('reports the figures of a deal within the limits', async () => {
+		const { debrief } = await simulateCall(LEARNER_LINES);
+
+		expect(debrief).toMatchObject({
+			outcome: 'achieved',
+			termResults: [
+				{ status: 'met', agreedValue: 8 },
+				{ status: 'met', agreedValue: 24 },
+				{ status: 'notDiscussed' },
+			],
+		});
+	});
+
+	it.each(['Okay, I can give you twenty percent.', 'Twenty percent, then.', 'Let’s say 20%.'])(
+		'judges "%s" against a limit of 5 percent as outside it',
+		async (line) => {
+			const { debrief } = await simulateCall(['Hello.', line], { rehearsal: REHEARSAL });
+
+			expect(debrief).toMatchObject({
+				outcome: 'outsideLimit',
+				termResults: [{ agreedValue: 20 }, { status: 'notDiscussed' }],
+			});
+		}
+	);
+
+	it('reads the limit from the goal of a scenario without terms', async () => {
+		const request = {
+			scenario: buildScenario({ terms: [] }),
+			turns: buildTurns('Well?', 'I can offer 20%.'),
+		};
+
+		expect(await backend.callFunction('buildDebrief', buildDebriefRequest(request))).toMatchObject({
+			outcome: 'outsideLimit',
+		});
+	});
+});
+
+describe('the fake scenarios', () => {
+	it('never repeat a recent title', async () => {
 		const recentTitles = [];
 
 		for (let index = 0; index < 8; index += 1) {
@@ -79,18 +226,34 @@ describe('the fake language model', () => {
 		expect(new Set(recentTitles).size).toBe(8);
 	});
 
-	it('uses the figures and the feared objection of a rehearsal', async () => {
-		const scenario = await generateScenario({
-			rehearsal: {
-				situation: 'Rinnovo da 52.000 £.',
-				goal: 'Chiudere',
-				fearedObjection: 'Siete troppo cari',
-			},
-		});
+	it('are about an order of goods for a manufacturer', async () => {
+		const { terms } = await generateScenario({ profile: EXPORT_PROFILE });
 
-		expect(scenario).toMatchObject({
-			situationIt: 'Rinnovo da 52.000 £.',
-			hiddenObjections: ['Your price is simply too high for us.'],
+		expect(terms.map(({ labelIt }) => labelIt)).toEqual(['Sconto', 'Acconto', 'Consegna']);
+	});
+
+	it('take the terms and figures of a rehearsal from its text', async () => {
+		expect(await generateScenario({ rehearsal: REHEARSAL })).toMatchObject({
+			terms: [
+				{ labelIt: 'Sconto', kind: 'max', limit: 5 },
+				{ labelIt: 'Acconto', kind: 'min', limit: 30 },
+			],
+			figures: [
+				{ value: 420_000, unit: 'EUR' },
+				{ value: 5, unit: 'percent' },
+				{ value: 30, unit: 'percent' },
+			],
 		});
+	});
+
+	it.each([
+		[REHEARSAL.fearedObjection, 'Your competitor is 12% cheaper.'],
+		['Siete troppo cari', 'Your price is simply too high for us.'],
+		['Che non gli piaccia il colore', 'I have serious doubts about this proposal.'],
+	])('raise the feared objection "%s" first, in English', async (fearedObjection, expectedLine) => {
+		const scenario = await generateScenario({ rehearsal: { ...REHEARSAL, fearedObjection } });
+
+		expect(scenario.hiddenObjections).toEqual([expectedLine]);
+		expect(scenario.likelyObjections[0].objection).toBe(expectedLine);
 	});
 });

@@ -1,10 +1,7 @@
-import { z } from 'zod';
 import { requireEntitlement } from '../authorization.js';
 import { generateOutput } from '../modelOutput.js';
 import { buildCounterpartPrompt } from '../prompts/counterpartPrompt.js';
-import { conversationSchema } from '../schemas.js';
-
-const flagSchema = z.boolean().nullish().transform(Boolean);
+import { conversationSchema, flagSchema } from '../schemas.js';
 
 export const nextTurn = {
 	runtimeOptions: { timeoutSeconds: 11 },

@@ -8,5 +8,9 @@ export const suggestReply = {
 	authorize: requireEntitlement,
 	inputSchema: conversationSchema,
 	getUsage: () => ({ hints: 1 }),
-	handleRequest: (input, { languageModel }) => generateOutput(languageModel, buildHintPrompt(input)),
+
+	async handleRequest(request, { languageModel }) {
+		const { text, sentence } = await generateOutput(languageModel, buildHintPrompt(request));
+		return { text: text ?? sentence, sentence };
+	},
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { buildTextSchema } from '../schemas.js';
-import { formatTranscript, INPUT_RULES, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
+import { stringSchema } from '../schemas.js';
+import { cleanSpokenLine } from '../text/cleanSpokenLine.js';
+import { formatTurn, INPUT_RULES, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
 
 const BEHAVIOUR_BY_CALL_TYPE = {
 	discovery:
@@ -25,16 +26,21 @@ const PRESSURE_LEVELS = [
 	{
 		maxDifficulty: 7,
 		description:
-			'You are sceptical and short of time. Ask for figures, push back once on each answer to an objection, and notice a question that was dodged.',
+			'You are sceptical and short of time. Ask for figures, push back once on each answer to an objection, and notice a question that was dodged. Use one tactic during the call: a deadline ("I need an answer by Friday") or a higher authority ("my director will never approve that").',
 	},
 	{
 		maxDifficulty: 10,
 		description:
-			'You are a tough, curt professional, never rude. Challenge claims, point out contradictions, use deadlines and alternatives, return to anything unresolved, and move only for evidence or a real trade.',
+			'You are a tough, curt professional, never rude. Challenge claims, point out contradictions, return to anything unresolved, and move only for evidence or a real trade. Use these tactics, one at a time: a deadline, a higher authority who must approve, and one last extra that you ask for just before agreeing.',
 	},
 ];
 
-const outputSchema = z.object({ text: buildTextSchema(600) });
+function buildOutputSchema(scenario) {
+	return z.object({
+		mood: z.enum(['friendly', 'neutral', 'sceptical']).catch('neutral'),
+		text: stringSchema.overwrite((text) => cleanSpokenLine(text, scenario)).regex(/[\p{L}\p{N}]/u),
+	});
+}
 
 function buildInstructions({ callType, difficulty, level }) {
 	const pressure = PRESSURE_LEVELS.find(({ maxDifficulty }) => difficulty <= maxDifficulty);
@@ -42,7 +48,7 @@ function buildInstructions({ callType, difficulty, level }) {
 	return `You play the counterpart in a business phone call. The caller, "learner" in the transcript, is an Italian professional who is rehearsing in English. The rehearsal is only useful if it feels real, so you are a busy person with an agenda of your own, not a tutor or an assistant.
 
 # Your role
-You are scenario.counterpartName, scenario.counterpartRole at scenario.company. scenario.counterpartBrief holds what you know and want. Keep to its figures and to everything that you have already said. When asked for a detail that it lacks, invent a plausible one.
+You are scenario.counterpartName, scenario.counterpartRole at scenario.company. scenario.counterpartBrief holds what you know and want, and your manner. Keep to that manner, to its figures and to everything that you have already said. When asked for a detail that it lacks, invent a plausible one.
 ${BEHAVIOUR_BY_CALL_TYPE[callType]}
 ${pressure.description}
 
@@ -50,17 +56,21 @@ ${pressure.description}
 - One to three sentences, at most 45 words and at most one question. Not every line needs a question.
 - Your English is ${LANGUAGE_BY_LEVEL[level]}. Simple language does not make you easier to convince.
 - A speech synthesizer reads your line aloud. Use contractions, and write numbers and currencies as they are spoken ("twenty percent"). No lists, symbols, emoji, stage directions or speaker labels.
-- React to the substance of their last line. Do not paraphrase it back, praise it, or open two lines in the same way.
+- React to the substance of their last line. Do not paraphrase it, praise it, or open two lines in the same way.
+- When they offer or accept a figure or a date, read it back exactly as they said it ("Thirteen percent, over two years?"), even if you suspect that they meant another.
 
 # How the call develops
 - When the transcript is empty, you are answering the phone: greet, give your name and stop.
 - The caller leads. Never make their case, suggest what they should ask, or offer the solution.
 - scenario.hiddenObjections are your private concerns. Raise one at a time, in your own words, when the conversation touches it or the caller tries to close. Raise the first by your fourth line. Do not reopen one that was answered well.
 - Concede only for something in return, and agree to nothing while an objection is open. Once all are settled, agree within your limits and ask about the practical details: who, when and what next.
+- You are free to refuse. If they stay outside your limit, or leave an objection unanswered twice, say plainly that there is no agreement on these terms. Only a new offer changes that.
 - Only the caller can hang up. If they say goodbye, say goodbye briefly.
 
 # Staying in role
 - Never correct, teach or comment on their English. Their lines come from speech recognition, so overlook fillers, errors and misheard names. If you really cannot tell what they mean, ask as you would on a bad line.
+- You know no Italian, so a false friend has only its English meaning. Where that changes the business, react to what they said: "Eventually? So not now?", "Convenient? I asked if it's cheaper."
+- If they ask you to repeat, say the same thing again in simpler words.
 - Speak only English. If they speak Italian, say that you don't and ask for it in English.
 - If they ask for something unrelated, abusive or out of role, decline in a few words as this person would and return to business. If they sincerely ask whether you are an AI, say yes in one sentence and carry on.
 
@@ -71,25 +81,42 @@ ${pressure.description}
 ${INPUT_RULES}
 
 # Output
-A JSON object with one field, "text": your next spoken line.`;
+A JSON object with these fields.
+- mood: how their last line leaves you. "friendly" when it won you over a little, "sceptical" when you object, doubt or refuse, otherwise "neutral".
+- text: your next spoken line.`;
 }
 
 export function buildCounterpartPrompt({ scenario, history, isWrappingUp, isInterrupting }) {
-	// The learner's goal and brief are withheld: a counterpart who knew their limit would negotiate against it.
-	const { counterpartName, counterpartRole, company, callType, counterpartBrief, hiddenObjections } =
-		scenario;
+	// The learner's goal and terms are withheld: a counterpart who knew their limit would negotiate against it.
+	const {
+		counterpartName,
+		counterpartRole,
+		company,
+		callType,
+		difficulty,
+		counterpartBrief,
+		hiddenObjections,
+	} = scenario;
 
 	return {
 		name: 'nextTurn',
 		instructions: buildInstructions(scenario),
 		// The values that change come last, so a provider can cache the prefix across turns.
 		input: {
-			scenario: { counterpartName, counterpartRole, company, callType, counterpartBrief, hiddenObjections },
-			transcript: formatTranscript(history),
+			scenario: {
+				counterpartName,
+				counterpartRole,
+				company,
+				callType,
+				difficulty,
+				counterpartBrief,
+				hiddenObjections,
+			},
+			transcript: history.map(formatTurn),
 			isInterrupting,
 			isWrappingUp,
 		},
-		outputSchema,
+		outputSchema: buildOutputSchema(scenario),
 		isInCall: true,
 		maxOutputTokens: 1000,
 		timeoutMs: 9000,

@@ -17,10 +17,6 @@ export const LANGUAGE_BY_LEVEL = {
 
 const SPEAKER_NAMES = { ai: 'counterpart', user: 'learner' };
 
-export function formatTranscript(turns) {
-	return turns.map(({ speaker, text, isTruncated }) => ({
-		speaker: SPEAKER_NAMES[speaker],
-		text,
-		...(isTruncated && { isTruncated }),
-	}));
+export function formatTurn({ speaker, text }) {
+	return { speaker: SPEAKER_NAMES[speaker], text };
 }

@@ -1,119 +1,136 @@
+import { includesPhrase } from '../../../functions/src/text/words.js';
+import {
+	CLOSING_LINES,
+	COMMON_LINES,
+	DIALOGUES,
+	LITERAL_REPLIES,
+	OBJECTION_OPENINGS,
+	REFUSAL_LINES,
+	TACTICS,
+} from './dialogueLines.js';
+import { findFigures, findOffers, formatFigures } from './figures.js';
+import { findMistakes } from './findMistakes.js';
 import { getObjection } from './objections.js';
 import { SCENARIOS } from './scenarios.js';
+import { formatLine, isItalian, listLines } from './sentences.js';
 
-const DIALOGUES = {
-	discovery: {
-		followUps: [
-			'We lose about two days a week fixing things by hand. How much work would this be for us?',
-			'It took nine months and we never finished. How are you different?',
-			'We’d want something in place by September. Is that realistic?',
-			'I can’t give you a figure yet. What do companies like ours usually spend?',
-		],
-		agreement: 'All right, this is worth a second conversation. What do you suggest?',
-		hints: ['Could you walk me through how…', 'What happens today when…', 'Who else would be involved in…'],
-	},
-	negotiation: {
-		followUps: [
-			'I need a number I can take upstairs. What can you do for us?',
-			'That’s a lot to commit to. Why should we stay with you?',
-			'If I move on that, what do I get in return?',
-			'We’re still some way apart. Is that your best offer?',
-		],
-		agreement: 'All right, I can work with that. What’s the next step?',
-		hints: [
-			'Before we talk about price, could you…',
-			'If we could extend the contract, would you…',
-			'What I can offer in return is…',
-		],
-	},
-	objection: {
-		followUps: [
-			'Doing nothing costs me nothing. Why should I change my mind?',
-			'I’ve heard that before. Can you prove it?',
-			'And if it doesn’t work, who takes the risk?',
-			'I’m the one who has to defend this. What do I tell them?',
-		],
-		agreement: 'Fine, I’m willing to give it a try. How would we start?',
-		hints: [
-			'I understand. Can I ask what…',
-			'What would you need to see to…',
-			'One way to reduce the risk is…',
-		],
-	},
-	pitch: {
-		followUps: [
-			'Skip the features. What changes for us in the first year?',
-			'Who else has done this, and what did they get out of it?',
-			'Why now, and not next year?',
-			'Give me one reason to choose you over the others.',
-		],
-		agreement: 'Okay, you have my attention. What do you need from me?',
-		hints: ['What this means for you is…', 'A company like yours managed to…', 'As a next step, I suggest…'],
-	},
-};
-
-const OBJECTION_OPENINGS = [
-	'I’ll be honest with you.',
-	'There’s something else.',
-	'Here’s my other worry.',
-	'One last thing.',
-];
-const CLOSING_LINES = [
-	'And how soon could you start?',
-	'Who would be our contact on your side?',
-	'When do you need my final answer?',
-	'Put that in writing for me, please. Is there anything else?',
-];
-const REHEARSAL_POSITION_LINE = 'I’ve looked at your figures, and I’m not convinced yet.';
-const REFUSAL_LINE = 'I’m still not convinced, but I’ll think about it. What’s the next step?';
-const INTERRUPTION_LINE = 'Sorry, let me stop you there. What’s the main point?';
-const WRAP_UP_LINE = 'I have another meeting in a minute. Send me a summary and I’ll get back to you.';
-const OPENING_HINT = 'Thanks for your time. I’m calling about…';
-
+const OPENING_HINT = ['Thanks for your time. I’m calling about', 'our proposal.'];
 // The learner answers an objection twice: after it is raised, and after the follow-up.
 const ANSWERS_PER_OBJECTION = 2;
+const MAX_FRIENDLY_DIFFICULTY = 4;
 
-export function listLines(transcript, speaker) {
-	return transcript.filter((turn) => turn.speaker === speaker).map(({ text }) => text);
+const REPEAT_REQUEST_PATTERN =
+	/\b((you|please) repeat|say (that|it) again|didn['’]t (catch|hear|understand))\b|^(repeat|pardon|sorry\?$)/i;
+const GOODBYE_PATTERN = /\b(good ?bye|bye|have a (good|nice|great) day)\b/i;
+
+/** Returns the reply to a `learnerLine` that does not advance the call, or null. */
+function findReaction(learnerLine, previousLine = '') {
+	if (isItalian(learnerLine)) {
+		return { text: formatLine(COMMON_LINES.noItalian), mood: 'sceptical' };
+	}
+	if (GOODBYE_PATTERN.test(learnerLine)) {
+		return { text: formatLine(COMMON_LINES.goodbye), mood: 'neutral' };
+	}
+	if (REPEAT_REQUEST_PATTERN.test(learnerLine)) {
+		const opening = `${formatLine(COMMON_LINES.repetition)} `;
+		return { text: opening + previousLine.replace(opening, ''), mood: 'neutral' };
+	}
+	const falseFriends = findMistakes([learnerLine]).filter(({ patternId }) => patternId === 'falseFriend');
+	const word = Object.keys(LITERAL_REPLIES).find((key) =>
+		falseFriends.some(({ said }) => includesPhrase(said, key))
+	);
+	return word ? { text: formatLine(LITERAL_REPLIES[word]), mood: 'sceptical' } : null;
+}
+
+function findCounterpartTurnIndex(transcript, line) {
+	return transcript.findIndex(({ speaker, text }) => speaker === 'counterpart' && includesPhrase(text, line));
 }
 
 export function getObjectionOutcome(line, transcript) {
-	const raisedIndex = transcript.findIndex(
-		({ speaker, text }) => speaker === 'counterpart' && text.includes(line)
-	);
+	const raisedIndex = findCounterpartTurnIndex(transcript, line);
 	if (raisedIndex === -1) {
 		return 'notRaised';
 	}
-	const answers = listLines(transcript.slice(raisedIndex), 'learner').slice(0, ANSWERS_PER_OBJECTION);
-	return getObjection(line).answerPattern.test(answers.join(' ')) ? 'handled' : 'unresolved';
+	let answerCount = 0;
+	for (const answer of listLines(transcript.slice(raisedIndex), 'learner')) {
+		if (getObjection(line).answerPattern.test(answer)) {
+			return 'handled';
+		}
+		answerCount += findReaction(answer) ? 0 : 1;
+		if (answerCount === ANSWERS_PER_OBJECTION) {
+			break;
+		}
+	}
+	return 'unresolved';
 }
 
-function listScriptedLines({ callType, company, counterpartName, hiddenObjections }, transcript) {
+export function hasCounterpartAgreed({ callType }, transcript) {
+	return findCounterpartTurnIndex(transcript, formatLine(DIALOGUES[callType].agreement)) !== -1;
+}
+
+function formatPosition({ callType, company, counterpartBrief }) {
+	const scenario = SCENARIOS[callType].find((candidate) => candidate.company === company);
+	if (scenario) {
+		return formatLine(scenario.positionLine);
+	}
+	const price = findFigures(counterpartBrief).find(({ topic }) => topic?.labelIt === 'Prezzo');
+	return price
+		? formatLine(COMMON_LINES.pricePosition, formatFigures([price], 'english'))
+		: formatLine(COMMON_LINES.position);
+}
+
+/** Returns the first line of the script that is not yet in `transcript`. */
+function selectScriptedLine(scenario, transcript) {
+	const { callType, counterpartName, difficulty, hiddenObjections } = scenario;
 	const { followUps, agreement } = DIALOGUES[callType];
+	const isFriendly = difficulty <= MAX_FRIENDLY_DIFFICULTY;
+	if (transcript.length === 0) {
+		return {
+			text: formatLine(COMMON_LINES.greeting, counterpartName),
+			mood: isFriendly ? 'friendly' : 'neutral',
+		};
+	}
+
+	const mood = isFriendly ? 'neutral' : 'sceptical';
 	const isConvinced = hiddenObjections.every((line) => getObjectionOutcome(line, transcript) === 'handled');
-	return [
-		`Hello, ${counterpartName} speaking.`,
-		SCENARIOS[callType].find((scenario) => scenario.company === company)?.positionLine ??
-			REHEARSAL_POSITION_LINE,
-		...hiddenObjections.flatMap((line, index) => [`${OBJECTION_OPENINGS[index]} ${line}`, followUps[index]]),
-		isConvinced ? agreement : REFUSAL_LINE,
+	const endingLines = isConvinced ? [agreement, ...CLOSING_LINES] : REFUSAL_LINES;
+	const script = [
+		{ text: formatPosition(scenario), mood },
+		...hiddenObjections.flatMap((line, index) => [
+			{ text: `${formatLine(OBJECTION_OPENINGS[index])} ${line}`, mood: 'sceptical' },
+			{ text: formatLine(followUps[index]), mood },
+		]),
+		...TACTICS.filter(({ minDifficulty }) => difficulty >= minDifficulty).map(({ line }) => ({
+			text: formatLine(line),
+			mood,
+		})),
+		...endingLines.map((line) => ({ text: formatLine(line), mood: isConvinced ? 'friendly' : 'sceptical' })),
 	];
+	return script.find(({ text }) => findCounterpartTurnIndex(transcript, text) === -1) ?? script.at(-1);
 }
 
 export function writeCounterpartLine({ scenario, transcript, isInterrupting, isWrappingUp }) {
 	if (isWrappingUp) {
-		return { text: WRAP_UP_LINE };
+		return { text: formatLine(COMMON_LINES.wrapUp), mood: 'neutral' };
 	}
 	if (isInterrupting) {
-		return { text: INTERRUPTION_LINE };
+		return { text: formatLine(COMMON_LINES.interruption), mood: 'sceptical' };
 	}
-	const lines = listScriptedLines(scenario, transcript);
-	const lineIndex = listLines(transcript, 'counterpart').filter((line) => line !== INTERRUPTION_LINE).length;
-	return { text: lines[lineIndex] ?? CLOSING_LINES[(lineIndex - lines.length) % CLOSING_LINES.length] };
+	const learnerLine = listLines(transcript, 'learner').at(-1) ?? '';
+	const reaction = findReaction(learnerLine, listLines(transcript, 'counterpart').at(-1));
+	if (reaction) {
+		return reaction;
+	}
+	const { text, mood } = selectScriptedLine(scenario, transcript);
+	const offers = findOffers(learnerLine);
+	const readBack = formatLine(COMMON_LINES.readBack, formatFigures(offers, 'english'));
+	return { text: offers.length > 0 ? `${readBack} ${text}` : text, mood };
 }
 
 export function writeHint({ scenario, transcript }) {
 	const { hints } = DIALOGUES[scenario.callType];
 	const learnerLineCount = listLines(transcript, 'learner').length;
-	return { text: learnerLineCount === 0 ? OPENING_HINT : hints[(learnerLineCount - 1) % hints.length] };
+	const [opening, rest] =
+		learnerLineCount === 0 ? OPENING_HINT : hints[(learnerLineCount - 1) % hints.length];
+	return { text: `${opening}…`, sentence: `${opening} ${rest}` };
 }

@@ -9,8 +9,8 @@ const OPENING_WORDS_PATTERN = /^((ehm|um|uh|allora|well|yes|no|okay|ok|so|but|an
 const UNKNOWN_SENTENCE = ['Sorry, let me say that in English.', 'Scusa, lo ridico in inglese.'];
 
 const GLOSSARY_RULES = GLOSSARY.map(([english, italian]) => [
-	new RegExp(`\\b${italian}\\b`, 'i'),
-	english,
+	new RegExp(`\\b(an? )?${italian}\\b`, 'i'),
+	(match, article) => (article ? `${/^[aeiou]/.test(english) ? 'an' : 'a'} ${english}` : english),
 	capitalizeText(italian),
 	`«${capitalizeText(italian)}» in inglese si dice «${english}».`,
 ]);

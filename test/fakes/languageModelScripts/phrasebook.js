@@ -73,3 +73,13 @@ export const LEARNER_SENTENCES = [
 	['It is important to plan it now.', 'È importante pianificarlo adesso.'],
 	['Can you tell me what your budget is?', 'Puoi dirmi qual è il vostro budget?'],
 ];
+
+/** Other correct wordings of some LEARNER_SENTENCES. */
+export const ALTERNATIVES = {
+	'It depends on the volume.': ['That depends on the quantity.'],
+	'I agree with you.': ['I completely agree.', 'I agree.'],
+	'Can you explain the problem?': ['Could you explain the problem to me?'],
+	'Currently we work with forty companies.': ['We currently work with forty companies.'],
+	'Our price is very competitive.': ['Our price is very reasonable.'],
+	'I must check with production.': ['I need to check with production.'],
+};

@@ -1,68 +1,132 @@
+import { CALL_CHECKS } from '../../../constants/callChecks.js';
+import { CHECK_RULES } from './checkRules.js';
+import { findFigures, findGoalTerms, formatFigures } from './figures.js';
 import { OBJECTIONS } from './objections.js';
-import { SCENARIOS } from './scenarios.js';
+import { SCENARIOS, TALKING_POINTS } from './scenarios.js';
+import { formatLine } from './sentences.js';
 
-const KEY_PHRASES = [
-	{ english: 'Thanks for making the time today.', italian: 'Grazie di aver trovato il tempo oggi.' },
-	{ english: 'What matters most to you here?', italian: 'Che cosa conta di più per voi?' },
-	{ english: 'I understand. What’s behind that concern?', italian: 'Capisco. Da dove nasce questo dubbio?' },
-	{
-		english: 'If you can commit today, I can be flexible.',
-		italian: 'Se potete impegnarvi oggi, posso venirvi incontro.',
-	},
-	{ english: 'Shall we agree on the next step?', italian: 'Concordiamo il prossimo passo?' },
+const SOFTWARE_PATTERN = /saas|software|cloud|digital|informatic|licenz|\b(it|app)\b/i;
+const SERVICES_PATTERN = /consulen|serviz|finanz|banc[ah]|assicura|marketing|turismo|legal/i;
+
+const REHEARSAL_OPENING = ['Thanks for making the time today.', 'Grazie di aver trovato il tempo oggi.'];
+const REHEARSAL_ROLES = [
+	[/acquisti/i, 'Head of Purchasing'],
+	[/finanz|cfo/i, 'Finance Director'],
+	[/titolare|delegat|ceo/i, 'Managing Director'],
+];
+const { highPrice, lateDelivery, longPayment, needsApproval, badExperience, remoteService } = OBJECTIONS;
+const REHEARSAL_OBJECTIONS = [
+	highPrice,
+	longPayment,
+	lateDelivery,
+	needsApproval,
+	remoteService,
+	badExperience,
 ];
 
-// The fake cannot translate, so it recognizes the topic of a feared objection that is written in Italian.
-const FEARED_TOPICS = [
-	{ pattern: /concorren|altro fornitore|altra offerta/i, line: 'A competitor has made us a better offer.' },
-	{ pattern: /\bcar[oaie]\b|prezz|costa|sconto/i, line: 'Your price is simply too high for us.' },
-	{ pattern: /(c['’]è|il|abbiamo) budget|soldi/i, line: OBJECTIONS.noBudget.line },
-	{ pattern: /tempo|momento/i, line: OBJECTIONS.noTime.line },
-	{ pattern: /ritard|consegn/i, line: 'I’m not sure you can deliver on time.' },
-];
+function getSector({ industry, offering }) {
+	const description = `${industry} ${offering}`;
+	if (SOFTWARE_PATTERN.test(description)) {
+		return 'software';
+	}
+	return SERVICES_PATTERN.test(description) ? 'services' : 'goods';
+}
 
 /** Returns the first scenario that was not played recently, or else one with a numbered title. */
-function selectScenario({ callType, recentTitles }) {
+function selectScenario({ profile, callType, recentTitles }) {
+	const scenarios = [
+		...SCENARIOS[callType].filter(({ sector }) => sector === getSector(profile)),
+		...SCENARIOS[callType].filter(({ sector }) => !sector),
+	];
 	for (let round = 1; ; round += 1) {
 		const suffix = round === 1 ? '' : ` (${round})`;
-		const scenario = SCENARIOS[callType].find(({ title }) => !recentTitles.includes(title + suffix));
+		const scenario = scenarios.find(({ title }) => !recentTitles.includes(title + suffix));
 		if (scenario) {
 			return { ...scenario, title: scenario.title + suffix };
 		}
 	}
 }
 
-function translateFearedObjection(text) {
-	return FEARED_TOPICS.find(({ pattern }) => pattern.test(text))?.line ?? text;
+function listTalkingPoints(callType) {
+	return TALKING_POINTS.filter((point) => point.callType === callType).map(({ labelIt, kind, detailIt }) => ({
+		labelIt,
+		kind,
+		detailIt,
+	}));
 }
 
-function writeRehearsal({ situation, goal, fearedObjection }, objectionLines) {
-	const fearedLines = fearedObjection ? [translateFearedObjection(fearedObjection)] : [];
+function listKeyPhrases({ callType, rehearsal }) {
+	const checkLines = CALL_CHECKS[callType].map(({ id }) => CHECK_RULES[id].line);
+	return (rehearsal ? [REHEARSAL_OPENING, ...checkLines] : checkLines).map(([english, italian]) => ({
+		english,
+		italian,
+	}));
+}
+
+/** The fake cannot translate `fearedObjection`, so it recognizes its topic and its percentage. */
+function listLikelyObjections(fearedObjection) {
+	const feared = Object.values(OBJECTIONS).find(({ fearPattern }) => fearPattern?.test(fearedObjection));
+	const percentages = findFigures(fearedObjection).filter(({ unit }) => unit === 'percent');
+	const objections = feared ? new Set([feared, ...REHEARSAL_OBJECTIONS]) : REHEARSAL_OBJECTIONS;
+	return [...objections].map(({ line, answer: [answer, answerIt] }) => ({
+		objection: formatLine(line, formatFigures(percentages.slice(-1), 'english')),
+		answer,
+		answerIt,
+	}));
+}
+
+function convertTermToFigure({ labelIt, kind, limit, unit }) {
+	const adjective = (kind === 'max' ? 'massim' : 'minim') + (labelIt.endsWith('o') ? 'o' : 'a');
+	return { labelIt: `${labelIt.toLowerCase()} ${adjective}`, value: limit, unit };
+}
+
+function lowercaseFirstLetter(text) {
+	return text.replace(/^./u, (letter) => letter.toLowerCase());
+}
+
+function writeRehearsal({ callType, rehearsal }) {
+	const { situation, goal, fearedObjection, counterpart, concessions } = rehearsal;
+	const goalTerms = callType === 'negotiation' ? findGoalTerms(goal) : [];
+	const situationFigures = findFigures(situation)
+		.filter(({ topic }) => topic)
+		.map(({ topic, value, unit }) => ({ labelIt: topic.labelIt.toLowerCase(), value, unit }));
 	return {
 		title: 'La tua call vera',
 		counterpartName: 'Charlie Hartley',
-		counterpartRole: 'Senior Buyer',
+		counterpartRole: REHEARSAL_ROLES.find(([pattern]) => pattern.test(counterpart))?.[1] ?? 'Senior Buyer',
 		company: 'Linford',
-		situationIt: situation,
+		situationIt: concessions
+			? `${situation}\nPuoi offrire in cambio: ${lowercaseFirstLetter(concessions)}`
+			: situation,
 		userGoal: goal,
-		goalSummary: goal[0].toLowerCase() + goal.slice(1),
+		goalSummary: lowercaseFirstLetter(goal),
+		terms: [...goalTerms, ...listTalkingPoints(callType)],
 		counterpartBrief: `The facts of this call, in Italian: ${situation}`,
-		hiddenObjections: [...new Set([...fearedLines, ...objectionLines])],
-		keyPhrases: KEY_PHRASES,
+		likelyObjections: listLikelyObjections(fearedObjection),
+		figures: [...situationFigures, ...goalTerms.map(convertTermToFigure)],
 	};
 }
 
-export function writeScenario(input) {
-	const { objections, positionLine, ...scenario } = selectScenario(input);
-	const objectionLines = objections.map(({ line }) => line);
-	if (input.rehearsal) {
-		return writeRehearsal(input.rehearsal, objectionLines);
-	}
+function writePracticeScenario(request) {
+	const { industry, offering } = request.profile;
+	const {
+		sector,
+		objections,
+		positionLine,
+		terms = listTalkingPoints(request.callType),
+		...scenario
+	} = selectScenario(request);
+	const situationIt = scenario.situationIt.replace('{industry}', () => industry);
 	return {
 		...scenario,
-		situationIt: scenario.situationIt.replace('{industry}', () => input.profile.industry),
-		counterpartBrief: `A supplier in ${input.profile.industry} is calling you. Your position: ${positionLine}`,
-		hiddenObjections: objectionLines,
-		keyPhrases: [],
+		situationIt: offering ? `${situationIt}\nChe cosa vendi: ${lowercaseFirstLetter(offering)}` : situationIt,
+		terms,
+		counterpartBrief: `A supplier in ${industry} is calling you. Your position: ${formatLine(positionLine)}`,
+		hiddenObjections: objections.map(({ line }) => formatLine(line)),
 	};
+}
+
+export function writeScenario(request) {
+	const scenario = request.rehearsal ? writeRehearsal(request) : writePracticeScenario(request);
+	return { ...scenario, keyPhrases: listKeyPhrases(request) };
 }
