@@ -22,6 +22,8 @@ const COLLECTED_DATA_TYPES = [
 	'UserID',
 	'PurchaseHistory',
 	'ProductInteraction',
+	'CrashData',
+	'OtherDiagnosticData',
 ];
 
 const PRIVACY_MANIFEST = {
@@ -114,6 +116,7 @@ export function buildExpoConfig({ variables, rootPath }) {
 			aiProviderNames: variables.SCIOLTO_AI_PROVIDER_NAMES.split(',').map((name) => name.trim()),
 			termsUrl: variables.SCIOLTO_TERMS_URL,
 			privacyUrl: variables.SCIOLTO_PRIVACY_URL,
+			supportUrl: variables.SCIOLTO_SUPPORT_URL || undefined,
 			productIds: { monthly: 'sciolto_monthly', annual: 'sciolto_annual' },
 		},
 	};

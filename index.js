@@ -16,6 +16,7 @@ import { systemClock as clock } from './src/services/device/clock.js';
 import { createDeviceServices } from './src/services/device/deviceServices.js';
 import { createNetwork } from './src/services/device/network.js';
 import { systemRandom } from './src/services/device/random.js';
+import { reportUncaughtErrors } from './src/services/device/uncaughtErrors.js';
 import { createErrorReporter } from './src/services/errorReporter.js';
 
 const config = readAppConfig();
@@ -40,10 +41,11 @@ const services = {
 	clock,
 	config,
 	errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
-	network: createNetwork(),
+	network: createNetwork({ appState: AppState, clock }),
 	random: systemRandom,
 	storage: AsyncStorage,
 };
 
+reportUncaughtErrors(services);
 preventAutoHideAsync();
 registerRootComponent(() => <App services={services} />);

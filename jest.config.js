@@ -49,7 +49,7 @@ export default {
 	maxWorkers: '100%',
 	testTimeout: 120_000,
 	projects: [
-		buildNodeProject('node', ['domain', 'utils', 'storage', 'functions']),
+		buildNodeProject('node', ['domain', 'utils', 'storage', 'functions', 'native']),
 		buildNodeProject('emulators', ['emulators', 'e2e']),
 		buildPlatformProject('ios'),
 		buildPlatformProject('android'),

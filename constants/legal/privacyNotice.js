@@ -27,7 +27,8 @@ export function buildPrivacyNotice({ providerList, privacyUrl }) {
 				title: 'Che cosa ricevono i servizi AI',
 				paragraphs: [
 					`Solo con il tuo consenso, il nostro server invia dati a questi fornitori: ${providerList}.`,
-					'L’audio delle tue risposte, in call, ripassi e allenamenti, serve a trascriverle. Trascrizioni, scenari, settore, ruolo, livello, punti deboli, frasi da ripassare e descrizioni delle call che prepari servono a creare scenari, risposte e debrief.',
+					'L’audio delle tue risposte, in call, ripassi e allenamenti, serve a trascriverle. Trascrizioni, tempi di risposta, scenari, settore, ruolo, che cosa vendi e a chi, livello, punti deboli, frasi da ripassare e descrizioni delle call che prepari servono a creare scenari, risposte e debrief.',
+					'Il testo delle tue risposte in ripassi e allenamenti serve a valutarle. Le parole che cerchi e le frasi che fai tradurre sono inviate insieme al contesto della call, per tradurle.',
 					'I fornitori non ricevono l’identificativo del tuo account. Per quanto tempo conservano i dati dipende dalle loro condizioni.',
 				],
 			},
@@ -41,10 +42,17 @@ export function buildPrivacyNotice({ providerList, privacyUrl }) {
 				],
 			},
 			{
+				icon: 'construct',
+				title: 'Quando l’app ha un problema',
+				paragraphs: [
+					'Per poterlo risolvere, l’app invia al nostro server il tipo di errore tecnico, il punto del programma in cui è avvenuto, la versione dell’app e se usi iOS o Android. Non invia mai quello che hai detto o scritto. Questi dati restano nei log tecnici e non vanno ai fornitori AI.',
+				],
+			},
+			{
 				icon: 'volume-high',
 				title: 'Voce e promemoria',
 				paragraphs: [
-					'L’interlocutore parla con la sintesi vocale del telefono. Se su Android non c’è una voce inglese offline, il motore vocale può elaborare le frasi in rete. I promemoria sono programmati sul telefono.',
+					'L’interlocutore parla con la sintesi vocale del telefono. Su Android, se la voce scelta non è scaricata, il motore vocale può elaborare le frasi in rete. I promemoria sono programmati sul telefono.',
 				],
 			},
 			{

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import ErrorBanner from '../components/ui/ErrorBanner.js';
 import ToastOverlay from '../components/ui/ToastOverlay.js';
 import { useServices } from './ServicesContext.js';
@@ -8,8 +8,18 @@ const TOAST_DURATION_MS = 5000;
 const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
-	const { clock } = useServices();
+	const { clock, errorReporter } = useServices();
 	const [message, setMessage] = useState(null);
+
+	const showErrorToast = useCallback(
+		(nextMessage, error) => {
+			setMessage(nextMessage);
+			if (error) {
+				errorReporter.reportError(error);
+			}
+		},
+		[errorReporter]
+	);
 
 	useEffect(() => {
 		if (message === null) {
@@ -20,7 +30,7 @@ export function ToastProvider({ children }) {
 	}, [clock, message]);
 
 	return (
-		<ToastContext value={setMessage}>
+		<ToastContext value={showErrorToast}>
 			{children}
 			{message && (
 				<ToastOverlay>
@@ -31,7 +41,10 @@ export function ToastProvider({ children }) {
 	);
 }
 
-/** Returns `showErrorToast(message)`, for a failure that has no place of its own on the screen. */
+/**
+ * Returns `showErrorToast(message, error)`, for a failure that the screen does not show itself.
+ * The optional `error` goes to the error reporter.
+ */
 export function useErrorToast() {
 	return useContext(ToastContext);
 }

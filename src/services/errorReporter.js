@@ -1,12 +1,19 @@
 const MAX_REPORTS_PER_LAUNCH = 20;
 const MAX_FRAME_COUNT = 30;
+const IDENTIFIER_PATTERN = /^[\w./-]{1,80}$/;
+const FRAME_PATTERN = /^\s+at .+:\d+:\d+\)?$/;
+
+function parseIdentifier(value) {
+	const text = String(value ?? '');
+	return IDENTIFIER_PATTERN.test(text) ? text : null;
+}
 
 // A stack starts with `error.message`, which can quote what the user said or typed.
-function getStackFrames({ stack = '', message = '' }) {
-	return stack
+function getStackFrames({ stack, message }) {
+	return String(stack)
 		.replace(message, '')
 		.split('\n')
-		.filter((line) => line.trimStart().startsWith('at '))
+		.filter((line) => FRAME_PATTERN.test(line))
 		.slice(0, MAX_FRAME_COUNT)
 		.join('\n');
 }
@@ -20,8 +27,8 @@ export function createErrorReporter({ api, appVersion, platform }) {
 		async reportError(thrownValue) {
 			const error = Object(thrownValue);
 			const report = {
-				name: error.name ?? 'UnknownError',
-				code: error.code?.toString() ?? null,
+				name: parseIdentifier(error.name) ?? 'UnknownError',
+				code: parseIdentifier(error.code),
 				stack: getStackFrames(error),
 				appVersion,
 				platform,

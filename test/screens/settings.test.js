@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { PALETTES } from '../../src/styles/palettes.js';
 import { fillField, pressText } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
-import { readStoredRecords, relaunchApp, renderApp, renderSignedInApp } from '../support/renderApp.js';
+import {
+	createSignedInServices,
+	readStoredRecords,
+	relaunchApp,
+	renderApp,
+	renderSignedInApp,
+} from '../support/renderApp.js';
 import { createTestServices } from '../support/testServices.js';
 
 async function openSettings(profileFields) {
@@ -60,6 +66,23 @@ describe('Settings menu', () => {
 		await pressText('Informazioni');
 
 		expect(screen.getByText('Versione 1.0.0')).toBeOnTheScreen();
+	});
+
+	it('opens the configured support URL', async () => {
+		const services = await createSignedInServices();
+		const supportUrl = 'https://sciolto.example/assistenza';
+		await renderApp({ ...services, config: { ...services.config, supportUrl } });
+		await pressText('Impostazioni');
+
+		await pressText('Assistenza');
+
+		expect(services.linking.openURL).toHaveBeenCalledWith(supportUrl);
+	});
+
+	it('has no support row without a support URL', async () => {
+		await openSettings();
+
+		expect(screen.queryByText('Assistenza')).toBeNull();
 	});
 });
 

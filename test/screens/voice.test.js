@@ -20,12 +20,22 @@ function openVoiceSetupWithoutVoices() {
 }
 
 describe('Voice Setup', () => {
-	it('shows the download steps of the platform', async () => {
-		await openVoiceSetup();
+	it('shows the download steps of the platform when no premium voice is installed', async () => {
+		const services = createTestServices();
+		services.speech.setVoices([{ id: EVAN_VOICE_ID, name: 'Evan', language: 'en-US', quality: 'enhanced' }]);
+
+		await openVoiceSetup(services);
 
 		expect(
 			screen.getByText(Platform.select({ ios: /Voci › Inglese$/, android: /Installa dati vocali$/ }))
 		).toBeOnTheScreen();
+	});
+
+	it('hides the download steps when a premium voice is installed', async () => {
+		await openVoiceSetup();
+
+		expect(screen.getByText(/Hai già una voce Premium/)).toBeOnTheScreen();
+		expect(screen.queryByText(/Accessibilità/)).toBeNull();
 	});
 
 	it('preselects the best voice', async () => {

@@ -55,6 +55,9 @@ export async function captureLegal(app) {
 	await app.pressText('Informazioni');
 	await app.captureScreenshot('settings-info');
 
+	await app.scrollToText('Ritratti');
+	await app.captureScreenshot('settings-credits');
+
 	await app.pressText('Informativa sulla privacy');
 	await app.captureScreenshot('legal');
 

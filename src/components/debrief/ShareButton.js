@@ -14,8 +14,8 @@ export default function ShareButton({ call, debrief, mistakes }) {
 		const text = formatSharedDebrief({ call, debrief, mistakes });
 		try {
 			await sharing.shareText(text);
-		} catch {
-			showErrorToast('La condivisione non si è aperta. Riprova.');
+		} catch (error) {
+			showErrorToast('La condivisione non si è aperta. Riprova.', error);
 		}
 	}
 

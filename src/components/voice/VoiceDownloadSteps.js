@@ -52,7 +52,13 @@ export default function VoiceDownloadSteps() {
 				</View>
 			))}
 			{isAndroid && (
-				<AppButton label="Apri la sintesi vocale" variant="secondary" onPress={openSettings.runAction} />
+				<>
+					<AppText variant="secondary" color="textMuted">
+						Android elenca anche le voci non ancora scaricate: al loro posto potresti sentire quella
+						predefinita.
+					</AppText>
+					<AppButton label="Apri la sintesi vocale" variant="secondary" onPress={openSettings.runAction} />
+				</>
 			)}
 			{openSettings.error && (
 				<FieldError message="Su questo telefono non si apre da qui: segui i tre passaggi." />

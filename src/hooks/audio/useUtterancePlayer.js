@@ -4,11 +4,12 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
 import { useProfile } from '../useProfile.js';
 
-/** Speaks English text outside a call. Speech stops when the screen loses focus or the component unmounts. */
-export function useUtterancePlayer({ shouldShowErrorToast = true } = {}) {
-	const { speech } = useServices();
-	const { profile } = useProfile();
-	const showErrorToast = useErrorToast();
+/**
+ * Speaks English text outside a call, also while signed out. Speech stops when the screen loses focus or the
+ * component unmounts.
+ */
+export function useSpeechPlayback({ defaultVoiceId = null, defaultSpeed = 1, onError }) {
+	const { recordings, speech } = useServices();
 	const [currentUtterance, setCurrentUtterance] = useState(null);
 	const pendingCountRef = useRef(0);
 
@@ -23,18 +24,17 @@ export function useUtterancePlayer({ shouldShowErrorToast = true } = {}) {
 
 	/** `utterance` is `{ text, voiceId?, speed? }`. Resolves with 'finished', 'stopped' or 'failed'. */
 	async function playUtterance(utterance) {
+		recordings.stopPlayback();
 		pendingCountRef.current += 1;
 		setCurrentUtterance(utterance);
 		try {
 			return await speech.playUtterance({
 				text: utterance.text,
-				voiceId: utterance.voiceId ?? profile?.voiceId ?? null,
-				speed: utterance.speed ?? profile?.speechRate ?? 1,
+				voiceId: utterance.voiceId ?? defaultVoiceId,
+				speed: utterance.speed ?? defaultSpeed,
 			});
-		} catch {
-			if (shouldShowErrorToast) {
-				showErrorToast('La voce non è partita. Riprova, o scegline un’altra nelle Impostazioni.');
-			}
+		} catch (error) {
+			onError(error);
 			return 'failed';
 		} finally {
 			pendingCountRef.current -= 1;
@@ -43,4 +43,24 @@ export function useUtterancePlayer({ shouldShowErrorToast = true } = {}) {
 	}
 
 	return { currentUtterance, playUtterance, stopUtterance };
+}
+
+/** useSpeechPlayback with the voice and the speech rate of the signed-in user's profile. */
+export function useUtterancePlayer({ shouldShowErrorToast = true } = {}) {
+	const { errorReporter } = useServices();
+	const { profile } = useProfile();
+	const showErrorToast = useErrorToast();
+
+	function handleError(error) {
+		errorReporter.reportError(error);
+		if (shouldShowErrorToast) {
+			showErrorToast('La voce non è partita. Riprova, o scegline un’altra nelle Impostazioni.');
+		}
+	}
+
+	return useSpeechPlayback({
+		defaultVoiceId: profile?.voiceId,
+		defaultSpeed: profile?.speechRate,
+		onError: handleError,
+	});
 }

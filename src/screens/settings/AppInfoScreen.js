@@ -6,6 +6,7 @@ import GroupTitle from '../../components/ui/GroupTitle.js';
 import IconBadge from '../../components/ui/IconBadge.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
+import Portrait from '../../components/ui/Portrait.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -54,6 +55,14 @@ export default function AppInfoScreen({ navigation }) {
 					icon="shield-checkmark"
 					title="Informativa sulla privacy"
 					onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })}
+				/>
+			</ListGroup>
+			<GroupTitle title="Riconoscimenti" />
+			<ListGroup>
+				<ListRow
+					leading={<Portrait name="Sam Whitfield" size={44} mood="friendly" />}
+					title="Ritratti"
+					description="«Notionists» di Zoish, con licenza CC0, composti con DiceBear."
 				/>
 			</ListGroup>
 		</ScrollScreen>

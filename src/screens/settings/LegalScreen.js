@@ -9,7 +9,7 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useErrorToast } from '../../context/ToastContext.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { layouts } from '../../styles/layouts.js';
 import { formatList } from '../../utils/formatText.js';
 
@@ -34,21 +34,13 @@ function LegalSection({ icon, title, paragraphs }) {
 }
 
 export default function LegalScreen({ route }) {
-	const { config, linking } = useServices();
-	const showErrorToast = useErrorToast();
+	const { config } = useServices();
+	const openUrl = useOpenUrl();
 	const buildDocument = DOCUMENT_BUILDERS[route.params.documentName];
 	const { title, summary, url, sections } = buildDocument({
 		...config,
 		providerList: formatList(config.aiProviderNames),
 	});
-
-	async function openFullVersion() {
-		try {
-			await linking.openURL(url);
-		} catch {
-			showErrorToast(`La pagina non si è aperta. La trovi su ${url}`);
-		}
-	}
 
 	return (
 		<ScrollScreen
@@ -58,7 +50,7 @@ export default function LegalScreen({ route }) {
 					label="Leggi la versione completa"
 					icon="open-outline"
 					variant="secondary"
-					onPress={openFullVersion}
+					onPress={() => openUrl(url)}
 				/>
 			}
 		>

@@ -10,7 +10,9 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
+import { useServices } from '../../context/ServicesContext.js';
 import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 import { describeSubscription } from '../../utils/subscriptionMessages.js';
@@ -21,6 +23,8 @@ function describeVoice({ voiceId, speechRate }, voices) {
 }
 
 export default function SettingsMenuScreen({ navigation }) {
+	const { config } = useServices();
+	const openUrl = useOpenUrl();
 	const { profile } = useProfile();
 	const { entitlement } = useEntitlement();
 	const { themeName } = useAppearance();
@@ -68,6 +72,14 @@ export default function SettingsMenuScreen({ navigation }) {
 					title="Privacy e dati"
 					onPress={() => navigation.navigate('DataSettings')}
 				/>
+				{config.supportUrl && (
+					<SettingsRow
+						icon="help-buoy"
+						tone="warning"
+						title="Assistenza"
+						onPress={() => openUrl(config.supportUrl)}
+					/>
+				)}
 				<SettingsRow
 					icon="information-circle"
 					tone="violet"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
@@ -16,6 +17,7 @@ export default function VoiceSetupScreen({ navigation }) {
 	const { playingVoiceId, playSample } = useVoiceSample();
 	const [chosenVoiceId, setChosenVoiceId] = useState(null);
 	const selectedVoice = voices?.find((voice) => voice.id === chosenVoiceId) ?? voices?.[0];
+	const hasPremiumVoice = voices?.some((voice) => voice.quality === 'premium');
 
 	function selectVoice(voiceId) {
 		setChosenVoiceId(voiceId);
@@ -41,7 +43,12 @@ export default function VoiceSetupScreen({ navigation }) {
 			}
 		>
 			<ScreenTitle title="Dai una voce vera al tuo interlocutore" />
-			<VoiceDownloadSteps />
+			{hasPremiumVoice && (
+				<AppText color="textMuted">
+					Hai già una voce Premium: non devi scaricare nulla. Tocca una voce per ascoltarla.
+				</AppText>
+			)}
+			{voices && !hasPremiumVoice && <VoiceDownloadSteps />}
 			<SectionTitle title="Voci sul tuo telefono" />
 			<VoiceList
 				voices={voices}

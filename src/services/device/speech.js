@@ -2,7 +2,7 @@ import * as Speech from 'expo-speech';
 import { AppState, Platform } from 'react-native';
 import { createExclusivePlayback } from '../../domain/audio/exclusivePlayback.js';
 import { preparePlaybackSession } from './audioSession.js';
-import { rankEnglishVoices } from './voiceRanking.js';
+import { ANDROID_DEFAULT_VOICE, rankEnglishVoices } from './voiceRanking.js';
 
 const START_TIMEOUT_MS = 5000;
 const BASE_END_TIMEOUT_MS = 5000;
@@ -19,7 +19,7 @@ function buildVoiceOptions(voices, { voiceId, speed }) {
 	// iOS fires no callback for a voice that is not installed.
 	const voice = voices.find(({ id }) => id === voiceId) ?? voices[0];
 	return {
-		voice: voice?.id,
+		voice: voice === ANDROID_DEFAULT_VOICE ? undefined : voice?.id,
 		// Android cannot parse a language with a region, and would fall back to the device's language.
 		language: Platform.OS === 'android' ? 'en' : (voice?.language ?? 'en-US'),
 		// Always passed, because Android keeps the previous utterance's rate.
@@ -61,6 +61,26 @@ export function createSpeech({ clock }) {
 			}
 		}
 
+		// Only Android reports an error, without a message. The usual cause is a voice that is not downloaded.
+		function handleError(voiceOptions) {
+			if (playback.isActive() && voiceOptions.voice) {
+				setStageTimeout('start', START_TIMEOUT_MS);
+				speakText({ ...voiceOptions, voice: undefined });
+			} else {
+				playback.fail(new Error(`The speech engine failed (voiceId: ${voiceId})`));
+			}
+		}
+
+		function speakText(voiceOptions) {
+			Speech.speak(text, {
+				...voiceOptions,
+				onStart: handleStart,
+				onDone: playback.finish,
+				onStopped: playback.stop,
+				onError: () => handleError(voiceOptions),
+			});
+		}
+
 		setStageTimeout('start', START_TIMEOUT_MS);
 		playback.addCleanup((outcome) => {
 			clock.clearTimeout(timerId);
@@ -72,14 +92,7 @@ export function createSpeech({ clock }) {
 		await preparePlaybackSession();
 		const voices = cachedVoices.length > 0 ? cachedVoices : await listVoices();
 		if (playback.isActive()) {
-			Speech.speak(text, {
-				...buildVoiceOptions(voices, { voiceId, speed }),
-				onStart: handleStart,
-				onDone: playback.finish,
-				onStopped: playback.stop,
-				// Android's error event has no message.
-				onError: () => playback.fail(new Error(`The speech engine failed (voiceId: ${voiceId})`)),
-			});
+			speakText(buildVoiceOptions(voices, { voiceId, speed }));
 		}
 	}
 

@@ -6,6 +6,14 @@ const ENGLISH_LANGUAGE_PATTERN = /^en(-|$)/;
 const IOS_NOVELTY_ID_PATTERN = /^com\.apple\.(speech\.synthesis\.voice|eloquence)\./;
 const NAME_SUFFIX_PATTERN = / \(.*\)$/;
 
+/** Stands for the English voice that the engine selects when an utterance names none. */
+export const ANDROID_DEFAULT_VOICE = {
+	id: 'engine-default',
+	name: 'Voce predefinita',
+	language: 'en',
+	quality: 'standard',
+};
+
 /** iOS reports a premium voice's quality as 'Default', so the identifier is read first. */
 function getQuality({ identifier, quality }) {
 	if (identifier.includes('.premium.')) {
@@ -53,13 +61,31 @@ function compareVoices(first, second) {
 	);
 }
 
+function rankIosVoices(voices) {
+	return voices.filter((voice) => !IOS_NOVELTY_ID_PATTERN.test(voice.id)).sort(compareVoices);
+}
+
+/**
+ * Android also lists voices that are not downloaded, and expo-speech drops the flag that marks them. No voice
+ * therefore claims a quality, and the engine's own choice comes first. A '-language' id is an alias of another voice.
+ */
+function rankAndroidVoices(voices) {
+	if (voices.length === 0) {
+		return [];
+	}
+	const distinctVoices = voices
+		.filter((voice) => !voice.id.endsWith('-language'))
+		.map((voice) => ({ ...voice, quality: 'standard' }));
+	return [
+		ANDROID_DEFAULT_VOICE,
+		...assignReadableNames(preferOfflineVoices(distinctVoices).sort(compareVoices)),
+	];
+}
+
 /** Turns expo-speech's voices into the usable English ones, `{ id, name, language, quality }`, best first. */
 export function rankEnglishVoices(deviceVoices) {
-	const englishVoices = deviceVoices
+	const voices = deviceVoices
 		.map(buildVoice)
-		.filter(
-			(voice) => ENGLISH_LANGUAGE_PATTERN.test(voice.language) && !IOS_NOVELTY_ID_PATTERN.test(voice.id)
-		);
-	const rankedVoices = preferOfflineVoices(englishVoices).sort(compareVoices);
-	return Platform.OS === 'android' ? assignReadableNames(rankedVoices) : rankedVoices;
+		.filter((voice) => ENGLISH_LANGUAGE_PATTERN.test(voice.language));
+	return Platform.OS === 'android' ? rankAndroidVoices(voices) : rankIosVoices(voices);
 }

@@ -2,7 +2,7 @@ import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
 import { SPACING } from '../tokens.js';
 
-export const SAMPLE_AVATAR_SIZE = 34;
+export const SAMPLE_AVATAR_SIZE = 48;
 
 export const useWelcomeStyles = createStyleHook((colors) => ({
 	brand: { ...layouts.row, flexWrap: 'wrap', marginTop: SPACING.sm },
@@ -12,5 +12,6 @@ export const useWelcomeStyles = createStyleHook((colors) => ({
 	counterpartBubble: { ...layouts.incomingBubble, backgroundColor: colors.raised },
 	userBubble: { ...layouts.outgoingBubble, alignSelf: 'flex-end', backgroundColor: colors.buttonFill },
 	suggestion: { gap: SPACING.xs, marginLeft: SAMPLE_AVATAR_SIZE + SPACING.sm },
+	playingLine: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.accent },
 	legalRow: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0, marginBottom: -SPACING.sm },
 }));

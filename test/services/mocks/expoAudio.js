@@ -10,6 +10,7 @@ export function resetAudioDevice() {
 		canAskAfterDenial: false,
 		isOutputAudible: true,
 		isInPhoneCall: false,
+		areOtherAppsSilenced: false,
 		// A test replaces this with a pending promise to hold start().
 		streamReadiness: Promise.resolve(),
 		audioModes: [],
@@ -52,6 +53,9 @@ function AudioStream(options) {
 		// Has no effect on a start() that is pending.
 		stop() {
 			stream.isStreaming = false;
+			if (Platform.OS === 'ios') {
+				audioDevice.areOtherAppsSilenced = false;
+			}
 		},
 	};
 	audioDevice.streams.push(stream);
@@ -66,9 +70,13 @@ function createAudioPlayer(source, options) {
 		isPlaying: false,
 		play() {
 			player.isPlaying = true;
+			audioDevice.areOtherAppsSilenced = true;
 		},
 		pause() {
 			player.isPlaying = false;
+			if (Platform.OS === 'android') {
+				audioDevice.areOtherAppsSilenced = audioDevice.players.some(({ isPlaying }) => isPlaying);
+			}
 		},
 		// Unregisters the player, without stopping or releasing it.
 		remove() {},
@@ -90,6 +98,9 @@ export const expoAudioMock = {
 	AudioModule: { AudioStream },
 	createAudioPlayer,
 	setAudioModeAsync,
+	async setIsAudioActiveAsync(isActive) {
+		audioDevice.areOtherAppsSilenced = isActive;
+	},
 	getRecordingPermissionsAsync: async () => ({
 		status: audioDevice.permission,
 		canAskAgain: audioDevice.permission !== 'denied' || audioDevice.canAskAfterDenial,
