@@ -1,9 +1,8 @@
-import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
-import { getAccessStatus } from '../domain/access/entitlement.js';
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { ACCESS_BY_SUBSCRIPTION_STATUS } from '../domain/access/entitlement.js';
 import { getEntitlement } from '../domain/records/selectors.js';
 import { MINUTE_MS } from '../domain/time/units.js';
 import { useForegroundListener } from '../hooks/useAppStateListener.js';
-import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useClockValue } from '../hooks/useClockValue.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useRecords } from '../hooks/useRecords.js';
@@ -13,43 +12,44 @@ import { useSession } from './SessionContext.js';
 
 const EntitlementContext = createContext(null);
 
-/**
- * Verifies at launch, in the foreground, when the network returns and when the store reports a purchase.
- * After a failure the cache applies.
- */
+/** Verifies at launch, in the foreground, when the network returns and when the store reports a transaction. */
 export function EntitlementProvider({ children }) {
 	const { billing, clock } = useServices();
 	const { api, recordStore } = useSession().account;
-	const [manager] = useState(() => createEntitlementManager({ api, billing, clock, recordStore }));
+	const [entitlementManager] = useState(() => createEntitlementManager({ api, billing, clock, recordStore }));
+	const snapshot = useSyncExternalStore(entitlementManager.subscribe, entitlementManager.getSnapshot);
 	const entitlement = useRecords(getEntitlement);
-	const accessStatus = useClockValue((nowMs) => getAccessStatus(entitlement, nowMs), MINUTE_MS);
+	const status = useClockValue(entitlementManager.getStatus, MINUTE_MS);
+	const accessStatus = ACCESS_BY_SUBSCRIPTION_STATUS[status];
 	const isOnline = useIsOnline();
-	const refresh = useAsyncAction(manager.refreshEntitlement);
-	const purchaseUpdate = useAsyncAction(manager.verifyReceipt);
-	const handleOnline = useEffectEvent(refresh.runAction);
-	const handlePurchaseUpdate = useEffectEvent(purchaseUpdate.runAction);
 
+	useEffect(() => entitlementManager.startMonitoring(), [entitlementManager]);
 	useEffect(() => {
 		if (isOnline) {
-			handleOnline();
+			entitlementManager.restartVerification();
 		}
-	}, [isOnline]);
-	useEffect(() => billing.subscribeToPurchases((receipt) => handlePurchaseUpdate({ receipt })), [billing]);
-	useForegroundListener(refresh.runAction);
+	}, [entitlementManager, isOnline]);
+	useForegroundListener(entitlementManager.requestRefresh);
 
+	const subscription = {
+		status,
+		entitlement,
+		purchaseIntent: snapshot.purchaseIntent,
+		confirmation: accessStatus === 'granted' ? snapshot.confirmation : null,
+		isVerifying: snapshot.pendingVerificationCount > 0,
+		verificationError: snapshot.verificationError,
+	};
 	const value = {
 		entitlement,
+		subscription,
 		accessStatus,
-		isRefreshing: refresh.isPending || purchaseUpdate.isPending,
-		refreshError: refresh.error,
-		refreshEntitlement: refresh.runAction,
-		verifyReceipt: manager.verifyReceipt,
-		purchasePlan: manager.purchasePlan,
-		paidApi: manager.paidApi,
+		paidApi: entitlementManager.paidApi,
+		entitlementManager,
 	};
 	return <EntitlementContext value={value}>{children}</EntitlementContext>;
 }
 
+/** Every screen describes the subscription from `subscription`. `accessStatus` is 'granted', 'unverified' or 'inactive'. */
 export function useEntitlement() {
 	return useContext(EntitlementContext);
 }

@@ -1,119 +1,245 @@
 import {
-	INACTIVE_ENTITLEMENT,
-	isBoundElsewhereError,
-	isTransferAllowed,
+	getSubscriptionStatus,
+	isActivationExpected,
+	isPurchaseInProgress,
 } from '../domain/access/entitlement.js';
 import { CodedError } from '../domain/errors/codedError.js';
+import { createEmitter } from '../domain/events/emitter.js';
 import { hasAiConsent } from '../domain/profile/profile.js';
 import { ENTITLEMENT_RECORD_ID, ENTITLEMENTS } from '../domain/records/collections.js';
 import { getEntitlement, getProfile } from '../domain/records/selectors.js';
+import { createSerialQueue } from '../domain/serialQueue.js';
 import { applyTimeout } from '../domain/time/timeout.js';
 import { wrapApi } from './api.js';
+import { BillingError } from './billing/billingError.js';
 
-// Stored from the start of a purchase until it is verified, so that a later launch can complete it.
+// Stored from the start of a purchase until it is settled, so that a later launch can complete it.
 const PURCHASE_INTENT_RECORD_ID = 'purchaseIntent';
 
-const BILLING_TIMEOUT_MS = 5000;
-const BILLING_OUTAGE_CODES = ['store-unavailable', 'deadline-exceeded'];
+// `restore` can prompt for the store account's password.
+const BILLING_TIMEOUTS_MS = {
+	currentReceipt: 5000,
+	finishPurchase: 5000,
+	getOffers: 20_000,
+	restore: 60_000,
+};
+const MIN_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
-/** Verifies the subscription of one account and caches the result in its `recordStore`. */
+const BOUND_ELSEWHERE_ENTITLEMENT = {
+	active: false,
+	plan: 'none',
+	billingPlan: null,
+	willRenew: null,
+	hasPaymentIssue: false,
+	expiresAt: null,
+	isBoundElsewhere: true,
+};
+
+/**
+ * Holds the subscription state of one account, and caches its entitlement in `recordStore`.
+ * Verifications run one at a time, so an older response cannot overwrite a newer one.
+ */
 export function createEntitlementManager({ api, billing, clock, recordStore }) {
-	let verificationQueue = Promise.resolve();
+	const emitter = createEmitter();
+	const enqueueTask = createSerialQueue();
+	let snapshot = {
+		purchaseIntent: recordStore.getRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID),
+		// Receipts that the store has reported and for which the server has given no final answer.
+		unsettledReceipts: [],
+		pendingVerificationCount: 0,
+		verificationError: null,
+		// 'purchase' or 'restore', from its success until `dismissConfirmation`.
+		confirmation: null,
+	};
+	let rejectCurrentRequest = null;
+	let isMonitoring = false;
+	let retryTimerId = null;
+	let retryDelayMs = MIN_RETRY_DELAY_MS;
+
+	function updateSnapshot(changedFields) {
+		snapshot = { ...snapshot, ...changedFields };
+		emitter.emit();
+	}
+
+	function getStatus() {
+		return getSubscriptionStatus({ ...snapshot, entitlement: getEntitlement(recordStore) }, clock.now());
+	}
 
 	function getTimestamp() {
 		return new Date(clock.now()).toISOString();
 	}
 
-	/** Resolves with null when `billingRequest` times out or finds the store unavailable. */
-	async function tolerateBillingOutage(billingRequest) {
+	function savePurchaseIntent(status) {
+		updateSnapshot({ purchaseIntent: { id: PURCHASE_INTENT_RECORD_ID, status, createdAt: getTimestamp() } });
+		return recordStore.saveRecord(ENTITLEMENTS, snapshot.purchaseIntent);
+	}
+
+	function deletePurchaseIntent() {
+		updateSnapshot({ purchaseIntent: null });
+		return recordStore.deleteRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID);
+	}
+
+	function hasPurchaseInProgress() {
+		return isPurchaseInProgress(snapshot.purchaseIntent, clock.now());
+	}
+
+	/** A timeout rejects with code 'store-unavailable', like any other outage of the store. */
+	async function callBilling(operationName, argument) {
+		const timeoutMs = BILLING_TIMEOUTS_MS[operationName];
 		try {
-			return await applyTimeout(billingRequest, {
-				clock,
-				timeoutMs: BILLING_TIMEOUT_MS,
-				operationName: 'Billing request',
-			});
+			return await applyTimeout(billing[operationName](argument), { clock, timeoutMs, operationName });
 		} catch (error) {
-			if (!BILLING_OUTAGE_CODES.includes(error.code)) {
-				throw error;
-			}
-			return null;
-		}
-	}
-
-	async function cacheEntitlement(result) {
-		// The cache's age is measured on this device's clock, which can differ from the server's.
-		const entitlement = { ...result, id: ENTITLEMENT_RECORD_ID, verifiedAt: getTimestamp() };
-		await recordStore.saveRecord(ENTITLEMENTS, entitlement);
-		return entitlement;
-	}
-
-	function findPurchaseIntent() {
-		return recordStore.getRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID);
-	}
-
-	async function clearPurchaseIntent() {
-		if (findPurchaseIntent()) {
-			await recordStore.deleteRecord(ENTITLEMENTS, PURCHASE_INTENT_RECORD_ID);
+			throw error.code === 'deadline-exceeded' ? new BillingError('store-unavailable', error.message) : error;
 		}
 	}
 
 	async function fetchEntitlement(request) {
 		try {
-			return { ...(await api.verifyEntitlement(request)), isBoundElsewhere: false };
+			const response = await new Promise((resolve, reject) => {
+				rejectCurrentRequest = reject;
+				api.verifyEntitlement(request).then(resolve, reject);
+			});
+			return { ...response, isBoundElsewhere: false };
 		} catch (error) {
-			if (!isBoundElsewhereError(error)) {
+			if (error.details?.reason !== 'subscriptionBoundElsewhere') {
 				throw error;
 			}
-			return { ...INACTIVE_ENTITLEMENT, isBoundElsewhere: true };
+			return BOUND_ELSEWHERE_ENTITLEMENT;
 		}
 	}
 
-	async function runVerification({
-		receipt,
-		allowTransfer = isTransferAllowed(findPurchaseIntent(), clock.now()),
-	}) {
-		const entitlement = await cacheEntitlement(await fetchEntitlement({ receipt, allowTransfer }));
-		if (entitlement.active) {
-			await clearPurchaseIntent();
+	async function completePurchaseIntent(entitlement) {
+		if (entitlement.active && snapshot.purchaseIntent) {
+			updateSnapshot({ confirmation: 'purchase' });
+			await deletePurchaseIntent();
+		} else if (snapshot.purchaseIntent?.status === 'purchased') {
+			await deletePurchaseIntent();
 		}
+	}
+
+	/** With a null `receipt`, the server checks the subscription that is already bound to the account. */
+	async function verifyReceipt(receipt, { allowTransfer }) {
+		const entitlement = await fetchEntitlement({ receipt, allowTransfer });
+		// The cache's age is measured on this device's clock, which can differ from the server's.
+		await recordStore.saveRecord(ENTITLEMENTS, {
+			...entitlement,
+			id: ENTITLEMENT_RECORD_ID,
+			verifiedAt: getTimestamp(),
+		});
+		if (!entitlement.active && isActivationExpected(snapshot.purchaseIntent, clock.now())) {
+			return;
+		}
+		updateSnapshot({ unsettledReceipts: snapshot.unsettledReceipts.filter((other) => other !== receipt) });
+		await completePurchaseIntent(entitlement);
 		if (receipt && !entitlement.isBoundElsewhere) {
 			// After an outage the next verification finishes the transaction.
-			await tolerateBillingOutage(billing.finishPurchase(receipt));
+			await callBilling('finishPurchase', receipt).catch(ignoreStoreUnavailableError);
 		}
-		return entitlement;
 	}
 
-	/**
-	 * Takes `{ receipt, allowTransfer? }` and resolves with the cached entitlement.
-	 * Verifications run one at a time, so an older response cannot overwrite a newer one.
-	 */
-	function verifyReceipt(request) {
-		const verification = verificationQueue.then(() => runVerification(request));
-		verificationQueue = Promise.allSettled([verification]);
-		return verification;
+	async function listReceiptsToVerify() {
+		return snapshot.unsettledReceipts.length > 0
+			? snapshot.unsettledReceipts
+			: [await callBilling('currentReceipt').catch(ignoreStoreUnavailableError)];
 	}
 
-	/** Without a receipt, the server checks the subscription that is already bound to the account. */
-	async function refreshEntitlement() {
-		return verifyReceipt({ receipt: await tolerateBillingOutage(billing.currentReceipt()) });
+	function isRetryNeeded() {
+		const status = getStatus();
+		// A pending payment can have completed while the app was closed, with no event from the store.
+		const isPaymentUnchecked = status === 'paymentPending' && snapshot.verificationError !== null;
+		return snapshot.unsettledReceipts.length > 0 || status === 'activating' || isPaymentUnchecked;
 	}
 
-	/** Settles as `billing.purchase` does. The caller verifies the receipt. */
-	async function purchasePlan(planId) {
-		await recordStore.saveRecord(ENTITLEMENTS, { id: PURCHASE_INTENT_RECORD_ID, createdAt: getTimestamp() });
+	function scheduleRetry() {
+		clock.clearTimeout(retryTimerId);
+		if (isMonitoring && isRetryNeeded()) {
+			retryTimerId = clock.setTimeout(requestRefresh, retryDelayMs);
+			retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+		} else {
+			retryDelayMs = MIN_RETRY_DELAY_MS;
+		}
+	}
+
+	/** Resolves with the entitlement that `runVerification` has cached. */
+	async function enqueueVerification(runVerification) {
+		updateSnapshot({ pendingVerificationCount: snapshot.pendingVerificationCount + 1 });
 		try {
-			const result = await billing.purchase(planId);
-			if (result.status === 'cancelled') {
-				await clearPurchaseIntent();
-			}
-			if (result.status === 'purchased' && !getEntitlement(recordStore)?.active) {
-				// An inactive cache would send a user who has paid back to the Paywall.
-				await recordStore.deleteRecord(ENTITLEMENTS, ENTITLEMENT_RECORD_ID);
-			}
-			return result;
+			await enqueueTask(runVerification);
+			updateSnapshot({ verificationError: null });
+			return getEntitlement(recordStore);
 		} catch (error) {
-			await clearPurchaseIntent();
+			updateSnapshot({ verificationError: error });
 			throw error;
+		} finally {
+			updateSnapshot({ pendingVerificationCount: snapshot.pendingVerificationCount - 1 });
+			scheduleRetry();
+		}
+	}
+
+	function refreshEntitlement() {
+		return enqueueVerification(async () => {
+			for (const receipt of await listReceiptsToVerify()) {
+				await verifyReceipt(receipt, { allowTransfer: hasPurchaseInProgress() });
+			}
+		});
+	}
+
+	/** Never rejects: a failure appears as the snapshot's `verificationError`. */
+	async function requestRefresh() {
+		await Promise.allSettled([refreshEntitlement()]);
+	}
+
+	/** A request that was sent before the connection changed would block the queue until its timeout. */
+	function restartVerification() {
+		rejectCurrentRequest?.(new CodedError('unavailable', 'The connection changed during verifyEntitlement'));
+		return requestRefresh();
+	}
+
+	async function handleTransaction(receipt) {
+		updateSnapshot({ unsettledReceipts: [...snapshot.unsettledReceipts, receipt] });
+		if (hasPurchaseInProgress()) {
+			await savePurchaseIntent('purchased');
+		}
+		await requestRefresh();
+	}
+
+	/** Verifies each transaction that the store reports until it is settled. Returns the function that stops this. */
+	function startMonitoring() {
+		isMonitoring = true;
+		const unsubscribe = billing.subscribeToPurchases(handleTransaction);
+		return () => {
+			isMonitoring = false;
+			clock.clearTimeout(retryTimerId);
+			unsubscribe();
+		};
+	}
+
+	/** Resolves with the `status` of `billing.purchase`. An attempt that fails leaves an earlier payment pending. */
+	async function purchasePlan(planId) {
+		if (getStatus() !== 'paymentPending') {
+			await savePurchaseIntent('started');
+		}
+		try {
+			const { status, receipt } = await billing.purchase(planId);
+			if (status === 'purchased') {
+				await handleTransaction(receipt);
+			} else if (status === 'pending') {
+				await savePurchaseIntent('pending');
+			}
+			return status;
+		} finally {
+			if (snapshot.purchaseIntent?.status === 'started') {
+				await deletePurchaseIntent();
+			}
+		}
+	}
+
+	async function restoreSubscription({ allowTransfer }) {
+		const receipt = await callBilling('restore');
+		const entitlement = await enqueueVerification(() => verifyReceipt(receipt, { allowTransfer }));
+		if (entitlement.active) {
+			updateSnapshot({ confirmation: 'restore' });
 		}
 	}
 
@@ -135,5 +261,25 @@ export function createEntitlementManager({ api, billing, clock, recordStore }) {
 		}
 	}
 
-	return { verifyReceipt, refreshEntitlement, purchasePlan, paidApi: wrapApi(api, sendPaidRequest) };
+	return {
+		getSnapshot: () => snapshot,
+		subscribe: emitter.subscribe,
+		getStatus,
+		startMonitoring,
+		refreshEntitlement,
+		requestRefresh,
+		restartVerification,
+		loadOffers: () => callBilling('getOffers'),
+		purchasePlan,
+		restoreSubscription,
+		dismissConfirmation: () => updateSnapshot({ confirmation: null }),
+		paidApi: wrapApi(api, sendPaidRequest),
+	};
+}
+
+function ignoreStoreUnavailableError(error) {
+	if (error.code !== 'store-unavailable') {
+		throw error;
+	}
+	return null;
 }

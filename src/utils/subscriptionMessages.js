@@ -1,15 +1,29 @@
 import { Platform } from 'react-native';
 import { calculateMonthlyPrice } from '../domain/access/pricing.js';
-import { getTrialDates, isInTrial } from '../domain/access/trial.js';
+import { isInTrial } from '../domain/access/trial.js';
 import { countDaysBetween, getLocalDate } from '../domain/time/localDate.js';
-import { formatLongDate, formatShortDate, prefixArticle } from './formatDate.js';
+import { describeRequestError } from './errorMessages.js';
+import { formatLongDate, prefixArticle } from './formatDate.js';
 import { formatCount } from './formatNumber.js';
+import { capitalizeText } from './formatText.js';
 
 export const STORE_NAME = Platform.OS === 'android' ? 'Google Play' : 'App Store';
 export const PLAN_NAMES = { annual: 'Annuale', monthly: 'Mensile' };
 export const BILLING_PERIODS = { annual: 'all’anno', monthly: 'al mese' };
 
 const UPCOMING_DAY_NAMES = ['oggi', 'domani'];
+const STATUS_LABELS = {
+	trial: 'In prova',
+	active: 'Attivo',
+	gracePeriod: 'Da pagare',
+	activating: 'In attivazione',
+	unverified: 'Da verificare',
+	paymentPending: 'In attesa',
+	onHold: 'Sospeso',
+	boundElsewhere: 'Da recuperare',
+	expired: 'Scaduto',
+	none: 'Non attivo',
+};
 
 /** "oggi", "domani" or "il 15 gennaio" */
 function describeUpcomingDay(localDate, today) {
@@ -18,18 +32,25 @@ function describeUpcomingDay(localDate, today) {
 	);
 }
 
-/** "Prova fino al 15 gen". `entitlement` is null until it is verified. */
 export function describeSubscription(entitlement) {
-	if (!entitlement) {
-		return 'Da verificare';
-	}
-	if (!entitlement.active) {
-		return 'Non attivo';
-	}
-	if (isInTrial(entitlement)) {
-		return `Prova fino ${prefixArticle('al', formatShortDate(getLocalDate(entitlement.expiresAt)))}`;
-	}
-	return PLAN_NAMES[entitlement.plan];
+	return entitlement?.active ? (PLAN_NAMES[entitlement.plan] ?? STATUS_LABELS.trial) : STATUS_LABELS.none;
+}
+
+/** The label of Settings' row and of the subscription screen. */
+export function describeSubscriptionStatus({ status }) {
+	return STATUS_LABELS[status];
+}
+
+/** `verificationError` is null when no verification has run, as after a launch with no network. */
+export function describeVerificationError({ verificationError }) {
+	return verificationError ? describeRequestError(verificationError) : 'Basta un attimo di connessione.';
+}
+
+export function describeActivationDelay({ verificationError }) {
+	const causeText = verificationError
+		? describeRequestError(verificationError)
+		: `Aspettiamo la conferma di ${STORE_NAME}.`;
+	return `Il tuo acquisto è al sicuro e non lo paghi due volte. ${causeText}`;
 }
 
 /** "La prova gratuita finisce domani" */
@@ -38,7 +59,7 @@ export function describeTrialEnd({ expiresAt }, today) {
 }
 
 /** "7 giorni", with a no-break space */
-export function describeTrialLength({ trialDays }) {
+function describeTrialLength({ trialDays }) {
 	return formatCount(trialDays, 'giorno', 'giorni').replace(' ', '\u00A0');
 }
 
@@ -48,18 +69,52 @@ export function describeMonthlyPrice(offer) {
 	return `${priceFormat.format(calculateMonthlyPrice(offer))} ${BILLING_PERIODS.monthly}`;
 }
 
-/** "7 giorni gratis, poi 99,99 € all’anno" */
-export function describeCharge(offer) {
-	const priceText = `${offer.displayPrice} ${BILLING_PERIODS[offer.planId]}`;
-	return offer.trialDays > 0 ? `${describeTrialLength(offer)} gratis, poi ${priceText}` : priceText;
+function describeBilledPrice({ displayPrice, planId }) {
+	return `${displayPrice} ${BILLING_PERIODS[planId]}`;
 }
 
-/** The disclosure that both stores require beside the purchase button. */
-export function describeRenewalTerms({ trialDays }, today) {
-	const { firstChargeDate } = getTrialDates(today, trialDays);
-	return [
-		`Primo addebito ${describeUpcomingDay(firstChargeDate, today)}.`,
-		`Si rinnova in automatico finché non disdici su ${STORE_NAME}, almeno 24 ore prima del rinnovo.`,
-		'L’abbonamento serve per call, debrief e ripassi.',
-	].join(' ');
+/** "7 giorni gratis, poi 99,99 € all’anno" or "99,99 € all’anno, da oggi" */
+export function describeCharge(offer) {
+	const priceText = describeBilledPrice(offer);
+	return offer.trialDays > 0
+		? `${describeTrialLength(offer)} gratis, poi ${priceText}`
+		: `${priceText}, da oggi`;
+}
+
+/** "fino al 15 gennaio 2027" */
+export function describeExpiry({ expiresAt }) {
+	const dayText = prefixArticle('al', formatLongDate(getLocalDate(expiresAt)));
+	return `fino ${dayText} ${new Date(expiresAt).getFullYear()}`;
+}
+
+function describeTrialRenewal({ willRenew, billingPlan }, billedOffer) {
+	if (willRenew === null) {
+		return 'Poi parte l’abbonamento, se non hai disdetto.';
+	}
+	if (!willRenew) {
+		return 'Hai disdetto: non ci sarà nessun addebito.';
+	}
+	const priceText = billedOffer ? ` a ${describeBilledPrice(billedOffer)}` : '';
+	return `Poi parte il piano ${PLAN_NAMES[billingPlan].toLowerCase()}${priceText}, se non disdici.`;
+}
+
+// It names no price, because a subscriber can pay an older one than the store now lists.
+function describePaidRenewal({ willRenew, plan, billingPlan }) {
+	if (willRenew === null) {
+		return 'Poi si rinnova in automatico, se non hai disdetto.';
+	}
+	if (!willRenew) {
+		return 'Hai disdetto: non si rinnova.';
+	}
+	return billingPlan === plan
+		? 'Poi si rinnova in automatico.'
+		: `Poi passi al piano ${PLAN_NAMES[billingPlan].toLowerCase()}.`;
+}
+
+/** "Fino al 15 gennaio 2027. Poi parte il piano annuale a 99,99 € all’anno, se non disdici." `billedOffer` is optional. */
+export function describePlanTerms(entitlement, billedOffer) {
+	const renewalText = isInTrial(entitlement)
+		? describeTrialRenewal(entitlement, billedOffer)
+		: describePaidRenewal(entitlement);
+	return `${capitalizeText(describeExpiry(entitlement))}. ${renewalText}`;
 }

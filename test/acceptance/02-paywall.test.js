@@ -9,7 +9,7 @@ describe('Acceptance check 2: Paywall', () => {
 
 		await pressText('Inizia una call');
 
-		expect(screen.getByText('Prova Sciolto gratis per 7 giorni')).toBeOnTheScreen();
+		expect(screen.getByText('7 giorni gratis, poi 99,99 € all’anno')).toBeOnTheScreen();
 	});
 
 	it('opens Home after a sandbox purchase', async () => {

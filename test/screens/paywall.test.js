@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressText, triggerEvent } from '../support/interactions.js';
-import { createSignedInServices, relaunchApp } from '../support/renderApp.js';
+import { deleteAllData, openSettingsItem } from '../support/accountSteps.js';
+import { createPendingPromise } from '../support/faults.js';
+import { advanceTime, pressText, setAppState, triggerEvent } from '../support/interactions.js';
+import { buildProfile } from '../support/recordBuilders.js';
+import { createSignedInServices, relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 import {
 	bindSubscriptionElsewhere,
 	EXPIRED_SUBSCRIPTION,
@@ -10,6 +13,8 @@ import {
 } from '../support/subscriptionSteps.js';
 
 const TRIAL_BUTTON = 'Inizia la prova gratuita';
+const TRIAL_CONFIRMATION = 'La prova gratuita è iniziata';
+const MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
 const RESTORE_BUTTON = 'Ripristina acquisti';
 
 async function expectUnlockedHome() {
@@ -36,7 +41,26 @@ describe('Paywall offers', () => {
 		await openPaywall();
 
 		expect(screen.getByText('7 giorni gratis, poi 99,99 € all’anno')).toBeOnTheScreen();
-		expect(screen.getByText(/^Primo addebito il 15 gennaio\. Si rinnova in automatico/)).toBeOnTheScreen();
+		expect(screen.getByText('15 gen')).toBeOnTheScreen();
+		expect(screen.getByText(/Si rinnova in automatico finché non disdici/)).toBeOnTheScreen();
+	});
+
+	it('names the call type and the industry of the profile', async () => {
+		const profile = buildProfile({ industry: 'macchine per il packaging', focusTypes: ['pitch'] });
+
+		await openPaywall(await createSignedInServices({ subscription: null, records: { profiles: [profile] } }));
+
+		expect(screen.getByText('Prepara il tuo prossimo pitch')).toBeOnTheScreen();
+		expect(screen.getByText('macchine per il packaging')).toBeOnTheScreen();
+	});
+
+	it('has a general title without a profile', async () => {
+		await renderSignedInApp({ subscription: null });
+		await deleteAllData();
+
+		await pressText('Inizia una call');
+
+		expect(screen.getByText('Prepara la tua prossima call in inglese')).toBeOnTheScreen();
 	});
 
 	it('first tells a subscriber on a new phone about the existing subscription', async () => {
@@ -69,7 +93,7 @@ describe('Paywall offers', () => {
 	it('mentions no trial to a former subscriber', async () => {
 		await openPaywall(await createSignedInServices({ subscription: EXPIRED_SUBSCRIPTION }));
 
-		expect(screen.getByText(/^Primo addebito oggi\./)).toBeOnTheScreen();
+		expect(screen.getByText('99,99 € all’anno, da oggi')).toBeOnTheScreen();
 		expect(screen.queryByText(/gratis|prova/i)).toBeNull();
 	});
 
@@ -143,19 +167,35 @@ describe('Paywall purchase', () => {
 		expect(screen.getByLabelText(TRIAL_BUTTON)).toBeEnabled();
 	});
 
-	it('shows a pending payment without a spinner', async () => {
-		await startTrial({ purchaseOutcome: 'pending' });
+	it('confirms a trial on Home with its plan and price', async () => {
+		await openPaywall();
+		await pressText('Mensile');
 
-		expect(screen.getByText('Pagamento in attesa')).toBeOnTheScreen();
-		expect(screen.queryByRole('progressbar')).toBeNull();
+		await pressText(TRIAL_BUTTON);
+
+		expect(screen.getByText(TRIAL_CONFIRMATION)).toBeOnTheScreen();
+		expect(
+			screen.getByText(
+				'Fino al 15 gennaio 2027. Poi parte il piano mensile a 14,99 € al mese, se non disdici.'
+			)
+		).toBeOnTheScreen();
 	});
 
-	it('unlocks when a pending payment completes', async () => {
-		const { billing } = await startTrial({ purchaseOutcome: 'pending' });
+	it('removes the confirmation once the user has left Home', async () => {
+		await startTrial({});
 
-		await triggerEvent(billing.completePendingPurchase);
+		await pressText('Impostazioni');
+		await pressText('Home');
 
-		await expectUnlockedHome();
+		expect(screen.queryByText(TRIAL_CONFIRMATION)).toBeNull();
+	});
+
+	it('leads the owner of a suspended subscription to the store', async () => {
+		const { linking } = await startTrial({ purchaseOutcome: 'suspended' });
+
+		await pressText(/^Hai già un abbonamento, ma è sospeso/);
+
+		expect(linking.openURL).toHaveBeenCalledWith(MANAGEMENT_URL);
 	});
 
 	it('moves a subscription that is bound to another uid', async () => {
@@ -163,6 +203,92 @@ describe('Paywall purchase', () => {
 		await pressText('Annulla');
 
 		await pressText('Abbonati');
+
+		await expectUnlockedHome();
+	});
+});
+
+describe('A pending payment', () => {
+	it('shows no spinner', async () => {
+		await startTrial({ purchaseOutcome: 'pending' });
+
+		expect(screen.getByText('Pagamento in attesa')).toBeOnTheScreen();
+		expect(screen.queryByRole('progressbar')).toBeNull();
+	});
+
+	it('unlocks calls when it completes', async () => {
+		const { billing } = await startTrial({ purchaseOutcome: 'pending' });
+
+		await triggerEvent(billing.completePendingPurchase);
+
+		await expectUnlockedHome();
+	});
+
+	it('lets the user return to the plans', async () => {
+		await startTrial({ purchaseOutcome: 'pending' });
+
+		await pressText('Torna ai piani');
+
+		expect(screen.getByLabelText(TRIAL_BUTTON)).toBeEnabled();
+	});
+
+	describe('after a relaunch', () => {
+		let services;
+
+		beforeEach(async () => {
+			services = await startTrial({ purchaseOutcome: 'pending' });
+			await relaunchApp(services);
+		});
+
+		it('is shown on Home', () => {
+			expect(screen.getByText('Il pagamento è in attesa di conferma')).toBeOnTheScreen();
+		});
+
+		it('is shown on the Paywall', async () => {
+			await pressText('Inizia una call');
+
+			expect(screen.getByText('Pagamento in attesa')).toBeOnTheScreen();
+		});
+
+		it('is shown on the subscription screen', async () => {
+			await openSettingsItem('Abbonamento');
+
+			expect(screen.getByText('Pagamento da confermare')).toBeOnTheScreen();
+		});
+
+		it('does not lead to the plans when it completes during a failed verification', async () => {
+			services.transport.setFault('verifyEntitlement', { code: 'unavailable' });
+			await triggerEvent(services.billing.completePendingPurchase);
+
+			await pressText('Inizia una call');
+
+			expect(screen.getByText('Attiviamo il tuo abbonamento')).toBeOnTheScreen();
+		});
+	});
+});
+
+describe('Paywall with a subscription on hold', () => {
+	let services;
+
+	beforeEach(async () => {
+		const subscription = { ...EXPIRED_SUBSCRIPTION, hasPaymentIssue: true };
+		services = await openPaywall(await createSignedInServices({ subscription }));
+	});
+
+	it('offers no plan', () => {
+		expect(screen.queryAllByRole('radio')).toEqual([]);
+	});
+
+	it('leads to the payment method', async () => {
+		await pressText('Aggiorna il pagamento');
+
+		expect(services.linking.openURL).toHaveBeenCalledWith(MANAGEMENT_URL);
+	});
+
+	it('unlocks calls when the user returns after paying', async () => {
+		await services.billing.setSubscription(MONTHLY_SUBSCRIPTION);
+
+		await setAppState(services.appState, 'active');
 
 		await expectUnlockedHome();
 	});
@@ -206,7 +332,7 @@ describe('Paywall verification', () => {
 
 		await pressText('Inizia una call');
 
-		expect(screen.getByText('Collegati per verificare')).toBeOnTheScreen();
+		expect(screen.getByText('Attiviamo il tuo abbonamento')).toBeOnTheScreen();
 	});
 });
 
@@ -218,6 +344,25 @@ describe('Paywall restore', () => {
 		await pressText(RESTORE_BUTTON);
 
 		await expectUnlockedHome();
+	});
+
+	it('is confirmed on Home', async () => {
+		const { billing } = await openPaywall();
+		await billing.setSubscription(MONTHLY_SUBSCRIPTION);
+
+		await pressText(RESTORE_BUTTON);
+
+		expect(screen.getByText('Abbonamento ripristinato')).toBeOnTheScreen();
+	});
+
+	it('reports a store that does not respond within 60 s', async () => {
+		const { billing } = await openPaywall();
+		jest.spyOn(billing, 'restore').mockReturnValue(createPendingPromise());
+		await pressText(RESTORE_BUTTON);
+
+		await advanceTime(60_000);
+
+		expect(screen.getByText(/^(App Store|Google Play) non risponde/)).toBeOnTheScreen();
 	});
 
 	it('says that there is nothing to restore', async () => {

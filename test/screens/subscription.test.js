@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { upgradeRecord } from '../../src/domain/records/formatUpgrade.js';
 import { openSettingsItem } from '../support/accountSteps.js';
-import { advanceTime, pressText, setAppState } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, triggerEvent, waitUntil } from '../support/interactions.js';
 import { createSignedInServices, renderApp, renderSignedInApp } from '../support/renderApp.js';
 import {
 	bindSubscriptionElsewhere,
 	EXPIRED_SUBSCRIPTION,
+	MONTHLY_SUBSCRIPTION,
 	openPaywall,
 } from '../support/subscriptionSteps.js';
 
@@ -60,6 +62,19 @@ describe('Entitlement gate', () => {
 		expect(screen.getByText(PICKER_BUTTON)).toBeOnTheScreen();
 	});
 
+	it('opens when the network returns during a stalled check', async () => {
+		const { network, transport } = await launchAppAt('2027-01-10', {
+			verificationFault: { delayMs: 120_000 },
+		});
+		await pressText('Inizia una call');
+		transport.setFault('verifyEntitlement', null);
+
+		await triggerEvent(() => network.setOnline(false));
+		await triggerEvent(() => network.setOnline(true));
+
+		expect(screen.getByText(PICKER_BUTTON)).toBeOnTheScreen();
+	});
+
 	it('opens after a successful retry', async () => {
 		const { transport } = await launchAppAt('2027-01-10', { verificationFault: { code: 'unavailable' } });
 		await pressText('Inizia una call');
@@ -92,7 +107,83 @@ describe('Entitlement gate', () => {
 	});
 });
 
+describe('A spoken drill', () => {
+	it('transcribes the answer of a subscriber whose daily check failed', async () => {
+		const { microphone, transport } = await launchAppAt('2027-01-10', {
+			verificationFault: { code: 'unavailable' },
+		});
+		transport.setFault('verifyEntitlement', null);
+		await pressText('Risposta lampo');
+		await pressText('Inizia');
+		await waitUntil(microphone.isCapturing);
+
+		microphone.speakLine('Yes, we can.');
+		await waitUntil(() => !microphone.isCapturing());
+
+		expect(screen.getByText(/Yes, we can\./)).toBeOnTheScreen();
+	});
+});
+
 describe('Subscription screen', () => {
+	it('has the same status as the row in Settings after a failed daily check', async () => {
+		await launchAppAt('2027-01-10', { verificationFault: { code: 'unavailable' } });
+
+		await pressText('Impostazioni');
+		expect(screen.getByText('Da verificare')).toBeOnTheScreen();
+
+		await pressText('Abbonamento');
+		expect(screen.getByText('Da verificare')).toBeOnTheScreen();
+	});
+
+	it.each([
+		['a trial', { billingPlan: 'annual' }, 'Poi parte il piano annuale a 99,99 € all’anno, se non disdici.'],
+		['a cancelled trial', { willRenew: false }, 'Hai disdetto: non ci sarà nessun addebito.'],
+		['a cancelled plan', { plan: 'monthly', willRenew: false }, 'Hai disdetto: non si rinnova.'],
+		['a changed plan', { plan: 'annual', billingPlan: 'monthly' }, 'Poi passi al piano mensile.'],
+	])('says what follows %s', async (description, subscriptionFields, expectedText) => {
+		await renderSignedInApp({ subscription: { ...TRIAL_SUBSCRIPTION, ...subscriptionFields } });
+
+		await openSettingsItem('Abbonamento');
+
+		expect(screen.getByText(`Fino al 15 gennaio 2027. ${expectedText}`)).toBeOnTheScreen();
+	});
+
+	it('claims no renewal for an upgraded entitlement whose willRenew is unknown', async () => {
+		const format1Entitlement = {
+			...TRIAL_SUBSCRIPTION,
+			id: 'current',
+			active: true,
+			verifiedAt: '2027-01-08T09:00:00.000Z',
+		};
+		const records = { entitlements: [upgradeRecord('entitlements', format1Entitlement, 1)] };
+		await launchAppAt('2027-01-09', { records, verificationFault: { code: 'unavailable' } });
+
+		await openSettingsItem('Abbonamento');
+
+		expect(screen.getByText(/Poi parte l’abbonamento, se non hai disdetto\.$/)).toBeOnTheScreen();
+	});
+
+	it('names the plan of a trial without a price when the store is unavailable', async () => {
+		const { billing } = await renderSignedInApp({
+			subscription: { ...TRIAL_SUBSCRIPTION, billingPlan: 'monthly' },
+		});
+		billing.setStoreAvailable(false);
+
+		await openSettingsItem('Abbonamento');
+
+		expect(screen.getByText(/Poi parte il piano mensile, se non disdici\.$/)).toBeOnTheScreen();
+	});
+
+	it('removes the notice of an empty restore when a subscription becomes active', async () => {
+		const { billing } = await renderSignedInApp({ subscription: null });
+		await openSettingsItem('Abbonamento');
+		await pressText('Ripristina acquisti');
+
+		await triggerEvent(() => billing.emitTransaction(MONTHLY_SUBSCRIPTION));
+
+		expect(screen.queryByText(/^Nessun abbonamento attivo/)).toBeNull();
+	});
+
 	it('shows the plan and its expiry', async () => {
 		await renderSignedInApp();
 
@@ -127,7 +218,7 @@ describe('Subscription screen', () => {
 		await pressText('Ripristina acquisti');
 		await pressText('Sposta qui l’abbonamento');
 
-		expect(screen.getByText('Abbonamento ripristinato.')).toBeOnTheScreen();
+		expect(screen.getByText('Abbonamento ripristinato')).toBeOnTheScreen();
 		expect(screen.getByText('Piano mensile')).toBeOnTheScreen();
 	});
 });
@@ -167,10 +258,13 @@ describe('Trial reminder', () => {
 		expect(reminders.listReminders()).toEqual([]);
 	});
 
-	it('is cancelled when the trial ends early', async () => {
+	it.each([
+		['ends early', EXPIRED_SUBSCRIPTION],
+		['will not renew', { ...TRIAL_SUBSCRIPTION, willRenew: false }],
+	])('is cancelled when the trial %s', async (description, subscription) => {
 		const { appState, billing, reminders } = await openPaywall();
 		await pressText('Inizia la prova gratuita');
-		await billing.setSubscription(EXPIRED_SUBSCRIPTION);
+		await billing.setSubscription(subscription);
 
 		await setAppState(appState, 'active');
 
@@ -178,7 +272,26 @@ describe('Trial reminder', () => {
 	});
 });
 
-describe('Trial banner', () => {
+describe('Subscription notice on Home', () => {
+	it.each([
+		['in its grace period', MONTHLY_SUBSCRIPTION],
+		['on hold', EXPIRED_SUBSCRIPTION],
+	])('leads to the payment method of a subscription that is %s', async (description, subscription) => {
+		await renderSignedInApp({ subscription: { ...subscription, hasPaymentIssue: true } });
+
+		await pressText(/aggiorna il metodo di pagamento$/);
+
+		expect(screen.getByText('Aggiorna il pagamento')).toBeOnTheScreen();
+	});
+
+	it('says that a cancelled trial ends with no charge', async () => {
+		await launchAppAt('2027-01-14T09:00:00.000Z', {
+			subscription: { ...TRIAL_SUBSCRIPTION, willRenew: false },
+		});
+
+		expect(screen.getByText('La prova gratuita finisce domani, senza addebiti')).toBeOnTheScreen();
+	});
+
 	it.each([
 		['2027-01-13T09:00:00.000Z', 'il 15 gennaio'],
 		['2027-01-14T09:00:00.000Z', 'domani'],

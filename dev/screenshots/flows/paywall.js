@@ -1,13 +1,25 @@
+import { buildSave } from '../../../src/domain/records/changes.js';
 import { DAY_MS } from '../../../src/domain/time/units.js';
+import { buildProfile } from '../../../test/support/recordBuilders.js';
 
+const INDUSTRY = 'macchine per il packaging';
+const LONG_INDUSTRY = 'Macchine automatiche per il confezionamento farmaceutico';
 const TRIAL_BUTTON = 'Inizia la prova gratuita';
 
 function setVerificationFault(app, fault) {
 	return app.callService('transport', 'setFault', 'verifyEntitlement', fault);
 }
 
+async function emitTransaction(app, { remainingDayCount, ...subscription }) {
+	const nowMs = await app.callService('clock', 'now');
+	const expiresAt = new Date(nowMs + remainingDayCount * DAY_MS).toISOString();
+	await app.callService('billing', 'emitTransaction', { ...subscription, expiresAt });
+}
+
 async function openPaywall(app, loginName = 'nonSubscriber') {
-	await app.logIn(loginName);
+	await app.logIn(loginName, [
+		buildSave('profiles', buildProfile({ industry: app.hasLongText ? LONG_INDUSTRY : INDUSTRY })),
+	]);
 	await app.pressText('Inizia una call');
 	await app.waitForText('Annuale');
 }
@@ -27,6 +39,9 @@ export async function capturePurchase(app) {
 	await startTrial(app, 'failed');
 	await app.captureScreenshot('paywall-error');
 
+	await startTrial(app, 'suspended');
+	await app.captureScreenshot('paywall-suspended');
+
 	await startTrial(app, 'pending');
 	await app.captureScreenshot('paywall-pending');
 
@@ -38,6 +53,38 @@ export async function capturePurchase(app) {
 	await app.advanceClock(30_000);
 	await app.waitForText('Riprova');
 	await app.captureScreenshot('paywall-verification-slow');
+}
+
+export async function capturePendingPayment(app) {
+	await openPaywall(app);
+	await startTrial(app, 'pending');
+	await app.pressText('Vai alla Home');
+	await app.captureScreenshot('home-payment-pending');
+
+	await app.pressText(/^Il pagamento è in attesa/);
+	await app.captureScreenshot('settings-subscription-pending');
+
+	await app.pressText('Indietro');
+	await app.callService('billing', 'completePendingPurchase');
+	await app.waitForText('La prova gratuita è iniziata');
+	await app.captureScreenshot('purchase-confirmed');
+}
+
+export async function capturePaymentIssue(app) {
+	await app.logIn('nonSubscriber');
+	await emitTransaction(app, { plan: 'monthly', remainingDayCount: 5, hasPaymentIssue: true });
+	await app.pressText(/^Rinnovo non riuscito/);
+	await app.captureScreenshot('settings-subscription-grace-period');
+
+	await emitTransaction(app, { plan: 'monthly', remainingDayCount: -1, hasPaymentIssue: true });
+	await app.waitForText('Sospeso');
+	await app.captureScreenshot('settings-subscription-on-hold');
+
+	await app.pressText('Indietro');
+	await app.captureScreenshot('home-payment-issue');
+
+	await app.pressText('Inizia una call');
+	await app.captureScreenshot('paywall-on-hold');
 }
 
 export async function captureRestore(app) {

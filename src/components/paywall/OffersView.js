@@ -1,74 +1,97 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/access/pricing.js';
+import { getTrialDates } from '../../domain/access/trial.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
+import { layouts } from '../../styles/layouts.js';
 import { usePaywallStyles } from '../../styles/screens/paywall.js';
-import {
-	describeCharge,
-	describeRenewalTerms,
-	describeTrialLength,
-} from '../../utils/subscriptionMessages.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
+import { formatShortDate } from '../../utils/formatDate.js';
+import { describeCharge, STORE_NAME } from '../../utils/subscriptionMessages.js';
 import AppButton from '../ui/AppButton.js';
+import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
-import ScreenTitle from '../ui/ScreenTitle.js';
-import ScrollScreen from '../ui/ScrollScreen.js';
-import TopBar from '../ui/TopBar.js';
-import BenefitList from './BenefitList.js';
+import PaywallLayout from './PaywallLayout.js';
 import PaywallLinks from './PaywallLinks.js';
 import PlanOption from './PlanOption.js';
 import PurchaseNotice from './PurchaseNotice.js';
-import TrialTimeline from './TrialTimeline.js';
 
-function getTitle(offer) {
-	return offer.trialDays > 0
-		? `Prova Sciolto gratis per\u00A0${describeTrialLength(offer)}`
-		: 'Sblocca le tue call in\u00A0inglese';
+// The stores require the renewal, the way to cancel and the features that need a subscription.
+const RENEWAL_TERMS = `L’abbonamento serve per call, debrief e ripassi. Si rinnova in automatico finché non disdici su ${STORE_NAME}, almeno 24 ore prima del rinnovo.`;
+
+function TimelineStep({ dateText, description }) {
+	const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
+
+	return (
+		<View accessible style={[layouts.grow, layouts.shrink]}>
+			<AppText variant="secondaryStrong" {...textProps}>
+				{dateText}
+			</AppText>
+			<AppText variant="caption" color="textMuted" {...textProps}>
+				{description}
+			</AppText>
+		</View>
+	);
 }
 
-/** In a compact layout the plans come first and the terms scroll, so that the prices are visible at once. */
+function TrialTimeline({ trialDays }) {
+	const styles = usePaywallStyles();
+	const { reminderDate, firstChargeDate } = getTrialDates(useToday(), trialDays);
+	const separator = <AppIcon name="chevron-forward" size={14} color="textMuted" />;
+
+	return (
+		<View style={styles.timeline}>
+			<TimelineStep dateText="Oggi" description="Gratis" />
+			{separator}
+			<TimelineStep dateText={formatShortDate(reminderDate)} description="Ti avvisiamo" />
+			{separator}
+			<TimelineStep dateText={formatShortDate(firstChargeDate)} description="Primo addebito" />
+		</View>
+	);
+}
+
+/** In a compact layout the terms scroll with the content, so that the footer leaves room for the plans. */
 export default function OffersView({ offers, purchaseFlow }) {
 	const styles = usePaywallStyles();
-	const today = useToday();
 	const isCompactLayout = useIsCompactLayout();
 	const [selectedOffer, setSelectedOffer] = useState(offers[0]);
 	const hasTrial = selectedOffer.trialDays > 0;
 
-	const overview = hasTrial ? <TrialTimeline trialDays={selectedOffer.trialDays} /> : <BenefitList />;
 	const terms = (
 		<View>
 			<AppText variant="caption" color="textMuted" align="center">
-				{describeRenewalTerms(selectedOffer, today)}
+				{RENEWAL_TERMS}
 			</AppText>
 			<PaywallLinks purchaseFlow={purchaseFlow} />
 		</View>
 	);
 	const footer = (
 		<>
-			<PurchaseNotice status={purchaseFlow.status} />
+			<PurchaseNotice outcome={purchaseFlow.outcome} />
 			<AppButton
 				label={hasTrial ? 'Inizia la prova gratuita' : 'Abbonati'}
-				isLoading={purchaseFlow.status === 'purchasing'}
-				isDisabled={purchaseFlow.status === 'restoring'}
+				isLoading={purchaseFlow.pendingAction === 'purchase'}
+				isDisabled={purchaseFlow.pendingAction === 'restore'}
 				onPress={() => purchaseFlow.startPurchase(selectedOffer.planId)}
 			/>
-			<AppText variant="secondaryStrong" align="center">
-				{describeCharge(selectedOffer)}
-			</AppText>
-			{isCompactLayout ? (
-				<AppText variant="caption" color="textMuted" align="center">
-					Si rinnova in automatico
+			<View style={layouts.textStack}>
+				<AppText variant="secondaryStrong" align="center">
+					{describeCharge(selectedOffer)}
 				</AppText>
-			) : (
-				terms
-			)}
+				{isCompactLayout ? (
+					<AppText variant="caption" color="textMuted" align="center">
+						Si rinnova in automatico
+					</AppText>
+				) : (
+					terms
+				)}
+			</View>
 		</>
 	);
 
 	return (
-		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
-			<ScreenTitle title={getTitle(selectedOffer)} />
-			{!isCompactLayout && overview}
+		<PaywallLayout footer={footer} trailingContent={isCompactLayout && terms}>
 			<View role="radiogroup" aria-label="Piano" style={styles.plans}>
 				{offers.map((offer) => (
 					<PlanOption
@@ -80,8 +103,7 @@ export default function OffersView({ offers, purchaseFlow }) {
 					/>
 				))}
 			</View>
-			{isCompactLayout && overview}
-			{isCompactLayout && terms}
-		</ScrollScreen>
+			{hasTrial && <TrialTimeline trialDays={selectedOffer.trialDays} />}
+		</PaywallLayout>
 	);
 }

@@ -1,29 +1,40 @@
+import { useManagementPage } from '../../hooks/paywall/useManagementPage.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import { describeRequestError } from '../../utils/errorMessages.js';
 import { STORE_NAME } from '../../utils/subscriptionMessages.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 
 const INFO = { icon: 'information-circle', tone: 'neutral' };
 const FAILURE = { icon: 'alert-circle', tone: 'danger' };
 
-const NOTICES = {
-	cancelled: { ...INFO, message: 'Acquisto annullato. Nessun addebito.' },
-	purchaseFailed: {
-		...FAILURE,
-		message: 'Acquisto non riuscito. Controlla il metodo di pagamento e riprova.',
-	},
-	storeUnavailable: {
-		...FAILURE,
-		message: `${STORE_NAME} non risponde. Controlla la connessione e riprova.`,
-	},
-	nothingToRestore: { ...INFO, message: `Nessun abbonamento attivo su questo account ${STORE_NAME}.` },
-	restoreFailed: { ...FAILURE, message: 'Ripristino non riuscito. Controlla la connessione e riprova.' },
-	restored: { icon: 'checkmark-circle', tone: 'success', message: 'Abbonamento ripristinato.' },
-};
+function buildNotice(outcome, openManagementPage) {
+	switch (outcome?.name) {
+		case 'cancelled':
+			return { ...INFO, message: 'Acquisto annullato. Nessun addebito.' };
+		case 'nothingToRestore':
+			return { ...INFO, message: `Nessun abbonamento attivo su questo account ${STORE_NAME}.` };
+		case 'purchaseFailed':
+			return { ...FAILURE, message: 'Acquisto non riuscito. Controlla il metodo di pagamento e riprova.' };
+		case 'restoreFailed':
+			return { ...FAILURE, message: `Ripristino non riuscito. ${describeRequestError(outcome.error)}` };
+		case 'storeUnavailable':
+			return { ...FAILURE, message: `${STORE_NAME} non risponde. Controlla la connessione e riprova.` };
+		case 'suspended':
+			return {
+				icon: 'card',
+				tone: 'warning',
+				message: `Hai già un abbonamento, ma è sospeso. Riattivalo su ${STORE_NAME}.`,
+				onPress: openManagementPage,
+			};
+		default:
+			return null;
+	}
+}
 
-/** Shows the outcome that a `status` of usePurchaseFlow stands for, if it has one. */
-export default function PurchaseNotice({ status }) {
-	const notice = NOTICES[status];
+/** Shows an `outcome` of usePurchaseFlow that the subscription's status does not show by itself. */
+export default function PurchaseNotice({ outcome }) {
+	const notice = buildNotice(outcome, useManagementPage());
 	useAnnouncement(notice?.message);
 
-	return notice ? <NoticeBanner {...notice} /> : null;
+	return notice && <NoticeBanner {...notice} />;
 }

@@ -1,72 +1,63 @@
 import { useState } from 'react';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { waitForActiveEntitlement } from '../../domain/access/purchaseVerification.js';
 
-function getRestoreStatus({ active, isBoundElsewhere }) {
-	if (isBoundElsewhere) {
-		return 'boundElsewhere';
-	}
-	return active ? 'restored' : 'nothingToRestore';
-}
+const RESTORE_OUTCOMES_BY_STATUS = {
+	boundElsewhere: 'transferOffered',
+	expired: 'nothingToRestore',
+	none: 'nothingToRestore',
+	onHold: 'suspended',
+	paymentPending: 'nothingToRestore',
+};
 
 /**
- * Runs a purchase or a restore. `status` starts as `initialStatus`, and then follows one of:
- *   purchasing -> cancelled | pending | purchaseFailed | storeUnavailable | verifying -> unverified
- *   restoring -> restored | nothingToRestore | boundElsewhere | restoreFailed | storeUnavailable
- * A verified purchase has no status of its own: it appears as an active entitlement.
+ * Runs a purchase or a restore for one screen. `pendingAction` is 'purchase', 'restore' or null.
+ * `outcome` is `{ name, error }`, and is null once the subscription's status is not the one that it resulted in:
+ *   purchase: purchased | pending | cancelled | suspended | purchaseFailed | storeUnavailable
+ *   restore: restored | nothingToRestore | transferOffered | suspended | restoreFailed | storeUnavailable
  */
-export function usePurchaseFlow(initialStatus = 'idle') {
-	const { billing, clock } = useServices();
-	const { purchasePlan, verifyReceipt } = useEntitlement();
-	const [state, setState] = useState({ status: initialStatus });
+export function usePurchaseFlow(initialOutcome = null) {
+	const { errorReporter } = useServices();
+	const { subscription, entitlementManager } = useEntitlement();
+	const [{ pendingAction, outcome }, setState] = useState({ pendingAction: null, outcome: initialOutcome });
 
-	function reportFailure(error, status) {
-		setState({ status: error.code === 'store-unavailable' ? 'storeUnavailable' : status });
+	function setOutcome(name, error = null) {
+		setState({
+			pendingAction: null,
+			outcome: { name, error, subscriptionStatus: entitlementManager.getStatus() },
+		});
 	}
 
-	async function verifyPurchase(receipt) {
-		setState({ status: 'verifying' });
-		try {
-			await waitForActiveEntitlement({
-				fetchEntitlement: () => verifyReceipt({ receipt, allowTransfer: true }),
-				clock,
-			});
-		} catch {
-			setState({ status: 'unverified', receipt });
-		}
+	function setFailure(name, error) {
+		errorReporter.reportError(error);
+		setOutcome(error.code === 'store-unavailable' ? 'storeUnavailable' : name, error);
 	}
 
 	async function startPurchase(planId) {
-		setState({ status: 'purchasing' });
+		setState({ pendingAction: 'purchase', outcome: null });
 		try {
-			const { status, receipt } = await purchasePlan(planId);
-			if (status === 'purchased') {
-				await verifyPurchase(receipt);
-			} else {
-				setState({ status });
-			}
+			setOutcome(await entitlementManager.purchasePlan(planId));
 		} catch (error) {
-			reportFailure(error, 'purchaseFailed');
+			setFailure('purchaseFailed', error);
 		}
 	}
 
 	async function restoreSubscription({ allowTransfer }) {
-		setState({ status: 'restoring' });
+		setState({ pendingAction: 'restore', outcome: null });
 		try {
-			const entitlement = await verifyReceipt({ receipt: await billing.restore(), allowTransfer });
-			setState({ status: getRestoreStatus(entitlement) });
+			await entitlementManager.restoreSubscription({ allowTransfer });
+			setOutcome(RESTORE_OUTCOMES_BY_STATUS[entitlementManager.getStatus()] ?? 'restored');
 		} catch (error) {
-			reportFailure(error, 'restoreFailed');
+			setFailure('restoreFailed', error);
 		}
 	}
 
 	return {
-		status: state.status,
+		pendingAction,
+		outcome: outcome?.subscriptionStatus === subscription.status ? outcome : null,
 		startPurchase,
-		retryVerification: () => verifyPurchase(state.receipt),
 		startRestore: () => restoreSubscription({ allowTransfer: false }),
 		confirmTransfer: () => restoreSubscription({ allowTransfer: true }),
-		resetStatus: () => setState({ status: 'idle' }),
+		clearOutcome: () => setState({ pendingAction: null, outcome: null }),
 	};
 }

@@ -9,7 +9,7 @@ import { describeTrialEnd, STORE_NAME } from '../../utils/subscriptionMessages.j
 const TRIAL_REMINDER_ID = 'trialEnding';
 
 async function syncTrialReminder({ reminders, entitlement, isNewTrial, nowMs }) {
-	if (!isInTrial(entitlement)) {
+	if (!isInTrial(entitlement) || entitlement.willRenew === false) {
 		await reminders.cancelReminder(TRIAL_REMINDER_ID);
 		return;
 	}
@@ -34,15 +34,15 @@ async function syncTrialReminder({ reminders, entitlement, isNewTrial, nowMs }) 
  */
 export function useTrialReminder() {
 	const { clock, reminders } = useServices();
-	const { entitlement } = useEntitlement();
+	const { entitlement } = useEntitlement().subscription;
 	const showErrorToast = useErrorToast();
 	const wasInTrialRef = useRef(isInTrial(entitlement));
 
 	useEffect(() => {
 		const isNewTrial = isInTrial(entitlement) && !wasInTrialRef.current;
 		wasInTrialRef.current = isInTrial(entitlement);
-		syncTrialReminder({ reminders, entitlement, isNewTrial, nowMs: clock.now() }).catch(() =>
-			showErrorToast('Non siamo riusciti ad aggiornare il promemoria di fine prova.')
+		syncTrialReminder({ reminders, entitlement, isNewTrial, nowMs: clock.now() }).catch((error) =>
+			showErrorToast('Non siamo riusciti ad aggiornare il promemoria di fine prova.', error)
 		);
 	}, [clock, entitlement, reminders, showErrorToast]);
 }

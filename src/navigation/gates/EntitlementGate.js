@@ -4,16 +4,16 @@ import EntitlementCheckScreen from '../../screens/paywall/EntitlementCheckScreen
 import Redirect from './Redirect.js';
 
 export default function EntitlementGate({ children }) {
-	const { accessStatus, isRefreshing } = useEntitlement();
+	const { accessStatus, subscription } = useEntitlement();
 	const isOpen = useLatch(accessStatus === 'granted');
+	// A verification in progress can still find a purchase that completed while the app was closed.
+	const isAwaitingVerification = accessStatus === 'inactive' && subscription.isVerifying;
 
 	if (isOpen) {
 		return children;
 	}
-	// A check in progress can still find a purchase that completed while the app was closed.
-	return accessStatus === 'inactive' && !isRefreshing ? (
-		<Redirect routeName="Paywall" />
-	) : (
-		<EntitlementCheckScreen />
-	);
+	if (subscription.status === 'unverified' || isAwaitingVerification) {
+		return <EntitlementCheckScreen />;
+	}
+	return <Redirect routeName="Paywall" />;
 }

@@ -7,7 +7,7 @@ import LatestCallSection from '../../components/home/LatestCallSection.js';
 import RehearsalCard from '../../components/home/RehearsalCard.js';
 import StartCallCard from '../../components/home/StartCallCard.js';
 import VoiceBanner from '../../components/home/VoiceBanner.js';
-import TrialEndingBanner from '../../components/paywall/TrialEndingBanner.js';
+import SubscriptionNotice from '../../components/paywall/SubscriptionNotice.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
@@ -35,7 +35,7 @@ export default function HomeScreen() {
 			<HomeHeader today={today} streakDayCount={countStreakDays(activityRecords, today)} />
 			<OfflineBanner />
 			<DebriefBanner calls={calls} today={today} />
-			<TrialEndingBanner />
+			<SubscriptionNotice />
 			<VoiceBanner />
 			<RecoveryPrompt />
 			<StartCallCard calls={calls} practiceMinutes={countPracticeMinutes(activityRecords, today)} />

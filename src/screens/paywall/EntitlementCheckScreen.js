@@ -2,13 +2,18 @@ import AppButton from '../../components/ui/AppButton.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
+import { describeVerificationError } from '../../utils/subscriptionMessages.js';
 
-/** Starts a check on mount, unless one is in progress. EntitlementGate unmounts it when the check succeeds. */
+/** Starts a verification on mount, unless one is in progress. Its parent unmounts it when one succeeds. */
 export default function EntitlementCheckScreen() {
-	const { isRefreshing, refreshEntitlement } = useEntitlement();
-	const check = useAsyncValue(refreshEntitlement);
+	const { subscription, entitlementManager } = useEntitlement();
+	const initialCheck = useAsyncValue(async () => {
+		if (!subscription.isVerifying) {
+			await entitlementManager.requestRefresh();
+		}
+	});
 
-	if (check.isLoading || isRefreshing) {
+	if (initialCheck.isLoading || subscription.isVerifying) {
 		return (
 			<StatusScreen
 				isLoading
@@ -24,8 +29,8 @@ export default function EntitlementCheckScreen() {
 			icon="wifi"
 			tone="warning"
 			title="Collegati per verificare"
-			description="Non riusciamo a controllare il tuo abbonamento. Basta un attimo di connessione."
-			action={<AppButton label="Riprova" icon="refresh" onPress={check.reloadValue} />}
+			description={`Non riusciamo a verificare il tuo abbonamento. ${describeVerificationError(subscription)}`}
+			action={<AppButton label="Riprova" icon="refresh" onPress={entitlementManager.requestRefresh} />}
 		/>
 	);
 }

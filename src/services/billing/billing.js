@@ -46,6 +46,7 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 
 	return {
 		getOffers: applyErrorCode('store-unavailable', getOffers),
+		/** Resolves with `{ status: 'purchased', receipt }`, or status 'pending', 'cancelled' or 'suspended'. */
 		purchase: applyErrorCode('purchase-failed', purchase),
 		restore: applyErrorCode('store-unavailable', storeAdapter.restoreReceipt),
 		currentReceipt: applyErrorCode('store-unavailable', storeAdapter.findReceipt),

@@ -1,17 +1,29 @@
 import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
-import { SIZES, SPACING } from '../tokens.js';
-
-const CONNECTOR_WIDTH = 2;
+import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
 export const usePaywallStyles = createStyleHook((colors) => ({
-	featureRow: { flexDirection: 'row', gap: SPACING.md },
-	featureIconColumn: { alignItems: 'center' },
-	timelineConnector: { flexGrow: 1, width: CONNECTOR_WIDTH, backgroundColor: colors.divider },
-	featureText: { ...layouts.row, flex: 1, alignSelf: 'flex-start', minHeight: SIZES.touchTarget },
-	featureGap: { marginBottom: SPACING.lg },
-	plans: { gap: 10, marginVertical: SPACING.sm },
+	portraits: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+	frontPortrait: {
+		zIndex: 1,
+		marginHorizontal: -SPACING.sm,
+		marginVertical: -SIZES.selectionBorder,
+		padding: SIZES.selectionBorder,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.background,
+	},
+	plans: { gap: 10 },
 	planPrice: { alignItems: 'flex-end' },
 	stackedPlanPrice: { ...layouts.wrappingRow, alignItems: 'baseline', rowGap: 0 },
-	links: { ...layouts.wrappingRow, justifyContent: 'center', rowGap: 0 },
+	timeline: { flexDirection: 'row', alignItems: 'center' },
+	links: { ...layouts.wrappingRow, justifyContent: 'center', columnGap: SPACING.lg, rowGap: 0 },
+	restoreButton: { ...layouts.tightRow, minHeight: SIZES.touchTarget },
+	confirmation: {
+		...layouts.row,
+		alignItems: 'flex-start',
+		padding: SPACING.lg,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.successTint,
+	},
+	confirmationCloseButton: { margin: -SPACING.md },
 }));

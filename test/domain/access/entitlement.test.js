@@ -1,37 +1,51 @@
-import { getAccessStatus, isTransferAllowed } from '../../../src/domain/access/entitlement.js';
+import { getSubscriptionStatus } from '../../../src/domain/access/entitlement.js';
 
 const VERIFIED_AT = '2027-01-08T09:00:00.000Z';
+const ACTIVE_ENTITLEMENT = { active: true, plan: 'annual', verifiedAt: VERIFIED_AT };
+const INACTIVE_ENTITLEMENT = { active: false, plan: 'none', expiresAt: null, verifiedAt: VERIFIED_AT };
+const PENDING_INTENT = { status: 'pending', createdAt: VERIFIED_AT };
 
-describe('getAccessStatus', () => {
+function getStatus(state, now = VERIFIED_AT) {
+	return getSubscriptionStatus(
+		{ entitlement: INACTIVE_ENTITLEMENT, purchaseIntent: null, unsettledReceipts: [], ...state },
+		Date.parse(now)
+	);
+}
+
+describe('getSubscriptionStatus', () => {
 	it.each([
-		['just verified', '2027-01-08T09:00:00.000Z', 'granted'],
-		['exactly 24 h old', '2027-01-09T09:00:00.000Z', 'granted'],
+		['just verified', '2027-01-08T09:00:00.000Z', 'active'],
+		['exactly 24 h old', '2027-01-09T09:00:00.000Z', 'active'],
 		['1 ms older than 24 h', '2027-01-09T09:00:00.001Z', 'unverified'],
 		['dated 1 ms in the future', '2027-01-08T08:59:59.999Z', 'unverified'],
 	])('treats an active cache that is %s, at %s, as %s', (description, now, expectedStatus) => {
-		expect(getAccessStatus({ active: true, verifiedAt: VERIFIED_AT }, Date.parse(now))).toBe(expectedStatus);
+		expect(getStatus({ entitlement: ACTIVE_ENTITLEMENT }, now)).toBe(expectedStatus);
 	});
 
 	it('is unverified without a cache', () => {
-		expect(getAccessStatus(null, Date.parse(VERIFIED_AT))).toBe('unverified');
+		expect(getStatus({ entitlement: null })).toBe('unverified');
 	});
 
-	it('stays inactive however old an inactive cache is', () => {
-		const entitlement = { active: false, verifiedAt: VERIFIED_AT };
-
-		expect(getAccessStatus(entitlement, Date.parse('2027-03-01T09:00:00.000Z'))).toBe('inactive');
+	it('trusts an inactive cache of any age', () => {
+		expect(getStatus({}, '2027-03-01T09:00:00.000Z')).toBe('none');
 	});
-});
 
-describe('isTransferAllowed', () => {
+	it('does not trust an inactive cache while a receipt is unsettled', () => {
+		expect(getStatus({ unsettledReceipts: [{ store: 'appStore', token: 'token-1' }] })).toBe('unverified');
+	});
+
+	it('ignores a purchase that was started and never paid', () => {
+		expect(getStatus({ purchaseIntent: { ...PENDING_INTENT, status: 'started' } })).toBe('none');
+	});
+
+	it('prefers an active subscription to a pending payment', () => {
+		expect(getStatus({ entitlement: ACTIVE_ENTITLEMENT, purchaseIntent: PENDING_INTENT })).toBe('active');
+	});
+
 	it.each([
-		['2027-01-11T09:00:00.000Z', true],
-		['2027-01-11T09:00:00.001Z', false],
-	])('accepts a purchase intent for 3 days: at %s it is %s', (now, isExpected) => {
-		expect(isTransferAllowed({ createdAt: '2027-01-08T09:00:00.000Z' }, Date.parse(now))).toBe(isExpected);
-	});
-
-	it('is false without a purchase intent', () => {
-		expect(isTransferAllowed(null, 0)).toBe(false);
+		['2027-01-11T09:00:00.000Z', 'paymentPending'],
+		['2027-01-11T09:00:00.001Z', 'none'],
+	])('keeps a payment pending for 3 days: at %s it is %s', (now, expectedStatus) => {
+		expect(getStatus({ purchaseIntent: PENDING_INTENT }, now)).toBe(expectedStatus);
 	});
 });
