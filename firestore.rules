@@ -8,9 +8,10 @@ service cloud.firestore {
 			return request.auth != null && request.auth.uid == uid;
 		}
 
-		// True from the first subscription until deleteAllData, so a late sync cannot restore deleted records.
-		function hasEntitlementDocument(uid) {
-			return exists(/databases/$(database)/documents/entitlements/$(uid));
+		// True while a subscription, also an expired one, is bound to the uid. A transfer ends it, and so does
+		// deleteAllData, so a late upload cannot restore deleted records.
+		function holdsSubscription(uid) {
+			return get(/databases/$(database)/documents/entitlements/$(uid)).data.subscriptionPath is string;
 		}
 
 		function isBackupCollection(collection) {
@@ -20,17 +21,30 @@ service cloud.firestore {
 			];
 		}
 
+		// A phone that still stores format 1 sends no revision or writerId.
 		function isValidBackup(collection, data) {
 			let maxJsonLength = collection == 'callDetails' ? 300000 : 30000;
-			return data.keys().toSet() == ['version', 'json'].toSet()
+			return data.keys().hasOnly(['version', 'json', 'revision', 'writerId'])
 				&& data.version is int
 				&& data.version >= 1
 				&& data.json is string
-				&& data.json.size() <= maxJsonLength;
+				&& data.json.size() <= maxJsonLength
+				&& data.get('revision', 0) is int
+				&& data.get('writerId', '') is string
+				&& data.get('writerId', '').size() <= 36;
 		}
 
 		match /entitlements/{uid} {
 			allow get: if isOwner(uid);
+		}
+
+		// Every upload increments the revision in the same batch, so one from a phone that is behind fails whole.
+		match /users/{uid}/backup/head {
+			allow get: if isOwner(uid);
+			allow create: if isOwner(uid) && holdsSubscription(uid) && request.resource.data == { 'revision': 1 };
+			allow update: if isOwner(uid)
+				&& holdsSubscription(uid)
+				&& request.resource.data == { 'revision': resource.data.revision + 1 };
 		}
 
 		match /users/{uid}/{collection}/{id} {
@@ -38,7 +52,7 @@ service cloud.firestore {
 			allow create, update: if isOwner(uid)
 				&& isBackupCollection(collection)
 				&& isValidBackup(collection, request.resource.data)
-				&& hasEntitlementDocument(uid);
+				&& holdsSubscription(uid);
 			allow delete: if isOwner(uid) && isBackupCollection(collection);
 		}
 	}

@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from 'react';
-import { useSession } from '../context/SessionContext.js';
+import { useAccountSession } from '../context/AccountSessionContext.js';
 import { areMistakesLoaded, loadMistakes } from '../domain/records/selectors.js';
 import { useAsyncValue } from './useAsyncValue.js';
 
 export function useRecordStore() {
-	return useSession().account.recordStore;
+	return useAccountSession().account.recordStore;
 }
 
 /** Returns `selectRecords(recordStore, argument)`, a selector of domain/records/selectors.js, and follows its changes. */

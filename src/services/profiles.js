@@ -1,9 +1,24 @@
+import { getDifficulty } from '../domain/debrief/difficulty.js';
 import { createProfile } from '../domain/profile/profile.js';
-import { PROFILES } from '../domain/records/collections.js';
-import { getProfile } from '../domain/records/selectors.js';
+import { buildSave } from '../domain/records/changes.js';
+import { DIFFICULTIES, PROFILES } from '../domain/records/collections.js';
+import { getProfile, listCalls, listDifficulties } from '../domain/records/selectors.js';
+
+/** A call type with no stored difficulty follows the English level. Storing it keeps a played type where it is. */
+function planPlayedDifficultySaves(recordStore, profile) {
+	const difficulties = listDifficulties(recordStore);
+	const playedCallTypes = new Set(listCalls(recordStore).map((callRecord) => callRecord.callType));
+	return [...playedCallTypes].map((callType) =>
+		buildSave(DIFFICULTIES, getDifficulty({ difficulties, callType, profile }))
+	);
+}
 
 export function saveProfile({ recordStore, clock, random, changedFields }) {
 	const profile =
 		getProfile(recordStore) ?? createProfile({ id: random.createId(), now: new Date(clock.now()) });
-	return recordStore.saveRecord(PROFILES, { ...profile, ...changedFields });
+	const nextProfile = { ...profile, ...changedFields };
+	return recordStore.applyChanges([
+		...(nextProfile.level === profile.level ? [] : planPlayedDifficultySaves(recordStore, profile)),
+		buildSave(PROFILES, nextProfile),
+	]);
 }

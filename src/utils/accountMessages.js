@@ -8,7 +8,7 @@ const TASK_PROGRESS_MESSAGES = {
 	restoreBackup: {
 		icon: 'cloud-download',
 		title: 'Recuperiamo i tuoi dati',
-		description: 'Profilo, call, ripassi e progressi stanno tornando su questo telefono.',
+		description: 'Cerchiamo il backup di questo account.',
 	},
 	deleteServerData: {
 		icon: 'trash',
@@ -32,26 +32,27 @@ const TASK_FAILURE_MESSAGES = {
 		icon: 'cloud-offline',
 		tone: 'warning',
 		title: 'Recupero non completato',
-		description: 'Il tuo backup è al sicuro. Controlla la connessione e lo spazio sul telefono, poi riprova.',
+		describeError: () =>
+			'Non è andato perso nulla. Controlla la connessione e lo spazio sul telefono, poi riprova.',
 	},
 	deleteServerData: {
 		icon: 'cloud-offline',
 		tone: 'danger',
 		title: 'Eliminazione non completata',
-		description:
-			'I tuoi dati potrebbero essere ancora sui nostri server. Controlla la connessione e riprova. Se chiudi Sciolto, riprendiamo alla prossima apertura.',
+		describeError: (error) =>
+			`I tuoi dati potrebbero essere ancora sui nostri server. ${describeRequestError(error)} Se chiudi Sciolto, riprendiamo alla prossima apertura.`,
 	},
 	eraseDeviceData: {
 		icon: 'phone-portrait',
 		tone: 'danger',
 		title: 'Rimozione non completata',
-		description: 'Una parte dei dati è ancora su questo telefono. Riprova per finire.',
+		describeError: () => 'Una parte dei dati è ancora su questo telefono. Riprova per finire.',
 	},
 	createAccount: {
 		icon: 'checkmark-circle',
 		tone: 'success',
 		title: 'Dati eliminati',
-		description: 'Per ricominciare da zero serve la rete. Controlla la connessione e riprova.',
+		describeError: (error) => `Manca solo il nuovo account. ${describeRequestError(error)}`,
 	},
 };
 
@@ -70,14 +71,29 @@ const RECOVERY_CODE_ERROR_MESSAGES = {
 
 /** Returns the props of a StatusMessage for the session manager's `task`. */
 export function describeTask({ name, recordCount, error }) {
+	if (error?.code === 'account-not-found') {
+		return ACCOUNT_NOT_FOUND_MESSAGE;
+	}
 	if (error) {
-		return error.code === 'account-not-found' ? ACCOUNT_NOT_FOUND_MESSAGE : TASK_FAILURE_MESSAGES[name];
+		const { describeError, ...message } = TASK_FAILURE_MESSAGES[name];
+		return { ...message, description: describeError(error) };
 	}
 	if (recordCount > 0) {
 		const description = formatCount(recordCount, 'elemento recuperato', 'elementi recuperati');
 		return { ...TASK_PROGRESS_MESSAGES[name], description };
 	}
 	return TASK_PROGRESS_MESSAGES[name];
+}
+
+/** Says what erasing the account from this phone loses. `status` is that of its backup, if known. */
+export function describeErasure(status) {
+	if (status === 'inactive') {
+		return 'Non c’è un backup: tutti i dati andranno persi. Il codice riapre solo un account vuoto.';
+	}
+	if (status === 'synced') {
+		return 'Potrai riprendere i dati dal backup solo con questo codice. L’audio delle call andrà perso.';
+	}
+	return 'Quello che è solo su questo telefono andrà perso, come l’audio delle call. Il codice recupera solo ciò che è nel backup.';
 }
 
 export function describeRecoveryCodeError(errorCode) {

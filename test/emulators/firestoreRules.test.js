@@ -2,20 +2,13 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { BACKUP_COLLECTIONS, COLLECTIONS } from '../../src/domain/records/collections.js';
+import { buildBackupDocument, getMaxJsonLength } from '../../src/services/storage/storedFormat.js';
 
-const BACKUP_COLLECTIONS = [
-	'profiles',
-	'difficulties',
-	'calls',
-	'callDetails',
-	'mistakes',
-	'repairCards',
-	'repairSessions',
-	'drillSessions',
-	'drillPools',
-	'rehearsals',
-];
-const BACKUP = { version: 1, json: '{}' };
+const DEVICE_COLLECTIONS = COLLECTIONS.filter((name) => !BACKUP_COLLECTIONS.includes(name));
+const EXPIRED_ENTITLEMENT = { active: false, subscriptionPath: 'subscriptions/expired' };
+const TRANSFERRED_ENTITLEMENT = { active: false, subscriptionPath: null };
+const BACKUP = buildBackupDocument({}, { revision: 1, writerId: randomUUID() });
 const OWNER_UID = randomUUID();
 const OTHER_UID = randomUUID();
 
@@ -51,7 +44,7 @@ async function listAllowedOperations(client, collectionPath, id = randomUUID()) 
 	await seedDocument(reference.path);
 	results.get = await isAllowed(getDoc(reference));
 	results.list = await isAllowed(getDocs(collection(client, collectionPath)));
-	results.update = await isAllowed(setDoc(reference, { ...BACKUP, version: 2 }));
+	results.update = await isAllowed(setDoc(reference, { ...BACKUP, revision: 2 }));
 	results.delete = await isAllowed(deleteDoc(reference));
 	return Object.keys(results).filter((operation) => results[operation]);
 }
@@ -69,8 +62,8 @@ beforeAll(async () => {
 	ownerClient = connectClient(OWNER_UID);
 	otherClient = connectClient(OTHER_UID);
 	signedOutClient = environment.unauthenticatedContext().firestore();
-	await seedDocument(`entitlements/${OWNER_UID}`, { active: false });
-	await seedDocument(`entitlements/${OTHER_UID}`, { active: true });
+	await seedDocument(`entitlements/${OWNER_UID}`, EXPIRED_ENTITLEMENT);
+	await seedDocument(`entitlements/${OTHER_UID}`, { active: true, subscriptionPath: 'subscriptions/active' });
 });
 
 afterAll(async () => {
@@ -80,6 +73,8 @@ afterAll(async () => {
 
 describe.each([
 	...BACKUP_COLLECTIONS.map((name) => [`users/{uid}/${name}`, ['create', 'get', 'list', 'update', 'delete']]),
+	...DEVICE_COLLECTIONS.map((name) => [`users/{uid}/${name}`, []]),
+	['users/{uid}/backup', []],
 	['users/{uid}/scenarios', ['get', 'list']],
 	['users/{uid}/debriefs', ['get', 'list']],
 	['users/{uid}/reports', []],
@@ -131,6 +126,21 @@ describe('a backup document', () => {
 		]);
 	});
 
+	it('can only be read and deleted after the subscription has moved to another account', async () => {
+		const uid = randomUUID();
+		await seedDocument(`entitlements/${uid}`, TRANSFERRED_ENTITLEMENT);
+
+		expect(await listAllowedOperations(connectClient(uid), `users/${uid}/calls`)).toEqual([
+			'get',
+			'list',
+			'delete',
+		]);
+	});
+
+	it('is accepted from a phone that stores format 1', async () => {
+		expect(await canOwnerWrite('calls', { version: 1, json: '{}' })).toBe(true);
+	});
+
 	it.each([
 		{ version: 1 },
 		{ json: '{}' },
@@ -139,15 +149,58 @@ describe('a backup document', () => {
 		{ ...BACKUP, version: 1.5 },
 		{ ...BACKUP, version: 0 },
 		{ ...BACKUP, json: {} },
+		{ ...BACKUP, revision: '1' },
+		{ ...BACKUP, writerId: 'x'.repeat(37) },
 	])('is rejected with the fields %j', async (data) => {
 		expect(await canOwnerWrite('calls', data)).toBe(false);
 	});
 
+	it.each(['calls', 'callDetails'])(
+		'in %s has the size limit that the app applies',
+		async (collectionName) => {
+			const limit = getMaxJsonLength(collectionName);
+
+			expect(await canOwnerWrite(collectionName, { ...BACKUP, json: 'x'.repeat(limit) })).toBe(true);
+			expect(await canOwnerWrite(collectionName, { ...BACKUP, json: 'x'.repeat(limit + 1) })).toBe(false);
+		}
+	);
+});
+
+describe('the head of a backup', () => {
+	/** Resolves with the path of the head of a new account, and its owner's client. */
+	async function createAccount({ entitlement = EXPIRED_ENTITLEMENT, revision }) {
+		const uid = randomUUID();
+		const path = `users/${uid}/backup/head`;
+		await seedDocument(`entitlements/${uid}`, entitlement);
+		if (revision > 0) {
+			await seedDocument(path, { revision });
+		}
+		return { path, client: connectClient(uid) };
+	}
+
 	it.each([
-		['calls', 30_000],
-		['callDetails', 300_000],
-	])('in %s holds at most %i characters', async (collectionName, limit) => {
-		expect(await canOwnerWrite(collectionName, { ...BACKUP, json: 'x'.repeat(limit) })).toBe(true);
-		expect(await canOwnerWrite(collectionName, { ...BACKUP, json: 'x'.repeat(limit + 1) })).toBe(false);
+		[0, { revision: 1 }, true],
+		[0, { revision: 2 }, false],
+		[5, { revision: 6 }, true],
+		[5, { revision: 5 }, false],
+		[5, { revision: 7 }, false],
+		[5, { revision: 6, note: 'x' }, false],
+	])('at revision %i accepts %j: %s', async (revision, data, expectedResult) => {
+		const { client, path } = await createAccount({ revision });
+
+		expect(await isAllowed(setDoc(doc(client, path), data))).toBe(expectedResult);
+	});
+
+	it.each([0, 5])('at revision %i cannot advance after a transfer', async (revision) => {
+		const { client, path } = await createAccount({ entitlement: TRANSFERRED_ENTITLEMENT, revision });
+
+		expect(await isAllowed(setDoc(doc(client, path), { revision: revision + 1 }))).toBe(false);
+	});
+
+	it.each([0, 5])('at revision %i is closed to another subscriber', async (revision) => {
+		const { path } = await createAccount({ revision });
+
+		expect(await isAllowed(getDoc(doc(otherClient, path)))).toBe(false);
+		expect(await isAllowed(setDoc(doc(otherClient, path), { revision: revision + 1 }))).toBe(false);
 	});
 });

@@ -4,8 +4,7 @@ function buildDenial(path) {
 
 /** A `backup` service over the `database` of inProcessBackend.js, with the access conditions of firestore.rules. */
 export function createFakeBackup({ auth, database }) {
-	const writeRequests = [];
-	const rejectedIds = new Set();
+	const requestedChanges = [];
 
 	async function getCollectionPath(uid, collection) {
 		const path = `users/${uid}/${collection}`;
@@ -15,17 +14,28 @@ export function createFakeBackup({ auth, database }) {
 		return path;
 	}
 
+	async function getHeadPath(uid) {
+		return `${await getCollectionPath(uid, 'backup')}/head`;
+	}
+
+	async function readRevision({ uid }) {
+		return (await database.getDocument(await getHeadPath(uid)))?.revision ?? 0;
+	}
+
 	return {
-		async writeDocument({ uid, collection, id, document }) {
-			writeRequests.push({ collection, id, document });
-			const path = `${await getCollectionPath(uid, collection)}/${id}`;
-			if (document === null) {
-				return database.deleteRecursively(path);
+		readRevision,
+		async commitChanges({ uid, revision, changes }) {
+			requestedChanges.push(...changes);
+			const headPath = await getHeadPath(uid);
+			const entitlement = await database.getDocument(`entitlements/${uid}`);
+			if (!entitlement?.subscriptionPath || revision !== (await readRevision({ uid })) + 1) {
+				throw buildDenial(headPath);
 			}
-			if (rejectedIds.has(id) || !(await database.getDocument(`entitlements/${uid}`))) {
-				throw buildDenial(path);
+			await database.setDocument(headPath, { revision });
+			for (const { collection, id, document } of changes) {
+				const path = `users/${uid}/${collection}/${id}`;
+				await (document === null ? database.deleteRecursively(path) : database.setDocument(path, document));
 			}
-			return database.setDocument(path, document);
 		},
 		async listDocuments({ uid, collection, afterId, pageSize }) {
 			const pathPrefix = `${await getCollectionPath(uid, collection)}/`;
@@ -38,10 +48,6 @@ export function createFakeBackup({ auth, database }) {
 			return Promise.all(ids.map(async (id) => ({ id, ...(await database.getDocument(pathPrefix + id)) })));
 		},
 
-		writeRequests,
-		/** Makes every upload of the record `id` fail, as it does for a record over the size limit. */
-		rejectRecord(id) {
-			rejectedIds.add(id);
-		},
+		requestedChanges,
 	};
 }

@@ -10,7 +10,8 @@ export function createFaultyBackup({ backup, clock, network }) {
 
 	return {
 		...backup,
-		writeDocument: (request) => callFunction('writeDocument', request),
+		readRevision: (request) => callFunction('readRevision', request),
+		commitChanges: (request) => callFunction('commitChanges', request),
 		listDocuments: (request) => callFunction('listDocuments', request),
 		setFault,
 	};

@@ -75,8 +75,9 @@ describe('Deleting all data', () => {
 		const services = await renderSignedInApp({ records: PRACTICE_RECORDS });
 		await services.api.deleteAllData({});
 		await relaunchApp(services);
-
 		await pressText('Elimina e ricomincia');
+
+		await pressText('Elimina per sempre');
 
 		expect(screen.getByText(EMPTY_HOME_TEXT)).toBeOnTheScreen();
 	});

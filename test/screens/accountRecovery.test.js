@@ -2,19 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { formatRecoveryCode } from '../../src/domain/account/recoveryCode.js';
 import { buildSave } from '../../src/domain/records/changes.js';
 import { installAccount } from '../support/accountSetup.js';
-import { openSettingsItem, PRACTICE_RECORDS, readRecoveryCode } from '../support/accountSteps.js';
-import { advanceTime, fillField, pressText, setAppState } from '../support/interactions.js';
+import {
+	openSettingsItem,
+	PRACTICE_RECORDS,
+	readRecoveryCode,
+	submitRecoveryCode,
+} from '../support/accountSteps.js';
+import { advanceTime, pressText, setAppState } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { renderApp, renderSignedInApp } from '../support/renderApp.js';
 import { createTestServices } from '../support/testServices.js';
 
 const DUE_REPAIR_TEXT = '1 ripasso per oggi';
 const WELCOME_TEXT = 'Le tue call in inglese, senza bloccarti.';
-
-async function submitCode(code) {
-	fillField('Codice di recupero', code);
-	await pressText('Recupera i dati');
-}
 
 /** Backs up an account, then opens Welcome on a second phone. Resolves with its services and the account's code. */
 async function openSecondPhone() {
@@ -29,9 +29,9 @@ async function openSecondPhone() {
 describe('Signing in with a recovery code', () => {
 	it('restores the account on another phone', async () => {
 		const { code } = await openSecondPhone();
-		await pressText('Ho un codice');
+		await pressText('Ho già un account');
 
-		await submitCode(code.toLowerCase().replaceAll('-', ' '));
+		await submitRecoveryCode(code.toLowerCase().replaceAll('-', ' '));
 
 		expect(screen.getByText(DUE_REPAIR_TEXT)).toBeOnTheScreen();
 		expect(screen.getByText('Ultima call')).toBeOnTheScreen();
@@ -44,20 +44,41 @@ describe('Signing in with a recovery code', () => {
 	])('explains %s and creates no account', async (description, code, expectedMessage) => {
 		const services = createTestServices();
 		await renderApp(services);
-		await pressText('Ho un codice');
+		await pressText('Ho già un account');
 
-		await submitCode(code);
+		await submitRecoveryCode(code);
 
 		expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 		expect(services.backend.listUserIds()).toEqual([]);
 	});
 
+	it('is still possible after "Continua", with no warning about the empty account', async () => {
+		const { code } = await openSecondPhone();
+		await pressText('Continua');
+		await pressText('Ho già un account');
+
+		await submitRecoveryCode(code);
+
+		expect(screen.getByText(DUE_REPAIR_TEXT)).toBeOnTheScreen();
+	});
+
+	it('says so when the account has no backup', async () => {
+		const firstServices = await renderSignedInApp({ subscription: null });
+		screen.unmount();
+		await renderApp(createTestServices({ backend: firstServices.backend }));
+		await pressText('Ho già un account');
+
+		await submitRecoveryCode(await readRecoveryCode(firstServices));
+
+		expect(screen.getByText(/non ha un backup/)).toBeOnTheScreen();
+	});
+
 	it('shows the progress of the download', async () => {
 		const { services, code } = await openSecondPhone();
 		services.backup.setFault('listDocuments', { delayMs: 1000 });
-		await pressText('Ho un codice');
+		await pressText('Ho già un account');
 
-		await submitCode(code);
+		await submitRecoveryCode(code);
 		await advanceTime(1000);
 
 		expect(screen.getByText('1 elemento recuperato')).toBeOnTheScreen();
@@ -69,8 +90,8 @@ describe('Signing in with a recovery code', () => {
 	])('offers "%s" after a failed download', async (label, expectedText) => {
 		const { services, code } = await openSecondPhone();
 		services.backup.setFault('listDocuments', { code: 'unavailable' });
-		await pressText('Ho un codice');
-		await submitCode(code);
+		await pressText('Ho già un account');
+		await submitRecoveryCode(code);
 		services.backup.setFault('listDocuments', null);
 
 		await pressText(label);
@@ -94,15 +115,15 @@ describe('Entering a code while signed in', () => {
 	it('warns of what would be lost, and changes nothing yet', async () => {
 		const { services, code } = await openRecoveryForm();
 
-		await submitCode(code);
+		await submitRecoveryCode(code);
 
-		expect(screen.getByText('Non c’è un backup: i dati andranno persi.')).toBeOnTheScreen();
+		expect(screen.getByText(/Non c’è un backup: tutti i dati andranno persi/)).toBeOnTheScreen();
 		expect(await readRecoveryCode(services)).not.toBe(code);
 	});
 
 	it('replaces the account after the confirmation', async () => {
 		const { code } = await openRecoveryForm();
-		await submitCode(code);
+		await submitRecoveryCode(code);
 
 		await pressText('Sostituisci');
 
@@ -112,7 +133,7 @@ describe('Entering a code while signed in', () => {
 	it('recognizes the code of the open account', async () => {
 		const { services } = await openRecoveryForm();
 
-		await submitCode(await readRecoveryCode(services));
+		await submitRecoveryCode(await readRecoveryCode(services));
 
 		expect(screen.getByText('È il codice dell’account che stai già usando.')).toBeOnTheScreen();
 	});

@@ -55,6 +55,17 @@ describe('Reminder settings', () => {
 		expect(services.reminders.listReminders()).toMatchObject([{ hour: 19, minute: 5 }]);
 	});
 
+	it('returns to its last time when it is turned off, left and turned on', async () => {
+		const { reminders } = await openReminderSettings({ reminderTime: '21:45' });
+		await setSwitch(SWITCH_LABEL, false);
+		await pressText('Indietro');
+		await pressText('Promemoria');
+
+		await setSwitch(SWITCH_LABEL, true);
+
+		expect(reminders.listReminders()).toMatchObject([{ hour: 21, minute: 45 }]);
+	});
+
 	it('cancels the notification when the reminder is disabled', async () => {
 		const { reminders } = await openReminderSettings({ reminderTime: '08:30' });
 

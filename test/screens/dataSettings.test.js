@@ -5,7 +5,7 @@ import {
 	PRACTICE_RECORDS,
 	readRecoveryCode,
 } from '../support/accountSteps.js';
-import { advanceTime, pressText, setSwitch, triggerEvent } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, setSwitch, triggerEvent } from '../support/interactions.js';
 import { buildCall, buildProfile } from '../support/recordBuilders.js';
 import { readStoredRecords, relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 
@@ -66,18 +66,30 @@ describe('Backup', () => {
 
 		await openSettingsItem('Privacy e dati');
 
-		expect(screen.getByText('5 modifiche da salvare appena torna la rete.')).toBeOnTheScreen();
+		expect(
+			screen.getByText(/1 call, 1 frase e 2 modifiche. Riprende appena torna la rete/)
+		).toBeOnTheScreen();
 	});
 
 	it('can be retried after a failure', async () => {
 		const { backup } = await renderSignedInApp();
-		backup.setFault('writeDocument', { code: 'unavailable' });
+		backup.setFault('commitChanges', { code: 'unavailable' });
 		await openSettingsItem('Privacy e dati');
-		backup.setFault('writeDocument', null);
+		backup.setFault('commitChanges', null);
 
 		await pressText('Aggiorna il backup');
 
 		expect(screen.getByText('Backup aggiornato')).toBeOnTheScreen();
+	});
+
+	it('is shown as stopped once the subscription has moved to another account', async () => {
+		const services = await openDataSettings();
+		const receipt = await services.billing.currentReceipt();
+		await services.backend.callFunction('verifyEntitlement', { receipt, allowTransfer: true }, 'other-uid');
+
+		await setAppState(services.appState, 'active');
+
+		expect(screen.getByText('Backup fermo')).toBeOnTheScreen();
 	});
 
 	it('uploads nothing after the app unmounts', async () => {
@@ -86,7 +98,7 @@ describe('Backup', () => {
 		screen.unmount();
 		await advanceTime(61_000);
 
-		expect(backup.writeRequests).toEqual([]);
+		expect(backup.requestedChanges).toEqual([]);
 	});
 });
 
@@ -149,6 +161,16 @@ describe('The recovery code', () => {
 		await pressText('Codice di recupero');
 
 		expect(screen.getByText(/i tuoi dati sono solo su questo telefono/)).toBeOnTheScreen();
+	});
+
+	it('comes with a warning while the backup is failing', async () => {
+		const { backup } = await renderSignedInApp();
+		backup.setFault('commitChanges', { code: 'unavailable' });
+		await openSettingsItem('Privacy e dati');
+
+		await pressText('Codice di recupero');
+
+		expect(screen.getByText('Backup non riuscito')).toBeOnTheScreen();
 	});
 
 	it('can be read again after a failure', async () => {

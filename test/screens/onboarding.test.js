@@ -117,6 +117,18 @@ describe('Onboarding', () => {
 		]);
 	});
 
+	it('stores what the user sells', async () => {
+		const services = await openOnboarding();
+		fillField(/Che cosa vendi/, ' Valvole a cantieri navali ');
+		await completeProfileSteps();
+
+		await pressText('Non ora');
+
+		expect(await readStoredRecords(services, 'profiles')).toMatchObject([
+			{ offering: 'Valvole a cantieri navali' },
+		]);
+	});
+
 	it('requests the microphone after consent', async () => {
 		const { microphone } = await openOnboarding();
 		await completeProfileSteps();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, fillField, pressText } from '../support/interactions.js';
+import { advanceTime, fillField, pressText, setAppState } from '../support/interactions.js';
 import { buildScenario } from '../support/recordBuilders.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
@@ -67,6 +67,17 @@ describe('A new rehearsal', () => {
 		await pressText('Crea la prova');
 
 		expect(screen.getAllByLabelText(/^Ascolta: /)).toHaveLength(5);
+	});
+
+	it('is stored for today when the form was left on "Oggi" past midnight', async () => {
+		const services = await fillNewForm();
+		await pressText('Oggi');
+		jest.setSystemTime(new Date('2027-01-09T00:05'));
+		await setAppState(services.appState, 'active');
+
+		await pressText('Crea la prova');
+
+		expect(await readStoredRecords(services, 'rehearsals')).toMatchObject([{ date: '2027-01-09' }]);
 	});
 
 	it('counts down on Home', async () => {

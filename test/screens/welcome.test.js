@@ -3,7 +3,7 @@ import { advanceTime, pressText } from '../support/interactions.js';
 import { createSignedInServices, renderApp } from '../support/renderApp.js';
 import { createTestServices } from '../support/testServices.js';
 
-const RETRY_MESSAGE = 'Accesso non riuscito. Controlla la connessione e riprova.';
+const RETRY_MESSAGE = /^Accesso non riuscito\..* Riprova tra poco\.$/;
 
 async function signInWithFault(fault) {
 	const services = createTestServices();

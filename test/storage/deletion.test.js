@@ -44,29 +44,29 @@ function requestDebrief({ services, api, recordStore }) {
 	return fetchDebrief({ ...services, api, recordStore, callId: 'call-1' });
 }
 
-let session;
+let phone;
 let services;
 let manager;
 
 beforeEach(async () => {
-	session = await launchSignedInSession({ records: RECORDS });
-	({ services, manager } = session);
+	phone = await launchSignedInSession({ records: RECORDS });
+	({ services, manager } = phone);
 });
 
 describe('deleting all data', () => {
 	it('leaves only a new, empty account', async () => {
-		await requestDebrief(session);
-		await session.sync.flushSyncQueue();
-		await session.recordStore.saveRecord('calls', buildCall({ id: 'queued' }));
-		await session.api.reportContent({ contentType: 'line', content: 'Hello.', reason: 'other' });
-		await services.storage.setItem(`sciolto/${session.uid}/unreadable/calls/call-9`, '{"ver');
-		await services.recordings.saveRecording(`${session.uid}/call-1/turn-1.wav`, new Uint8Array(44));
+		await requestDebrief(phone);
+		await phone.sync.flushSyncQueue();
+		await phone.recordStore.saveRecord('calls', buildCall({ id: 'queued' }));
+		await phone.api.reportContent({ contentType: 'line', content: 'Hello.', reason: 'other' });
+		await services.storage.setItem(`sciolto/${phone.uid}/unreadable/calls/call-9`, '{"ver');
+		await services.recordings.saveRecording(`${phone.uid}/call-1/turn-1.wav`, new Uint8Array(44));
 		await services.reminders.scheduleDailyReminder({ id: 'daily', hour: 8, minute: 30 });
 		await services.sharing.shareFile({ fileName: 'export.json' });
 
 		await manager.deleteAllData();
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 
 	it('keeps the records and the key on the phone until the server has confirmed', async () => {
@@ -92,19 +92,19 @@ describe('deleting all data', () => {
 		await manager.deleteAllData();
 		const failedTask = manager.getSnapshot().task;
 
-		await relaunchSession(session);
+		await relaunchSession(phone);
 
 		expect(failedTask.error).toBe(error);
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 
 	it('finishes when the server has already deleted the account and Firebase has lost its session', async () => {
-		await session.api.deleteAllData({});
+		await phone.api.deleteAllData({});
 		await services.auth.signOut();
 
 		await manager.deleteAllData();
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 });
 
@@ -118,28 +118,28 @@ describe('work in flight during a deletion', () => {
 	}
 
 	it('leaves nothing of a debrief', async () => {
-		const analysis = await session.api.buildDebrief({ ...buildCallDetail(), callId: 'call-1' });
+		const analysis = await phone.api.buildDebrief({ ...buildCallDetail(), callId: 'call-1' });
 		jest
 			.spyOn(services.api, 'buildDebrief')
 			.mockReturnValue(waitForDelay(services.clock, 5000).then(() => analysis));
 
-		await deleteDuring(requestDebrief(session));
+		await deleteDuring(requestDebrief(phone));
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 
 	it('leaves nothing of an upload', async () => {
-		services.backup.setFault('writeDocument', { delayMs: 5000 });
+		services.backup.setFault('commitChanges', { delayMs: 5000 });
 
-		await deleteDuring(session.sync.flushSyncQueue());
+		await deleteDuring(phone.sync.flushSyncQueue());
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 
 	it('leaves nothing of a recording', async () => {
 		const saveRecording = () =>
 			saveTurnRecording({
-				recordStore: session.recordStore,
+				recordStore: phone.recordStore,
 				recordings: services.recordings,
 				turn: buildTurn(),
 				samples: new Int16Array(160),
@@ -147,14 +147,14 @@ describe('work in flight during a deletion', () => {
 
 		await deleteDuring(waitForDelay(services.clock, 5000).then(saveRecording));
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 
 	it('leaves no Auth user of a request that needs a new sign-in', async () => {
 		services.transport.setFault('verifyEntitlement', { delayMs: 5000, code: 'unauthenticated' });
 
-		await deleteDuring(session.api.verifyEntitlement({}));
+		await deleteDuring(phone.api.verifyEntitlement({}));
 
-		expect(await listRemainingData(session)).toEqual(ONLY_THE_NEW_ACCOUNT);
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});
 });

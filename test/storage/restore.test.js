@@ -3,23 +3,23 @@ import { createTestServices } from '../support/testServices.js';
 import { launchSession, launchSignedInSession, relaunchSession } from './sessionHarness.js';
 
 async function backUpAccount(records = { calls: [buildCall()] }) {
-	const session = await launchSignedInSession({ records });
-	await session.sync.flushSyncQueue();
-	return { ...session, accountKey: await session.manager.readAccountKey() };
+	const phone = await launchSignedInSession({ records });
+	await phone.sync.flushSyncQueue();
+	return { ...phone, accountKey: await phone.manager.readAccountKey() };
 }
 
 function launchSecondPhone({ services }) {
 	return launchSession(createTestServices({ backend: services.backend }));
 }
 
-function getStore(manager) {
+function getRecordStore(manager) {
 	return manager.getSnapshot().account.recordStore;
 }
 
 async function recoverOnSecondPhone(firstPhone) {
 	const { manager } = await launchSecondPhone(firstPhone);
 	await manager.recoverAccount(firstPhone.accountKey);
-	return getStore(manager);
+	return getRecordStore(manager);
 }
 
 describe('signing in', () => {
@@ -36,25 +36,25 @@ describe('signing in', () => {
 	});
 
 	it('restores the backup after a reinstall that kept the key', async () => {
-		const session = await backUpAccount();
-		await session.services.storage.multiRemove(await session.services.storage.getAllKeys());
-		const { manager } = await relaunchSession(session);
+		const phone = await backUpAccount();
+		await phone.services.storage.multiRemove(await phone.services.storage.getAllKeys());
+		const { manager } = await relaunchSession(phone);
 
 		await manager.signIn();
 
-		expect(getStore(manager).getRecords('calls')).toEqual([buildCall()]);
+		expect(getRecordStore(manager).getRecords('calls')).toEqual([buildCall()]);
 	});
 
 	it('keeps local saves and deletions when the session value is unreadable', async () => {
-		const session = await backUpAccount({ calls: [buildCall(), buildCall({ id: 'call-2' })] });
-		await session.recordStore.saveRecord('calls', buildCall({ score: 90 }));
-		await session.recordStore.deleteRecord('calls', 'call-2');
-		await session.services.storage.setItem('sciolto/session', '{"ver');
-		const { manager } = await relaunchSession(session);
+		const phone = await backUpAccount({ calls: [buildCall(), buildCall({ id: 'call-2' })] });
+		await phone.recordStore.saveRecord('calls', buildCall({ score: 90 }));
+		await phone.recordStore.deleteRecord('calls', 'call-2');
+		await phone.services.storage.setItem('sciolto/session', '{"ver');
+		const { manager } = await relaunchSession(phone);
 
 		await manager.signIn();
 
-		expect(getStore(manager).getRecords('calls')).toEqual([buildCall({ score: 90 })]);
+		expect(getRecordStore(manager).getRecords('calls')).toEqual([buildCall({ score: 90 })]);
 	});
 });
 
@@ -111,6 +111,16 @@ describe('recovering an account', () => {
 		expect(recordStore.getRecords('calls')).toEqual([buildCall()]);
 	});
 
+	it('opens no account when the download cannot be stored', async () => {
+		const firstPhone = await backUpAccount();
+		const { services, manager } = await launchSecondPhone(firstPhone);
+		jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('The storage is full'));
+
+		await manager.recoverAccount(firstPhone.accountKey);
+
+		expect(manager.getSnapshot()).toMatchObject({ account: null, task: { error: expect.any(Error) } });
+	});
+
 	it('requests no further page after the session stops', async () => {
 		const firstPhone = await backUpAccount();
 		const { services, manager } = await launchSecondPhone(firstPhone);
@@ -129,7 +139,7 @@ describe('recovering an account', () => {
 		const firstPhone = await backUpAccount();
 		const { services, manager } = await launchSecondPhone(firstPhone);
 		await manager.signIn();
-		await getStore(manager).saveRecord('profiles', buildProfile());
+		await getRecordStore(manager).saveRecord('profiles', buildProfile());
 
 		await manager.recoverAccount(firstPhone.accountKey);
 
@@ -149,7 +159,7 @@ describe('recovering an account', () => {
 		manager.recoverAccount(firstPhone.accountKey);
 		await jest.advanceTimersByTimeAsync(20_000);
 
-		expect(getStore(manager).uid).toBe(firstPhone.uid);
+		expect(getRecordStore(manager).uid).toBe(firstPhone.uid);
 	});
 
 	it('keeps the current key when the storage is full', async () => {

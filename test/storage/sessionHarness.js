@@ -8,6 +8,7 @@ export const SUBSCRIPTION = { plan: 'annual', expiresAt: '2027-12-01T09:00:00.00
 export async function launchSession(services) {
 	const manager = createSessionManager(services);
 	await manager.resumeSession();
+	await jest.advanceTimersByTimeAsync(0);
 	return { ...manager.getSnapshot().account, services, manager };
 }
 

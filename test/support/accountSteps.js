@@ -1,6 +1,6 @@
 import { formatRecoveryCode } from '../../src/domain/account/recoveryCode.js';
 import { ACCOUNT_KEY_NAME } from '../../src/services/account/authenticator.js';
-import { pressText } from './interactions.js';
+import { fillField, pressText } from './interactions.js';
 import { buildCall, buildCallDetail, buildMistake, buildRepairCard } from './recordBuilders.js';
 
 /** One debriefed call and one due repair. */
@@ -13,6 +13,11 @@ export const PRACTICE_RECORDS = {
 
 export async function readRecoveryCode({ secureStorage }) {
 	return formatRecoveryCode(await secureStorage.getItemAsync(ACCOUNT_KEY_NAME));
+}
+
+export async function submitRecoveryCode(code) {
+	fillField('Codice di recupero', code);
+	await pressText('Recupera i dati');
 }
 
 export async function openSettingsItem(title) {

@@ -58,6 +58,10 @@ export function setSwitch(label, isOn) {
 	return triggerEvent(() => fireEvent(screen.getByLabelText(label), 'valueChange', isOn));
 }
 
+export function listSegmentLabels() {
+	return screen.UNSAFE_queryAllByType(SegmentedControl).flatMap(({ props }) => props.values);
+}
+
 /** On iOS the segments are native views, which a test cannot press. */
 export function selectSegment(label) {
 	const control = screen

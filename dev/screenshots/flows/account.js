@@ -35,7 +35,7 @@ export async function captureDataSettings(app) {
 
 	const { uid } = parseValue(await app.callService('storage', 'getItem', DEVICE_KEYS.session));
 	await app.callService('storage', 'setItem', getRecordKey(uid, 'mistakes', 'truncated'), '{"version":1,"da');
-	await app.callService('backup', 'setFault', 'writeDocument', { code: 'unavailable' });
+	await app.callService('backup', 'setFault', 'commitChanges', { code: 'unavailable' });
 	await app.relaunchApp();
 	await openDataSettings(app);
 	await app.page.getByRole('switch').click();
@@ -55,14 +55,15 @@ export async function captureRecovery(app) {
 	const code = formatRecoveryCode(await app.callService('secureStorage', 'getItemAsync', ACCOUNT_KEY_NAME));
 	await app.pressText('Impostazioni');
 	await app.pressText('Esci');
+	await app.waitForText('Backup aggiornato');
 	await app.captureScreenshot('settings-sign-out');
 
 	await app.pressText('Rimuovi anche i dati');
-	await app.waitForText('Il backup è aggiornato.');
+	await app.waitForText('Backup aggiornato');
 	await app.captureScreenshot('settings-sign-out-erase');
 
 	await app.pressText('Rimuovi ed esci');
-	await app.pressText('Ho un codice');
+	await app.pressText('Ho già un account');
 	await app.captureScreenshot('recovery-sign-in');
 
 	await submitCode(app, [...code].reverse().join(''));
@@ -82,6 +83,36 @@ export async function captureRecovery(app) {
 	await submitCode(app, code);
 	await app.waitForText('Sostituisci');
 	await app.captureScreenshot('recovery-replace-confirm');
+}
+
+export async function captureMissingBackup(app) {
+	await app.logIn('newSubscriber', FIRST_DEBRIEF_CHANGES);
+	const code = formatRecoveryCode(await app.callService('secureStorage', 'getItemAsync', ACCOUNT_KEY_NAME));
+	await app.callService('backup', 'setFault', 'commitChanges', SLOW_FAILURE);
+	await app.pressText('Impostazioni');
+	await app.pressText('Esci');
+	await app.captureScreenshot('settings-sign-out-uploading');
+
+	await app.pressText('Rimuovi anche i dati');
+	await app.waitForText('Backup non riuscito');
+	await app.captureScreenshot('settings-sign-out-unsaved');
+
+	await app.pressText('Rimuovi ed esci');
+	await app.pressText('Ho già un account');
+	await submitCode(app, code);
+	await app.waitForText(/non ha un backup/);
+	await app.captureScreenshot('onboarding-no-backup');
+}
+
+export async function captureRepeatedTap(app) {
+	await app.logIn('newSubscriber');
+	await app.pressText('Impostazioni');
+	// The two controls overlap only at some screen sizes, so the events carry the same position.
+	for (const text of ['Elimina tutti i dati', 'Elimina per sempre']) {
+		await app.page.waitForTimeout(1000);
+		await app.page.getByText(text, { exact: true }).dispatchEvent('click', { clientX: 160, clientY: 500 });
+	}
+	await app.captureScreenshot('settings-delete-repeated-tap');
 }
 
 export async function captureDeletion(app) {

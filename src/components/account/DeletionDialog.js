@@ -1,5 +1,5 @@
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useSession } from '../../context/SessionContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
@@ -12,7 +12,7 @@ import OfflineBanner from '../ui/OfflineBanner.js';
 export default function DeletionDialog({ onClose }) {
 	const { billing, linking } = useServices();
 	const isOnline = useIsOnline();
-	const deletion = useAsyncAction(useSession().deleteAllData);
+	const deletion = useAsyncAction(useAccountSession().deleteAllData);
 	const storeLink = useAsyncAction(() => linking.openURL(billing.getManagementUrl()));
 
 	return (

@@ -1,21 +1,22 @@
-import { useSession } from '../../context/SessionContext.js';
 import { useRecoveryCode } from '../../hooks/account/useRecoveryCode.js';
 import AppButton from '../ui/AppButton.js';
-import NoticeBanner from '../ui/NoticeBanner.js';
-import BackupStatusBanner from './BackupStatusBanner.js';
+import ListGroup from '../ui/ListGroup.js';
+import BackupStatusRow from './BackupStatusRow.js';
 import RecoveryCodeCard from './RecoveryCodeCard.js';
 
-/** What the user needs before the account is erased from this phone: what would be lost, and the recovery code. */
-export default function ErasureNotice() {
-	const { account } = useSession();
+/**
+ * What the user needs before the account is erased from this phone: what the backup lacks, and the recovery code.
+ * `backupStatus` is null for an account that is signed out.
+ */
+export default function ErasureNotice({ backupStatus }) {
 	const recoveryCode = useRecoveryCode();
 
 	return (
 		<>
-			{account ? (
-				<BackupStatusBanner />
-			) : (
-				<NoticeBanner icon="warning" tone="warning" message="Quello che non è nel backup andrà perso." />
+			{backupStatus && (
+				<ListGroup>
+					<BackupStatusRow backupStatus={backupStatus} />
+				</ListGroup>
 			)}
 			<RecoveryCodeCard recoveryCode={recoveryCode} />
 			<AppButton

@@ -8,11 +8,11 @@ import SettingsRow from '../settings/SettingsRow.js';
 import ListGroup from '../ui/ListGroup.js';
 
 function ExportRow({ exportFile, formatLabel, ...rowProps }) {
-	const { clock, sharing, storage } = useServices();
+	const { clock, sharing } = useServices();
 	const recordStore = useRecordStore();
 	const showErrorToast = useErrorToast();
 	const { isPending, runAction } = useAsyncAction(() =>
-		exportFile({ clock, sharing, storage, recordStore }).catch(() =>
+		exportFile({ clock, sharing, recordStore }).catch(() =>
 			showErrorToast('Esportazione non riuscita. Libera spazio sul telefono e riprova.')
 		)
 	);

@@ -17,7 +17,11 @@ export default function RecoveryPrompt() {
 	const { profile, saveProfile } = useProfile();
 	const calls = useRecords(listCalls);
 
-	if (!profile || profile.hasSeenRecoveryPrompt || !calls.some((call) => call.status === 'done')) {
+	if (
+		!profile ||
+		profile.hasSeenRecoveryPrompt ||
+		!calls.some((callRecord) => callRecord.status === 'done')
+	) {
 		return null;
 	}
 
@@ -36,7 +40,7 @@ export default function RecoveryPrompt() {
 				<IconBadge icon="key" />
 				<RowText
 					title="Salva il codice di recupero"
-					description="Se cambi telefono, è l’unico modo per ritrovare i tuoi progressi."
+					description="Se cambi telefono, è l’unico modo per riaprire il tuo account."
 				/>
 			</View>
 			<View style={layouts.wrappingRow}>

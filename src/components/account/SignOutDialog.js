@@ -1,32 +1,37 @@
 import { useState } from 'react';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
+import { describeErasure, SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroup from '../ui/ListGroup.js';
 import ListRow from '../ui/ListRow.js';
+import BackupStatusRow from './BackupStatusRow.js';
 import ErasureNotice from './ErasureNotice.js';
 
-// Both steps render one ConfirmDialog in the same position, so its Modal stays open between them.
+// Both steps render one ConfirmDialog in the same position, so its sheet stays open between them.
 export default function SignOutDialog({ onClose }) {
-	const session = useSession();
+	const accountSession = useAccountSession();
+	const backupStatus = useBackupStatus();
+	const isUploading = backupStatus.status === 'uploading';
 	const [isErasing, setIsErasing] = useState(false);
-	const signOut = useAsyncAction(isErasing ? session.signOutAndErase : session.signOut);
+	const signOut = useAsyncAction(isErasing ? accountSession.signOutAndErase : accountSession.signOut);
 	const errorBanner = signOut.error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />;
 
 	if (isErasing) {
 		return (
 			<ConfirmDialog
 				title="Rimuovere i dati dal telefono?"
-				message="Potrai riprenderli dal backup solo con questo codice. L’audio delle call non è nel backup."
+				message={describeErasure(backupStatus.status)}
 				confirmLabel="Rimuovi ed esci"
 				isDestructive
+				isConfirmDisabled={isUploading}
 				onConfirm={signOut.runAction}
 				onCancel={onClose}
 			>
-				<ErasureNotice />
+				<ErasureNotice backupStatus={backupStatus} />
 				{errorBanner}
 			</ConfirmDialog>
 		);
@@ -36,12 +41,14 @@ export default function SignOutDialog({ onClose }) {
 			title="Uscire da Sciolto?"
 			message="I tuoi dati restano su questo telefono: con «Continua» riprendi da dove eri."
 			confirmLabel="Esci da Sciolto"
+			isConfirmDisabled={isUploading}
 			onConfirm={signOut.runAction}
 			onCancel={onClose}
 		>
 			<ListGroup>
+				<BackupStatusRow backupStatus={backupStatus} />
 				<ListRow
-					leading={<IconBadge icon="phone-portrait" tone="danger" />}
+					leading={<IconBadge icon="phone-portrait" tone="danger" size={32} />}
 					title="Rimuovi anche i dati"
 					description="Se cambi o cedi il telefono"
 					onPress={() => setIsErasing(true)}

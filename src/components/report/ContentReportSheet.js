@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AppButton from '../ui/AppButton.js';
@@ -18,7 +18,7 @@ const REASON_LABELS = { offensive: 'Offensivo o inappropriato', incorrect: 'Sbag
 
 /** `contentType` is a key of TITLES, and `content` the AI-generated text that is reported. */
 export default function ContentReportSheet({ contentType, content, onClose }) {
-	const { api } = useSession().account;
+	const { api } = useAccountSession().account;
 	const [reason, setReason] = useState(null);
 	const [comment, setComment] = useState('');
 	const [isSent, setIsSent] = useState(false);

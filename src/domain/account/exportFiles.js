@@ -1,9 +1,16 @@
 import Papa from 'papaparse';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { FORMAT_VERSION } from '../records/formatUpgrade.js';
 import { buildRepairItems } from '../repairs/repairItems.js';
 import { getLocalDate } from '../time/localDate.js';
 
 const AI_NOTICE = 'Contiene testo generato da un’AI';
+const OMITTED_DATA = [
+	'L’audio delle call, che resta solo sul telefono',
+	'Il codice di recupero',
+	'Il tema dell’app',
+	'Le segnalazioni che hai inviato',
+];
 
 // Without it Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -18,34 +25,28 @@ const CSV_OPTIONS = {
 	escapeFormulae: /^\s*[=+\-@]/,
 };
 
-/** `entries` is `[[name, json]]`, where each value is already serialized. */
-function serializeEntries(entries) {
-	return `{${entries.map(([name, json]) => `${JSON.stringify(name)}:${json}`).join(',')}}`;
-}
-
-/** `storedData` is `{ formatVersion, recordJsons, unreadableValues }`. */
-export function buildDataFile({ storedData: { recordJsons, ...otherData }, now }) {
-	const fields = {
-		notice: AI_NOTICE,
-		containsAiGeneratedText: true,
-		exportedAt: now.toISOString(),
-		...otherData,
-	};
-	const fieldEntries = Object.entries(fields).map(([name, value]) => [name, JSON.stringify(value)]);
-	const collectionEntries = Object.entries(recordJsons).map(([name, jsons]) => [
-		name,
-		`[${jsons.join(',')}]`,
-	]);
-
+/** `records` maps collection names to arrays, and `unreadableValues` maps storage keys to their text. */
+export function buildDataFile({ records, unreadableValues, entitlement, now }) {
 	return {
 		fileName: `sciolto-dati-${getLocalDate(now)}.json`,
 		mimeType: 'application/json',
-		content: serializeEntries([...fieldEntries, ['records', serializeEntries(collectionEntries)]]),
+		content: JSON.stringify({
+			notice: AI_NOTICE,
+			containsAiGeneratedText: true,
+			notIncluded: OMITTED_DATA,
+			exportedAt: now.toISOString(),
+			formatVersion: FORMAT_VERSION,
+			entitlement,
+			records,
+			unreadableValues,
+		}),
 	};
 }
 
+// A saved phrase can have a null `category`, `said` or `explanationIt`, which becomes an empty cell.
 function buildPhraseRow({ intentIt, native, said, explanationIt, category }) {
-	return [intentIt, native, MISTAKE_CATEGORIES[category].label, said, explanationIt, AI_NOTICE];
+	const categoryLabel = category && MISTAKE_CATEGORIES[category].label;
+	return [intentIt, native, categoryLabel, said, explanationIt, AI_NOTICE];
 }
 
 /** One row for each card that has a readable mistake. */

@@ -1,4 +1,4 @@
-// A change list is applied in order by the record store.
+// A change list is applied in order by the record store, which stores all of it or none.
 
 export function buildSave(collection, record) {
 	return { collection, id: record.id, record };

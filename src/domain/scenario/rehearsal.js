@@ -1,4 +1,4 @@
-import { validateMaxLength } from '../text/lengthValidation.js';
+import { cleanFieldText, validateMaxLength } from '../text/lengthValidation.js';
 import { compareStrings } from '../text/stringOrder.js';
 
 const MAX_TEXT_LENGTHS = { situation: 500, goal: 200, fearedObjection: 200 };
@@ -12,9 +12,9 @@ export function parseRehearsalForm({ date, callType, situation, goal, fearedObje
 	return {
 		date,
 		callType,
-		situation: situation.trim(),
-		goal: goal.trim(),
-		fearedObjection: fearedObjection.trim(),
+		situation: cleanFieldText(situation),
+		goal: cleanFieldText(goal),
+		fearedObjection: cleanFieldText(fearedObjection),
 	};
 }
 

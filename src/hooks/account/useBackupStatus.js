@@ -1,18 +1,19 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
+import { countQueuedChanges } from '../../services/backup/backupState.js';
 
 /**
  * Flushes the sync queue on mount, so that the user sees the outcome and not a wait for the next flush.
- * `status` is 'inactive' (before the first subscription), 'synced', 'uploading', 'pending' or 'failed'.
+ * `status` is 'inactive', 'stopped', 'downloading', 'uploading', 'pending', 'failed' or 'synced'.
  */
 export function useBackupStatus() {
-	const { recordStore, sync } = useSession().account;
+	const { recordStore, sync } = useAccountSession().account;
 	const status = useSyncExternalStore(sync.subscribe, sync.getStatus);
-	const pendingCount = useSyncExternalStore(recordStore.subscribe, recordStore.countSyncEntries);
+	const syncEntries = useSyncExternalStore(recordStore.subscribe, recordStore.listSyncEntries);
 
 	useEffect(() => {
 		sync.flushSyncQueue();
 	}, [sync]);
 
-	return { status, pendingCount, flushSyncQueue: sync.flushSyncQueue };
+	return { status, queuedCounts: countQueuedChanges(syncEntries), flushSyncQueue: sync.flushSyncQueue };
 }

@@ -1,17 +1,17 @@
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useSession } from '../../context/SessionContext.js';
 import { formatRecoveryCode } from '../../domain/account/recoveryCode.js';
 import { useAsyncAction } from '../useAsyncAction.js';
 import { useAsyncValue } from '../useAsyncValue.js';
 
 function buildSharedText(code) {
-	return `Codice di recupero di Sciolto\n\n${code}\n\nSu un nuovo telefono apri Sciolto e tocca «Ho un codice». Non darlo a nessuno.`;
+	return `Codice di recupero di Sciolto\n\n${code}\n\nSu un nuovo telefono apri Sciolto e tocca «Ho già un account». Non darlo a nessuno.`;
 }
 
 /** The code of the account on this phone. `code` is null until it has loaded. */
 export function useRecoveryCode() {
 	const { sharing } = useServices();
-	const { readAccountKey } = useSession();
+	const { readAccountKey } = useAccountSession();
 	const storedCode = useAsyncValue(async () => formatRecoveryCode(await readAccountKey()));
 	const share = useAsyncAction(() => sharing.shareText(buildSharedText(storedCode.value)));
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { parseRecoveryCode } from '../../domain/account/recoveryCode.js';
 import { useAsyncAction } from '../useAsyncAction.js';
 
-/** Signs in with a typed recovery code. When the phone holds another account, it asks for confirmation first. */
+/** Signs in with a typed recovery code. When the phone holds another account's data, it asks first. */
 export function useRecoveryForm() {
-	const { account, findAccount, readAccountKey, recoverAccount } = useSession();
+	const { account, findAccount, readAccountKey, recoverAccount } = useAccountSession();
 	const [codeText, setCodeText] = useState('');
 	const [fieldErrorCode, setFieldErrorCode] = useState(null);
 	const [isConfirming, setIsConfirming] = useState(false);
@@ -18,7 +18,8 @@ export function useRecoveryForm() {
 			return;
 		}
 		const storedKey = await readAccountKey();
-		if (storedKey !== null && storedKey !== accountKey) {
+		const isAccountEmpty = account !== null && !account.recordStore.hasUserRecords();
+		if (storedKey !== null && storedKey !== accountKey && !isAccountEmpty) {
 			await findAccount(accountKey);
 			setIsConfirming(true);
 		} else if (account && storedKey === accountKey) {

@@ -10,7 +10,7 @@ import { useRecordStore } from '../useRecords.js';
 export function useRehearsalForm({ rehearsalId, callType, today }) {
 	const { random } = useServices();
 	const recordStore = useRecordStore();
-	const [form, setForm] = useState(
+	const [draft, setDraft] = useState(
 		() =>
 			getRehearsal(recordStore, rehearsalId) ?? {
 				id: random.createId(),
@@ -19,11 +19,18 @@ export function useRehearsalForm({ rehearsalId, callType, today }) {
 				situation: '',
 				goal: '',
 				fearedObjection: '',
+				counterpart: '',
+				toughness: 'friendly',
+				concessions: '',
 				scenario: null,
+				scenarioIds: [],
+				followUp: null,
 			}
 	);
-	const [savedForm, setSavedForm] = useState(form);
+	const [savedDraft, setSavedDraft] = useState(draft);
 	const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+	// The selected day can pass while the form is open.
+	const form = { ...draft, date: draft.date < today ? today : draft.date };
 	const errors = validateRehearsalFields(parseRehearsalForm(form));
 
 	/** Resolves with true when the form was valid and has been stored. */
@@ -32,23 +39,23 @@ export function useRehearsalForm({ rehearsalId, callType, today }) {
 		if (Object.values(errors).some(Boolean)) {
 			return false;
 		}
-		setSavedForm(form);
+		setSavedDraft(draft);
 		await saveRehearsal({ recordStore, rehearsal: { ...form, ...parseRehearsalForm(form) } });
 		return true;
 	}
 
 	function confirmDeletion() {
-		setSavedForm(form);
+		setSavedDraft(draft);
 		return deleteRehearsal({ recordStore, rehearsalId: form.id });
 	}
 
 	return {
 		form,
 		errors: areErrorsVisible ? errors : {},
-		hasUnsavedChanges: form !== savedForm,
-		setDate: (date) => setForm({ ...form, date }),
+		hasUnsavedChanges: draft !== savedDraft,
+		setDate: (date) => setDraft({ ...form, date }),
 		// The scenario depends on every field except the date, so a change to one discards it.
-		setFields: (changedFields) => setForm({ ...form, ...changedFields, scenario: null }),
+		setFields: (changedFields) => setDraft({ ...form, ...changedFields, scenario: null }),
 		saveRehearsal: submitForm,
 		deleteRehearsal: confirmDeletion,
 	};

@@ -9,9 +9,9 @@ const DEFAULT_REMINDER_TIME = '08:30';
 export function useReminderSettings() {
 	const { reminders } = useServices();
 	const { profile, saveProfile } = useProfile();
-	const [selectedTime, setSelectedTime] = useState(profile.reminderTime ?? DEFAULT_REMINDER_TIME);
 	const [permission, setPermission] = useState(null);
 	const [wasRequestRefused, setWasRequestRefused] = useState(false);
+	const selectedTime = profile.reminderTime ?? profile.lastReminderTime ?? DEFAULT_REMINDER_TIME;
 	const isEnabled = profile.reminderTime !== null;
 	const isPermissionMissing = permission !== null && permission !== 'granted';
 
@@ -20,9 +20,8 @@ export function useReminderSettings() {
 	}, [reminders]);
 	useForegroundListener(() => reminders.getPermission().then(setPermission));
 
-	function selectTime(reminderTime) {
-		setSelectedTime(reminderTime);
-		saveProfile({ reminderTime });
+	function disableReminder() {
+		saveProfile({ reminderTime: null, lastReminderTime: selectedTime });
 	}
 
 	async function enableReminder() {
@@ -39,7 +38,7 @@ export function useReminderSettings() {
 		isEnabled,
 		isBlocked: isPermissionMissing && (isEnabled || wasRequestRefused),
 		selectedTime,
-		setEnabled: (isOn) => (isOn ? enableReminder() : saveProfile({ reminderTime: null })),
-		selectTime,
+		setEnabled: (isOn) => (isOn ? enableReminder() : disableReminder()),
+		selectTime: (reminderTime) => saveProfile({ reminderTime }),
 	};
 }

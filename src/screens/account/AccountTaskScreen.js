@@ -1,28 +1,49 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import AppButton from '../../components/ui/AppButton.js';
+import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
 import ErrorBanner from '../../components/ui/ErrorBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusMessage from '../../components/ui/StatusMessage.js';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { describeTask, SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
 
 function FailureActions({ task }) {
-	const { deleteAllData, retryTask, signOut } = useSession();
+	const { deleteAllData, retryTask, signOut } = useAccountSession();
 	const { error, runAction } = useAsyncAction((action) => action());
+	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+	function confirmDeletion() {
+		setIsConfirmingDeletion(false);
+		runAction(deleteAllData);
+	}
 
 	return (
 		<>
 			{error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />}
 			{task.error.code === 'account-not-found' ? (
-				<AppButton label="Elimina e ricomincia" variant="danger" onPress={() => runAction(deleteAllData)} />
+				<AppButton
+					label="Elimina e ricomincia"
+					variant="danger"
+					onPress={() => setIsConfirmingDeletion(true)}
+				/>
 			) : (
 				<AppButton label="Riprova" icon="refresh" onPress={() => runAction(retryTask)} />
 			)}
 			{['restoreBackup', 'renewSignIn'].includes(task.name) && (
 				<AppButton label="Esci" variant="text" onPress={() => runAction(signOut)} />
+			)}
+			{isConfirmingDeletion && (
+				<ConfirmDialog
+					title="Eliminare i dati rimasti qui?"
+					message="Sono l’ultima copia di profilo, call, ripassi e progressi. Non si può annullare."
+					confirmLabel="Elimina per sempre"
+					isDestructive
+					onConfirm={confirmDeletion}
+					onCancel={() => setIsConfirmingDeletion(false)}
+				/>
 			)}
 		</>
 	);

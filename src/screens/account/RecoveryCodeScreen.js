@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import BackupStatusRow from '../../components/account/BackupStatusRow.js';
 import RecoveryCodeCard from '../../components/account/RecoveryCodeCard.js';
 import AppButton from '../../components/ui/AppButton.js';
 import IconBadge from '../../components/ui/IconBadge.js';
+import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
-import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
@@ -13,7 +14,7 @@ import { useProfile } from '../../hooks/useProfile.js';
 
 export default function RecoveryCodeScreen() {
 	const recoveryCode = useRecoveryCode();
-	const { status } = useBackupStatus();
+	const backupStatus = useBackupStatus();
 	const { profile, saveProfile } = useProfile();
 
 	function saveCode() {
@@ -39,18 +40,14 @@ export default function RecoveryCodeScreen() {
 				subtitle="Niente nome, niente e-mail: solo questo codice riapre il tuo account."
 			/>
 			<RecoveryCodeCard recoveryCode={recoveryCode} />
-			{status === 'inactive' && (
-				<NoticeBanner
-					icon="cloud-offline"
-					tone="warning"
-					message="Il backup parte con il primo abbonamento. Fino ad allora i tuoi dati sono solo su questo telefono."
-				/>
-			)}
+			<ListGroup>
+				<BackupStatusRow backupStatus={backupStatus} />
+			</ListGroup>
 			<View>
 				<ListRow
 					leading={<IconBadge icon="phone-portrait" />}
 					title="Su un nuovo telefono"
-					description="Tocca «Ho un codice» e riprendi dal backup profilo, call, ripassi e progressi."
+					description="Tocca «Ho già un account» e riprendi quello che è nel backup."
 				/>
 				<ListRow
 					leading={<IconBadge icon="lock-closed" tone="success" />}

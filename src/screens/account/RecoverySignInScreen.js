@@ -8,12 +8,40 @@ import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TextField from '../../components/ui/TextField.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
+import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useRecoveryForm } from '../../hooks/account/useRecoveryForm.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useAccountStyles } from '../../styles/screens/account.js';
-import { describeRecoveryCodeError, describeRecoveryError } from '../../utils/accountMessages.js';
+import {
+	describeErasure,
+	describeRecoveryCodeError,
+	describeRecoveryError,
+} from '../../utils/accountMessages.js';
+
+function ReplacementDialog({ form, backupStatus }) {
+	return (
+		<ConfirmDialog
+			title="Sostituire l’account?"
+			message={`Rimuoviamo l’account che è ora su questo telefono. ${describeErasure(backupStatus?.status)}`}
+			confirmLabel="Sostituisci"
+			isDestructive
+			isConfirmDisabled={backupStatus?.status === 'uploading'}
+			onConfirm={form.confirmReplacement}
+			onCancel={form.cancelReplacement}
+		>
+			<ErasureNotice backupStatus={backupStatus} />
+		</ConfirmDialog>
+	);
+}
+
+// Only an open account has a backup status.
+function OpenAccountReplacementDialog({ form }) {
+	return <ReplacementDialog form={form} backupStatus={useBackupStatus()} />;
+}
 
 export default function RecoverySignInScreen() {
+	const { account } = useAccountSession();
 	const styles = useAccountStyles();
 	const isOnline = useIsOnline();
 	const form = useRecoveryForm();
@@ -34,7 +62,7 @@ export default function RecoverySignInScreen() {
 		<ScrollScreen header={<TopBar />} footer={footer}>
 			<ScreenTitle
 				title="Ritrova i tuoi dati"
-				subtitle="Scrivi o incolla il codice che hai salvato: riportiamo qui profilo, call, ripassi e progressi."
+				subtitle="Scrivi o incolla il codice di recupero. Se l’account ha un backup, lo riportiamo qui."
 			/>
 			<OfflineBanner message="Sei offline. Per recuperare i dati serve la rete." />
 			<TextField
@@ -57,18 +85,12 @@ export default function RecoverySignInScreen() {
 				Maiuscole, spazi e trattini non contano. Sul vecchio telefono trovi il codice in Impostazioni ›
 				Privacy e dati.
 			</AppText>
-			{form.isConfirming && (
-				<ConfirmDialog
-					title="Sostituire l’account?"
-					message="Su questo telefono c’è già un altro account. Lo rimuoviamo da qui, registrazioni comprese: per riaprirlo servirà il suo codice."
-					confirmLabel="Sostituisci"
-					isDestructive
-					onConfirm={form.confirmReplacement}
-					onCancel={form.cancelReplacement}
-				>
-					<ErasureNotice />
-				</ConfirmDialog>
-			)}
+			{form.isConfirming &&
+				(account ? (
+					<OpenAccountReplacementDialog form={form} />
+				) : (
+					<ReplacementDialog form={form} backupStatus={null} />
+				))}
 		</ScrollScreen>
 	);
 }

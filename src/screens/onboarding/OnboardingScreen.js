@@ -5,10 +5,12 @@ import FocusTypesField from '../../components/profile/FocusTypesField.js';
 import JobFields from '../../components/profile/JobFields.js';
 import LevelField from '../../components/profile/LevelField.js';
 import AppButton from '../../components/ui/AppButton.js';
+import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StepBar from '../../components/ui/StepBar.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/profile/profile.js';
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
@@ -20,7 +22,7 @@ const FORM_STEPS = [
 		title: 'Di che cosa ti occupi?',
 		subtitle: 'Le tue call parleranno del tuo lavoro.',
 		Fields: JobFields,
-		validatedFieldNames: ['industry', 'role'],
+		validatedFieldNames: ['industry', 'role', 'offering'],
 	},
 	{
 		title: 'Come te la cavi al telefono in inglese?',
@@ -47,11 +49,13 @@ const STEP_COUNT = FORM_STEPS.length + 1;
 
 export default function OnboardingScreen({ navigation }) {
 	const { microphone } = useServices();
+	const { account } = useAccountSession();
 	const { saveProfile } = useProfile();
 	const { form, fieldProps, validateFields } = useProfileForm();
 	const [stepIndex, setStepIndex] = useState(0);
 	const formStep = FORM_STEPS[stepIndex];
-	const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+	const isFirstStep = stepIndex === 0;
+	const showPreviousStep = isFirstStep ? undefined : () => setStepIndex(stepIndex - 1);
 	useHardwareBack(showPreviousStep);
 
 	function showNextStep() {
@@ -80,8 +84,22 @@ export default function OnboardingScreen({ navigation }) {
 				header={header}
 				footer={<SubmitButton errors={fieldProps.errors} label="Avanti" onPress={showNextStep} />}
 			>
+				{isFirstStep && account.wasBackupEmpty && (
+					<NoticeBanner
+						icon="cloud-offline"
+						tone="warning"
+						message="Account riaperto, ma non ha un backup: non c’erano dati da recuperare. Ripartiamo dal profilo."
+					/>
+				)}
 				<ScreenTitle title={formStep.title} subtitle={formStep.subtitle} />
 				<formStep.Fields {...fieldProps} />
+				{isFirstStep && (
+					<AppButton
+						label="Ho già un account"
+						variant="text"
+						onPress={() => navigation.navigate('RecoverySignIn')}
+					/>
+				)}
 			</ScrollScreen>
 		);
 	}

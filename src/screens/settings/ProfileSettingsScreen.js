@@ -13,7 +13,12 @@ import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatList } from '../../utils/formatText.js';
 
-const FIELD_LABELS = { industry: 'il settore', role: 'il ruolo', focusTypes: 'le call da allenare' };
+const FIELD_LABELS = {
+	industry: 'il settore',
+	role: 'il ruolo',
+	offering: 'che cosa vendi',
+	focusTypes: 'le call da allenare',
+};
 
 function serializeForm(form) {
 	return JSON.stringify({ ...parseProfileForm(form), focusTypes: [...form.focusTypes].sort() });

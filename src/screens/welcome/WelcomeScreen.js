@@ -7,20 +7,23 @@ import LegalLinks from '../../components/ui/LegalLinks.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import Waveform from '../../components/ui/Waveform.js';
 import SampleConversation from '../../components/welcome/SampleConversation.js';
-import { useSession } from '../../context/SessionContext.js';
+import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { layouts } from '../../styles/layouts.js';
 import { useWelcomeStyles } from '../../styles/screens/welcome.js';
+import { describeRequestError } from '../../utils/errorMessages.js';
 
 export default function WelcomeScreen({ navigation }) {
 	const styles = useWelcomeStyles();
 	const isCompactLayout = useIsCompactLayout();
-	const signIn = useAsyncAction(useSession().signIn);
+	const signIn = useAsyncAction(useAccountSession().signIn);
 
 	const footer = (
 		<>
-			{signIn.error && <ErrorBanner message="Accesso non riuscito. Controlla la connessione e riprova." />}
+			{signIn.error && (
+				<ErrorBanner message={`Accesso non riuscito. ${describeRequestError(signIn.error)}`} />
+			)}
 			<AppButton
 				label={signIn.error ? 'Riprova' : 'Continua'}
 				isLoading={signIn.isPending}
@@ -41,7 +44,7 @@ export default function WelcomeScreen({ navigation }) {
 				<BrandMark />
 				<AppText variant="heading">Sciolto</AppText>
 				<AppButton
-					label="Ho un codice"
+					label="Ho già un account"
 					variant="text"
 					onPress={() => navigation.navigate('RecoverySignIn')}
 					style={styles.recoveryLink}

@@ -84,7 +84,8 @@ export function createAuthenticator({ api, auth, backup, random, secureStorage }
 		return {
 			api: wrapApi(api, interceptRequest),
 			backup: {
-				writeDocument: (request) => interceptRequest(() => backup.writeDocument({ ...request, uid })),
+				readRevision: () => interceptRequest(() => backup.readRevision({ uid })),
+				commitChanges: (request) => interceptRequest(() => backup.commitChanges({ ...request, uid })),
 				listDocuments: (request) => interceptRequest(() => backup.listDocuments({ ...request, uid })),
 			},
 		};

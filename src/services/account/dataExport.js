@@ -1,13 +1,19 @@
 import { buildDataFile, buildPhrasesFile } from '../../domain/account/exportFiles.js';
-import { listMistakes, listRepairCards, loadMistakes } from '../../domain/records/selectors.js';
-import { readStoredData } from '../storage/accountStorage.js';
+import {
+	getEntitlement,
+	listMistakes,
+	listRepairCards,
+	loadMistakes,
+} from '../../domain/records/selectors.js';
 
-export async function exportData({ clock, sharing, storage, recordStore }) {
-	await recordStore.flushWrites();
-	const storedData = await readStoredData(storage, recordStore.uid);
+export async function exportData({ clock, sharing, recordStore }) {
+	const { records, unreadableValues } = await recordStore.readAllRecords();
+	const entitlement = getEntitlement(recordStore);
 	// The account can be deleted during the read, and its file would then outlive it.
 	if (!recordStore.isClosed()) {
-		await sharing.shareFile(buildDataFile({ storedData, now: new Date(clock.now()) }));
+		await sharing.shareFile(
+			buildDataFile({ records, unreadableValues, entitlement, now: new Date(clock.now()) })
+		);
 	}
 }
 

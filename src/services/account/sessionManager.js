@@ -1,7 +1,5 @@
-import { planDuplicateProfileDeletions } from '../../domain/account/duplicateProfiles.js';
-import { EMPTY_SESSION, getPendingTaskName } from '../../domain/account/session.js';
+import { EMPTY_ACCOUNT_SESSION, getPendingTaskName } from '../../domain/account/accountSession.js';
 import { createEmitter } from '../../domain/events/emitter.js';
-import { listProfiles } from '../../domain/records/selectors.js';
 import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
 import { createRecordStore } from '../storage/recordStore.js';
@@ -19,7 +17,7 @@ export function createSessionManager(services) {
 	const { auth, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
-	let session = EMPTY_SESSION;
+	let accountSession = EMPTY_ACCOUNT_SESSION;
 	let snapshot = { account: null, task: null };
 	let lastSignIn = null;
 	let isStopped = false;
@@ -39,16 +37,15 @@ export function createSessionManager(services) {
 		}
 	}
 
-	async function saveSession(nextSession) {
+	async function saveAccountSession(nextAccountSession) {
 		assertRunning();
-		await storage.setItem(DEVICE_KEYS.session, serializeValue(nextSession));
-		session = nextSession;
+		await storage.setItem(DEVICE_KEYS.session, serializeValue(nextAccountSession));
+		accountSession = nextAccountSession;
 	}
 
-	async function openAccount({ uid, isOnboardingDeferred }) {
+	async function openAccount({ uid, isOnboardingDeferred, wasBackupEmpty }) {
 		const recordStore = createRecordStore({ storage, uid });
 		await recordStore.loadLaunchRecords();
-		await recordStore.applyChanges(planDuplicateProfileDeletions(listProfiles(recordStore)));
 		assertRunning();
 		const { api, backup } = authenticator.openConnection({
 			uid,
@@ -60,6 +57,7 @@ export function createSessionManager(services) {
 			api,
 			sync: startBackupSync({ ...services, backup, recordStore }),
 			isOnboardingDeferred,
+			wasBackupEmpty,
 		};
 	}
 
@@ -75,16 +73,18 @@ export function createSessionManager(services) {
 		await closeAccount({ name, recordCount: 0, error: null });
 		assertRunning();
 		const onProgress = (recordCount) => updateTask({ recordCount });
-		await saveSession(await SESSION_TASKS[name](session, { ...services, authenticator, onProgress }));
+		await saveAccountSession(
+			await SESSION_TASKS[name](accountSession, { ...services, authenticator, onProgress })
+		);
 	}
 
 	/** A failure goes to the task on screen. When there is none, it rejects. */
 	async function runPendingTasks() {
 		try {
-			while (getPendingTaskName(session) !== null) {
-				await runTask(getPendingTaskName(session));
+			while (getPendingTaskName(accountSession) !== null) {
+				await runTask(getPendingTaskName(accountSession));
 			}
-			setSnapshot({ account: session.isSignedIn ? await openAccount(session) : null });
+			setSnapshot({ account: accountSession.isSignedIn ? await openAccount(accountSession) : null });
 		} catch (error) {
 			if (snapshot.task === null) {
 				throw error;
@@ -93,18 +93,18 @@ export function createSessionManager(services) {
 		}
 	}
 
-	async function changeSession(nextSession) {
-		await saveSession(nextSession);
+	async function changeAccountSession(nextAccountSession) {
+		await saveAccountSession(nextAccountSession);
 		await runPendingTasks();
 	}
 
 	async function signInWithStoredKey() {
 		if (await authenticator.createAccountKeyIfMissing()) {
-			await saveSession({ ...EMPTY_SESSION, restoreComplete: true });
+			await saveAccountSession({ ...EMPTY_ACCOUNT_SESSION, restoreComplete: true });
 		}
 		// After a sign-out the uid is known, so the account opens without the network.
-		const uid = session.uid ?? (await authenticator.signIn());
-		await changeSession({ ...session, uid, isSignedIn: true });
+		const uid = accountSession.uid ?? (await authenticator.signIn());
+		await changeAccountSession({ ...accountSession, uid, isSignedIn: true });
 	}
 
 	/** Opens the account of `accountKey` and erases any other from the phone. An unknown key changes nothing. */
@@ -112,11 +112,11 @@ export function createSessionManager(services) {
 		// A slow sign-in from Welcome that finished later would pair its uid with this key.
 		await Promise.allSettled([lastSignIn]);
 		const { uid } = await authenticator.findAccount(accountKey);
-		const uidToErase = session.uid === uid ? null : session.uid;
+		const uidToErase = accountSession.uid === uid ? null : accountSession.uid;
 		// The session is cleared first, so that an interruption cannot pair the previous uid with the new key.
-		await storage.setItem(DEVICE_KEYS.session, serializeValue(EMPTY_SESSION));
+		await storage.setItem(DEVICE_KEYS.session, serializeValue(EMPTY_ACCOUNT_SESSION));
 		await authenticator.saveAccountKey(accountKey);
-		await changeSession({ ...EMPTY_SESSION, uid, isSignedIn: true, uidToErase });
+		await changeAccountSession({ ...EMPTY_ACCOUNT_SESSION, uid, isSignedIn: true, uidToErase });
 	}
 
 	return {
@@ -124,7 +124,10 @@ export function createSessionManager(services) {
 		subscribe: emitter.subscribe,
 		async resumeSession() {
 			isStopped = false;
-			session = { ...EMPTY_SESSION, ...parseValue(await storage.getItem(DEVICE_KEYS.session)) };
+			accountSession = {
+				...EMPTY_ACCOUNT_SESSION,
+				...parseValue(await storage.getItem(DEVICE_KEYS.session)),
+			};
 			await runPendingTasks();
 		},
 		/** Ends the sync and any task without changing the stored session, so the next launch resumes them. */
@@ -141,11 +144,11 @@ export function createSessionManager(services) {
 		},
 		recoverAccount,
 		async signOut() {
-			await saveSession({ ...session, isSignedIn: false });
+			await saveAccountSession({ ...accountSession, isSignedIn: false });
 			await closeAccount(null);
 			await Promise.all([auth.signOut(), reminders.cancelReminder(DAILY_REMINDER.id)]);
 		},
-		signOutAndErase: () => changeSession({ ...EMPTY_SESSION, uidToErase: session.uid }),
-		deleteAllData: () => changeSession({ ...session, deletionPending: true }),
+		signOutAndErase: () => changeAccountSession({ ...EMPTY_ACCOUNT_SESSION, uidToErase: accountSession.uid }),
+		deleteAllData: () => changeAccountSession({ ...accountSession, deletionPending: true }),
 	};
 }

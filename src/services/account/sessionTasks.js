@@ -1,7 +1,9 @@
 // The tasks that `getPendingTaskName` names. Each resolves with the next session and can safely run again.
-import { EMPTY_SESSION } from '../../domain/account/session.js';
+import { EMPTY_ACCOUNT_SESSION } from '../../domain/account/accountSession.js';
 import { downloadBackup } from '../backup/backupDownload.js';
+import { hasBackup } from '../backup/backupState.js';
 import { removeAccountKeys } from '../storage/accountStorage.js';
+import { createRecordStore } from '../storage/recordStore.js';
 
 async function deleteServerData({ uid }, { authenticator }) {
 	try {
@@ -12,31 +14,41 @@ async function deleteServerData({ uid }, { authenticator }) {
 			throw error;
 		}
 	}
-	return { ...EMPTY_SESSION, isSignedIn: true, uidToErase: uid, isOnboardingDeferred: true };
+	return { ...EMPTY_ACCOUNT_SESSION, isSignedIn: true, uidToErase: uid, isOnboardingDeferred: true };
 }
 
-async function eraseDeviceData(session, { auth, authenticator, recordings, reminders, sharing, storage }) {
+async function eraseDeviceData(
+	accountSession,
+	{ auth, authenticator, recordings, reminders, sharing, storage }
+) {
 	await auth.signOut();
-	await removeAccountKeys(storage, session.uidToErase);
-	await recordings.deleteDirectory(session.uidToErase);
+	await removeAccountKeys(storage, accountSession.uidToErase);
+	await recordings.deleteDirectory(accountSession.uidToErase);
 	await sharing.deleteSharedFiles();
 	await reminders.cancelAllReminders();
 	// With a uid, the stored key is already that of the account which replaces the erased one.
-	if (session.uid === null) {
+	if (accountSession.uid === null) {
 		await authenticator.deleteAccountKey();
 	}
-	return { ...session, uidToErase: null };
+	return { ...accountSession, uidToErase: null };
 }
 
-async function createAccount(session, { authenticator }) {
+async function createAccount(accountSession, { authenticator }) {
 	await authenticator.createAccountKeyIfMissing();
-	return { ...session, uid: await authenticator.signIn(), restoreComplete: true };
+	return { ...accountSession, uid: await authenticator.signIn(), restoreComplete: true };
 }
 
-async function restoreBackup(session, { authenticator, storage, onProgress }) {
-	const { uid } = session;
-	await downloadBackup({ backup: authenticator.openConnection({ uid }).backup, storage, uid, onProgress });
-	return { ...session, restoreComplete: true };
+async function restoreBackup(accountSession, { authenticator, clock, random, storage, onProgress }) {
+	const { uid } = accountSession;
+	const { backup } = authenticator.openConnection({ uid });
+	const recordStore = createRecordStore({ storage, uid });
+	await recordStore.loadLaunchRecords();
+	await downloadBackup({ backup, clock, random, recordStore, onProgress });
+	await recordStore.closeStore();
+	if (recordStore.hasFailedWrite()) {
+		throw new Error(`The backup of uid ${uid} could not be written to storage`);
+	}
+	return { ...accountSession, restoreComplete: true, wasBackupEmpty: !hasBackup(recordStore) };
 }
 
 export const SESSION_TASKS = { deleteServerData, eraseDeviceData, createAccount, restoreBackup };

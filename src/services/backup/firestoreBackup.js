@@ -1,14 +1,14 @@
 import {
 	collection as getCollectionReference,
-	deleteDoc,
 	doc,
 	documentId,
+	getDoc,
 	getDocs,
 	limit,
 	orderBy,
 	query,
-	setDoc,
 	startAfter,
+	writeBatch,
 } from 'firebase/firestore/lite';
 import { applyTimeout } from '../../domain/time/timeout.js';
 
@@ -20,13 +20,33 @@ export function createFirestoreBackup({ firestore, clock }) {
 		return applyTimeout(promise, { clock, timeoutMs: REQUEST_TIMEOUT_MS, operationName });
 	}
 
+	function getHeadReference(uid) {
+		return doc(firestore, 'users', uid, 'backup', 'head');
+	}
+
 	return {
-		/** `document` is `{ version, json }`, or null to delete. */
-		writeDocument({ uid, collection, id, document }) {
-			const reference = doc(firestore, 'users', uid, collection, id);
-			return limitDuration(document ? setDoc(reference, document) : deleteDoc(reference), 'writeDocument');
+		/** Resolves with the revision of the latest commit, or 0 before the first. */
+		async readRevision({ uid }) {
+			const snapshot = await limitDuration(getDoc(getHeadReference(uid)), 'readRevision');
+			return snapshot.exists() ? snapshot.data().revision : 0;
 		},
-		/** Resolves with `[{ id, version, json }]` in order of id. `afterId` is null for the first page. */
+		/**
+		 * Writes `changes` (`[{ collection, id, document }]`, where a null `document` deletes) atomically.
+		 * The rules reject it unless `revision` is one more than the backup's.
+		 */
+		commitChanges({ uid, revision, changes }) {
+			const batch = writeBatch(firestore).set(getHeadReference(uid), { revision });
+			for (const { collection, id, document } of changes) {
+				const reference = doc(firestore, 'users', uid, collection, id);
+				if (document === null) {
+					batch.delete(reference);
+				} else {
+					batch.set(reference, document);
+				}
+			}
+			return limitDuration(batch.commit(), 'commitChanges');
+		},
+		/** Resolves with `[{ id, ...document }]` in order of id. `afterId` is null for the first page. */
 		async listDocuments({ uid, collection, afterId, pageSize }) {
 			const pageQuery = query(
 				getCollectionReference(firestore, 'users', uid, collection),

@@ -1,57 +1,128 @@
-// Operations on all the keys of one uid.
-import { BACKUP_COLLECTIONS } from '../../domain/records/collections.js';
-import { FORMAT_VERSION } from '../../domain/records/formatUpgrade.js';
+import { createSerialQueue } from '../../domain/serialQueue.js';
 import {
 	getAccountKeyPrefix,
-	getRecordJson,
-	getUnreadableKeyPrefix,
-	parseRecord,
+	getJournalKey,
 	parseRecordKey,
+	parseValue,
+	serializeValue,
 } from './storedFormat.js';
 
-const DEFAULT_BATCH_SIZE = 200;
+// The time of AsyncStorage's `multiGet` is quadratic in its key count, and it merges concurrent calls.
+const READ_BATCH_SIZE = 100;
 
-export async function listAccountKeys(storage, uid) {
+async function listAccountKeys(storage, uid) {
 	const keyPrefix = getAccountKeyPrefix(uid);
 	return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
 }
 
-/**
- * Calls `onValue(key, text)` for each key. The time of AsyncStorage's `multiGet` is quadratic in its key count,
- * and it merges concurrent calls, so the batches are read one after another.
- */
-export async function readInBatches({ storage, keys, batchSize = DEFAULT_BATCH_SIZE, onValue }) {
-	for (let startIndex = 0; startIndex < keys.length; startIndex += batchSize) {
-		const keyValuePairs = await storage.multiGet(keys.slice(startIndex, startIndex + batchSize));
-		keyValuePairs.forEach(([key, text]) => onValue(key, text));
+export async function removeAccountKeys(storage, uid) {
+	const keys = await listAccountKeys(storage, uid);
+	await applyWrites(
+		storage,
+		keys.map((key) => [key, null])
+	);
+}
+
+// `multiSet` and `multiRemove` reject an empty array.
+async function applyWrites(storage, writes) {
+	const keyValuePairs = writes.filter(([, text]) => text !== null);
+	const removedKeys = writes.filter(([, text]) => text === null).map(([key]) => key);
+	if (keyValuePairs.length > 0) {
+		await storage.multiSet(keyValuePairs);
+	}
+	if (removedKeys.length > 0) {
+		await storage.multiRemove(removedKeys);
 	}
 }
 
 /**
- * Resolves with the JSON of each record by collection, and the text of every unreadable value by key.
- * Keeping the text is faster than holding every transcript as objects and serializing it again.
+ * The keys and values of `uid`. A write is `[key, text]`, where a null `text` removes the key. Batches of writes
+ * reach `storage` in order: one that fails stays first until the next flush. Reads include the unwritten batches.
  */
-export async function readStoredData(storage, uid) {
-	const recordJsons = Object.fromEntries(BACKUP_COLLECTIONS.map((collection) => [collection, []]));
-	const unreadableValues = {};
-	const unreadableKeyPrefix = getUnreadableKeyPrefix(uid);
+export function createAccountStorage({ storage, uid, onStatusChange }) {
+	const journalKey = getJournalKey(uid);
+	const enqueueFlush = createSerialQueue();
+	const pendingBatches = [];
+	let accountKeys = new Set();
+	let hasFailedWrite = false;
 
-	function collectValue(key, text) {
-		const { collection } = parseRecordKey(key);
-		if (parseRecord(key, text)) {
-			recordJsons[collection].push(getRecordJson(text));
-		} else if (text !== null) {
-			unreadableValues[key] = text;
+	/** With `isAtomic`, a later launch finds all of `writes` or none. */
+	function enqueueWrites(writes, { isAtomic }) {
+		if (writes.length === 0) {
+			return;
+		}
+		const lastWritePerKey = [...new Map(writes)];
+		pendingBatches.push({ writes: lastWritePerKey, isAtomic });
+		lastWritePerKey.forEach(([key, text]) =>
+			text === null ? accountKeys.delete(key) : accountKeys.add(key)
+		);
+	}
+
+	/** Also completes the atomic batch that an earlier launch did not finish. */
+	async function loadKeys() {
+		accountKeys = new Set(await listAccountKeys(storage, uid));
+		if (accountKeys.has(journalKey)) {
+			enqueueWrites(parseValue(await storage.getItem(journalKey)) ?? [], { isAtomic: true });
+			await flushWrites();
 		}
 	}
 
-	const keys = (await listAccountKeys(storage, uid)).filter(
-		(key) => parseRecordKey(key).collection in recordJsons || key.startsWith(unreadableKeyPrefix)
-	);
-	await readInBatches({ storage, keys, onValue: collectValue });
-	return { formatVersion: FORMAT_VERSION, recordJsons, unreadableValues };
-}
+	/** Calls `onBatch` with the `[key, text]` pairs of the `keys` that have a value. */
+	async function readInBatches(keys, onBatch) {
+		const unwrittenValues = new Map(pendingBatches.flatMap((batch) => batch.writes));
+		for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+			const storedPairs = await storage.multiGet(keys.slice(startIndex, startIndex + READ_BATCH_SIZE));
+			onBatch(
+				storedPairs
+					.map(([key, text]) => [key, unwrittenValues.has(key) ? unwrittenValues.get(key) : text])
+					.filter(([, text]) => text !== null)
+			);
+		}
+	}
 
-export async function removeAccountKeys(storage, uid) {
-	await storage.multiRemove(await listAccountKeys(storage, uid));
+	// AsyncStorage is atomic for a single value only, so an atomic batch is first stored as one: the journal.
+	async function writeBatch({ writes, isAtomic }) {
+		if (!isAtomic) {
+			await applyWrites(storage, writes);
+			return;
+		}
+		await storage.setItem(journalKey, serializeValue(writes));
+		await applyWrites(storage, writes);
+		await storage.removeItem(journalKey);
+	}
+
+	function setFailedWrite(nextHasFailedWrite) {
+		if (hasFailedWrite !== nextHasFailedWrite) {
+			hasFailedWrite = nextHasFailedWrite;
+			onStatusChange();
+		}
+	}
+
+	async function writePendingBatches() {
+		try {
+			while (pendingBatches.length > 0) {
+				await writeBatch(pendingBatches[0]);
+				pendingBatches.shift();
+			}
+			setFailedWrite(false);
+		} catch {
+			setFailedWrite(true);
+		}
+	}
+
+	/** Never rejects: a failure shows in `hasFailedWrite`. */
+	function flushWrites() {
+		return enqueueFlush(writePendingBatches);
+	}
+
+	return {
+		loadKeys,
+		hasKey: (key) => accountKeys.has(key),
+		listKeys: (collections) =>
+			[...accountKeys].filter((key) => collections.includes(parseRecordKey(key).collection)),
+		readInBatches,
+		enqueueWrites,
+		flushWrites,
+		hasFailedWrite: () => hasFailedWrite,
+	};
 }

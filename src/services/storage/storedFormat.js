@@ -1,16 +1,21 @@
 // The keys and values that the app keeps in AsyncStorage, and their form in the backup.
+import { CALL_DETAILS } from '../../domain/records/collections.js';
 import { FORMAT_VERSION, upgradeRecord } from '../../domain/records/formatUpgrade.js';
 
 const KEY_ROOT = 'sciolto';
 
 export const DEVICE_KEYS = { session: `${KEY_ROOT}/session`, theme: `${KEY_ROOT}/theme` };
 
+// In a key, these take the position of a collection name and are followed by `{collection}/{id}`.
+export const SYNC_SEGMENT = 'sync';
+export const UNREADABLE_SEGMENT = 'unreadable';
+
 export function getAccountKeyPrefix(uid) {
 	return `${KEY_ROOT}/${uid}/`;
 }
 
-export function getUnreadableKeyPrefix(uid) {
-	return `${getAccountKeyPrefix(uid)}unreadable/`;
+export function getJournalKey(uid) {
+	return `${getAccountKeyPrefix(uid)}journal`;
 }
 
 export function getRecordKey(uid, collection, id) {
@@ -22,16 +27,16 @@ export function parseRecordKey(key) {
 	return { collection, id };
 }
 
-export function getSyncKey(uid, collection, id) {
-	return `${getAccountKeyPrefix(uid)}sync/${collection}/${id}`;
+export function getUnreadableKey(uid, collection, id) {
+	return `${getAccountKeyPrefix(uid)}${UNREADABLE_SEGMENT}/${collection}/${id}`;
 }
 
-/** Returns null when `key` is not an entry of the sync queue. */
+export function getSyncKey(uid, collection, id) {
+	return `${getAccountKeyPrefix(uid)}${SYNC_SEGMENT}/${collection}/${id}`;
+}
+
 export function parseSyncKey(key) {
-	if (!key.includes('/sync/')) {
-		return null;
-	}
-	const [collection, id] = key.split('/').slice(-2);
+	const [, , , collection, id] = key.split('/');
 	return { collection, id };
 }
 
@@ -53,20 +58,30 @@ export function parseValue(text) {
 	return parseEnvelope(text)?.data ?? null;
 }
 
-/** Returns the record in the current format, or null unless `text` holds the record of `key`. */
-export function parseRecord(key, text) {
-	const { collection, id } = parseRecordKey(key);
+const UNREADABLE_RESULT = { record: null, wasUpgraded: false };
+
+/** Returns `{ record, wasUpgraded }`. `record` is in the current format, or null unless `text` holds the record `id`. */
+export function parseRecord({ collection, id, text }) {
 	const envelope = parseEnvelope(text);
-	return envelope?.data?.id === id ? upgradeRecord(collection, envelope.data, envelope.version) : null;
+	if (envelope?.data?.id !== id) {
+		return UNREADABLE_RESULT;
+	}
+	try {
+		const record = upgradeRecord(collection, envelope.data, envelope.version);
+		return { record, wasUpgraded: record !== envelope.data };
+	} catch {
+		// `data` lacks a field of its format version.
+		return UNREADABLE_RESULT;
+	}
 }
 
-/** Returns the JSON of the record in the readable value `text`, whose last field is `data`. */
-export function getRecordJson(text) {
-	return text.slice(text.indexOf('{', 1), text.lastIndexOf('}'));
+/** The limit that firestore.rules sets on the `json` of a backup document. */
+export function getMaxJsonLength(collection) {
+	return collection === CALL_DETAILS ? 300_000 : 30_000;
 }
 
-export function buildBackupDocument(record) {
-	return { version: FORMAT_VERSION, json: JSON.stringify(record) };
+export function buildBackupDocument(record, { revision, writerId }) {
+	return { version: FORMAT_VERSION, json: JSON.stringify(record), revision, writerId };
 }
 
 /** Returns the value to store. `json` is not parsed, so a document that this version cannot read is kept. */

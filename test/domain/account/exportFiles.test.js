@@ -48,6 +48,12 @@ describe('buildPhrasesFile', () => {
 		}
 	);
 
+	it('leaves empty the cells that a saved phrase lacks', () => {
+		const [row] = parseRows(buildCsv({ turnId: null, category: null, said: null, explanationIt: null }));
+
+		expect(row.slice(0, 5)).toEqual(['Dipende dai volumi.', 'It depends on the volume.', '', '', '']);
+	});
+
 	it('uses an older mistake of a card whose newest is missing', () => {
 		const mistake = buildMistake();
 		const card = buildRepairCard({ mistakeId: 'missing', mistakeIds: [mistake.id, 'missing'] });
@@ -72,15 +78,17 @@ describe('buildPhrasesFile', () => {
 });
 
 describe('buildDataFile', () => {
-	it('marks the data as containing AI-generated text', () => {
-		const { content } = buildDataFile({ storedData: { formatVersion: 1, recordJsons: {} }, now: NOW });
+	const dataFile = buildDataFile({ records: {}, unreadableValues: {}, entitlement: null, now: NOW });
 
-		expect(JSON.parse(content)).toMatchObject({ containsAiGeneratedText: true, formatVersion: 1 });
+	it('marks the data as containing AI-generated text', () => {
+		expect(JSON.parse(dataFile.content).containsAiGeneratedText).toBe(true);
+	});
+
+	it('says that it leaves out the recordings', () => {
+		expect(JSON.parse(dataFile.content).notIncluded).toContainEqual(expect.stringContaining('audio'));
 	});
 
 	it('names the file after the local date', () => {
-		expect(buildDataFile({ storedData: { recordJsons: {} }, now: NOW }).fileName).toBe(
-			'sciolto-dati-2027-01-09.json'
-		);
+		expect(dataFile.fileName).toBe('sciolto-dati-2027-01-09.json');
 	});
 });

@@ -27,8 +27,24 @@ describe.each(['industry', 'role'])('validateProfileForm: %s', (fieldName) => {
 		expect(validateField('a'.repeat(61))).toBe('Usa al massimo 60 caratteri.');
 	});
 
+	it('rejects text of zero-width characters', () => {
+		expect(validateField('\u200B\u200B\u200D\u2060')).toBe('Scrivi almeno 2 caratteri.');
+	});
+
 	it('does not count surrounding whitespace', () => {
 		expect(validateField('  a \u00A0')).toBe('Scrivi almeno 2 caratteri.');
+	});
+});
+
+describe('validateProfileForm: offering', () => {
+	it.each([
+		[0, null],
+		[200, null],
+		[201, 'Usa al massimo 200 caratteri.'],
+	])('gives %i characters the error %j', (length, expectedError) => {
+		expect(validateProfileForm({ ...DEFAULT_PROFILE_FORM, offering: 'a'.repeat(length) }).offering).toBe(
+			expectedError
+		);
 	});
 });
 

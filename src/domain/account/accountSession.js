@@ -1,11 +1,12 @@
-/** The stored session. It is a single value, so its fields change atomically. */
-export const EMPTY_SESSION = {
+/** Which account this phone holds. It is stored as a single value, so its fields change atomically. */
+export const EMPTY_ACCOUNT_SESSION = {
 	uid: null,
 	isSignedIn: false,
 	restoreComplete: false,
 	deletionPending: false,
 	uidToErase: null,
 	isOnboardingDeferred: false,
+	wasBackupEmpty: false,
 };
 
 /** Returns the task that must finish before Welcome or the account can open, or null when there is none. */

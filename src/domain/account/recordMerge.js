@@ -1,0 +1,51 @@
+// Change lists for records that two phones created or changed independently.
+import { buildDeletion, buildSave } from '../records/changes.js';
+import { PROFILES, REPAIR_CARDS } from '../records/collections.js';
+import { compareStrings } from '../text/stringOrder.js';
+
+/** Keeps the newest profile. A backup has two when each of two phones finished onboarding before it started. */
+export function planDuplicateProfileDeletions(profiles) {
+	return [...profiles]
+		.sort((first, second) => compareStrings(second.createdAt, first.createdAt))
+		.slice(1)
+		.map((profile) => buildDeletion(PROFILES, profile.id));
+}
+
+function groupCardsByPhrase(cards) {
+	const cardsByPhrase = new Map();
+	for (const card of cards) {
+		cardsByPhrase.set(card.normalizedNative, [...(cardsByPhrase.get(card.normalizedNative) ?? []), card]);
+	}
+	return [...cardsByPhrase.values()];
+}
+
+function compareLatestReviewFirst(card, otherCard) {
+	return compareStrings(otherCard.lastReviewedOn ?? '', card.lastReviewedOn ?? '');
+}
+
+/**
+ * Leaves one card for each phrase: the one reviewed last, with the mistakes of all. A mistake that was deleted or
+ * is no longer saved leaves its card, and a card with no mistake is deleted.
+ */
+export function planCardMerges({ cards, mistakes, isMistakeUnreadable }) {
+	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
+	const getCreationTime = (mistakeId) => mistakesById.get(mistakeId)?.createdAt ?? '';
+
+	return groupCardsByPhrase(cards).flatMap((phraseCards) => {
+		const [keptCard, ...otherCards] = phraseCards.sort(compareLatestReviewFirst);
+		const mistakeIds = [...new Set(phraseCards.flatMap((card) => card.mistakeIds))]
+			.filter((id) => mistakesById.get(id)?.saved || isMistakeUnreadable(id))
+			.sort((id, otherId) => compareStrings(getCreationTime(id), getCreationTime(otherId)));
+
+		if (mistakeIds.length === 0) {
+			return phraseCards.map((card) => buildDeletion(REPAIR_CARDS, card.id));
+		}
+		if (otherCards.length === 0 && mistakeIds.length === keptCard.mistakeIds.length) {
+			return [];
+		}
+		return [
+			buildSave(REPAIR_CARDS, { ...keptCard, mistakeIds, mistakeId: mistakeIds.at(-1) }),
+			...otherCards.map((card) => buildDeletion(REPAIR_CARDS, card.id)),
+		];
+	});
+}

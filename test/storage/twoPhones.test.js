@@ -1,0 +1,183 @@
+import { buildSaves } from '../support/accountSetup.js';
+import { buildCall, buildMistake, buildProfile, buildRepairCard } from '../support/recordBuilders.js';
+import { createTestServices } from '../support/testServices.js';
+import { launchSession, launchSignedInSession, relaunchSession } from './sessionHarness.js';
+
+const RECORDS = {
+	profiles: [buildProfile()],
+	calls: [buildCall()],
+	mistakes: [buildMistake()],
+	repairCards: [buildRepairCard()],
+};
+
+let phoneA;
+let phoneB;
+
+beforeEach(async () => {
+	phoneA = await launchSignedInSession({ records: RECORDS });
+	await phoneA.sync.flushSyncQueue();
+	const newPhone = await launchSession(createTestServices({ backend: phoneA.services.backend }));
+	await newPhone.manager.recoverAccount(await phoneA.manager.readAccountKey());
+	phoneB = { ...newPhone, ...newPhone.manager.getSnapshot().account };
+});
+
+function saveRecords({ recordStore }, records) {
+	return recordStore.applyChanges(buildSaves(records));
+}
+
+/** B uploads, A catches up and uploads, and B catches up. */
+async function syncPhones() {
+	for (const { sync } of [phoneB, phoneA, phoneB]) {
+		await sync.flushSyncQueue();
+	}
+}
+
+function listIds({ recordStore }, collection) {
+	return recordStore
+		.getRecords(collection)
+		.map((record) => record.id)
+		.sort();
+}
+
+describe('phone A, after phone B has written the backup,', () => {
+	it.each([
+		['at launch', async () => (phoneA = await relaunchSession(phoneA))],
+		['in the foreground', () => phoneA.services.appState.setState('active')],
+	])('downloads its call %s', async (description, openApp) => {
+		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
+		await phoneB.sync.flushSyncQueue();
+
+		await openApp();
+		await jest.advanceTimersByTimeAsync(0);
+
+		expect(listIds(phoneA, 'calls')).toEqual(['call-1', 'call-b']);
+	});
+
+	it('does not turn a withdrawn AI consent back on', async () => {
+		await saveRecords(phoneB, { profiles: [buildProfile({ aiConsentVersion: null })] });
+		await saveRecords(phoneA, { profiles: [buildProfile({ speechRate: 1.1 })] });
+
+		await syncPhones();
+
+		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
+		expect(phoneB.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
+	});
+
+	it('uploads nothing, and reports a failure, while it cannot download', async () => {
+		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
+		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a' })] });
+		phoneA.services.backup.setFault('listDocuments', { code: 'unavailable' });
+
+		await syncPhones();
+
+		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-b']);
+		expect(phoneA.sync.getStatus()).toBe('failed');
+	});
+
+	it('keeps and uploads a call that it had never uploaded, also after a relaunch', async () => {
+		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
+		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a' })] });
+		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a', score: 90 })] });
+		phoneA = await relaunchSession(phoneA);
+
+		await syncPhones();
+
+		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-a', 'call-b']);
+	});
+
+	it('keeps its grade of a card that B did not change', async () => {
+		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
+		await saveRecords(phoneA, { repairCards: [buildRepairCard({ lastGrade: 'good' })] });
+
+		await syncPhones();
+
+		expect(phoneB.recordStore.getRecords('repairCards')).toMatchObject([{ lastGrade: 'good' }]);
+	});
+
+	it('deletes a record that B deleted, although it has changed it', async () => {
+		await phoneB.recordStore.deleteRecord('calls', 'call-1');
+		await saveRecords(phoneA, { calls: [buildCall({ score: 90 })] });
+
+		await syncPhones();
+
+		expect([listIds(phoneA, 'calls'), listIds(phoneB, 'calls')]).toEqual([[], []]);
+	});
+
+	it('merges the cards that both made for one phrase into the one reviewed last', async () => {
+		const buildPhraseRecords = (suffix, lastReviewedOn) => ({
+			mistakes: [buildMistake({ id: `mistake-${suffix}`, native: 'I agree.' })],
+			repairCards: [
+				buildRepairCard({
+					id: `card-${suffix}`,
+					mistakeId: `mistake-${suffix}`,
+					normalizedNative: 'i agree',
+					lastReviewedOn,
+				}),
+			],
+		});
+		await saveRecords(phoneA, buildPhraseRecords('a', null));
+		await saveRecords(phoneB, buildPhraseRecords('b', '2027-01-08'));
+
+		await syncPhones();
+
+		expect(listIds(phoneB, 'repairCards')).toEqual(['card-1', 'card-b']);
+		expect(phoneB.recordStore.getRecord('repairCards', 'card-b').mistakeIds.toSorted()).toEqual([
+			'mistake-a',
+			'mistake-b',
+		]);
+	});
+
+	it('gives a new card to its new mistake when B deleted the card that it had joined', async () => {
+		await saveRecords(phoneB, { mistakes: [buildMistake({ saved: false })] });
+		await phoneB.recordStore.deleteRecord('repairCards', 'card-1');
+		await saveRecords(phoneA, {
+			mistakes: [buildMistake({ id: 'mistake-a' })],
+			repairCards: [buildRepairCard({ mistakeId: 'mistake-a', mistakeIds: ['mistake-1', 'mistake-a'] })],
+		});
+
+		await syncPhones();
+
+		expect(phoneB.recordStore.getRecords('repairCards')).toMatchObject([{ mistakeIds: ['mistake-a'] }]);
+	});
+
+	it('catches up also without a sync marker, as after an upgrade from format 1', async () => {
+		await phoneA.recordStore.deleteRecord('flags', 'syncMarker');
+		await saveRecords(phoneB, { profiles: [buildProfile({ aiConsentVersion: null })] });
+		await saveRecords(phoneA, {
+			profiles: [buildProfile({ speechRate: 1.1 })],
+			calls: [buildCall({ id: 'call-a' })],
+		});
+
+		await syncPhones();
+
+		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
+		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-a']);
+	});
+});
+
+describe('a phone', () => {
+	it('does not take its own upload for another phone’s when the response was lost', async () => {
+		const { backup } = phoneA.services;
+		const { commitChanges } = backup;
+		jest.spyOn(backup, 'commitChanges').mockImplementationOnce(async (request) => {
+			await commitChanges(request);
+			throw new Error('The response was lost');
+		});
+		await saveRecords(phoneA, { calls: [buildCall({ score: 80 })] });
+		await phoneA.sync.flushSyncQueue();
+
+		await saveRecords(phoneA, { calls: [buildCall({ score: 90 })] });
+		await syncPhones();
+
+		expect(phoneB.recordStore.getRecords('calls')).toMatchObject([{ score: 90 }]);
+	});
+
+	it('uploads its records again when the server has lost the backup', async () => {
+		const { database } = phoneA.services.backend;
+		await database.deleteRecursively(`users/${phoneA.uid}`);
+
+		await phoneA.sync.flushSyncQueue();
+
+		expect(await database.getDocument(`users/${phoneA.uid}/calls/call-1`)).not.toBeNull();
+	});
+});
