@@ -7,15 +7,15 @@ import { useClockValue } from '../hooks/useClockValue.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useRecords } from '../hooks/useRecords.js';
 import { createEntitlementManager } from '../services/entitlementManager.js';
+import { useAccountSession } from './AccountSessionContext.js';
 import { useServices } from './ServicesContext.js';
-import { useSession } from './SessionContext.js';
 
 const EntitlementContext = createContext(null);
 
 /** Verifies at launch, in the foreground, when the network returns and when the store reports a transaction. */
 export function EntitlementProvider({ children }) {
 	const { billing, clock } = useServices();
-	const { api, recordStore } = useSession().account;
+	const { api, recordStore } = useAccountSession().account;
 	const [entitlementManager] = useState(() => createEntitlementManager({ api, billing, clock, recordStore }));
 	const snapshot = useSyncExternalStore(entitlementManager.subscribe, entitlementManager.getSnapshot);
 	const entitlement = useRecords(getEntitlement);
