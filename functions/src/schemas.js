@@ -8,7 +8,7 @@ const MAX_TRANSCRIPT_LENGTH = 200_000;
 
 export const MAX_TERM_COUNT = 3;
 
-// An unpaired surrogate has no UTF-8 encoding, so neither Firestore nor a provider can receive it.
+// An unpaired surrogate has no UTF-8 encoding, so a provider can reject a request that holds one.
 export const stringSchema = z
 	.string()
 	.overwrite((text) => text.toWellFormed())

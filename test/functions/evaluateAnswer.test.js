@@ -77,6 +77,8 @@ describe('evaluateAnswer', () => {
 			['Yes, I agree with you', 'I agree with you', { isCorrect: true }],
 			['That depends on the quantity', 'It depends on the volume', { isCorrect: true }],
 			['I don’t agree with you', 'I agree with you', { isRelevant: false }],
+			['Ehm.', 'How can we do that?', { isRelevant: false }],
+			['The volume depends on it', 'It depends on the volume', { isRelevant: false }],
 			['We can start last week', 'We can start next week', { isRelevant: false }],
 			['It depend on the quantity', 'It depends on the quantity', { isRelevant: true, isCorrect: false }],
 		])('judges "%s" for "%s" as %j', async (answer, native, expectedVerdict) => {

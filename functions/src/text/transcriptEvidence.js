@@ -33,13 +33,11 @@ function locateCorrection(correction, turns) {
  * `native`, and adds their `turnId` and `contextLine`.
  */
 export function verifyCorrections(corrections, turns) {
-	return corrections
+	const candidates = corrections
 		.map((correction) => locateCorrection(correction, turns))
-		.filter((correction) => correction && !isSamePhrase(correction.said, correction.native))
-		.filter(
-			(correction, index, candidates) =>
-				candidates.findIndex(({ native }) => isSamePhrase(native, correction.native)) === index
-		);
+		.filter((correction) => correction && !isSamePhrase(correction.said, correction.native));
+	const nativePhrases = candidates.map(({ native }) => splitWords(native).join(' '));
+	return candidates.filter((_, index) => nativePhrases.indexOf(nativePhrases[index]) === index);
 }
 
 export function isUserQuote(quote, turns) {

@@ -109,6 +109,10 @@ function listLastOffers(terms, learnerLines) {
 	return terms.flatMap((term) => offers.findLast((offer) => offer.term === term) ?? []);
 }
 
+function isExcessive({ term, value }) {
+	return !isWithinLimit(term, value);
+}
+
 function reviewTerm(term, { offers, hasAgreed, learnerLines }) {
 	const report = { termIndex: term.termIndex, noteIt: '', state: 'notDiscussed', agreedValue: 0 };
 	if (!hasLimit(term)) {
@@ -119,7 +123,8 @@ function reviewTerm(term, { offers, hasAgreed, learnerLines }) {
 	if (!offer) {
 		return report;
 	}
-	const isSettled = hasAgreed || !isWithinLimit(term, offer.value);
+	// A counterpart takes any deal that is outside a limit of the learner.
+	const isSettled = hasAgreed || offers.some(isExcessive);
 	return { ...report, state: isSettled ? 'settled' : 'open', agreedValue: offer.value };
 }
 
@@ -134,7 +139,7 @@ function formatClosingFigure(figure) {
 
 function judgeCall({ offers, hasAgreed, learnerLines, objections }) {
 	const judgement = { goalAchieved: false, isOutsideLimit: false };
-	const excessiveOffer = offers.find(({ term, value }) => !isWithinLimit(term, value));
+	const excessiveOffer = offers.find(isExcessive);
 	if (excessiveOffer) {
 		const summaryIt = `Hai accettato di chiudere ${formatClosingFigure(excessiveOffer)}, oltre il tuo limite.`;
 		return { ...judgement, isOutsideLimit: true, goalProgress: 0.25, summaryIt };

@@ -1,4 +1,4 @@
-import { isSamePhrase, splitWords } from '../../../functions/src/text/words.js';
+import { includesPhrase, isSamePhrase, splitWords } from '../../../functions/src/text/words.js';
 import { correctMistakes, findMistakes } from './findMistakes.js';
 import { isItalian, isNegated } from './sentences.js';
 
@@ -6,9 +6,10 @@ import { isItalian, isNegated } from './sentences.js';
 const FUNCTION_WORD_PATTERN =
 	/^(an?|the|(i|we|you|it|that|they)(m|s|re|ve|ll|d)?|me|us|my|y?our|this|am|is|are|be|been|(do|does|did|have|has|is|are|could|would)(nt)?|can(t|not)?|will|wont|shall|may|not|to|of|on|in|at|for|with|and|but|so|what|how|yes|please|just|very|really|completely|totally|absolutely|fully|ehm|um|uh)$/;
 const REPLY_PATTERN =
-	/\b(yes|yeah|no|not|sure|absolutely|certainly|definitely|exactly|of course|okay|ok|right|fine|good|great|perfect|fair|maybe|probably|sorry|afraid|thanks?|hello|agreed?|depends?|understand|i see|let me|lets|(can|could|would|shall) (i|we|you)|(i|we) (can|could|will|need|must)|ill|id)\b/;
+	/\b(yes|yeah|no|not|sure|absolutely|certainly|definitely|exactly|of course|okay|ok|right|fine|good|great|perfect|fair|maybe|probably|sorry|afraid|thanks?|hello|agreed?|depends?|understand|i see|let me|lets|(can|could|would|shall) (i|you)|i (can|could|will|need|must)|ill|id|wh(at|y|en|o)|how|we|y?our)\b/;
 const BUSINESS_WORD_PATTERN =
 	/\b(\d+|two|three|four|five|six|ten|(twen|thir|for|fif|six|nine)(ty|teen)|percent|\w*days?|tomorrow|(week|month|year|hour|price|cost|discount|offer|quot|order|contract|deliver|ship|pay|invoic|budget|customer|client|team|compan|product|servic|support|qualit|warrant|train|sav|includ|send|check|meet|call|start|sign|pilot|problem|risk|result|deci|propos|manag|suppl|work)\w*)\b/;
+const MAX_LENGTH_RATIO = 1.5;
 const SYNONYM_GROUPS = [
 	['volume', 'quantity'],
 	['currently', 'now', 'moment'],
@@ -39,13 +40,18 @@ function isReplyRelevant({ prompt, answer }) {
 	return !isSamePhrase(answer, prompt) && (isOnTopic || REPLY_PATTERN.test(normalizedAnswer));
 }
 
+/** The answer must have the content words of `native` in their order, the same negation, and few other words. */
 function isPhraseRelevant({ native, answer }) {
+	const correctedAnswer = correctMistakes(answer);
 	const nativeWords = listContentWords(native);
-	const answerWords = listContentWords(correctMistakes(answer));
-	const addedWords = answerWords.filter((word) => !nativeWords.includes(word));
+	if (nativeWords.length === 0) {
+		return includesPhrase(correctedAnswer, native);
+	}
+	const answerWords = listContentWords(correctedAnswer);
+	const sharedWords = answerWords.filter((word) => nativeWords.includes(word));
 	return (
-		nativeWords.every((word) => answerWords.includes(word)) &&
-		addedWords.length <= nativeWords.length / 2 &&
+		sharedWords.join() === nativeWords.join() &&
+		answerWords.length <= nativeWords.length * MAX_LENGTH_RATIO &&
 		isNegated(answer) === isNegated(native)
 	);
 }

@@ -6,7 +6,13 @@
 export const MISTAKE_RULES = {
 	falseFriend: [
 		[
-			/^actually (we|I) (work|have|use|are|am|produce|sell)\b/i,
+			/\b(we|I) (can|could) eventually (give|offer|add|include|send)\b/i,
+			'$1 $2 possibly $3',
+			'Possiamo eventualmente…',
+			'«Eventually» vuol dire «alla fine», non «eventualmente».',
+		],
+		[
+			/^actually (we|I|our \w+) (works?|has|have|use|is|are|am|produce|sell)\b/i,
 			'currently $1 $2',
 			'Attualmente…',
 			'«Actually» vuol dire «in realtà». «Attualmente» si dice «currently».',
@@ -30,13 +36,13 @@ export const MISTAKE_RULES = {
 			'«Convenient» vuol dire «comodo».',
 		],
 		[
-			/\b(must|to|will|me|can) control(?=[.?!]?$| (?:with|if|my (?:calendar|notes)|the (?:stock|figures|numbers|order|invoice|contract|availability))\b)(?<!(?:hard|easy|difficult) to control|(?:what|something) \w+ can control)/i,
+			/\b(must|(?:have|need) to|will|ll|let me) control(?=[.?!]?$| (?:with|if|and (?:call|tell|let|send)|(?:the|y?our|my) (?:\w+ )?(?:calendar|date|stock|figures|numbers|order|invoice|contract|availability|list|\w+ with my))\b)/i,
 			'$1 check',
 			'Controllare, verificare',
 			'«Control» vuol dire «comandare». «Controllare» si dice «check».',
 		],
 		[
-			/\b(my|our|your) society\b/i,
+			/\b(my|y?our|we are an?(?: \w+)?) society\b/i,
 			'$1 company',
 			'La nostra società',
 			'«Society» è la società in cui viviamo. Un’azienda è una «company».',
@@ -165,6 +171,7 @@ export const MISTAKE_RULES = {
 		[/\b(feedback)s\b/i, '$1', 'Riscontri'],
 	],
 	verbPattern: [
+		[/\b(want|would like) that you (\w+)/i, '$1 you to $2', 'Vorrei che tu…'],
 		[/\b(I|we) suggest you to (?!my|our|the)(\w+)/i, '$1 suggest you $2', 'Vi suggerisco di…'],
 		[/\b(look(?:ing)? forward to) (hear|meet|work|see|speak)\b/i, '$1 $2ing', 'Non vedo l’ora di…'],
 	],
@@ -185,7 +192,7 @@ export const MISTAKE_RULES = {
 	],
 	thirdPerson: [
 		[
-			/^(it|he|she|(?:the|our) (?:price|machine|company|offer)) (depend|include|need|work|want|produce)\b(?! is\b)/i,
+			/(?<=^|\b(?:and|but|because) )(it|he|she|(?:the|our) (?:price|machine|company|offer)) (depend|include|need|work|want|produce)\b(?! is\b)/i,
 			'$1 $2s',
 			'Un verbo al presente, in terza persona',
 		],
@@ -217,7 +224,11 @@ export const MISTAKE_RULES = {
 		[/\bdid a mistake\b/i, 'made a mistake', 'Ho fatto un errore.'],
 	],
 	literalTranslation: [
-		[/\brespect (the|y?our|this) (deadlines?)\b/i, 'meet $1 $2', 'Rispettare la scadenza'],
+		[
+			/\brespect (the|y?our|this) (deadlines?|delivery (?:date|time)s?)\b/i,
+			'meet $1 $2',
+			'Rispettare la scadenza',
+		],
 		[/\baccording to me\b/i, 'in my opinion', 'Secondo me'],
 	],
 	sayOrTell: [
@@ -247,8 +258,8 @@ export const MISTAKE_RULES = {
 	initialH: [[/\b(too|very) eye\b(?![ -](?:catching|opening))/i, '$1 high', 'Troppo alto']],
 	missingSubject: [
 		[
-			/^is ((?:not |very |too )?(?:important|possible|impossible|difficult|necessary|expensive|better|a problem))\b(?!.*\?)/i,
-			'it is $1',
+			/^(for (?:us|me),? )?is ((?:not |very |too )?(?:important|possible|impossible|difficult|necessary|expensive|better|a problem))\b(?!.*\?)/i,
+			'$1it is $2',
 			'È… (importante, possibile)',
 			'In inglese il soggetto non si sottintende: serve «it».',
 		],
@@ -270,13 +281,14 @@ export const MISTAKE_RULES = {
 	],
 	indirectQuestion: [
 		[
-			/\b((?:tell me|know) what) (is|are) ((?:the|your) \w+)(?=[.?]|$)/i,
+			/\b((?:tell me|know) (?:what|when|where|how much)) (is|are) ((?:the|your) \w+)(?=[.?]|$)/i,
 			'$1 $3 $2',
 			'Dimmi qual è…',
 			'In una domanda indiretta il verbo va dopo il soggetto.',
 		],
 	],
 	doubleNegative: [
+		[/\b((?:don|didn|doesn)['’]t have) no (\w+)/i, '$1 any $2', 'Non abbiamo nessun…'],
 		[
 			/\b((?:don|can|didn|won)['’]t (?:do|have|know|need|pay|change|promise)) nothing\b/i,
 			'$1 anything',

@@ -69,7 +69,7 @@ export const OBJECTIONS = {
 		],
 		objectionIt: 'L’assistenza è lontana',
 		fearPattern: /assistenza|ricambi|guast|garanzia|qualità/i,
-		answerPattern: /warranty|technician|spare|support|hours|train|replace/i,
+		answerPattern: /warranty|technician|spare|support|hours|train|replace|response/i,
 		handledIt: 'Hai spiegato come li assisterete.',
 		unresolvedIt: 'Non hai detto chi interviene e in quanto tempo.',
 		answer: ['What response time would you need from us?', 'Che tempi di intervento vi servono?'],
