@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { stringSchema } from '../schemas.js';
+import { scenarioSchema, stringSchema } from '../schemas.js';
 import { cleanSpokenLine } from '../text/cleanSpokenLine.js';
 import { formatTurn, INPUT_RULES, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
 
@@ -34,6 +34,17 @@ const PRESSURE_LEVELS = [
 			'You are a tough, curt professional, never rude. Challenge claims, point out contradictions, return to anything unresolved, and move only for evidence or a real trade. Use these tactics, one at a time: a deadline, a higher authority who must approve, and one last extra that you ask for just before agreeing.',
 	},
 ];
+
+// The learner's goal and terms are withheld: a counterpart who knew their limit would negotiate against it.
+const visibleScenarioSchema = scenarioSchema.pick({
+	counterpartName: true,
+	counterpartRole: true,
+	company: true,
+	callType: true,
+	difficulty: true,
+	counterpartBrief: true,
+	hiddenObjections: true,
+});
 
 function buildOutputSchema(scenario) {
 	return z.object({
@@ -87,31 +98,12 @@ A JSON object with these fields.
 }
 
 export function buildCounterpartPrompt({ scenario, history, isWrappingUp, isInterrupting }) {
-	// The learner's goal and terms are withheld: a counterpart who knew their limit would negotiate against it.
-	const {
-		counterpartName,
-		counterpartRole,
-		company,
-		callType,
-		difficulty,
-		counterpartBrief,
-		hiddenObjections,
-	} = scenario;
-
 	return {
 		name: 'nextTurn',
 		instructions: buildInstructions(scenario),
 		// The values that change come last, so a provider can cache the prefix across turns.
 		input: {
-			scenario: {
-				counterpartName,
-				counterpartRole,
-				company,
-				callType,
-				difficulty,
-				counterpartBrief,
-				hiddenObjections,
-			},
+			scenario: visibleScenarioSchema.parse(scenario),
 			transcript: history.map(formatTurn),
 			isInterrupting,
 			isWrappingUp,
