@@ -1,17 +1,14 @@
+import { createSerialQueue } from '../serialQueue.js';
+
 /**
  * Builds a microphone's `startCapture` and `stopCapture` over `openStream(onSamples)`, which resolves to
  * the function that closes the stream. The two run in order, because a stream ignores a stop while it is
  * still starting and would stay open.
  */
 export function createSerialCapture(openStream) {
-	let lastOperation = Promise.resolve();
+	const enqueueTask = createSerialQueue();
 	let closeStream = null;
 	let activeCaptureId = 0;
-
-	function enqueueOperation(operation) {
-		lastOperation = lastOperation.then(operation, operation);
-		return lastOperation;
-	}
 
 	async function closeOpenStream() {
 		try {
@@ -26,7 +23,7 @@ export function createSerialCapture(openStream) {
 	function startCapture(onSamples) {
 		activeCaptureId += 1;
 		const captureId = activeCaptureId;
-		return enqueueOperation(async () => {
+		return enqueueTask(async () => {
 			await closeOpenStream();
 			closeStream = await openStream((samples) => {
 				if (captureId === activeCaptureId) {
@@ -39,7 +36,7 @@ export function createSerialCapture(openStream) {
 	/** Stops the buffers at once, and resolves when the stream is closed. Never rejects. */
 	function stopCapture() {
 		activeCaptureId += 1;
-		return enqueueOperation(closeOpenStream);
+		return enqueueTask(closeOpenStream);
 	}
 
 	return { startCapture, stopCapture };

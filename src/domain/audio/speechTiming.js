@@ -4,7 +4,7 @@ import { calculateSum } from '../math/statistics.js';
 /** A silence of this length inside a turn or an answer counts as a hesitation. */
 export const HESITATION_PAUSE_MS = 1200;
 
-/** Less speech than this is a cough or a knock, on which a transcriber hallucinates text. */
+/** A quick "No." lasts 180 ms. A shorter sound is a tap or a cough, on which a transcriber hallucinates text. */
 export const MIN_SPEECH_MS = 150;
 
 /** The stream sends no event when it loses the microphone; it only stops delivering buffers. */
