@@ -4,7 +4,7 @@ import DraggableSheet, {
 	SCROLLABLE_TYPE,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing } from 'react-native-reanimated';
@@ -60,6 +60,7 @@ function SheetHandle() {
 export default function BottomSheet({ title, palette, onClose, children }) {
 	const appearance = useAppearance();
 	const insets = useSafeAreaInsets();
+	const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
 	const sheetRef = useRef(null);
 	const [closeCount, setCloseCount] = useState(0);
 
@@ -89,7 +90,10 @@ export default function BottomSheet({ title, palette, onClose, children }) {
 					onAccessibilityEscape={closeSheet}
 					style={layouts.fill}
 				>
-					<GestureHandlerRootView style={layouts.fill}>
+					<GestureHandlerRootView
+						onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+						style={layouts.fill}
+					>
 						<DraggableSheet
 							ref={sheetRef}
 							enablePanDownToClose
@@ -99,7 +103,8 @@ export default function BottomSheet({ title, palette, onClose, children }) {
 							accessibilityLabel={null}
 							accessibilityRole={null}
 							animationConfigs={SLIDE_ANIMATION}
-							topInset={insets.top + SPACING.page}
+							// With `topInset`, a full-height sheet has position 0, which the library ignores on a resize.
+							maxDynamicContentSize={availableHeight - insets.top - SPACING.page}
 							backdropComponent={SheetBackdrop}
 							backgroundComponent={SheetBackground}
 							handleComponent={SheetHandle}

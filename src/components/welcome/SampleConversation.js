@@ -42,8 +42,17 @@ export default function SampleConversation() {
 					<AppText isEnglish>{OBJECTION}</AppText>
 				</View>
 			</View>
-			<View style={styles.userBubble}>
-				<Waveform height={32} barWidth={4} color="onFill" />
+			<View style={styles.userRow}>
+				<AppButton
+					label={currentUtterance ? 'Ferma l’esempio' : 'Ascolta l’esempio'}
+					icon={currentUtterance ? 'stop-circle' : 'play-circle'}
+					variant="text"
+					onPress={currentUtterance ? stopUtterance : playExchange}
+					style={styles.playButton}
+				/>
+				<View style={styles.userBubble}>
+					<Waveform height={32} barWidth={4} color="onFill" />
+				</View>
 			</View>
 			<Card style={[styles.suggestion, isReplyPlaying && styles.playingLine]}>
 				<View style={layouts.tightRow}>
@@ -56,12 +65,6 @@ export default function SampleConversation() {
 					{NATIVE_REPLY}
 				</AppText>
 			</Card>
-			<AppButton
-				label={currentUtterance ? 'Ferma l’esempio' : 'Ascolta l’esempio'}
-				icon={currentUtterance ? 'stop-circle' : 'play-circle'}
-				variant="text"
-				onPress={currentUtterance ? stopUtterance : playExchange}
-			/>
 		</View>
 	);
 }
