@@ -8,9 +8,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/system/ErrorBoundary.js';
+import { AccountSessionProvider } from './src/context/AccountSessionContext.js';
 import { AppearanceProvider } from './src/context/AppearanceContext.js';
 import { ServicesProvider } from './src/context/ServicesContext.js';
-import { SessionProvider } from './src/context/SessionContext.js';
 import { ToastProvider } from './src/context/ToastContext.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
 import FatalErrorScreen from './src/screens/system/FatalErrorScreen.js';
@@ -36,9 +36,9 @@ export default function App({ services }) {
 								renderFallback={(resetError) => <FatalErrorScreen onRetry={resetError} />}
 							>
 								<ToastProvider>
-									<SessionProvider>
+									<AccountSessionProvider>
 										<RootNavigator />
-									</SessionProvider>
+									</AccountSessionProvider>
 								</ToastProvider>
 							</ErrorBoundary>
 						</AppearanceProvider>

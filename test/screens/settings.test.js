@@ -38,7 +38,7 @@ describe('Settings menu', () => {
 			reminderTime: '19:05',
 		});
 
-		for (const value of ['SaaS · 10 minuti al giorno', 'Serena · 1,1×', '19:05', 'Sistema', 'Annuale']) {
+		for (const value of ['SaaS · 10 minuti al giorno', 'Serena · 1,1×', '19:05', 'Sistema', 'Attivo']) {
 			expect(screen.getByText(value)).toBeOnTheScreen();
 		}
 	});

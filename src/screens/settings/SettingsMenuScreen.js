@@ -15,7 +15,7 @@ import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
 import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
-import { describeSubscription } from '../../utils/subscriptionMessages.js';
+import { describeSubscriptionStatus } from '../../utils/subscriptionMessages.js';
 
 function describeVoice({ voiceId, speechRate }, voices) {
 	const voice = voices.find(({ id }) => id === voiceId);
@@ -26,7 +26,7 @@ export default function SettingsMenuScreen({ navigation }) {
 	const { config } = useServices();
 	const openUrl = useOpenUrl();
 	const { profile } = useProfile();
-	const { entitlement } = useEntitlement();
+	const { subscription } = useEntitlement();
 	const { themeName } = useAppearance();
 	const voices = useInstalledVoices();
 	const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
@@ -64,7 +64,7 @@ export default function SettingsMenuScreen({ navigation }) {
 					icon="star"
 					tone="success"
 					title="Abbonamento"
-					value={describeSubscription(entitlement)}
+					value={describeSubscriptionStatus(subscription)}
 					onPress={() => navigation.navigate('Subscription')}
 				/>
 				<SettingsRow
