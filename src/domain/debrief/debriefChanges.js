@@ -5,15 +5,30 @@ import { planMistakeDeletion, planMistakeSaves } from '../repairs/repairCards.js
 import { getDifficulty, getNextLevel } from './difficulty.js';
 import { calculateScore } from './score.js';
 
+/** The call's summary repeats these fields of `debrief`, so that Home and Progress load no call detail. */
+function summarizeDebrief(debrief, mistakes) {
+	const { outcome, adviceIt, checks, mistakeIds, hasPatternIds } = debrief;
+	const patternIds = mistakes
+		.filter(({ id, patternId }) => patternId !== null && mistakeIds.includes(id))
+		.map(({ patternId }) => patternId);
+
+	return {
+		outcome,
+		adviceIt,
+		missedCheckIds: checks.length > 0 ? checks.filter((check) => !check.isPassed).map(({ id }) => id) : null,
+		patternIds: hasPatternIds ? [...new Set(patternIds)] : null,
+	};
+}
+
 // The call's summary is last: its status 'done' marks the whole change list as stored.
-function planScoring({ call, detail, debrief, records, now }) {
+function planScoring({ call, detail, debrief, mistakes, records, now }) {
 	const mistakeCount = debrief.mistakeIds.length;
 	const { total: score, ...scoreParts } = calculateScore({
 		...call.metrics,
 		goalProgress: debrief.goalProgress,
 		mistakeCount,
 	});
-	const scoredCall = { ...call, status: 'done', score, mistakeCount };
+	const scoredCall = { ...call, ...summarizeDebrief(debrief, mistakes), status: 'done', score, mistakeCount };
 
 	const difficulty = getDifficulty({ ...records, callType: call.callType });
 	const calls = records.calls.map((other) => (other.id === call.id ? scoredCall : other));
@@ -47,7 +62,14 @@ export function planDebrief({ call, detail, analysis, records, now, createId }) 
 
 	return [
 		...planMistakeSaves({ mistakesToSave, mistakes: records.mistakes, cards: records.cards, now, createId }),
-		...planScoring({ call: { ...call, isDebriefUnread: true }, detail, debrief, records, now }),
+		...planScoring({
+			call: { ...call, isDebriefUnread: true },
+			detail,
+			debrief,
+			mistakes: mistakesToSave,
+			records,
+			now,
+		}),
 	];
 }
 
@@ -60,6 +82,6 @@ export function planMistakeDismissal({ call, detail, mistake, records, now }) {
 
 	return [
 		...planMistakeDeletion({ mistake, cards: records.cards }),
-		...planScoring({ call, detail, debrief, records, now }),
+		...planScoring({ call, detail, debrief, mistakes: records.mistakes, records, now }),
 	];
 }

@@ -6,7 +6,10 @@ import { createInMemoryStorage } from '../../fakes/inMemoryStorage.js';
 import { buildCall, buildCallDetail, buildMistake, buildProfile } from '../../support/recordBuilders.js';
 
 const NOW = new Date('2027-01-08T09:00:00.000Z');
-const MISTAKES = [buildMistake(), buildMistake({ id: 'mistake-2', said: 'I am agree.', native: 'I agree.' })];
+const MISTAKES = [
+	buildMistake({ patternId: 'verbPreposition' }),
+	buildMistake({ id: 'mistake-2', patternId: 'beOrHave', said: 'I am agree.', native: 'I agree.' }),
+];
 
 /** Holds a call at level 3 with full fluency points. With MISTAKES it scores 54 plus its goal points. */
 async function createStore() {
@@ -17,13 +20,16 @@ async function createStore() {
 	return recordStore;
 }
 
-function planAnalysis(recordStore, { goalProgress }) {
+function planAnalysis(recordStore, analysisFields) {
 	const analysis = {
 		summaryIt: 'Bene.',
 		goalAchieved: false,
-		goalProgress,
+		goalProgress: 0,
 		mistakes: MISTAKES,
 		objections: [],
+		checks: [],
+		hasPatternIds: true,
+		...analysisFields,
 	};
 	return planDebrief({ ...readCallRecords(recordStore, 'call-1'), analysis, now: NOW, createId: randomUUID });
 }
@@ -49,6 +55,37 @@ describe('planDebrief', () => {
 			record: { status: 'done', score: 80, mistakeCount: 2, isDebriefUnread: true },
 		});
 	});
+
+	it('copies the outcome and the advice into the call', async () => {
+		const fields = { outcome: 'partial', adviceIt: 'fai una domanda.' };
+
+		const recordStore = await createDebriefedStore(fields);
+
+		expect(recordStore.getRecord('calls', 'call-1')).toMatchObject(fields);
+	});
+
+	it('lists the missed checks in the call', async () => {
+		const checks = [
+			{ id: 'defendValue', isPassed: true },
+			{ id: 'nextStep', isPassed: false },
+		];
+
+		const recordStore = await createDebriefedStore({ checks });
+
+		expect(recordStore.getRecord('calls', 'call-1').missedCheckIds).toEqual(['nextStep']);
+	});
+
+	it.each([
+		{ hasPatternIds: true, expected: ['verbPreposition', 'beOrHave'] },
+		{ hasPatternIds: false, expected: null },
+	])(
+		'sets patternIds to $expected when hasPatternIds is $hasPatternIds',
+		async ({ hasPatternIds, expected }) => {
+			const recordStore = await createDebriefedStore({ hasPatternIds });
+
+			expect(recordStore.getRecord('calls', 'call-1').patternIds).toEqual(expected);
+		}
+	);
 
 	it('stores the parts of the score in the debrief', async () => {
 		const recordStore = await createDebriefedStore({ goalProgress: 0.5 });
@@ -97,6 +134,14 @@ describe('planMistakeDismissal', () => {
 
 		expect(recordStore.getRecords('mistakes')).toMatchObject([{ id: 'mistake-2' }]);
 		expect(recordStore.getRecords('repairCards')).toMatchObject([{ mistakeId: 'mistake-2' }]);
+	});
+
+	it('removes the pattern of the mistake from the call', async () => {
+		const recordStore = await createDebriefedStore({ goalProgress: 0 });
+
+		await dismissFirstMistake(recordStore);
+
+		expect(recordStore.getRecord('calls', 'call-1').patternIds).toEqual(['beOrHave']);
 	});
 
 	it('adds 3 points to the score', async () => {
