@@ -39,13 +39,7 @@ export function EntitlementProvider({ children }) {
 		isVerifying: snapshot.pendingVerificationCount > 0,
 		verificationError: snapshot.verificationError,
 	};
-	const value = {
-		entitlement,
-		subscription,
-		accessStatus,
-		paidApi: entitlementManager.paidApi,
-		entitlementManager,
-	};
+	const value = { subscription, accessStatus, paidApi: entitlementManager.paidApi, entitlementManager };
 	return <EntitlementContext value={value}>{children}</EntitlementContext>;
 }
 

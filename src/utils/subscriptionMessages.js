@@ -32,10 +32,6 @@ function describeUpcomingDay(localDate, today) {
 	);
 }
 
-export function describeSubscription(entitlement) {
-	return entitlement?.active ? (PLAN_NAMES[entitlement.plan] ?? STATUS_LABELS.trial) : STATUS_LABELS.none;
-}
-
 /** The label of Settings' row and of the subscription screen. */
 export function describeSubscriptionStatus({ status }) {
 	return STATUS_LABELS[status];
