@@ -90,6 +90,9 @@ export async function openApp(browser, { device = DEVICES.regular } = {}) {
 
 	const app = { ...createDriver(page), consoleProblems: collectConsoleProblems(page) };
 	await page.goto(EXPO_URL, { timeout: BUNDLE_TIMEOUT_MS });
+	if (!(await page.evaluate(() => 'devControls' in globalThis))) {
+		throw new Error(`The app did not start. Console output:\n${app.consoleProblems.join('\n')}`);
+	}
 	await app.callService('microphone', 'setSource', 'fake');
 	return app;
 }

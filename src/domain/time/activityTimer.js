@@ -29,6 +29,5 @@ export function createActivityTimer(clock) {
 			isPaused = nextIsPaused;
 		},
 		consumeElapsedMs,
-		finishLap: consumeElapsedMs,
 	};
 }
