@@ -53,6 +53,8 @@ function createDriver(page) {
 			await locateText(text).click();
 			// A dialog's confirm button asks for a long press when it is at the position of the previous click.
 			if (await locateText(/tieni premuto il pulsante/).isVisible()) {
+				// The request makes the sheet taller, which moves the button for a moment.
+				await page.waitForTimeout(LONG_PRESS_DURATION_MS);
 				await locateText(text).click({ delay: 2 * LONG_PRESS_DURATION_MS });
 			}
 		},
