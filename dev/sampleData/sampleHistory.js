@@ -10,7 +10,8 @@ import { scheduleReview } from '../../src/domain/repairs/spacedRepetition.js';
 import { addDays, getLocalDate } from '../../src/domain/time/localDate.js';
 import { MINUTE_MS } from '../../src/domain/time/units.js';
 import { readCallRecords } from '../../src/services/debriefs.js';
-import { createRecordCache } from '../../src/services/storage/recordCache.js';
+import { createRecordStore } from '../../src/services/storage/recordStore.js';
+import { createInMemoryStorage } from '../../test/fakes/inMemoryStorage.js';
 import { createSeededRandom } from '../../test/fakes/seededRandom.js';
 import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sampleCall.js';
 
@@ -131,9 +132,9 @@ function simulateDelivery({ scenario, daysAgo, random }) {
 	};
 }
 
-function simulateCall({ cache, callType, daysAgo, random, durationMs, now, createId }) {
+function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now, createId }) {
 	const callId = createId();
-	const { records } = readCallRecords(cache, callId);
+	const { records } = readCallRecords(recordStore, callId);
 	const scenario = buildSampleScenario({
 		id: createId(),
 		now,
@@ -142,18 +143,20 @@ function simulateCall({ cache, callType, daysAgo, random, durationMs, now, creat
 		difficulty: getDifficulty({ ...records, callType }).level,
 		recentTitles: records.calls.slice(-CALL_TYPE_IDS.length).map((call) => call.title),
 	});
-	planCallStart({ callId, scenario, now: new Date(now - durationMs) }).forEach(cache.applyChange);
+	recordStore.applyChanges(planCallStart({ callId, scenario, now: new Date(now - durationMs) }));
 
 	const delivery = simulateDelivery({ scenario, daysAgo, random });
 	const turns = buildSampleTurns({ callId, scenario, ...delivery, createId });
-	const { call, detail } = readCallRecords(cache, callId);
-	planCallEnd({
-		call,
-		detail: { ...detail, turns },
-		durationMs,
-		hasFailed: false,
-		now,
-	}).forEach(cache.applyChange);
+	const { call, detail } = readCallRecords(recordStore, callId);
+	recordStore.applyChanges(
+		planCallEnd({
+			call,
+			detail: { ...detail, turns },
+			durationMs,
+			hasFailed: false,
+			now,
+		})
+	);
 
 	const analysis = buildSampleAnalysis({
 		scenario,
@@ -161,34 +164,34 @@ function simulateCall({ cache, callType, daysAgo, random, durationMs, now, creat
 		previousAdviceIt: records.calls.at(-1)?.adviceIt,
 		createId,
 	});
-	planDebrief({ ...readCallRecords(cache, callId), analysis, now, createId }).forEach(cache.applyChange);
-	cache.applyChange(buildSave('calls', { ...cache.getRecord('calls', callId), isDebriefUnread: false }));
+	recordStore.applyChanges(planDebrief({ ...readCallRecords(recordStore, callId), analysis, now, createId }));
+	recordStore.saveRecord('calls', { ...recordStore.getRecord('calls', callId), isDebriefUnread: false });
 }
 
-function simulateReviews(cache, now) {
-	for (const card of getDueCards(cache.getRecords('repairCards'), getLocalDate(now))) {
-		cache.applyChange(buildSave('repairCards', scheduleReview(card, 'good', now)));
+function simulateReviews(recordStore, now) {
+	for (const card of getDueCards(recordStore.getRecords('repairCards'), getLocalDate(now))) {
+		recordStore.saveRecord('repairCards', scheduleReview(card, 'good', now));
 	}
 }
 
 /** Returns a change list. Today's repairs are still due. */
 export function planSampleHistory({ profile, nowMs, createId }) {
 	const random = createSeededRandom(SEED);
-	const cache = createRecordCache(COLLECTIONS);
-	cache.applyChange(buildSave('profiles', profile));
+	const recordStore = createRecordStore({ storage: createInMemoryStorage(), uid: 'sample' });
+	recordStore.saveRecord('profiles', profile);
 
 	for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
 		const now = getSessionEnd(nowMs, daysAgo);
 		if (daysAgo >= STREAK_DAY_COUNT) {
-			simulateReviews(cache, now);
+			simulateReviews(recordStore, now);
 		}
 		if (hasCallOnDay(daysAgo)) {
 			const callType = CALL_TYPE_IDS[(daysAgo + 1) % CALL_TYPE_IDS.length];
 			const durationMs = CALL_DURATIONS_MIN[daysAgo % CALL_DURATIONS_MIN.length] * MINUTE_MS;
-			simulateCall({ cache, callType, daysAgo, random, durationMs, now, createId });
+			simulateCall({ recordStore, callType, daysAgo, random, durationMs, now, createId });
 		}
 	}
 	return COLLECTIONS.flatMap((collection) =>
-		cache.getRecords(collection).map((record) => buildSave(collection, record))
+		recordStore.getRecords(collection).map((record) => buildSave(collection, record))
 	);
 }
