@@ -74,6 +74,7 @@ function createPhone() {
 		...connectClientServices(clock),
 		appState: createFakeAppState(),
 		clock,
+		errorReporter: { reportError: jest.fn() },
 		network: createFakeNetwork(),
 		random: { createBytes: randomBytes, createId: randomUUID },
 		recordings: createFakeRecordings({ clock }),

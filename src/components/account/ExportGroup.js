@@ -12,8 +12,8 @@ function ExportRow({ exportFile, formatLabel, ...rowProps }) {
 	const recordStore = useRecordStore();
 	const showErrorToast = useErrorToast();
 	const { isPending, runAction } = useAsyncAction(() =>
-		exportFile({ clock, sharing, recordStore }).catch(() =>
-			showErrorToast('Esportazione non riuscita. Libera spazio sul telefono e riprova.')
+		exportFile({ clock, sharing, recordStore }).catch((error) =>
+			showErrorToast('Esportazione non riuscita. Libera spazio sul telefono e riprova.', error)
 		)
 	);
 

@@ -19,6 +19,11 @@ function groupCardsByPhrase(cards) {
 	return [...cardsByPhrase.values()];
 }
 
+// Saved phrases and unreadable mistakes sort first, so that a card points at its newest mistake from a call.
+function getSortKey(mistake) {
+	return mistake?.turnId ? mistake.createdAt : '';
+}
+
 function compareLatestReviewFirst(card, otherCard) {
 	return compareStrings(otherCard.lastReviewedOn ?? '', card.lastReviewedOn ?? '');
 }
@@ -29,13 +34,14 @@ function compareLatestReviewFirst(card, otherCard) {
  */
 export function planCardMerges({ cards, mistakes, isMistakeUnreadable }) {
 	const mistakesById = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
-	const getCreationTime = (mistakeId) => mistakesById.get(mistakeId)?.createdAt ?? '';
 
 	return groupCardsByPhrase(cards).flatMap((phraseCards) => {
 		const [keptCard, ...otherCards] = phraseCards.sort(compareLatestReviewFirst);
 		const mistakeIds = [...new Set(phraseCards.flatMap((card) => card.mistakeIds))]
 			.filter((id) => mistakesById.get(id)?.saved || isMistakeUnreadable(id))
-			.sort((id, otherId) => compareStrings(getCreationTime(id), getCreationTime(otherId)));
+			.sort((id, otherId) =>
+				compareStrings(getSortKey(mistakesById.get(id)), getSortKey(mistakesById.get(otherId)))
+			);
 
 		if (mistakeIds.length === 0) {
 			return phraseCards.map((card) => buildDeletion(REPAIR_CARDS, card.id));

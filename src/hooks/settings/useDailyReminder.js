@@ -21,8 +21,8 @@ export function useDailyReminder() {
 	const reminderTime = useProfile().profile?.reminderTime ?? null;
 
 	function syncReminder({ canRequestPermission }) {
-		syncDailyReminder({ reminders, reminderTime, canRequestPermission }).catch(() =>
-			showErrorToast('Il promemoria non è stato programmato. Riprova dalle Impostazioni.')
+		syncDailyReminder({ reminders, reminderTime, canRequestPermission }).catch((error) =>
+			showErrorToast('Il promemoria non è stato programmato. Riprova dalle Impostazioni.', error)
 		);
 	}
 

@@ -24,6 +24,7 @@ export function useReminderSettings() {
 		saveProfile({ reminderTime: null, lastReminderTime: selectedTime });
 	}
 
+	/** Resolves with true when the permission is granted. */
 	async function enableReminder() {
 		const requestResult = await reminders.requestPermission();
 		setPermission(requestResult);
@@ -32,12 +33,14 @@ export function useReminderSettings() {
 		} else {
 			setWasRequestRefused(true);
 		}
+		return requestResult === 'granted';
 	}
 
 	return {
 		isEnabled,
 		isBlocked: isPermissionMissing && (isEnabled || wasRequestRefused),
 		selectedTime,
+		enableReminder,
 		setEnabled: (isOn) => (isOn ? enableReminder() : disableReminder()),
 		selectTime: (reminderTime) => saveProfile({ reminderTime }),
 	};

@@ -17,7 +17,7 @@ function isOversized({ collection, document }) {
  * Keeps `recordStore` and the backup equal. It downloads another phone's changes at launch, in the foreground and
  * before every upload. It uploads after a delay, when the network returns and when the app enters the background.
  */
-export function startBackupSync({ appState, backup, clock, network, random, recordStore }) {
+export function startBackupSync({ appState, backup, clock, errorReporter, network, random, recordStore }) {
 	const emitter = createEmitter();
 	const enqueueTask = createSerialQueue();
 	const pendingTasks = new Set();
@@ -77,8 +77,12 @@ export function startBackupSync({ appState, backup, clock, network, random, reco
 		try {
 			await enqueueTask(syncTask);
 			hasFailed = false;
-		} catch {
+		} catch (error) {
 			hasFailed = true;
+			// A failure is expected once the phone is offline or the account is closed.
+			if (canSync()) {
+				errorReporter.reportError(error);
+			}
 		}
 		pendingTasks.delete(syncTask);
 		handleQueueChange();

@@ -106,6 +106,7 @@ export function createAccountStorage({ storage, uid, onStatusChange }) {
 			}
 			setFailedWrite(false);
 		} catch {
+			// AsyncStorage's errors have no code. The user sees every one as a full disk, and can retry.
 			setFailedWrite(true);
 		}
 	}
