@@ -12,6 +12,9 @@ export const FILLER_LINES = [
 	"One moment, I'm just checking my notes.",
 ];
 
+/** Spoken while the greeting is late. */
+export const GREETING_FILLER_LINE = 'One moment, please.';
+
 /** Phrases for gaining time, shown when `suggestReply` fails. */
 export const FALLBACK_HINTS = [
 	'Let me think about that for a second…',

@@ -21,7 +21,7 @@ export async function speakLine(app, text) {
 }
 
 /** Adds `durationMs` to the call. The call is muted meanwhile, so its turns and metrics do not change. */
-export async function fillCallTime(app, durationMs) {
+export async function advanceCallTime(app, durationMs) {
 	await app.pressText('Muto');
 	await app.advanceClock(durationMs);
 	await app.pressText('Muto');

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSession } from '../context/SessionContext.js';
-import { useCallRecovery } from '../hooks/call/useCallRecovery.js';
+import { useAccountSession } from '../context/AccountSessionContext.js';
 import { useTrialReminder } from '../hooks/paywall/useTrialReminder.js';
 import { useDailyReminder } from '../hooks/settings/useDailyReminder.js';
 import { useProfile } from '../hooks/useProfile.js';
@@ -36,19 +35,20 @@ import {
 	requireProfile,
 	requireRepairAccess,
 } from './screenLayouts.js';
+import { useStackScreenOptions } from './useStackScreenOptions.js';
 
 const Stack = createNativeStackNavigator();
 
 export default function AccountStack() {
-	const { account } = useSession();
+	const { account } = useAccountSession();
 	const { profile } = useProfile();
 	const initialRouteName = profile || account.isOnboardingDeferred ? 'Tabs' : 'Onboarding';
-	useCallRecovery();
+	const screenOptions = useStackScreenOptions();
 	useDailyReminder();
 	useTrialReminder();
 
 	return (
-		<Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+		<Stack.Navigator initialRouteName={initialRouteName} screenOptions={screenOptions}>
 			<Stack.Screen name="Tabs" component={BottomTabs} />
 			<Stack.Screen name="Onboarding" component={OnboardingScreen} />
 			<Stack.Screen name="VoiceSetup" component={VoiceSetupScreen} layout={requireProfile} />

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import WriteFailureBanner from '../components/system/WriteFailureBanner.js';
+import { useAccountSession } from '../context/AccountSessionContext.js';
 import { DebriefRequestsProvider } from '../context/DebriefRequestsContext.js';
 import { EntitlementProvider } from '../context/EntitlementContext.js';
 import { usePalette } from '../context/PaletteContext.js';
-import { useSession } from '../context/SessionContext.js';
 import AccountTaskScreen from '../screens/account/AccountTaskScreen.js';
 import AccountStack from './AccountStack.js';
 import SignedOutStack from './SignedOutStack.js';
@@ -26,7 +26,7 @@ function buildNavigationTheme(colors) {
 
 export default function RootNavigator() {
 	const colors = usePalette();
-	const { account, task } = useSession();
+	const { account, task } = useAccountSession();
 
 	if (task) {
 		return <AccountTaskScreen task={task} />;

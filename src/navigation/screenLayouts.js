@@ -1,6 +1,6 @@
 // Values for a screen's `layout` prop. A gate renders the screen once its requirement is met, and until then
 // shows what is missing. It then stays open, so that a call in progress is never unmounted.
-import NightBackdrop from '../components/ui/NightBackdrop.js';
+import NavyBackdrop from '../components/ui/NavyBackdrop.js';
 import ConsentGate from './gates/ConsentGate.js';
 import EntitlementGate from './gates/EntitlementGate.js';
 import MicrophoneGate from './gates/MicrophoneGate.js';
@@ -44,10 +44,6 @@ export function requireProfile({ children }) {
 	return <ProfileGate>{children}</ProfileGate>;
 }
 
-export function renderNightLayout({ children }) {
-	return <NightBackdrop>{children}</NightBackdrop>;
-}
-
 export function renderCallLayout({ children }) {
-	return requireCallAccess({ children: <NightBackdrop>{children}</NightBackdrop> });
+	return requireCallAccess({ children: <NavyBackdrop>{children}</NavyBackdrop> });
 }

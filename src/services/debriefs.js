@@ -1,3 +1,5 @@
+import { hasPendingSegments } from '../domain/call/turnRecords.js';
+import { findPreviousAdvice } from '../domain/debrief/callRecords.js';
 import { planDebrief, planMistakeDismissal } from '../domain/debrief/debriefChanges.js';
 import { CALLS } from '../domain/records/collections.js';
 import { upgradeAnalysis } from '../domain/records/formatUpgrade.js';
@@ -9,9 +11,9 @@ import {
 	listDifficulties,
 	listMistakes,
 	listRepairCards,
-	loadCallDetail,
 	loadMistakes,
 } from '../domain/records/selectors.js';
+import { transcribePendingTurns } from './call/callRecovery.js';
 
 /** Returns the stored records that scoring the call `callId` depends on. */
 export function readCallRecords(recordStore, callId) {
@@ -28,13 +30,23 @@ export function readCallRecords(recordStore, callId) {
 	};
 }
 
-export async function fetchDebrief({ api, recordStore, clock, random, callId }) {
-	await loadMistakes(recordStore);
-	const { scenario, turns } = await loadCallDetail(recordStore, callId);
+// The server reports no mistake at the edge of a truncated turn, where words can be missing.
+function buildRequestTurn(turn) {
+	const { id, speaker, text, latencyMs, pauses, hintCount } = turn;
+	const isTruncated = turn.isTruncated || hasPendingSegments(turn);
+	return { id, speaker, text, isTruncated, latencyMs, pauses, hintCount };
+}
+
+/** Transcribes what the call left as audio, then requests and stores its debrief. `options` includes the services. */
+export async function fetchDebrief(options) {
+	const { api, recordStore, clock, random, callId } = options;
+	await Promise.all([loadMistakes(recordStore), transcribePendingTurns(options)]);
+	const { scenario, turns } = getCallDetail(recordStore, callId);
 	const response = await api.buildDebrief({
 		callId,
 		scenario,
-		turns: turns.map(({ id, speaker, text, isTruncated }) => ({ id, speaker, text, isTruncated })),
+		turns: turns.filter((turn) => turn.text !== '').map(buildRequestTurn),
+		previousAdviceIt: findPreviousAdvice(listCalls(recordStore), getCall(recordStore, callId)),
 	});
 	const now = new Date(clock.now());
 	await recordStore.applyChanges(

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { dialCall, endCall, fillCallTime, speakLine, waitForUserTurn } from '../support/callSteps.js';
+import { dialCall, endCall, advanceCallTime, speakLine, waitForUserTurn } from '../support/callSteps.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
 describe('Acceptance check 4: short call', () => {
@@ -10,7 +10,7 @@ describe('Acceptance check 4: short call', () => {
 		const endMs = Date.now() + 60_000;
 		await waitForUserTurn(services);
 		await speakLine(services, 'It depends of the volume.');
-		await fillCallTime(endMs - Date.now());
+		await advanceCallTime(endMs - Date.now());
 
 		await endCall();
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { endCall, fillCallTime, renderCall, speakLine, waitForUserTurn } from '../support/callSteps.js';
+import { endCall, advanceCallTime, renderCall, speakLine, waitForUserTurn } from '../support/callSteps.js';
 import { advanceTime } from '../support/interactions.js';
 import { buildDifficulty } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
@@ -25,7 +25,7 @@ describe('Acceptance check 10: reply window', () => {
 		await advanceTime(silenceMs);
 		await waitForUserTurn(services);
 		await speakLine(services, 'I am calling about the renewal.');
-		await fillCallTime(120_000);
+		await advanceCallTime(120_000);
 		await endCall();
 
 		expect(await readStoredRecords(services, 'calls')).toMatchObject([

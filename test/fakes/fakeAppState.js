@@ -3,10 +3,14 @@ import { createEmitter } from '../../src/domain/events/emitter.js';
 /** The part of React Native's AppState that the app uses. */
 export function createFakeAppState() {
 	const emitter = createEmitter();
-
-	return {
+	const appState = {
+		currentState: 'active',
 		addEventListener: (eventName, listener) => ({ remove: emitter.subscribe(listener) }),
 		/** `state` is 'active', 'inactive' or 'background'. */
-		setState: emitter.emit,
+		setState(state) {
+			appState.currentState = state;
+			emitter.emit(state);
+		},
 	};
+	return appState;
 }

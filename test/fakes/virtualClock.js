@@ -6,6 +6,7 @@ export function createVirtualClock(startTimeMs = 0) {
 
 	return {
 		now: () => fakeClock.now,
+		getMonotonicMs: () => fakeClock.now - startTimeMs,
 		setTimeout: (callback, delayMs) => fakeClock.setTimeout(callback, delayMs),
 		clearTimeout: (timerId) => fakeClock.clearTimeout(timerId),
 		advanceTime: (durationMs) => fakeClock.tickAsync(durationMs),

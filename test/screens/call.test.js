@@ -2,8 +2,15 @@ import { render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import App from '../../App.js';
-import { dialCall, endCall, fillCallTime, renderCall, speakLine, startCall } from '../support/callSteps.js';
-import { advanceTime, pressText, setAppState, waitUntil } from '../support/interactions.js';
+import {
+	dialCall,
+	endCall,
+	advanceCallTime,
+	renderCall,
+	speakLine,
+	startCall,
+} from '../support/callSteps.js';
+import { advanceTime, pressText, setAppState, setSwitch, waitUntil } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { createSignedInServices, readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
@@ -70,6 +77,21 @@ describe('Call', () => {
 		});
 	});
 
+	describe('a slow reply', () => {
+		it('shows a notice from 12 s', async () => {
+			const services = await renderCall();
+			services.transport.setFault('nextTurn', { delayMs: 20_000 });
+			await startSpeaking(services);
+			await pressText('Ho finito');
+
+			await advanceTime(11_999);
+			expect(screen.queryByText(/^La risposta tarda/)).toBeNull();
+
+			await advanceTime(1);
+			expect(screen.getByText(/^La risposta tarda/)).toBeOnTheScreen();
+		});
+	});
+
 	describe('controls', () => {
 		it('holds the reply window while muted', async () => {
 			const { microphone } = await renderCall();
@@ -125,7 +147,8 @@ describe('Call', () => {
 		it('hides the line and stores the choice when captions are turned off', async () => {
 			const services = await renderCall();
 
-			await pressText('Sottotitoli');
+			await pressText('Opzioni');
+			await setSwitch('Sottotitoli', false);
 
 			expect(screen.queryByText(GREETING)).toBeNull();
 			expect(await readStoredRecords(services, 'profiles')).toMatchObject([{ areCaptionsEnabled: false }]);
@@ -152,7 +175,7 @@ describe('Call', () => {
 			await renderSignedInApp();
 			await dialCall();
 
-			await fillCallTime(elapsedMs);
+			await advanceCallTime(elapsedMs);
 
 			expect(screen.getByText(`${timerText} / 12:00`)).toBeOnTheScreen();
 			expect(screen.getByText(guidance)).toBeOnTheScreen();

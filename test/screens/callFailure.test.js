@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { dialCall, fillCallTime, renderCall, speakLine } from '../support/callSteps.js';
+import { dialCall, advanceCallTime, renderCall, speakLine } from '../support/callSteps.js';
 import { advanceTime, pressText, triggerEvent, waitUntil } from '../support/interactions.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
@@ -32,7 +32,7 @@ describe('A failed call', () => {
 	it('offers the debrief after 2 minutes', async () => {
 		const services = await renderCall();
 		await speakLine(services, USER_LINE);
-		await fillCallTime(120_000);
+		await advanceCallTime(120_000);
 		await failCall(services, 'unavailable');
 
 		await pressText('Vai al debrief');

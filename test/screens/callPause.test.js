@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillCallTime, renderCall } from '../support/callSteps.js';
+import { advanceCallTime, renderCall } from '../support/callSteps.js';
 import { advanceTime, pressText, setAppState } from '../support/interactions.js';
 
 const PAUSE_TITLE = 'Call in pausa';
@@ -55,7 +55,7 @@ describe('Pausing a call', () => {
 
 		await advanceTime(35_000);
 
-		expect(screen.getByText(/^Non ti sentivamo più/)).toBeOnTheScreen();
+		expect(screen.getByText(/^Non ti sentivamo più.+cuffie Bluetooth non viene usato/)).toBeOnTheScreen();
 	});
 
 	it('repeats the last line on resuming', async () => {
@@ -90,7 +90,7 @@ describe('Pausing a call', () => {
 
 	it('goes from the pause to the debrief after 2 minutes', async () => {
 		const services = await renderCall();
-		await fillCallTime(120_000);
+		await advanceCallTime(120_000);
 		await setAppState(services.appState, 'background');
 
 		await pressText('Termina e vai al debrief');

@@ -70,6 +70,43 @@ describe('Debrief request', () => {
 		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
 	});
 
+	it('sends the latency, the pauses and the hint count of each turn', async () => {
+		const { api } = await renderEndedCall();
+		jest.spyOn(api, 'buildDebrief');
+
+		await pressDebriefBanner();
+
+		expect(api.buildDebrief.mock.lastCall[0].turns[1]).toMatchObject({
+			latencyMs: 2400,
+			pauses: [{ textOffset: 11, durationMs: 1600 }],
+			hintCount: 0,
+		});
+	});
+
+	it('sends the advice of the latest earlier call that has one', async () => {
+		const calls = [
+			buildCall({ id: 'advised', startedAt: '2027-01-06T08:00:00.000Z', adviceIt: 'fai più domande.' }),
+			buildCall({ id: 'unadvised', startedAt: '2027-01-07T08:00:00.000Z', adviceIt: null }),
+		];
+		const { api } = await renderEndedCall({ records: { calls } });
+		jest.spyOn(api, 'buildDebrief');
+
+		await pressDebriefBanner();
+
+		expect(api.buildDebrief.mock.lastCall[0].previousAdviceIt).toBe('fai più domande.');
+	});
+
+	it('waits for a tap when the call is opened from the history', async () => {
+		const { backend } = await renderEndedCall();
+
+		await pressText('Tutte le call');
+		await pressText('Rinnovo con Norvale');
+		expect(backend.languageModel.requests).toEqual([]);
+
+		await pressText('Prepara il debrief');
+		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
+	});
+
 	it('analyses a call that failed after 120 s', async () => {
 		await openDebrief({ call: { status: 'failed', durationSec: 120 } });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MIN_DEBRIEF_DURATION_MS } from '../../src/domain/call/callRules.js';
+import { systemClock } from '../../src/services/device/clock.js';
 import { advanceTime, pressText, waitUntil } from './interactions.js';
 import { renderSignedInApp } from './renderApp.js';
 
@@ -36,8 +37,11 @@ export async function speakLine(services, text, options) {
 }
 
 /** Adds `durationMs` to the call. The call is muted meanwhile, so its turns and metrics do not change. */
-export async function fillCallTime(durationMs) {
+export async function advanceCallTime(durationMs) {
 	await pressText('Muto');
+	// Running every timer and animation frame would be slow, so both clocks jump.
+	const offsetMs = systemClock.getMonotonicMs() - Date.now();
+	jest.spyOn(systemClock, 'getMonotonicMs').mockImplementation(() => Date.now() + offsetMs);
 	jest.setSystemTime(Date.now() + durationMs);
 	await pressText('Muto');
 }
@@ -57,6 +61,6 @@ export async function completeCall(services, lines) {
 	for (const line of lines) {
 		await speakLine(services, line);
 	}
-	await fillCallTime(MIN_DEBRIEF_DURATION_MS);
+	await advanceCallTime(MIN_DEBRIEF_DURATION_MS);
 	await endCall();
 }

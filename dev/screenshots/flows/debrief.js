@@ -101,27 +101,3 @@ export async function captureCallsWithoutDebrief(app) {
 	await app.pressText('Troppo breve');
 	await app.captureScreenshot('debrief-short-call');
 }
-
-export async function captureTurnRetry(app) {
-	await openDebrief(app, FLAWED_LINES);
-	await app.pressText('Trascrizione');
-	await app.pressText('Ridillo');
-	await app.captureScreenshot('turn-retry-prompt');
-
-	await app.callService(
-		'microphone',
-		'speakLine',
-		'I understand. It depends on the volume, so let’s plan it now.'
-	);
-	await app.pressText('Ascolta e rispondi');
-	await app.waitForText('Tocca quando hai finito');
-	await app.captureScreenshot('turn-retry-speaking');
-	await app.waitForText('Adesso');
-	await app.captureScreenshot('turn-retry');
-
-	await app.callService('network', 'setOnline', false);
-	await app.callService('microphone', 'speakLine', 'It depends on the volume.');
-	await app.pressText('Ridillo');
-	await app.waitForText('pause lunghe');
-	await app.captureScreenshot('turn-retry-offline');
-}

@@ -30,13 +30,13 @@ function DurationRing({ durationMs }) {
 	);
 }
 
-/** `call` is the stored call, or null when nothing was said. */
-export default function AbandonedCallView({ scenario, call, result, onOpenCall }) {
+/** `call` is the stored callRecord, or null when nothing was said. */
+export default function AbandonedCallView({ scenario, callRecord, result, onOpenCall }) {
 	const title = result.hasPauseExpired ? 'La pausa è scaduta' : 'Call troppo breve';
 	const actions = (
 		<>
 			<RedialButton scenario={scenario} />
-			{call && <AppButton label="Leggi la trascrizione" variant="secondary" onPress={onOpenCall} />}
+			{callRecord && <AppButton label="Leggi la trascrizione" variant="secondary" onPress={onOpenCall} />}
 		</>
 	);
 

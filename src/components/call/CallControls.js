@@ -7,10 +7,6 @@ import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import ControlCircle from './ControlCircle.js';
 
-// The engine states that handle each command.
-const REPEAT_STATES = ['counterpartSpeaking', 'awaitingReply'];
-const HINT_STATES = [...REPEAT_STATES, 'userSpeaking'];
-
 function CallControl({
 	icon,
 	iconStyle,
@@ -50,9 +46,9 @@ function CallControl({
 	);
 }
 
-export default function CallControls({ session, snapshot, onEnd }) {
+export default function CallControls({ callSession, snapshot, onEnd, onConfirmEnd }) {
 	const styles = useCallStyles();
-	const { state, isMuted, hint } = snapshot;
+	const { isMuted, hint, canRepeatLine, canRequestHint } = snapshot;
 
 	return (
 		<View style={styles.controls}>
@@ -62,22 +58,29 @@ export default function CallControls({ session, snapshot, onEnd }) {
 				icon="mic-off"
 				label="Muto"
 				isActive={isMuted}
-				onPress={() => session.setMuted(!isMuted)}
+				onPress={() => callSession.setMuted(!isMuted)}
 			/>
 			<CallControl
 				icon="refresh"
 				label="Ripeti"
-				isDisabled={!REPEAT_STATES.includes(state)}
-				onPress={session.repeatLastLine}
+				isDisabled={!canRepeatLine}
+				onPress={callSession.repeatLastLine}
 			/>
 			<CallControl
 				icon="bulb"
 				label="Spunto"
 				isActive={hint !== null}
-				isDisabled={!HINT_STATES.includes(state)}
-				onPress={session.requestHint}
+				isDisabled={!canRequestHint}
+				onPress={callSession.requestHint}
 			/>
-			<CallControl icon="call" iconStyle={styles.endIcon} label="Termina" fill="dangerFill" onPress={onEnd} />
+			<CallControl
+				icon="call"
+				iconStyle={styles.endIcon}
+				label="Termina"
+				fill="dangerFill"
+				onPress={onEnd}
+				onRepeatedTap={onConfirmEnd}
+			/>
 		</View>
 	);
 }

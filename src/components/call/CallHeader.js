@@ -1,6 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { SIZES } from '../../styles/tokens.js';
 import AppIcon from '../ui/AppIcon.js';
@@ -30,32 +29,18 @@ function ScenarioTag({ scenario }) {
 	);
 }
 
-function CaptionsToggle() {
-	const { profile, saveProfile } = useProfile();
-	const { areCaptionsEnabled } = profile;
-
-	return (
-		<ScalePressable
-			role="switch"
-			aria-label="Sottotitoli"
-			aria-checked={areCaptionsEnabled}
-			onPress={() => saveProfile({ areCaptionsEnabled: !areCaptionsEnabled })}
-		>
-			<ControlCircle size={SIZES.touchTarget} isActive={areCaptionsEnabled}>
-				<AppIcon name="text" />
-			</ControlCircle>
-		</ScalePressable>
-	);
-}
-
-export default function CallHeader({ scenario, getElapsedMs }) {
+export default function CallHeader({ scenario, getElapsedMs, onOpenOptions }) {
 	const styles = useCallStyles();
 
 	return (
 		<View style={styles.header}>
 			<ScenarioTag scenario={scenario} />
 			<CallTimer getElapsedMs={getElapsedMs} />
-			<CaptionsToggle />
+			<ScalePressable aria-label="Opzioni" onPress={onOpenOptions}>
+				<ControlCircle size={SIZES.touchTarget}>
+					<AppIcon name="options" />
+				</ControlCircle>
+			</ScalePressable>
 		</View>
 	);
 }

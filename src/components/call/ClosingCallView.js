@@ -3,14 +3,14 @@ import LoadingRing from '../ui/LoadingRing.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import CallMessage from './CallMessage.js';
 
-export default function ClosingCallView() {
+export default function ClosingCallView({ hasPendingSpeech }) {
 	// Going back would skip the call's result, which arrives within seconds.
 	useHardwareBack(() => {});
 
 	return (
 		<ScrollScreen>
 			<CallMessage illustration={<LoadingRing icon="call" />} title="Chiudiamo la call">
-				Salviamo la tua ultima risposta.
+				{hasPendingSpeech ? 'Trascriviamo la tua ultima risposta.' : 'Apriamo il tuo debrief.'}
 			</CallMessage>
 		</ScrollScreen>
 	);

@@ -8,19 +8,20 @@ import CallMessage from './CallMessage.js';
 import CallResultFrame from './CallResultFrame.js';
 import RedialButton from './RedialButton.js';
 
-function describeFailure(error) {
-	switch (error.code) {
-		case 'resource-exhausted':
-			return { icon: 'hourglass', title: 'Per oggi basta così', cause: describeRequestError(error) };
-		case 'permission-denied':
-			return { icon: 'lock-closed', title: 'La call si ferma qui', cause: describeRequestError(error) };
-		default:
-			return {
-				icon: 'cloud-offline',
-				title: 'È caduta la linea',
-				cause: 'La rete o il servizio non rispondono.',
-			};
+const HEADINGS_BY_CODE = {
+	'resource-exhausted': { icon: 'hourglass', title: 'Per oggi basta così' },
+	'permission-denied': { icon: 'lock-closed', title: 'La call si ferma qui' },
+};
+const DEFAULT_HEADING = { icon: 'cloud-offline', title: 'È caduta la linea' };
+
+function TranscriptNotice({ callRecord, hasPendingSpeech }) {
+	if (!hasPendingSpeech) {
+		return <NoticeBanner icon="checkmark-circle" tone="success" message="La trascrizione è salvata." />;
 	}
+	const message = isAwaitingDebrief(callRecord)
+		? 'La tua ultima risposta è registrata: riproviamo a trascriverla per il debrief.'
+		: 'La tua ultima risposta è registrata, ma non siamo riusciti a trascriverla.';
+	return <NoticeBanner icon="mic" tone="warning" message={message} />;
 }
 
 function NextStepButton({ scenario, error }) {
@@ -35,25 +36,25 @@ function NextStepButton({ scenario, error }) {
 	}
 }
 
-/** `call` is the stored call, or null when nothing was said. */
-export default function FailedCallView({ scenario, call, error, onOpenCall }) {
-	const { icon, title, cause } = describeFailure(error);
+/** `call` is the stored callRecord, or null when nothing was said. */
+export default function FailedCallView({ scenario, callRecord, error, hasPendingSpeech, onOpenCall }) {
+	const { icon, title } = HEADINGS_BY_CODE[error.code] ?? DEFAULT_HEADING;
 	const actions =
-		call && isAwaitingDebrief(call) ? (
+		callRecord && isAwaitingDebrief(callRecord) ? (
 			<AppButton label="Vai al debrief" onPress={onOpenCall} />
 		) : (
 			<>
 				<NextStepButton scenario={scenario} error={error} />
-				{call && <AppButton label="Leggi la trascrizione" variant="secondary" onPress={onOpenCall} />}
+				{callRecord && <AppButton label="Leggi la trascrizione" variant="secondary" onPress={onOpenCall} />}
 			</>
 		);
 
 	return (
 		<CallResultFrame actions={actions}>
 			<CallMessage illustration={<IconBadge icon={icon} tone="neutral" size={96} />} title={title}>
-				{cause}
+				{describeRequestError(error)}
 			</CallMessage>
-			{call && <NoticeBanner icon="checkmark-circle" tone="success" message="La trascrizione è salvata." />}
+			{callRecord && <TranscriptNotice callRecord={callRecord} hasPendingSpeech={hasPendingSpeech} />}
 		</CallResultFrame>
 	);
 }

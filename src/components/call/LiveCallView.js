@@ -3,19 +3,20 @@ import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
-import AppIcon from '../ui/AppIcon.js';
+import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
-import ScalePressable from '../ui/ScalePressable.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import CallControls from './CallControls.js';
 import CallGuidance from './CallGuidance.js';
-import CallHeader from './CallHeader.js';
 import CounterpartPanel from './CounterpartPanel.js';
 import LineCard from './LineCard.js';
+import ManualTurnsOffer from './ManualTurnsOffer.js';
 import TurnStatus from './TurnStatus.js';
 
 const HINT_HEADING = { icon: 'bulb', text: 'Puoi iniziare così' };
 const SPEECH_FAILURE_HEADING = { icon: 'volume-mute', text: 'La voce non è partita: leggi qui' };
+const LATE_REPLY_MESSAGE = 'La risposta tarda ad arrivare. Resta in linea, ci riproviamo.';
 
 function HintCard({ hint }) {
 	return hint.isLoading ? (
@@ -25,60 +26,95 @@ function HintCard({ hint }) {
 	);
 }
 
-function CaptionCard({ caption, hasSpeechFailed }) {
-	const { profile } = useProfile();
-
-	if (hasSpeechFailed) {
-		return <LineCard heading={SPEECH_FAILURE_HEADING} text={caption} isEnglish />;
-	}
-	return profile.areCaptionsEnabled ? <LineCard text={caption} isEnglish /> : null;
-}
-
-function FinishTurnButton({ onPress }) {
+function UserCaption({ text }) {
 	const styles = useCallStyles();
 
 	return (
-		<ScalePressable onPress={onPress} style={styles.finishButton}>
-			<AppIcon name="checkmark" />
-			<AppText variant="label">Ho finito</AppText>
-		</ScalePressable>
+		<View style={styles.userCaption}>
+			<AppText variant="secondary" isEnglish>
+				{text}
+			</AppText>
+		</View>
 	);
+}
+
+/** The counterpart's line and what was heard from the user, in the order in which they were said. */
+function Captions({ snapshot }) {
+	const { caption, userText, isUserTextAnswered, hasSpeechFailed } = snapshot;
+	const { areCaptionsEnabled } = useProfile().profile;
+	const userCaption = areCaptionsEnabled && userText !== '' && <UserCaption text={userText} />;
+
+	return (
+		<>
+			{isUserTextAnswered && userCaption}
+			{caption !== null && (areCaptionsEnabled || hasSpeechFailed) && (
+				<LineCard heading={hasSpeechFailed && SPEECH_FAILURE_HEADING} text={caption} isEnglish />
+			)}
+			{!isUserTextAnswered && userCaption}
+		</>
+	);
+}
+
+function TurnAction({ scenario, callSession, snapshot }) {
+	if (snapshot.canContinueTurn) {
+		return (
+			<AppButton
+				label="Non avevo finito"
+				icon="hand-left"
+				variant="secondary"
+				onPress={callSession.continueTurn}
+			/>
+		);
+	}
+	if (snapshot.canFinishTurn) {
+		return <AppButton label="Ho finito" icon="checkmark" onPress={callSession.finishTurn} />;
+	}
+	if (snapshot.canStartTurn) {
+		return <AppButton label="Parla" icon="mic" onPress={callSession.startTurn} />;
+	}
+	return <CallGuidance goalSummary={scenario.goalSummary} getElapsedMs={callSession.getElapsedMs} />;
 }
 
 /**
  * A call that is neither paused nor ended. The microphone would capture a screen reader as the user's speech,
  * so this view announces nothing, and no accessibility label in it changes each second.
  */
-export default function LiveCallView({ scenario, session, snapshot, level, onEnd }) {
+export default function LiveCallView({
+	header,
+	scenario,
+	callSession,
+	snapshot,
+	audioLevel,
+	onEnd,
+	onConfirmEnd,
+}) {
 	const styles = useCallStyles();
-	const { state, hint, caption, hasSpeechFailed } = snapshot;
 	const { wakeLock } = useServices();
 	useEffect(() => wakeLock.acquireLock(), [wakeLock]);
 
 	const footer = (
 		<>
-			<View style={styles.guidance}>
-				{state === 'userSpeaking' ? (
-					<FinishTurnButton onPress={session.finishTurn} />
-				) : (
-					<CallGuidance goalSummary={scenario.goalSummary} getElapsedMs={session.getElapsedMs} />
-				)}
+			<View style={styles.turnAction}>
+				<TurnAction scenario={scenario} callSession={callSession} snapshot={snapshot} />
 			</View>
-			<CallControls session={session} snapshot={snapshot} onEnd={onEnd} />
+			<CallControls callSession={callSession} snapshot={snapshot} onEnd={onEnd} onConfirmEnd={onConfirmEnd} />
 		</>
 	);
 
 	return (
-		<ScrollScreen
-			header={<CallHeader scenario={scenario} getElapsedMs={session.getElapsedMs} />}
-			footer={footer}
-		>
-			<CounterpartPanel scenario={scenario} snapshot={snapshot} onInterrupt={session.interruptCounterpart} />
+		<ScrollScreen header={header} footer={footer}>
+			<CounterpartPanel
+				scenario={scenario}
+				snapshot={snapshot}
+				onInterrupt={callSession.interruptCounterpart}
+			/>
 			<View style={styles.status}>
-				<TurnStatus snapshot={snapshot} level={level} />
+				<TurnStatus snapshot={snapshot} audioLevel={audioLevel} />
 			</View>
-			{hint && <HintCard hint={hint} />}
-			{caption !== null && <CaptionCard caption={caption} hasSpeechFailed={hasSpeechFailed} />}
+			{snapshot.isReplyLate && <NoticeBanner icon="hourglass" tone="warning" message={LATE_REPLY_MESSAGE} />}
+			<ManualTurnsOffer callSession={callSession} snapshot={snapshot} />
+			{snapshot.hint && <HintCard hint={snapshot.hint} />}
+			<Captions snapshot={snapshot} />
 		</ScrollScreen>
 	);
 }

@@ -1,15 +1,16 @@
+import { useSyncExternalStore } from 'react';
 import { MAX_PAUSE_DURATION_MS } from '../../domain/call/callRules.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
+import { useRecordStore } from '../../hooks/useRecords.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import AppIcon from '../ui/AppIcon.js';
 import CountdownRing from '../ui/CountdownRing.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
-import CallHeader from './CallHeader.js';
 import CallMessage from './CallMessage.js';
 
 const PAUSE_REASONS = {
@@ -23,15 +24,40 @@ const PAUSE_REASONS = {
 	},
 	silence: {
 		icon: 'ear',
-		message: 'Non ti sentivamo più. Avvicina il telefono, e se ti blocchi tocca Spunto.',
+		message:
+			'Non ti sentivamo più. Parla vicino al telefono: il microfono delle cuffie Bluetooth non viene usato. Se ti blocchi, tocca Spunto.',
 	},
+	offline: { icon: 'cloud-done', message: 'La rete è tornata: puoi riprendere.' },
 };
+const OFFLINE_NOTICE = {
+	icon: 'cloud-offline',
+	message: 'Sei offline. Potrai riprendere appena torna la rete.',
+};
+
+function StorageStatus({ snapshot }) {
+	const recordStore = useRecordStore();
+	const hasFailedWrite = useSyncExternalStore(recordStore.subscribe, recordStore.hasFailedWrite);
+
+	if (snapshot.hasPendingSpeech) {
+		return '\nLa tua ultima risposta è registrata, ma non ancora trascritta.';
+	}
+	return snapshot.userText === '' || hasFailedWrite ? null : '\nQuello che hai detto è già salvato.';
+}
 
 function RemainingTime({ deadlineMs }) {
 	return formatTimer(useRemainingSeconds(deadlineMs) * SECOND_MS);
 }
 
-export default function PausedCallView({ scenario, session, pause, isDebriefAvailable, onEnd }) {
+export default function PausedCallView({
+	header,
+	scenario,
+	callSession,
+	snapshot,
+	isDebriefAvailable,
+	onEnd,
+	onConfirmEnd,
+}) {
+	const { pause, canResume } = snapshot;
 	const sizes = useCallSizes();
 	const ring = (
 		<CountdownRing
@@ -46,25 +72,23 @@ export default function PausedCallView({ scenario, session, pause, isDebriefAvai
 	);
 	const footer = (
 		<>
-			<AppButton label="Riprendi la call" onPress={session.resumeCall} />
+			<AppButton label="Riprendi la call" isDisabled={!canResume} onPress={callSession.resumeCall} />
 			<AppButton
 				label={isDebriefAvailable ? 'Termina e vai al debrief' : 'Termina'}
 				variant="text"
 				onPress={onEnd}
+				onRepeatedTap={onConfirmEnd}
 			/>
 		</>
 	);
 
 	return (
-		<ScrollScreen
-			header={<CallHeader scenario={scenario} getElapsedMs={session.getElapsedMs} />}
-			footer={footer}
-		>
+		<ScrollScreen header={header} footer={footer}>
 			<CallMessage illustration={ring} title="Call in pausa">
 				{getCounterpartFirstName(scenario)} resta in linea ancora per{' '}
-				<RemainingTime deadlineMs={pause.deadlineMs} />.{'\n'}Quello che hai detto è già salvato.
+				<RemainingTime deadlineMs={pause.deadlineMs} />.<StorageStatus snapshot={snapshot} />
 			</CallMessage>
-			<NoticeBanner tone="neutral" {...PAUSE_REASONS[pause.reason]} />
+			<NoticeBanner tone="neutral" {...(canResume ? PAUSE_REASONS[pause.reason] : OFFLINE_NOTICE)} />
 		</ScrollScreen>
 	);
 }

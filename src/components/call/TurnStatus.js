@@ -55,13 +55,8 @@ function ReplyCountdown({ deadlineMs }) {
 	return <UserTurnLine text={`${USER_TURN_TEXT} · ${remainingSeconds} s`} />;
 }
 
-function ReplyWindowStatus({ snapshot }) {
-	const { isMuted, isMicrophoneOpen, replyWindow } = snapshot;
-	const { haptics } = useServices();
-	// iOS suppresses haptics during capture, so this one does not wait for the first buffer.
-	useEffect(() => haptics.playLightImpact(), [haptics]);
-
-	if (isMuted) {
+function ClosedMicrophoneStatus({ snapshot }) {
+	if (snapshot.isMuted) {
 		return (
 			<StatusLine
 				indicator={<AppIcon name="mic-off" color="warning" />}
@@ -71,8 +66,18 @@ function ReplyWindowStatus({ snapshot }) {
 			/>
 		);
 	}
-	if (!isMicrophoneOpen) {
-		return <StatusLine text="Un attimo" />;
+	return <StatusLine text={snapshot.isHeld ? 'Ti aspetta' : 'Un attimo'} />;
+}
+
+function ReplyWindowStatus({ snapshot }) {
+	const { canStartTurn, isMicrophoneOpen, replyWindow } = snapshot;
+	const { haptics } = useServices();
+	const isAwaitingManualStart = canStartTurn && replyWindow.deadlineMs !== null;
+	// iOS suppresses haptics during capture, so this one does not wait for the first buffer.
+	useEffect(() => haptics.playLightImpact(), [haptics]);
+
+	if (!isMicrophoneOpen && !isAwaitingManualStart) {
+		return <ClosedMicrophoneStatus snapshot={snapshot} />;
 	}
 	if (replyWindow.deadlineMs === null) {
 		return <UserTurnLine text={USER_TURN_TEXT} />;
@@ -80,8 +85,8 @@ function ReplyWindowStatus({ snapshot }) {
 	return <ReplyCountdown deadlineMs={replyWindow.deadlineMs} />;
 }
 
-/** Shows whose turn it is. `level` is the microphone level, a shared value. */
-export default function TurnStatus({ snapshot, level }) {
+/** Shows whose turn it is. `audioLevel` is the microphone level, a shared value. */
+export default function TurnStatus({ snapshot, audioLevel }) {
 	switch (snapshot.state) {
 		case 'counterpartSpeaking':
 			return (
@@ -95,9 +100,12 @@ export default function TurnStatus({ snapshot, level }) {
 		case 'awaitingReply':
 			return <ReplyWindowStatus snapshot={snapshot} />;
 		case 'userSpeaking':
-			return <Waveform level={level} height={STATUS_HEIGHT} color="success" />;
+			return snapshot.isMicrophoneOpen ? (
+				<Waveform level={audioLevel} height={STATUS_HEIGHT} color="success" />
+			) : (
+				<ClosedMicrophoneStatus snapshot={snapshot} />
+			);
 		default:
-			// The caption is null until the counterpart has answered the call.
-			return <StatusLine text={snapshot.caption === null ? 'Sta squillando' : 'Sta pensando'} />;
+			return <StatusLine text={snapshot.state === 'connecting' ? 'Sta squillando' : 'Sta pensando'} />;
 	}
 }

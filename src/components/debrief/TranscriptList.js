@@ -1,6 +1,7 @@
 import { FlatList, View } from 'react-native';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import SectionTitle from '../ui/SectionTitle.js';
+import PendingSpeechNotice from './PendingSpeechNotice.js';
 import TranscriptTurn from './TranscriptTurn.js';
 
 /** The transcript of a call that has no debrief, below `children`. */
@@ -10,6 +11,7 @@ export default function TranscriptList({ detail, children }) {
 		<View style={styles.transcriptHeader}>
 			{children}
 			{detail.turns.length > 0 && <SectionTitle title="Trascrizione" />}
+			<PendingSpeechNotice turns={detail.turns} />
 		</View>
 	);
 

@@ -22,18 +22,20 @@ function getBannerProps(call, request) {
 
 export default function DebriefBanner({ calls, today }) {
 	const navigation = useNavigation();
-	const { requestsByCallId } = useDebriefRequests();
+	const { requestsByCallId, requestDebrief } = useDebriefRequests();
 	const latestCall = sortCalls(calls.filter((call) => isAwaitingDebrief(call) || call.isDebriefUnread)).at(
 		-1
 	);
+
+	function openDebrief() {
+		requestDebrief(latestCall.id);
+		navigation.navigate('Debrief', { callId: latestCall.id });
+	}
 
 	if (!latestCall || countDaysBetween(getLocalDate(latestCall.startedAt), today) > MAX_CALL_AGE_DAYS) {
 		return null;
 	}
 	return (
-		<NoticeBanner
-			{...getBannerProps(latestCall, requestsByCallId[latestCall.id])}
-			onPress={() => navigation.navigate('Debrief', { callId: latestCall.id })}
-		/>
+		<NoticeBanner {...getBannerProps(latestCall, requestsByCallId[latestCall.id])} onPress={openDebrief} />
 	);
 }

@@ -5,9 +5,11 @@ export const MIN_DEBRIEF_DURATION_MS = 2 * MINUTE_MS;
 export const WRAP_UP_START_MS = 11 * MINUTE_MS;
 export const MAX_CALL_DURATION_MS = 12 * MINUTE_MS;
 export const MAX_PAUSE_DURATION_MS = 5 * MINUTE_MS;
-export const CALL_REQUEST_TIMEOUT_MS = 12_000;
 
 const END_OF_TURN_TIMEOUTS_MS = { A2: 3000, B1: 2500, B2: 2000, C1: 2000 };
+const MAX_END_OF_TURN_TIMEOUT_MS = 4000;
+const EXTENSION_INCREMENT_MS = 500;
+const EXTENSION_DECREMENT_MS = 250;
 
 // Each scale runs evenly from startValue at startDifficulty to endValue at MAX_DIFFICULTY.
 const REPLY_WINDOW_SCALE_MS = { startDifficulty: 1, startValue: 8000, endValue: 3500 };
@@ -34,6 +36,18 @@ export function getInterruptionThresholdMs(difficulty) {
 		: interpolateScale(INTERRUPTION_SCALE_MS, difficulty);
 }
 
-export function getEndOfTurnTimeoutMs(level) {
-	return END_OF_TURN_TIMEOUTS_MS[level];
+/** `extensionMs` is the profile's `endOfTurnExtensionMs`. */
+export function getEndOfTurnTimeoutMs(cefrLevel, extensionMs = 0) {
+	return Math.min(MAX_END_OF_TURN_TIMEOUT_MS, END_OF_TURN_TIMEOUTS_MS[cefrLevel] + extensionMs);
+}
+
+/** Applies after each false endpoint. */
+export function increaseEndOfTurnExtension(extensionMs, cefrLevel) {
+	const maxExtensionMs = MAX_END_OF_TURN_TIMEOUT_MS - getEndOfTurnTimeoutMs(cefrLevel);
+	return Math.min(maxExtensionMs, extensionMs + EXTENSION_INCREMENT_MS);
+}
+
+/** Applies after a call without a false endpoint. */
+export function decreaseEndOfTurnExtension(extensionMs) {
+	return Math.max(0, extensionMs - EXTENSION_DECREMENT_MS);
 }

@@ -1,109 +1,143 @@
-import { measureLevel } from '../audio/pcm.js';
+import { measureEnergyDbfs, measureLevel } from '../audio/pcm.js';
 import { createSampleBuffer } from '../audio/sampleBuffer.js';
 import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS, SPEECH_PADDING_MS } from '../audio/speechTiming.js';
-import { createEmitter } from '../events/emitter.js';
-import { createNamedTimers } from './namedTimers.js';
+import { createNamedTimers } from './timers.js';
+import { MAX_SEGMENT_MS } from './userTurn.js';
 
 // Speech this close to the start or the end of a capture probably continues beyond it.
 const CAPTURE_EDGE_MS = 60;
+// Sound that is under way when capture starts after a line, and ends within MAX_ECHO_MS, is the end of that line.
+const MAX_SPEAKER_DELAY_MS = 400;
+const DETECTOR_HANGOVER_MS = 250;
+const MAX_ECHO_MS = MAX_SPEAKER_DELAY_MS + DETECTOR_HANGOVER_MS;
+// The detector reports the end of speech this late.
+const DETECTION_DELAY_MS = 200;
+const CUT_SEARCH_MS = 3000;
+const CUT_FRAME_MS = 50;
 
 /**
- * Feeds the microphone to the detector and keeps the speech that it finds, as PCM and as intervals
- * `{ startMs, endMs, isTruncated }`. Their times are audio time, which counts captured samples only.
- * Dispatches 'speechStarted' with `{ timeMs, epochMs }`, 'speechEnded' and 'microphoneLost'.
+ * Feeds the microphone to the detector and keeps the PCM. Its times are audio time, which counts captured samples
+ * only. It calls `onSpeechStart(onsetMs)` and `onSpeechEnd({ startMs, endMs, isTruncated, callTimeOffsetMs })`,
+ * and `onChange()` after each buffer and each asynchronous change of its status.
  */
-export function createVoiceCapture({ microphone, detector, clock, store, dispatchEvent, onLevel }) {
+export function createVoiceCapture(options) {
+	const { microphone, detector, clock, getCallTimeMs } = options;
+	const { onSpeechStart, onSpeechEnd, onChange, onLevel, onError } = options;
 	const timers = createNamedTimers(clock);
 	const buffer = createSampleBuffer();
-	const audioTimeEmitter = createEmitter();
-	let intervals = [];
-	let speechStartMs = null;
-	let session = null;
-	let stopRequest = Promise.resolve();
+	// 'closed', 'opening', 'open', 'lost' or 'closing'
+	let status = 'closed';
+	let revision = 0;
+	let captureStartMs = 0;
+	let isEchoPossible = false;
+	let callTimeOffsetMs = 0;
+	// { startMs, isReported }, or null during silence.
+	let openSpeech = null;
 
-	function startBufferTimer(timeoutMs) {
-		timers.startTimer('buffer', timeoutMs, () => dispatchEvent('microphoneLost'));
+	function mayBeEcho(endMs) {
+		const wasUnderWay = openSpeech.startMs - captureStartMs <= CAPTURE_EDGE_MS;
+		return isEchoPossible && wasUnderWay && endMs - captureStartMs <= MAX_ECHO_MS;
 	}
 
-	function recordBoundary({ type, timeMs }) {
+	function reportSpeechStart(knownEndMs) {
+		if (openSpeech && !openSpeech.isReported && !mayBeEcho(knownEndMs)) {
+			openSpeech.isReported = true;
+			onSpeechStart(openSpeech.startMs);
+		}
+	}
+
+	/** Returns the time of the lowest energy shortly before `limitMs`, which is most probably between two words. */
+	function findCutTimeMs(limitMs) {
+		const frames = Array.from({ length: CUT_SEARCH_MS / CUT_FRAME_MS }, (_, index) => {
+			const endMs = limitMs - index * CUT_FRAME_MS;
+			return { endMs, energyDbfs: measureEnergyDbfs(buffer.readSamples(endMs - CUT_FRAME_MS, endMs)) };
+		});
+		const minEnergyDbfs = Math.min(...frames.map((frame) => frame.energyDbfs));
+		return frames.find((frame) => frame.energyDbfs === minEnergyDbfs).endMs - CUT_FRAME_MS / 2;
+	}
+
+	function splitLongInterval(interval) {
+		if (interval.endMs - interval.startMs <= MAX_SEGMENT_MS) {
+			return [interval];
+		}
+		const cutTimeMs = findCutTimeMs(interval.startMs + MAX_SEGMENT_MS);
+		return [{ ...interval, endMs: cutTimeMs }, ...splitLongInterval({ ...interval, startMs: cutTimeMs })];
+	}
+
+	function handleBoundary({ type, timeMs }) {
 		if (type === 'speechStart') {
-			speechStartMs = timeMs;
+			openSpeech = { startMs: timeMs, isReported: false };
 			return;
 		}
-		const edgeDistanceMs = Math.min(speechStartMs - session.startMs, buffer.getEndMs() - timeMs);
-		const interval = {
-			startMs: speechStartMs,
-			endMs: timeMs,
-			isTruncated: edgeDistanceMs <= CAPTURE_EDGE_MS,
-		};
-		intervals = [...intervals, interval];
+		reportSpeechStart(timeMs);
+		const { startMs, isReported } = openSpeech;
+		openSpeech = null;
+		// The detector retracts the onset of a hum with an empty interval.
+		if (isReported && timeMs > startMs) {
+			const isTruncated = Math.min(startMs - captureStartMs, buffer.getEndMs() - timeMs) <= CAPTURE_EDGE_MS;
+			splitLongInterval({ startMs, endMs: timeMs, isTruncated, callTimeOffsetMs }).forEach(onSpeechEnd);
+		}
 	}
 
-	function dispatchBoundary({ type, timeMs }, epochOffsetMs) {
-		dispatchEvent(type === 'speechStart' ? 'speechStarted' : 'speechEnded', {
-			timeMs,
-			epochMs: timeMs + epochOffsetMs,
-		});
+	/** Returns a callback that sets `nextStatus`, unless capture has been started or stopped again by then. */
+	function deferStatus(nextStatus) {
+		const expectedRevision = revision;
+		return () => {
+			if (revision === expectedRevision) {
+				status = nextStatus;
+				onChange();
+			}
+		};
 	}
 
 	function processSamples(samples) {
-		startBufferTimer(BUFFER_TIMEOUT_MS);
+		status = 'open';
+		timers.startTimer('buffer', BUFFER_TIMEOUT_MS, deferStatus('lost'));
 		buffer.appendSamples(samples);
-		session.epochOffsetMs ??= clock.now() - buffer.getEndMs();
-		store.updateSnapshot({ isMicrophoneOpen: true });
-		for (const boundary of detector.pushSamples(samples)) {
-			recordBoundary(boundary);
-			dispatchBoundary(boundary, session.epochOffsetMs);
-		}
-		audioTimeEmitter.emit();
+		callTimeOffsetMs = getCallTimeMs() - buffer.getEndMs();
+		detector.pushSamples(samples).forEach(handleBoundary);
+		reportSpeechStart(buffer.getEndMs() - DETECTION_DELAY_MS);
 		onLevel(measureLevel(samples));
+		onChange();
 	}
 
-	function startCapture() {
-		if (session) {
-			return;
-		}
-		const newSession = { startMs: buffer.getEndMs(), epochOffsetMs: null };
-		session = newSession;
-		buffer.discardSamplesBefore(session.startMs);
-		startBufferTimer(MICROPHONE_OPEN_TIMEOUT_MS);
-		microphone
-			.startCapture((samples) => store.batchUpdates(() => processSamples(samples)))
-			.catch(() => {
-				if (session === newSession) {
-					dispatchEvent('microphoneLost');
-				}
-			});
+	function isCapturing() {
+		return status !== 'closed' && status !== 'closing';
 	}
 
-	/** Closes the interval of speech in progress. Resolves once speech output is audible again. */
+	/** `sinceLineEndMs` is the time since the counterpart stopped speaking. */
+	function startCapture(sinceLineEndMs) {
+		revision += 1;
+		status = 'opening';
+		captureStartMs = buffer.getEndMs();
+		isEchoPossible = sinceLineEndMs < MAX_SPEAKER_DELAY_MS;
+		const markLost = deferStatus('lost');
+		timers.startTimer('buffer', MICROPHONE_OPEN_TIMEOUT_MS, markLost);
+		microphone.startCapture(processSamples).catch((error) => {
+			onError(error);
+			markLost();
+		});
+	}
+
+	/** Ends the speech in progress. The status is 'closing' until speech output is audible again. */
 	function stopCapture() {
-		if (session) {
-			detector.endSpeech().forEach(recordBoundary);
-			session = null;
+		if (isCapturing()) {
+			revision += 1;
+			status = 'closing';
 			timers.cancelTimer('buffer');
-			stopRequest = microphone.stopCapture();
-			store.updateSnapshot({ isMicrophoneOpen: false });
+			microphone.stopCapture().then(deferStatus('closed'));
+			detector.endSpeech().forEach(handleBoundary);
 		}
-		return stopRequest;
-	}
-
-	function readSpeech({ startMs, endMs }, paddingMs = SPEECH_PADDING_MS) {
-		return buffer.readSamples(startMs - paddingMs, endMs + paddingMs);
-	}
-
-	function discardSpeechBefore(timeMs) {
-		intervals = intervals.filter((interval) => interval.startMs >= timeMs);
-		buffer.discardSamplesBefore(timeMs - SPEECH_PADDING_MS);
 	}
 
 	return {
 		startCapture,
 		stopCapture,
-		readSpeech,
-		discardSpeechBefore,
-		getIntervals: () => intervals,
+		isCapturing,
+		getStatus: () => status,
+		isSpeechOpen: () => openSpeech !== null,
 		getAudioTimeMs: buffer.getEndMs,
-		subscribeToAudioTime: audioTimeEmitter.subscribe,
+		readSamples: ({ startMs, endMs }) => buffer.readSamples(startMs, endMs),
+		discardAudioBefore: (onsetMs) => buffer.discardSamplesBefore(onsetMs - SPEECH_PADDING_MS),
 	};
 }

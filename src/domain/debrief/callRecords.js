@@ -1,6 +1,7 @@
 // A call is two records with the same id: a summary in `calls`, and its scenario, turns and debrief in `callDetails`.
 import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
-import { buildSave } from '../records/changes.js';
+import { hasPendingSegments } from '../call/turnRecords.js';
+import { buildDeletion, buildSave } from '../records/changes.js';
 import { CALLS, CALL_DETAILS } from '../records/collections.js';
 import { compareStrings } from '../text/stringOrder.js';
 import { getLocalDate } from '../time/localDate.js';
@@ -37,6 +38,13 @@ export function getScoredCalls(calls) {
 
 export function findPreviousScoredCall(calls, call) {
 	return getScoredCalls(calls).findLast((other) => other.startedAt < call.startedAt) ?? null;
+}
+
+/** Returns the `adviceIt` of the latest earlier call that has one, or null. */
+export function findPreviousAdvice(calls, { startedAt }) {
+	return (
+		sortCalls(calls).findLast((other) => other.startedAt < startedAt && other.adviceIt)?.adviceIt ?? null
+	);
 }
 
 export function planCallStart({ callId, scenario, now }) {
@@ -88,5 +96,39 @@ export function planCallEnd({ call, detail, durationMs, hasFailed, now }) {
 			durationSec,
 			metrics: calculateMetrics(detail),
 		}),
+	];
+}
+
+/** Ends a call that the user did not come back to. It counts for the day on which it was made. */
+export function planInterruptedCallEnd({ call, detail, durationMs }) {
+	const endTime = new Date(Date.parse(call.startedAt) + durationMs);
+	return planCallEnd({ call, detail, durationMs, hasFailed: false, now: endTime });
+}
+
+/** Ends a call that a terminated app left live, at its last stored turn or pause. `detail` can be null. */
+export function planCallRecovery({ call, detail }) {
+	const lastTurn = detail?.turns.at(-1);
+	if (!lastTurn) {
+		return [buildDeletion(CALL_DETAILS, call.id), buildDeletion(CALLS, call.id)];
+	}
+	return planInterruptedCallEnd({
+		call,
+		detail,
+		durationMs: Math.max(lastTurn.endMs, call.durationSec * SECOND_MS),
+	});
+}
+
+/** Stores a `turn` that was transcribed after its call ended. One that proved to have no words is removed. */
+export function planTurnUpdate({ call, detail, turn }) {
+	const { id, text, pauses, pendingSegments } = turn;
+	const turns = detail.turns
+		.map((storedTurn) =>
+			storedTurn.id === id ? { ...storedTurn, text, pauses, pendingSegments } : storedTurn
+		)
+		.filter((storedTurn) => storedTurn.text !== '' || hasPendingSegments(storedTurn));
+
+	return [
+		buildSave(CALL_DETAILS, { ...detail, turns }),
+		buildSave(CALLS, { ...call, metrics: calculateMetrics({ ...detail, turns }) }),
 	];
 }

@@ -1,3 +1,4 @@
+import { hasPendingSegments } from '../call/turnRecords.js';
 import { calculateMean, calculateSum } from '../math/statistics.js';
 import { countFillers } from '../text/fillers.js';
 import { countWords } from '../text/wordCount.js';
@@ -19,9 +20,12 @@ export function countHesitations({ text, pauseCount }) {
 	return countFillers(text) + pauseCount;
 }
 
-/** Rates are per minute of the user's speaking time. Each silence prompt is one hesitation. */
+/**
+ * Rates are per minute of the user's speaking time. Each silence prompt is one hesitation.
+ * A turn with pending segments is left out, because its missing words would lower the speed.
+ */
 export function calculateMetrics({ turns, silencePromptCount }) {
-	const userTurns = getUserTurns(turns);
+	const userTurns = getUserTurns(turns).filter((turn) => !hasPendingSegments(turn));
 	const speakingMs = sumSpeakingMs(userTurns);
 	const wordCount = calculateSum(userTurns.map((turn) => countWords(turn.text)));
 	const hesitations = calculateSum(userTurns.map(countHesitations)) + silencePromptCount;

@@ -1,31 +1,42 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { createCallSession } from '../../services/call/callSession.js';
 import { useMicrophoneLevel } from '../audio/useMicrophoneLevel.js';
-import { useForegroundListener } from '../useAppStateListener.js';
-import { useProfile } from '../useProfile.js';
 import { useRecordStore } from '../useRecords.js';
-import { useInterruptionListener } from './useInterruptionListener.js';
 
-/** Starts a call of `scenario` on mount and ends it on unmount. `session` has the call engine's commands. */
+/** Starts a call of `scenario` on mount and ends it on unmount. `callSession` has the call engine's commands. */
 export function useCallSession(scenario) {
 	const services = useServices();
 	const { paidApi: api } = useEntitlement();
+	const { requestDebrief } = useDebriefRequests();
 	const recordStore = useRecordStore();
-	const { profile } = useProfile();
-	const { level, setLevel } = useMicrophoneLevel();
-	const [session] = useState(() =>
-		createCallSession({ services, api, recordStore, scenario, profile, onLevel: setLevel })
+	const { level: audioLevel, setLevel } = useMicrophoneLevel();
+	const [callSession] = useState(() =>
+		createCallSession({
+			services,
+			api,
+			recordStore,
+			scenario,
+			onLevel: setLevel,
+			onDebriefDue: requestDebrief,
+		})
 	);
-	const snapshot = useSyncExternalStore(session.subscribe, session.getSnapshot);
+	const snapshot = useSyncExternalStore(callSession.subscribe, callSession.getSnapshot);
 
 	useEffect(() => {
-		session.startCall();
-		return session.endCall;
-	}, [session]);
-	useInterruptionListener(session.pauseCall);
-	useForegroundListener(session.checkPauseExpiry);
+		callSession.startCall();
+		return callSession.endCall;
+	}, [callSession]);
 
-	return { session, snapshot, level };
+	return { callSession, snapshot, audioLevel };
+}
+
+/** Holds the reply window and the end of the turn, with the microphone closed, while the component is mounted. */
+export function useCallHold(callSession) {
+	useEffect(() => {
+		callSession.setHeld(true);
+		return () => callSession.setHeld(false);
+	}, [callSession]);
 }

@@ -9,7 +9,7 @@ export function useDebriefReadMarker(call) {
 	const isFocused = useIsFocused();
 
 	useEffect(() => {
-		if (isFocused && call.isDebriefUnread) {
+		if (isFocused && call?.isDebriefUnread) {
 			markDebriefRead({ recordStore, call });
 		}
 	}, [call, isFocused, recordStore]);

@@ -16,11 +16,12 @@ export default function DebriefScreen({ route }) {
 	const { detail, isLoading, reloadDetail } = useCallDetail(callId);
 	useDebriefReadMarker(call);
 
-	if (isLoading) {
+	if (call && isLoading) {
 		return <DebriefSkeleton call={call} />;
 	}
 	// A backup that was interrupted can hold a finished call with the detail from before its debrief.
-	if (detail === null || (call.status === 'done' && detail.debrief === null)) {
+	// A download of the backup can also delete the call.
+	if (call === null || detail === null || (call.status === 'done' && detail.debrief === null)) {
 		return (
 			<StatusScreen
 				icon="document-text"

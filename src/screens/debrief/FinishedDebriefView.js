@@ -1,6 +1,7 @@
 import DebriefOverview from '../../components/debrief/DebriefOverview.js';
 import DebriefTabs from '../../components/debrief/DebriefTabs.js';
 import DebriefTopBar from '../../components/debrief/DebriefTopBar.js';
+import PendingSpeechNotice from '../../components/debrief/PendingSpeechNotice.js';
 import RepeatCallButtons from '../../components/debrief/RepeatCallButtons.js';
 import ShareButton from '../../components/debrief/ShareButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
@@ -22,6 +23,7 @@ export default function FinishedDebriefView({ call, detail }) {
 		>
 			<DebriefTabs call={call} detail={detail} mistakes={mistakes}>
 				<DebriefOverview call={call} debrief={debrief} />
+				<PendingSpeechNotice turns={detail.turns} />
 			</DebriefTabs>
 		</ScreenFrame>
 	);

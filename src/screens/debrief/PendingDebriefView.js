@@ -9,9 +9,24 @@ import IconBadge from '../../components/ui/IconBadge.js';
 import LoadingRing from '../../components/ui/LoadingRing.js';
 import RetryButton from '../../components/ui/RetryButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
-import { useDebriefRequest } from '../../hooks/debrief/useDebriefRequest.js';
+import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
+
+function StoredCallView({ call, detail, footer, icon, tone, title, description }) {
+	return (
+		<ScreenFrame header={<DebriefTopBar call={call} />} footer={footer}>
+			<TranscriptList detail={detail}>
+				<DebriefHero
+					illustration={<IconBadge icon={icon} tone={tone} size={72} />}
+					title={title}
+					description={description}
+				/>
+				<CallMetrics call={call} />
+			</TranscriptList>
+		</ScreenFrame>
+	);
+}
 
 function FailedRequestView({ call, detail, error, onRetry }) {
 	const [isConsentOpen, setIsConsentOpen] = useState(false);
@@ -31,24 +46,38 @@ function FailedRequestView({ call, detail, error, onRetry }) {
 	);
 
 	return (
-		<ScreenFrame header={<DebriefTopBar call={call} />} footer={footer}>
-			<TranscriptList detail={detail}>
-				<DebriefHero
-					illustration={<IconBadge icon="alert-circle" tone="warning" size={72} />}
-					title="Il debrief non è arrivato"
-					description={`La call è salvata. ${cause}`}
-				/>
-				<CallMetrics call={call} />
-			</TranscriptList>
-		</ScreenFrame>
+		<StoredCallView
+			call={call}
+			detail={detail}
+			footer={footer}
+			icon="alert-circle"
+			tone="warning"
+			title="Il debrief non è arrivato"
+			description={`La call è salvata. ${cause}`}
+		/>
 	);
 }
 
 export default function PendingDebriefView({ call, detail }) {
-	const { error, retryRequest } = useDebriefRequest(call.id);
+	const { requestsByCallId, requestDebrief } = useDebriefRequests();
+	const request = requestsByCallId[call.id];
+	const startRequest = () => requestDebrief(call.id);
 
-	if (error) {
-		return <FailedRequestView call={call} detail={detail} error={error} onRetry={retryRequest} />;
+	if (!request) {
+		return (
+			<StoredCallView
+				call={call}
+				detail={detail}
+				footer={<AppButton label="Prepara il debrief" onPress={startRequest} />}
+				icon="sparkles"
+				tone="accent"
+				title="Manca solo il debrief"
+				description="La call è salvata. Analizzala per avere punteggio e correzioni."
+			/>
+		);
+	}
+	if (request.error) {
+		return <FailedRequestView call={call} detail={detail} error={request.error} onRetry={startRequest} />;
 	}
 	return (
 		<DebriefSkeleton call={call}>

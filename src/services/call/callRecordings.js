@@ -1,38 +1,66 @@
 import { normalizeGain } from '../../domain/audio/pcm.js';
 import { encodeWav } from '../../domain/audio/wav.js';
-import { sortCalls } from '../../domain/debrief/callRecords.js';
-import { listCalls } from '../../domain/records/selectors.js';
+import { hasPendingSegments } from '../../domain/call/turnRecords.js';
+import { isAwaitingDebrief, sortCalls } from '../../domain/debrief/callRecords.js';
+import { getCallDetail, listCalls } from '../../domain/records/selectors.js';
 
 const RECORDED_CALL_LIMIT = 10;
 
-/** Resolves with the recording's path, or with null when the file cannot be written, as on a full disk. */
-export async function saveTurnRecording({ recordStore, recordings, turn, samples }) {
-	// A late file would outlive the deletion of its account.
-	if (recordStore.isClosed()) {
-		return null;
+/** The audio files of one call: a recording of each user turn, and the segments that await transcription. */
+export function createCallRecordings({ recordStore, recordings, errorReporter, callId }) {
+	const callDirectory = `${recordStore.uid}/${callId}`;
+	const segmentDirectory = `${callDirectory}/segments`;
+	const getSegmentPath = (segmentId) => `${segmentDirectory}/${segmentId}.wav`;
+
+	/** Resolves with `path`, or with null when the file cannot be written, as on a full disk. */
+	async function saveAudio(path, samples) {
+		// A late file would outlive the deletion of its account.
+		if (recordStore.isClosed()) {
+			return null;
+		}
+		try {
+			await recordings.saveRecording(path, encodeWav(samples));
+			return path;
+		} catch (error) {
+			errorReporter.reportError(error);
+			return null;
+		}
 	}
-	const audioPath = `${recordStore.uid}/${turn.callId}/${turn.id}.wav`;
-	const wavBytes = encodeWav(normalizeGain(samples));
-	try {
-		await recordings.saveRecording(audioPath, wavBytes);
-		return audioPath;
-	} catch {
-		return null;
-	}
+
+	return {
+		saveTurnAudio: (turnId, samples) => saveAudio(`${callDirectory}/${turnId}.wav`, normalizeGain(samples)),
+		saveSegmentAudio: (segmentId, samples) => saveAudio(getSegmentPath(segmentId), samples),
+		/** Resolves with null when the file does not exist, as after a restore on another phone. */
+		async readSegmentAudio(segmentId) {
+			const path = getSegmentPath(segmentId);
+			return (await recordings.hasRecording(path)) ? recordings.readRecording(path) : null;
+		},
+		/** Deletes the segments if the text of all of them is in storage. */
+		async pruneSegmentAudio() {
+			if (
+				!getCallDetail(recordStore, callId).turns.some(hasPendingSegments) &&
+				!recordStore.hasFailedWrite()
+			) {
+				await recordings.deleteDirectory(segmentDirectory).catch(errorReporter.reportError);
+			}
+		},
+	};
 }
 
-/** Deletes the recordings of all but the latest calls. */
-export async function pruneRecordings({ recordStore, recordings }) {
-	const retainedCallIds = sortCalls(listCalls(recordStore))
-		.slice(-RECORDED_CALL_LIMIT)
-		.map((call) => call.id);
+/** Deletes the audio of all but the latest calls and those that await a debrief, which can need it. */
+export async function pruneRecordings({ recordStore, recordings, errorReporter }) {
+	const callRecords = sortCalls(listCalls(recordStore));
+	const retainedCalls = [
+		...callRecords.slice(-RECORDED_CALL_LIMIT),
+		...callRecords.filter(isAwaitingDebrief),
+	];
 	try {
 		const recordedCallIds = await recordings.listEntries(recordStore.uid);
-		const expiredCallIds = recordedCallIds.filter((callId) => !retainedCallIds.includes(callId));
+		const expiredCallIds = recordedCallIds.filter((callId) => !retainedCalls.some(({ id }) => id === callId));
 		await Promise.all(
 			expiredCallIds.map((callId) => recordings.deleteDirectory(`${recordStore.uid}/${callId}`))
 		);
-	} catch {
-		// A directory that cannot be deleted now is deleted after the next call.
+	} catch (error) {
+		errorReporter.reportError(error);
 	}
 }

@@ -60,6 +60,7 @@ export function createRecordings() {
 			file.write(wavBytes);
 		},
 		hasRecording: async (path) => resolveFile(path).exists,
+		readRecording: async (path) => resolveFile(path).bytes(),
 		playRecording: (path) => startPlayback((playback) => startPlayer(playback, path)),
 		stopPlayback,
 		async listEntries(directoryPath) {

@@ -1,6 +1,6 @@
 import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
-import { FONTS, RADIUS, SIZES, SPACING } from '../tokens.js';
+import { FONTS, RADIUS, SPACING } from '../tokens.js';
 
 export const STATUS_HEIGHT = 48;
 
@@ -26,15 +26,15 @@ export const useCallStyles = createStyleHook((colors) => ({
 	dot: { width: 7, height: 7, borderRadius: RADIUS.pill, backgroundColor: colors.textMuted },
 	lineCard: { gap: SPACING.xs, paddingVertical: SPACING.md },
 	regularLine: { fontSize: 17, lineHeight: 24 },
-	guidance: { ...layouts.centered, minHeight: SPACING.xl },
-	finishButton: {
-		...layouts.tightRow,
-		minHeight: SIZES.touchTarget,
-		marginBottom: SPACING.sm,
-		paddingHorizontal: SPACING.xl,
-		borderRadius: RADIUS.pill,
-		backgroundColor: colors.raised,
+	userCaption: {
+		alignSelf: 'flex-end',
+		maxWidth: '85%',
+		paddingHorizontal: SPACING.md,
+		paddingVertical: SPACING.sm,
+		borderRadius: RADIUS.control,
+		backgroundColor: colors.accentTint,
 	},
+	turnAction: { justifyContent: 'center', minHeight: SPACING.xl, marginBottom: SPACING.xs },
 	controls: { flexDirection: 'row' },
 	control: { flex: 1, alignItems: 'center', gap: 6 },
 	controlCircle: { ...layouts.centered, borderRadius: RADIUS.pill },

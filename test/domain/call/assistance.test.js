@@ -25,6 +25,30 @@ describe('requestHint', () => {
 		expect(call.getSnapshot()).toMatchObject({ hint: { text: SUGGESTION }, hintCount: 1 });
 	});
 
+	it('has the whole sentence', async () => {
+		const call = await connectCall();
+		call.api.suggestReply.mockResolvedValue({ text: SUGGESTION, sentence: 'What if we sign today?' });
+
+		call.requestHint();
+		await waitForHint(call);
+
+		expect(call.getSnapshot().hint.sentence).toBe('What if we sign today?');
+	});
+
+	it('counts for the turn that follows, together with a lookup in that turn', async () => {
+		const call = await connectCall();
+		call.requestHint();
+		await waitForHint(call);
+
+		await call.speakLine();
+		call.recordLookup({ italian: 'acconto', english: 'down payment', example: null });
+		await call.waitForState('awaitingReply');
+		await call.speakLine();
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.turns.map((turn) => turn.hintCount)).toEqual([0, 2, 0, 0]);
+	});
+
 	it('holds the reply window while it loads', async () => {
 		const call = await connectCall({ silenceMs: 7500 });
 
@@ -136,5 +160,58 @@ describe('interruptCounterpart', () => {
 		call.interruptCounterpart();
 
 		expect(call.turns).toMatchObject([{ text: GREETING, speakingMs: 500 }]);
+	});
+});
+
+describe('setHeld', () => {
+	async function holdCall(call, durationMs) {
+		call.setHeld(true);
+		await call.advanceTime(durationMs);
+		call.setHeld(false);
+	}
+
+	it('closes the microphone while call time runs on', async () => {
+		const call = await connectCall();
+		const elapsedMs = call.getElapsedMs();
+
+		call.setHeld(true);
+		await call.advanceTime(20_000);
+
+		expect(call.microphone.isCapturing()).toBe(false);
+		expect(call.getElapsedMs()).toBe(elapsedMs + 20_000);
+	});
+
+	it('holds the reply window', async () => {
+		const call = await connectCall({ silenceMs: 1000 });
+
+		await holdCall(call, 20_000);
+
+		expect(await call.waitForState('counterpartSpeaking')).toEqual(matchDuration(7000));
+	});
+
+	it('holds a turn in progress, and is left out of its metrics', async () => {
+		const call = await connectCall();
+		await call.speakLine('We ask for a', { silenceMs: 1500 });
+
+		await holdCall(call, 100_000);
+		await call.advanceTime(1500);
+		await call.speakLine('down payment.', { durationMs: 1000 });
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.getUserTurn()).toMatchObject({
+			text: 'We ask for a down payment.',
+			speakingMs: matchDuration(3000),
+			pauseCount: 0,
+		});
+	});
+
+	it('holds the reply to a finished turn until the release', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+		call.finishTurn();
+
+		await holdCall(call, 20_000);
+
+		expect(call.getState()).toBe('counterpartSpeaking');
 	});
 });

@@ -58,6 +58,28 @@ describe('the microphone', () => {
 		expect(await call.waitForState('paused')).toEqual(matchDuration(4000));
 	});
 
+	it('pauses the call, without a prompt, when its start outlasts the reply window', async () => {
+		const call = createCall({ difficulty: 10 });
+		call.microphone.hangNextStart();
+
+		call.startCall();
+		await call.waitForState('paused');
+
+		expect(call.getSnapshot()).toMatchObject({ pause: { reason: 'microphone' }, silencePromptCount: 0 });
+	});
+
+	it('pauses a resumed call again when its start never settles', async () => {
+		const call = createCall();
+		call.microphone.hangNextStart();
+		call.startCall();
+		await call.waitForState('paused');
+
+		call.resumeCall();
+
+		expect(await call.waitForState('paused')).toBe(4000);
+		expect(call.getSnapshot().pause.reason).toBe('microphone');
+	});
+
 	it('pauses the call when buffers stop for 1 s', async () => {
 		const call = await connectCall();
 

@@ -1,4 +1,4 @@
-import { createApiError } from '../../support/faults.js';
+import { createApiError, createPendingPromise } from '../../support/faults.js';
 import { connectCall, createCall, GREETING, REPLY, USER_LINE } from './callHarness.js';
 
 describe('pauseCall', () => {
@@ -36,15 +36,16 @@ describe('pauseCall', () => {
 		expect(call.api.nextTurn).not.toHaveBeenCalled();
 	});
 
-	it('ends the call at its last saved turn after 5 minutes', async () => {
+	it('ends the call with the call time of the pause after 5 minutes', async () => {
 		const call = await connectCall();
+		const elapsedMs = call.getElapsedMs();
 
 		call.pauseCall();
 		await call.advanceTime(300_000);
 
 		expect(call.getSnapshot().result).toEqual({
 			outcome: 'completed',
-			durationMs: call.turns[0].endMs,
+			durationMs: elapsedMs,
 			error: null,
 			hasPauseExpired: true,
 		});
@@ -59,7 +60,7 @@ describe('pauseCall', () => {
 		call[commandName]();
 		await call.waitForResult();
 
-		expect(call.getSnapshot().result.durationMs).toBe(call.getUserTurn().endMs);
+		expect(call.getSnapshot().result.hasPauseExpired).toBe(true);
 	});
 });
 
@@ -112,9 +113,9 @@ describe('resumeCall', () => {
 		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
 	});
 
-	it('repeats the last line when transcription failed during the pause', async () => {
+	it('answers a turn whose transcription failed during the pause', async () => {
 		const call = await connectCall();
-		call.api.transcribe.mockRejectedValue(createApiError('internal'));
+		call.api.transcribe.mockRejectedValueOnce(createApiError('internal'));
 		await call.speakLine();
 		call.finishTurn();
 		call.pauseCall();
@@ -123,13 +124,25 @@ describe('resumeCall', () => {
 		call.resumeCall();
 		await call.waitForState('awaitingReply');
 
-		expect(call.getSpokenTexts()).toEqual([GREETING, GREETING]);
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
+	});
+
+	it('speaks a filler line after 6 s when the reply is slow', async () => {
+		const call = await connectCall();
+		call.api.nextTurn.mockImplementation(createPendingPromise);
+		await call.speakLine();
+		call.finishTurn();
+		call.pauseCall();
+
+		call.resumeCall();
+
+		expect(await call.waitUntil(call.speech.isSpeaking)).toBe(6000);
 	});
 
 	it('keeps the order of turns when the text of the interrupted one arrives last', async () => {
 		const call = await connectCall();
 		call.api.transcribe.mockImplementationOnce(() => call.respondAfter(8000, 'We can'));
-		await call.speakLine();
+		await call.speakLine(USER_LINE, { silenceMs: 200 });
 		call.pauseCall();
 
 		call.resumeCall();

@@ -107,7 +107,7 @@ describe('latency', () => {
 
 	it('is not changed by a jump of the clock', async () => {
 		const call = await connectCall({ silenceMs: 1000 });
-		call.skipTime(120_000);
+		call.moveWallClock(120_000);
 
 		const turn = await completeTurn(call);
 

@@ -40,6 +40,25 @@ describe.each([
 		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
 	});
 
+	it('gets three attempts after a speculative one that failed', async () => {
+		const call = await connectCall();
+		call.api[operationName].mockRejectedValue(createApiError('unavailable'));
+
+		await call.speakLine();
+		await call.waitForResult();
+
+		expect(call.api[operationName]).toHaveBeenCalledTimes(4);
+	});
+
+	it('is reported as late after 12 s', async () => {
+		const call = await connectCall();
+		call.api[operationName].mockImplementation(createPendingPromise);
+
+		await call.speakLine();
+
+		expect(await call.waitUntil(({ isReplyLate }) => isReplyLate)).toEqual(matchDuration(12_000));
+	});
+
 	it('fails the call after three attempts that time out', async () => {
 		const call = await connectCall();
 		call.api[operationName].mockImplementation(createPendingPromise);
@@ -67,6 +86,83 @@ describe.each([
 			expect(call.getSnapshot().result).toMatchObject({ outcome: 'failed', error: { code } });
 		}
 	);
+});
+
+describe('the details of a server error', () => {
+	async function startCallWithError(details) {
+		const call = createCall();
+		call.api.nextTurn.mockRejectedValueOnce(Object.assign(createApiError('internal'), { details }));
+		call.startCall();
+		await call.advanceTime(0);
+		return call;
+	}
+
+	it.each([{ isRetryable: false }, { retryAfterMs: 60_000 }])(
+		'fail the call at once with %j',
+		async (details) => {
+			const call = await startCallWithError(details);
+
+			expect(call.getSnapshot().result.outcome).toBe('failed');
+		}
+	);
+
+	it('delay the next attempt by retryAfterMs', async () => {
+		const call = await startCallWithError({ retryAfterMs: 3000 });
+
+		expect(await call.waitUntil(() => call.api.nextTurn.mock.calls.length === 2)).toBe(3000);
+	});
+});
+
+describe('a slow greeting', () => {
+	it('gets a filler line after 6 s', async () => {
+		const call = createCall();
+		call.api.nextTurn.mockImplementation(createPendingPromise);
+
+		call.startCall();
+
+		expect(await call.waitUntil(call.speech.isSpeaking)).toBe(6000);
+	});
+});
+
+describe('a lost network', () => {
+	it('loses no word when it lasts 3.5 s early in a turn', async () => {
+		const call = await connectCall();
+		await call.speakLine('We can offer ten percent.');
+		call.network.setOnline(false);
+		await call.advanceTime(1500);
+		await call.speakLine('That is for two years.', { durationMs: 1500, silenceMs: 500 });
+		call.network.setOnline(true);
+
+		await call.speakLine('Support is included.', { durationMs: 12_000 });
+		await call.waitForState('awaitingReply');
+
+		expect(call.getTurnTexts()).toEqual([
+			GREETING,
+			'We can offer ten percent. That is for two years. Support is included.',
+			REPLY,
+		]);
+	});
+
+	it('pauses the call only when the reply is due', async () => {
+		const call = await connectCall();
+		call.network.setOnline(false);
+
+		await call.speakLine(USER_LINE, { silenceMs: 1900 });
+		expect(call.getState()).toBe('userSpeaking');
+
+		await call.advanceTime(300);
+		expect(call.getSnapshot()).toMatchObject({ pause: { reason: 'offline' }, canResume: false });
+	});
+
+	it('pauses a call that is already waiting for the reply', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+		call.finishTurn();
+
+		call.network.setOnline(false);
+
+		expect(call.getSnapshot().pause.reason).toBe('offline');
+	});
 });
 
 describe('a reply that arrives during the filler line', () => {
@@ -141,8 +237,7 @@ describe('a failed call', () => {
 
 		expect(call.getUserTurn()).toMatchObject({
 			text: 'We can offer',
-			speakingMs: matchDuration(2000),
-			isTruncated: true,
+			pendingSegments: [expect.anything()],
 		});
 	});
 });

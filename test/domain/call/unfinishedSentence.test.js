@@ -1,4 +1,4 @@
-import { isSentenceUnfinished } from '../../../src/domain/call/userTurn/unfinishedSentence.js';
+import { isSentenceUnfinished } from '../../../src/domain/call/endOfTurn.js';
 
 describe('isSentenceUnfinished', () => {
 	it.each([
@@ -10,6 +10,9 @@ describe('isSentenceUnfinished', () => {
 		'It is expensive, you know,',
 		'I think it’s',
 		'So',
+		'I see. Well,',
+		'The price is.',
+		'I think we can',
 	])('returns true for "%s"', (transcript) => {
 		expect(isSentenceUnfinished(transcript)).toBe(true);
 	});
@@ -18,6 +21,12 @@ describe('isSentenceUnfinished', () => {
 		'It depends on the volume.',
 		'Ehm, we can do it',
 		'Thank you.',
+		'Yes, we can.',
+		'yes it is',
+		'I think so.',
+		'I’ll do what I can.',
+		'Let’s move on.',
+		'It went well.',
 		'We can do that.',
 		'What are you looking for?',
 		'Let them breathe',

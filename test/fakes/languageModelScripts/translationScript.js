@@ -27,6 +27,7 @@ const APP_LINES = [
 		'Non ti sento. Resto in linea, riprendi quando vuoi.',
 	],
 	['Let me think about that for a moment.', 'Fammici pensare un momento.'],
+	['One moment, please.', 'Un attimo, per favore.'],
 	['Bear with me a second.', 'Dammi un secondo.'],
 	["One moment, I'm just checking my notes.", 'Un attimo, controllo i miei appunti.'],
 ];

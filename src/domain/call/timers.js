@@ -20,3 +20,21 @@ export function createNamedTimers(clock) {
 
 	return { startTimer, cancelTimer, cancelAllTimers };
 }
+
+/** Sums the whole milliseconds for which it runs. A virtual `clock`, which nobody sets, needs no `getMonotonicMs`. */
+export function createStopwatch(clock) {
+	const readTimeMs = () => clock.getMonotonicMs?.() ?? clock.now();
+	let accumulatedMs = 0;
+	let startedAtMs = null;
+
+	function getElapsedMs() {
+		return accumulatedMs + (startedAtMs === null ? 0 : Math.round(readTimeMs() - startedAtMs));
+	}
+
+	function setRunning(isRunning) {
+		accumulatedMs = getElapsedMs();
+		startedAtMs = isRunning ? readTimeMs() : null;
+	}
+
+	return { getElapsedMs, setRunning };
+}

@@ -1,0 +1,64 @@
+// Completes what a call left unfinished: its end after the app was terminated, and the text of its stored audio.
+import { fromByteArray } from 'base64-js';
+import { createCallRequests } from '../../domain/call/callRequests.js';
+import { hasPendingSegments, insertSegmentText } from '../../domain/call/turnRecords.js';
+import { planCallRecovery, planTurnUpdate } from '../../domain/debrief/callRecords.js';
+import { getCall, getCallDetail, listCalls, loadCallDetail } from '../../domain/records/selectors.js';
+import { createCallRecordings, pruneRecordings } from './callRecordings.js';
+
+/** Ends every call whose stored status is 'live', with `onDebriefDue(callId)` from 2 minutes. No call may be running. */
+export async function recoverInterruptedCalls({ recordStore, recordings, errorReporter, onDebriefDue }) {
+	for (const callRecord of listCalls(recordStore).filter(({ status }) => status === 'live')) {
+		const detail = await loadCallDetail(recordStore, callRecord.id);
+		await recordStore.applyChanges(planCallRecovery({ call: callRecord, detail }));
+		if (getCall(recordStore, callRecord.id)?.status === 'processing') {
+			onDebriefDue(callRecord.id);
+		}
+		await pruneRecordings({ recordStore, recordings, errorReporter });
+	}
+}
+
+/**
+ * Transcribes the pending segments of the ended call `callId`, and updates its turns and metrics. It rejects while
+ * offline. A segment that fails for another reason stays pending, so that it cannot withhold the debrief for ever.
+ */
+export async function transcribePendingTurns({
+	api,
+	clock,
+	errorReporter,
+	network,
+	recordings,
+	recordStore,
+	callId,
+}) {
+	const { scenario, turns } = await loadCallDetail(recordStore, callId);
+	const requests = createCallRequests({ callId, scenario, api, clock });
+	const callRecordings = createCallRecordings({ recordStore, recordings, errorReporter, callId });
+
+	async function transcribeSegment(segmentId) {
+		try {
+			const wavBytes = await callRecordings.readSegmentAudio(segmentId);
+			return wavBytes && (await requests.requestTranscript(fromByteArray(wavBytes), network.isOnline));
+		} catch (error) {
+			if (!network.isOnline()) {
+				throw error;
+			}
+			errorReporter.reportError(error);
+			return null;
+		}
+	}
+
+	for (let turn of turns.filter(hasPendingSegments)) {
+		const segmentIds = turn.pendingSegments.map(({ id }) => id);
+		const transcripts = await Promise.all(segmentIds.map(transcribeSegment));
+		for (const [index, transcript] of transcripts.entries()) {
+			if (transcript !== null) {
+				turn = insertSegmentText(turn, segmentIds[index], transcript);
+			}
+		}
+		await recordStore.applyChanges(
+			planTurnUpdate({ call: getCall(recordStore, callId), detail: getCallDetail(recordStore, callId), turn })
+		);
+	}
+	await callRecordings.pruneSegmentAudio();
+}
