@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CHUNK_ITEMS } from '../../constants/drills/chunkItems.js';
-import { getTileLabel, joinTiles, listCalquePhrases } from '../../src/domain/drills/chunks.js';
-import { openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
+import { getTileLabel, joinTiles } from '../../src/domain/drills/chunks.js';
+import { buildFirstItemOptions, openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
 import { pressText, setAppState, waitUntil } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
@@ -10,6 +10,10 @@ const DRILL_LABEL = 'Frasi pronte';
 function getCurrentChunk() {
 	const [title] = screen.getByRole('heading').children;
 	return CHUNK_ITEMS.find((chunk) => `«${chunk.meaningIt}»` === title);
+}
+
+function listCalqueTiles({ tiles, calques }) {
+	return tiles.map((tile) => calques[tile]?.[0] ?? tile);
 }
 
 async function addTiles(tiles) {
@@ -21,7 +25,7 @@ async function addTiles(tiles) {
 /** Resolves with the chunk that was built. */
 async function buildChunk({ isCorrect = true } = {}) {
 	const chunk = getCurrentChunk();
-	await addTiles(isCorrect ? chunk.tiles : chunk.tiles.map((tile) => chunk.calques[tile]?.[0] ?? tile));
+	await addTiles(isCorrect ? chunk.tiles : listCalqueTiles(chunk));
 	await pressText('Controlla');
 	return chunk;
 }
@@ -72,18 +76,50 @@ describe('Chunk machine', () => {
 		const services = await openDrill(DRILL_LABEL);
 		const chunk = await buildChunk();
 
-		await speakAnswer(services, listCalquePhrases(chunk)[0]);
+		await speakAnswer(services, joinTiles(listCalqueTiles(chunk)));
 
 		expect(screen.getByText('Non ancora')).toBeOnTheScreen();
 	});
 
-	it('disables playback during capture', async () => {
+	it('accepts the tiles in another valid order', async () => {
+		await openDrill(DRILL_LABEL, buildFirstItemOptions('chunk', 'refusing-afraid-cant'));
+
+		await addTiles(['we can’t', 'do that.', 'I’m afraid']);
+		await pressText('Controlla');
+
+		expect(screen.getByText('Esatto')).toBeOnTheScreen();
+	});
+
+	describe.each([
+		['It depend on the quantity.', 'gaining-time-depends-on', 'depend', 'depends'],
+		['Talk to you last week.', 'closing-talk-next-week', 'last', 'next'],
+	])('after "%s"', (transcript, itemId, spokenWord, expectedWord) => {
+		beforeEach(async () => {
+			const services = await openDrill(DRILL_LABEL, buildFirstItemOptions('chunk', itemId));
+			await buildChunk();
+			await speakAnswer(services, transcript);
+		});
+
+		it('marks the differing word in both phrases', () => {
+			expect(screen.getByText(spokenWord)).toHaveStyle({ textDecorationLine: 'line-through' });
+			expect(screen.getByText(expectedWord)).toHaveStyle({ textDecorationLine: 'underline' });
+		});
+
+		it('offers a retry instead of praise', () => {
+			expect(screen.queryByText('Ben detto')).toBeNull();
+			expect(screen.getByText('Dilla di nuovo')).toBeOnTheScreen();
+		});
+	});
+
+	it('hides the phrase and its note during capture', async () => {
 		await openDrill(DRILL_LABEL);
 		const chunk = await buildChunk();
 
 		await pressText('Tocca e parla');
 
-		expect(screen.getByLabelText(`Ascolta: ${joinTiles(chunk.tiles)}`)).toBeDisabled();
+		expect(screen.queryByText(joinTiles(chunk.tiles))).toBeNull();
+		expect(screen.queryByText(chunk.noteIt)).toBeNull();
+		expect(screen.getByText(`«${chunk.meaningIt}»`)).toBeOnTheScreen();
 	});
 
 	it('accepts another answer after backgrounding', async () => {
@@ -137,7 +173,7 @@ describe('A chunk session', () => {
 		const services = await openDrill(DRILL_LABEL);
 		await repeatStep(9, () => completeItem(services));
 		const chunk = await buildChunk();
-		await speakAnswer(services, listCalquePhrases(chunk)[0]);
+		await speakAnswer(services, joinTiles(listCalqueTiles(chunk)));
 
 		await pressText('Dilla di nuovo');
 		await speakAnswer(services, joinTiles(chunk.tiles));

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { EAR_ITEMS } from '../../constants/drills/earItems.js';
 import { normalizeText } from '../../src/domain/text/normalizer.js';
-import { openDrill, repeatStep } from '../support/drillSteps.js';
+import { buildFirstItemOptions, openDrill, repeatStep } from '../support/drillSteps.js';
 import { advanceTime, fillField, pressElement, pressText, setAppState } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
@@ -106,8 +107,31 @@ describe('Ear gym', () => {
 
 		await typeAnswer('Something else');
 
-		expect(screen.getByLabelText('La tua risposta: Something else')).toBeOnTheScreen();
-		expect(screen.getByLabelText(/^Frase giusta: /)).toBeOnTheScreen();
+		expect(screen.getByText('Something else')).toBeOnTheScreen();
+		expect(screen.getByText('La frase era')).toBeOnTheScreen();
+	});
+
+	it('does not call a typed answer exact when only the sound under test is right', async () => {
+		const drillPool = {
+			id: 'ear',
+			usedItemIds: EAR_ITEMS.map(({ id }) => id).filter((id) => id !== 'can-cant-open'),
+			missedItemIds: ['th-three-free', 'th-theme-team', 'th-then-ten'],
+		};
+		const services = await openDrill(DRILL_LABEL, { records: { drillPools: [drillPool] } });
+		await completeItems(services, 3);
+
+		await typeAnswer(getLastUtterance(services).text.replace('the', 'a'));
+
+		expect(screen.getByText('Il suono è quello giusto')).toBeOnTheScreen();
+	});
+
+	it('stores a miss under its contrast', async () => {
+		const services = await openDrill(DRILL_LABEL, buildFirstItemOptions('ear', 'can-cant-sign'));
+
+		await pickOption(services, { isCorrect: false });
+
+		const [drillSession] = await readStoredRecords(services, 'drillSessions');
+		expect(drillSession.contrastResults).toEqual({ canCant: { itemCount: 1, correctCount: 0 } });
 	});
 
 	it('reveals the sentence after "Non lo so"', async () => {

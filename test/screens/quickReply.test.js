@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { QUICK_REPLY_ITEMS } from '../../constants/drills/quickReplyItems.js';
-import { openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
-import { advanceTime, pressText, setAppState, waitUntil } from '../support/interactions.js';
+import { buildFirstItemOptions, openDrill, repeatStep, SELF_CHECK_CASES } from '../support/drillSteps.js';
+import { advanceTime, pressText, setAppState, setSwitch, waitUntil } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
+
+const SELF_CHECK_QUESTION = 'Era una risposta sensata, in inglese?';
 
 async function startDrill(options) {
 	const services = await openDrill('Risposta lampo', options);
@@ -30,13 +32,30 @@ describe('Quick reply', () => {
 		expect(microphone.getStartCount()).toBe(0);
 	});
 
+	it('offers the text of the prompt only to a screen reader while it is spoken', async () => {
+		const { prompt } = getCurrentItem(await startDrill());
+
+		expect(screen.queryByText(prompt)).toBeNull();
+		expect(screen.queryByText('Mostra il testo')).toBeNull();
+		expect(screen.getByLabelText(prompt)).toBeOnTheScreen();
+	});
+
+	it('shows the prompt on request after it has been spoken', async () => {
+		const services = await startDrill();
+		await waitUntil(services.microphone.isCapturing);
+
+		await pressText('Mostra il testo');
+
+		expect(screen.getByText(getCurrentItem(services).prompt)).toBeOnTheScreen();
+	});
+
 	it('counts down from the end of the prompt', async () => {
 		const { microphone } = await startDrill();
 		await waitUntil(microphone.isCapturing);
 
 		await advanceTime(2500);
 
-		expect(screen.getByRole('timer')).toHaveTextContent('3secondi');
+		expect(screen.getByRole('timer')).toHaveAccessibleName('3 secondi');
 	});
 
 	it('shows the latency, the transcript, the model answer and the tip', async () => {
@@ -45,7 +64,7 @@ describe('Quick reply', () => {
 
 		await speakReply(services, 'Yes, we can.');
 
-		expect(screen.getByText('Hai risposto in 0,2 s')).toBeOnTheScreen();
+		expect(screen.getByText('Hai iniziato dopo 0,2 s')).toBeOnTheScreen();
 		expect(screen.getByText('Yes, we can.')).toBeOnTheScreen();
 		expect(screen.getByLabelText(`Ascolta: ${modelAnswer}`)).toBeOnTheScreen();
 		expect(screen.getByText(tipIt)).toBeOnTheScreen();
@@ -53,7 +72,7 @@ describe('Quick reply', () => {
 
 	it.each([
 		[4900, 'In tempo'],
-		[5200, 'Un attimo tardi'],
+		[5200, 'Oltre i 5 secondi'],
 	])('grades a reply that starts after %i ms as "%s"', async (delayMs, expectedVerdict) => {
 		const services = await startDrill();
 		await waitUntil(services.microphone.isCapturing);
@@ -62,14 +81,6 @@ describe('Quick reply', () => {
 		await speakReply(services);
 
 		expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
-	});
-
-	it('rejects a reply of two words', async () => {
-		const services = await startDrill();
-
-		await speakReply(services, 'Of course.');
-
-		expect(screen.getByText('Di’ almeno tre parole')).toBeOnTheScreen();
 	});
 
 	it('ends the item when the window expires in silence', async () => {
@@ -105,7 +116,105 @@ describe('Quick reply', () => {
 
 		await speakReply(services);
 
-		expect(screen.getByText('Hai risposto con almeno tre parole?')).toBeOnTheScreen();
+		expect(screen.getByText(SELF_CHECK_QUESTION)).toBeOnTheScreen();
+	});
+});
+
+describe('The verdict on a quick reply', () => {
+	const INCORRECT_REPLY = 'I must control with the production.';
+
+	function startDealItem() {
+		return startDrill(buildFirstItemOptions('quickReply', 'negotiation-have-deal'));
+	}
+
+	function readDrillSessions(services) {
+		return readStoredRecords(services, 'drillSessions');
+	}
+
+	it.each([
+		['Banana banana banana', 'Non è una risposta', 0],
+		['Non lo so, mi dispiace', 'Non è una risposta', 0],
+		['Yes, absolutely', 'Risposta pertinente', 1],
+		[INCORRECT_REPLY, 'Una cosa da correggere', 1],
+	])('for "%s" is "%s" and counts %i', async (transcript, expectedVerdict, expectedCorrectCount) => {
+		const services = await startDealItem();
+
+		await speakReply(services, transcript);
+
+		expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
+		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: expectedCorrectCount }]);
+	});
+
+	it('marks the corrected word', async () => {
+		await speakReply(await startDealItem(), INCORRECT_REPLY);
+
+		expect(screen.getByText(/^(must )?control$/)).toHaveStyle({ textDecorationLine: 'line-through' });
+	});
+
+	it('has a correction that can be saved as a repair card', async () => {
+		const services = await startDealItem();
+		await speakReply(services, INCORRECT_REPLY);
+
+		await setSwitch(/^Salva nei ripassi/, true);
+
+		expect(await readStoredRecords(services, 'repairCards')).toHaveLength(1);
+		expect(await readStoredRecords(services, 'mistakes')).toMatchObject([
+			{ contextLine: 'So, do we have a deal?', saved: true },
+		]);
+	});
+
+	it('follows the timing', async () => {
+		const services = await startDealItem();
+		services.transport.setFault('evaluateAnswer', { delayMs: 3000 });
+
+		await speakReply(services);
+
+		expect(screen.getByText('In tempo')).toBeOnTheScreen();
+		expect(screen.getByText('Controlliamo senso e inglese')).toBeOnTheScreen();
+	});
+
+	it('is left to the user when the evaluation fails', async () => {
+		const services = await startDealItem();
+		services.transport.setFault('evaluateAnswer', { code: 'unavailable' });
+
+		await speakReply(services);
+
+		expect(screen.getByText(SELF_CHECK_QUESTION)).toBeOnTheScreen();
+		expect(await readDrillSessions(services)).toEqual([]);
+	});
+
+	it('does not replace a self-check when it arrives after being skipped', async () => {
+		const services = await startDealItem();
+		services.transport.setFault('evaluateAnswer', { delayMs: 3000 });
+		await speakReply(services);
+
+		await pressText('Salta il controllo');
+		await pressText('No');
+		await advanceTime(3000);
+
+		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: 0 }]);
+	});
+
+	it('does not make a late reply correct', async () => {
+		const services = await startDealItem();
+		await waitUntil(services.microphone.isCapturing);
+		await advanceTime(5200);
+
+		await speakReply(services);
+
+		expect(screen.getByText('Risposta pertinente')).toBeOnTheScreen();
+		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: 0 }]);
+	});
+
+	it('is shown for a retry without changing the stored result', async () => {
+		const services = await startDealItem();
+		await speakReply(services, 'Banana banana banana');
+
+		await pressText('Rispondi di nuovo');
+		await speakReply(services, 'Yes, absolutely');
+
+		expect(screen.getByText('Risposta pertinente')).toBeOnTheScreen();
+		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: 0 }]);
 	});
 });
 
@@ -174,7 +283,7 @@ describe('A quick reply session', () => {
 		const services = await startDrill();
 		const missedItem = getCurrentItem(services);
 
-		await speakReply(services, 'No.');
+		await speakReply(services, 'Banana banana banana');
 		await pressText('Avanti');
 		await repeatStep(9, async () => {
 			await speakReply(services);
@@ -188,6 +297,20 @@ describe('A quick reply session', () => {
 		]);
 	});
 
+	it('is followed by one that starts with its missed item', async () => {
+		const services = await startDrill();
+		const missedItem = getCurrentItem(services);
+		await repeatStep(10, async () => {
+			await waitUntil(services.microphone.isCapturing);
+			await pressText('Salta');
+			await pressText('Avanti');
+		});
+
+		await pressText('Altre 10 frasi');
+
+		expect(getCurrentItem(services)).toBe(missedItem);
+	});
+
 	it.each(SELF_CHECK_CASES)('is timed and self-checked %s', async (_, options) => {
 		const services = await startDrill(options);
 
@@ -199,7 +322,8 @@ describe('A quick reply session', () => {
 		});
 
 		expect(screen.getByLabelText('9 su 10')).toBeOnTheScreen();
-		expect(screen.getByText('Risposta lampo · 0,2 s in media')).toBeOnTheScreen();
+		expect(screen.getByText('Risposta lampo · 0,2 s in media · 10 valutate da te')).toBeOnTheScreen();
 		expect(services.api.transcribe).not.toHaveBeenCalled();
+		expect(services.api.evaluateAnswer).not.toHaveBeenCalled();
 	});
 });

@@ -100,7 +100,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Da quanto tempo lo usate?',
 		tiles: ['How long', 'have you been', 'using it?'],
 		calques: { 'How long': ['From how much time'], 'have you been': ['do you'] },
-		noteIt: '«Da quanto» vuole il present perfect: «have you been…».',
+		noteIt: '«Da quanto» vuole il «present perfect»: «have you been…».',
 	},
 	{
 		id: 'asking-budget-in-mind',
@@ -119,6 +119,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Mi spieghi passo passo il vostro processo?',
 		tiles: ['Could you', 'walk me', 'through', 'your process?'],
 		calques: { 'walk me': ['explain me'], through: ['pass by pass'] },
+		alternatives: ['Walk me through your process.'],
 		noteIt: '«Walk me through» invita a raccontare tutto, in ordine.',
 	},
 	{
@@ -137,7 +138,7 @@ export const ASKING_CHUNKS = [
 		meaningIt: 'Che cosa servirebbe per chiudere l’accordo?',
 		tiles: ['What would it', 'take', 'to close', 'the deal?'],
 		calques: { take: ['serve'], 'to close': ['for close'] },
-		alternatives: ['What would it take to close?'],
+		alternatives: ['What would it take to close?', 'To close the deal, what would it take?'],
 		noteIt: 'Lo scopo si esprime con «to» e il verbo, mai con «for close».',
 	},
 	{

@@ -5,7 +5,7 @@ export const CLOSING_CHUNKS = [
 		id: 'closing-thanks-for-time',
 		minLevel: 'A2',
 		callTypes: CALL_TYPE_IDS,
-		meaningIt: 'Grazie del tuo tempo.',
+		meaningIt: 'Grazie del tempo che mi hai dedicato.',
 		tiles: ['Thank you', 'for', 'your time.'],
 		calques: { 'Thank you': ['Thanks you'], for: ['of'], 'your time.': ['the your time'] },
 		noteIt: 'Si ringrazia «for», e il possessivo non vuole l’articolo.',
@@ -93,7 +93,7 @@ export const CLOSING_CHUNKS = [
 		meaningIt: 'Resto in attesa di tue notizie.',
 		tiles: ['I look forward', 'to hearing', 'from you.'],
 		calques: { 'I look forward': ['I rest in wait'], 'to hearing': ['to hear'] },
-		noteIt: 'Dopo «look forward to» il verbo va in -ing.',
+		noteIt: 'Dopo «look forward to» il verbo va in «-ing».',
 	},
 	{
 		id: 'closing-in-writing',

@@ -8,7 +8,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Fammi pensare un attimo.',
 		tiles: ['Let me', 'think', 'for a moment.'],
 		calques: { 'Let me': ['Make me'], think: ['to think'], 'for a moment.': ['during a moment'] },
-		alternatives: ['Let me think.'],
+		alternatives: ['Let me think.', 'For a moment, let me think.'],
 		noteIt: '«Fammi» è «let me», seguito dal verbo senza «to».',
 	},
 	{
@@ -93,7 +93,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Su questo posso risponderti più avanti?',
 		tiles: ['Can I', 'get back', 'to you', 'on that?'],
 		calques: { 'get back': ['answer back'], 'to you': ['at you'] },
-		alternatives: ['Can I get back to you?'],
+		alternatives: ['Can I get back to you?', 'On that, can I get back to you?'],
 		noteIt: '«Get back to you» prende tempo; «answer back» è rispondere male.',
 	},
 	{
@@ -112,7 +112,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Abbi un attimo di pazienza.',
 		tiles: ['Bear', 'with me', 'for a moment.'],
 		calques: { Bear: ['Bring patience'], 'for a moment.': ['during a moment'] },
-		alternatives: ['Bear with me.'],
+		alternatives: ['Bear with me.', 'For a moment, bear with me.'],
 		noteIt: '«Bear with me» copre il silenzio mentre cerchi un dato.',
 	},
 	{
@@ -122,7 +122,7 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Ci torno tra un attimo.',
 		tiles: ['I’ll come back', 'to that', 'in a moment.'],
 		calques: { 'to that': ['at that'], 'in a moment.': ['between a moment'] },
-		alternatives: ['In a moment I’ll come back to that.'],
+		alternatives: ['In a moment I’ll come back to that.', 'I’ll come back in a moment to that.'],
 		noteIt: 'Su un argomento si torna con «come back to».',
 	},
 	{
@@ -150,7 +150,10 @@ export const GAINING_TIME_CHUNKS = [
 		meaningIt: 'Così, su due piedi, non saprei dirtelo.',
 		tiles: ['I couldn’t', 'tell you', 'off the top of my head.'],
 		calques: { 'tell you': ['say you'], 'off the top of my head.': ['on two feet'] },
-		alternatives: ['Off the top of my head, I couldn’t tell you.'],
+		alternatives: [
+			'Off the top of my head, I couldn’t tell you.',
+			'I couldn’t, off the top of my head, tell you.',
+		],
 		noteIt: '«Off the top of my head» vuol dire a memoria, senza verificare.',
 	},
 ];

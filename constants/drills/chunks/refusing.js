@@ -8,6 +8,7 @@ export const REFUSING_CHUNKS = [
 		meaningIt: 'Purtroppo non possiamo farlo.',
 		tiles: ['I’m afraid', 'we can’t', 'do that.'],
 		calques: { 'I’m afraid': ['I have fear'], 'we can’t': ['we don’t can'], 'do that.': ['to do that'] },
+		alternatives: ['We can’t do that, I’m afraid.', 'We can’t, I’m afraid, do that.'],
 		noteIt: '«I’m afraid» annuncia un no con garbo.',
 	},
 	{
@@ -125,7 +126,7 @@ export const REFUSING_CHUNKS = [
 		id: 'refusing-not-in-position',
 		minLevel: 'B2',
 		callTypes: ['negotiation', 'objection'],
-		meaningIt: 'Non sono in condizione di accettare.',
+		meaningIt: 'Non sono nelle condizioni di accettare.',
 		tiles: ['I’m not', 'in a position', 'to accept.'],
 		calques: { 'in a position': ['in grade'], 'to accept.': ['of accept'] },
 		noteIt: 'Un no fermo e formale, che non richiede spiegazioni.',
@@ -146,7 +147,7 @@ export const REFUSING_CHUNKS = [
 		meaningIt: 'Temo che l’esclusiva sia fuori discussione.',
 		tiles: ['I’m afraid', 'exclusivity is', 'off the table.'],
 		calques: { 'I’m afraid': ['I have fear'], 'off the table.': ['out of discussion'] },
-		alternatives: ['Exclusivity is off the table, I’m afraid.'],
+		alternatives: ['Exclusivity is off the table, I’m afraid.', 'Exclusivity is, I’m afraid, off the table.'],
 		noteIt: '«Off the table» esclude un tema dalla trattativa.',
 	},
 ];

@@ -61,7 +61,7 @@ export const TRADING_CHUNKS = [
 		meaningIt: 'Che cosa potete offrire in cambio?',
 		tiles: ['What', 'can you', 'offer', 'in return?'],
 		calques: { 'can you': ['do you can'], 'in return?': ['in change'] },
-		alternatives: ['In return, what can you offer?'],
+		alternatives: ['In return, what can you offer?', 'What, in return, can you offer?'],
 		noteIt: '«In return» ricorda che ogni concessione ha un prezzo.',
 	},
 	{
@@ -132,7 +132,10 @@ export const TRADING_CHUNKS = [
 		meaningIt: 'Possiamo aggiungere la formazione senza costi extra.',
 		tiles: ['We can throw in', 'training', 'at no extra cost.'],
 		calques: { training: ['the formation'], 'at no extra cost.': ['without costs extra'] },
-		alternatives: ['At no extra cost, we can throw in training.'],
+		alternatives: [
+			'At no extra cost, we can throw in training.',
+			'We can throw in, at no extra cost, training.',
+		],
 		noteIt: '«Throw in» è aggiungere in omaggio; la formazione è «training».',
 	},
 	{
@@ -142,7 +145,11 @@ export const TRADING_CHUNKS = [
 		meaningIt: 'C’è un po’ di margine sul prezzo?',
 		tiles: ['Is there', 'any wiggle room', 'on price?'],
 		calques: { 'Is there': ['Has it'], 'any wiggle room': ['any space of manoeuvre'] },
-		alternatives: ['Any wiggle room on price?', 'On price, is there any wiggle room?'],
+		alternatives: [
+			'Any wiggle room on price?',
+			'On price, is there any wiggle room?',
+			'Is there, on price, any wiggle room?',
+		],
 		noteIt: '«Wiggle room» è lo spazio di manovra; «margin» fa pensare al guadagno.',
 	},
 	{

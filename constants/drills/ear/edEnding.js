@@ -7,7 +7,7 @@ export const ED_ENDING_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['We ___ a quote.', 'We ___ a break.'],
 		pair: ['need', 'needed'],
-		tipIt: 'Dopo la «d», -ed aggiunge una sillaba: «needed» ne ha due.',
+		tipIt: 'Dopo la «d», «-ed» aggiunge una sillaba: «needed» ne ha due.',
 	},
 	{
 		id: 'ed-ending-want',
@@ -15,7 +15,7 @@ export const ED_ENDING_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['They ___ a discount.', 'They ___ a demo.'],
 		pair: ['want', 'wanted'],
-		tipIt: 'Dopo la «t», -ed si legge «id»: «wanted» ha una sillaba in più.',
+		tipIt: 'Dopo la «t», «-ed» si legge «id»: «wanted» ha una sillaba in più.',
 	},
 	{
 		id: 'ed-ending-like',
@@ -23,7 +23,7 @@ export const ED_ENDING_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['We ___ all your ideas.', 'They ___ all your ideas.'],
 		pair: ['like', 'liked'],
-		tipIt: 'In «liked» -ed è solo una «t», che si lega alla parola dopo.',
+		tipIt: 'In «liked» «-ed» è solo una «t», che si lega alla parola dopo.',
 	},
 	{
 		id: 'ed-ending-work',
@@ -95,6 +95,6 @@ export const ED_ENDING_ITEMS = [
 		callTypes: ['discovery', 'objection'],
 		templates: ['We ___ all our logistics.', 'We ___ all our accounting.'],
 		pair: ['outsource', 'outsourced'],
-		tipIt: 'Dopo il suono «s», -ed diventa «t»: «outsourced» finisce in «st».',
+		tipIt: 'Dopo il suono «s», «-ed» diventa «t»: «outsourced» finisce in «st».',
 	},
 ];

@@ -7,7 +7,7 @@ export const TEEN_TY_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['We need ___ licences.', 'They need ___ licences.'],
 		pair: ['thirteen', 'thirty'],
-		tipIt: 'In «thirteen» senti una «i» lunga e la «n» finale; «thirty» finisce corto.',
+		tipIt: 'In «thirteen» senti una «i» lunga e la «n» finale; «thirty» ha la finale breve.',
 	},
 	{
 		id: 'teen-ty-minutes',
@@ -15,7 +15,7 @@ export const TEEN_TY_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['The call takes ___ minutes.', 'The demo takes ___ minutes.'],
 		pair: ['fifteen', 'fifty'],
-		tipIt: '«Fifteen» finisce lungo, con la «n»; «fifty» si spegne subito.',
+		tipIt: '«Fifteen» ha la finale lunga, con la «n»; «fifty» si spegne subito.',
 	},
 	{
 		id: 'teen-ty-employees',

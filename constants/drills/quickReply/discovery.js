@@ -29,7 +29,7 @@ export const DISCOVERY_PROMPTS = [
 		callTypes: ['discovery'],
 		prompt: 'We’ve had a few problems this year.',
 		modelAnswer: 'I’m sorry to hear that. What happened?',
-		tipIt: 'Prima una parola di empatia, poi la domanda.',
+		tipIt: 'Prima mostra comprensione, poi fai la domanda.',
 	},
 	{
 		id: 'discovery-growing-fast',
@@ -69,7 +69,7 @@ export const DISCOVERY_PROMPTS = [
 		callTypes: ['discovery'],
 		prompt: 'We’re just looking around at the moment.',
 		modelAnswer: 'That makes sense. What made you start looking?',
-		tipIt: '«Ha senso» è «It makes sense», con «make».',
+		tipIt: '«That makes sense» è il nostro «Capisco»: il verbo è «make», non «have».',
 	},
 	{
 		id: 'discovery-budget-private',
@@ -77,7 +77,7 @@ export const DISCOVERY_PROMPTS = [
 		callTypes: ['discovery'],
 		prompt: 'I’d rather not share our budget.',
 		modelAnswer: 'That’s fair. Could you give me a rough range?',
-		tipIt: 'Se la cifra non arriva, chiedi un intervallo.',
+		tipIt: 'Se non ti danno una cifra, chiedi almeno un ordine di grandezza.',
 	},
 	{
 		id: 'discovery-mostly-works',
@@ -85,7 +85,7 @@ export const DISCOVERY_PROMPTS = [
 		callTypes: ['discovery'],
 		prompt: 'Our current system works, most of the time.',
 		modelAnswer: 'And what happens when it doesn’t?',
-		tipIt: 'Il bisogno si nasconde in «most of the time»: parti da lì.',
+		tipIt: 'Il vero problema sta in quel «most of the time»: parti da lì.',
 	},
 	{
 		id: 'discovery-why-questions',

@@ -31,7 +31,7 @@ export const GENERAL_PROMPTS = [
 		callTypes: CALL_TYPE_IDS,
 		prompt: 'What’s this about?',
 		modelAnswer: 'I’m calling about the email I sent you on Monday.',
-		tipIt: '«Ti chiamo per…» va al present continuous: «I’m calling about…».',
+		tipIt: '«Ti chiamo per…» va al «present continuous»: «I’m calling about…».',
 	},
 	{
 		id: 'general-five-minutes',

@@ -101,7 +101,7 @@ export const OBJECTION_PROMPTS = [
 		callTypes: ['objection'],
 		prompt: 'My team will never go for it.',
 		modelAnswer: 'What do you think would put them off?',
-		tipIt: '«Go for» è accettare; «put off» qui è scoraggiare.',
+		tipIt: '«Go for it» qui è starci; «put off» è scoraggiare.',
 	},
 	{
 		id: 'objection-nice-to-have',

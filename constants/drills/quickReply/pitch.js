@@ -61,7 +61,7 @@ export const PITCH_PROMPTS = [
 		callTypes: ['pitch'],
 		prompt: 'How long have you been in business?',
 		modelAnswer: 'We’ve been in business for twelve years.',
-		tipIt: '«Da dodici anni» è «for twelve years», con il present perfect.',
+		tipIt: '«Da dodici anni» è «for twelve years», con il «present perfect».',
 	},
 	{
 		id: 'pitch-an-example',

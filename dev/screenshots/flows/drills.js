@@ -1,7 +1,7 @@
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
 import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
 import { QUICK_REPLY_ITEMS } from '../../../constants/drills/quickReplyItems.js';
-import { getTileLabel, joinTiles, listCalquePhrases } from '../../../src/domain/drills/chunks.js';
+import { getTileLabel, joinTiles } from '../../../src/domain/drills/chunks.js';
 import { buildSave } from '../../../src/domain/records/changes.js';
 import { buildProfile } from '../../../test/support/recordBuilders.js';
 
@@ -40,10 +40,16 @@ function findLongestItem(items, getText) {
 	return items.reduce((longest, item) => (getText(item).length > getText(longest).length ? item : longest));
 }
 
-/** Returns the changes that leave `item` as the only unused one of `items`. */
-function planNextItem(mode, items, item) {
-	const usedItemIds = items.filter((other) => other !== item).map(({ id }) => id);
-	return [FULL_POOL_PROFILE_CHANGE, buildSave('drillPools', { id: mode, usedItemIds })];
+/** Returns the changes that make `item` the first of the next session. */
+function planNextItem(mode, item) {
+	return [
+		FULL_POOL_PROFILE_CHANGE,
+		buildSave('drillPools', { id: mode, usedItemIds: [], missedItemIds: [item.id] }),
+	];
+}
+
+function listCalqueTiles({ tiles, calques }) {
+	return tiles.map((tile) => calques[tile]?.[0] ?? tile);
 }
 
 async function addTiles(app, tiles) {
@@ -82,9 +88,9 @@ export async function captureQuickReply(app) {
 
 	await app.callService('microphone', 'speakLine', 'Yes, I can hear you very well, thank you.');
 	await app.pressText('Avanti');
-	await app.waitForText('Vai così');
+	await app.waitForText('Alex ti ascolta');
 	await app.captureScreenshot('quick-reply-speaking');
-	await app.waitForText('In tempo');
+	await app.waitForText('Risposta pertinente');
 	await app.captureScreenshot('quick-reply-result');
 
 	for (let itemIndex = 2; itemIndex < 10; itemIndex += 1) {
@@ -93,6 +99,26 @@ export async function captureQuickReply(app) {
 	}
 	await app.pressText('Avanti');
 	await app.captureScreenshot('quick-reply-summary');
+}
+
+export async function captureQuickReplyVerdicts(app) {
+	const item = QUICK_REPLY_ITEMS.find(({ id }) => id === 'lead-time-end-of-march');
+	await openDrill(app, 'Risposta lampo', { changes: planNextItem('quickReply', item) });
+	await app.callService('microphone', 'speakLine', 'I must control with the production.');
+	await app.pressText('Inizia');
+	await app.waitForText('Una cosa da correggere');
+	await app.captureScreenshot('quick-reply-correction');
+
+	await app.callService('microphone', 'speakLine', 'Non lo so, mi dispiace.');
+	await app.pressText('Rispondi di nuovo');
+	await app.waitForText('Non è una risposta');
+	await app.captureScreenshot('quick-reply-irrelevant');
+
+	await app.callService('transport', 'setFault', 'evaluateAnswer', { delayMs: 10_000 });
+	await app.callService('microphone', 'speakLine', 'Fine, thanks. And you?');
+	await app.pressText('Avanti');
+	await app.waitForText('Controlliamo senso e inglese');
+	await app.captureScreenshot('quick-reply-evaluating');
 }
 
 export async function captureQuickReplyFaults(app) {
@@ -109,7 +135,7 @@ export async function captureQuickReplyFaults(app) {
 
 	await app.callService('microphone', 'speakLine', 'Fine, thanks. And you?');
 	await app.pressText('Riprendi');
-	await app.waitForText('Com’è andata?');
+	await app.waitForText('In tempo');
 	await app.captureScreenshot('quick-reply-self-check');
 
 	await app.page.evaluate(() => {
@@ -131,7 +157,8 @@ export async function captureChunkMachine(app) {
 	await app.pressText('Controlla');
 	await app.captureScreenshot('chunk-speak');
 
-	await speakAnswer(app, listCalquePhrases(firstChunk)[0]);
+	await speakAnswer(app, joinTiles(listCalqueTiles(firstChunk)));
+	await app.captureScreenshot('chunk-speaking', { delayMs: 500 });
 	await app.waitForText('Non ancora');
 	await app.captureScreenshot('chunk-result-wrong');
 
@@ -141,10 +168,7 @@ export async function captureChunkMachine(app) {
 	await app.captureScreenshot('chunk-result');
 
 	await app.pressText('Avanti');
-	await addTiles(
-		app,
-		secondChunk.tiles.map((tile) => secondChunk.calques[tile]?.[0] ?? tile)
-	);
+	await addTiles(app, listCalqueTiles(secondChunk));
 	await app.pressText('Controlla');
 	await app.captureScreenshot('chunk-build-wrong');
 
@@ -171,13 +195,13 @@ export async function captureChunkSummary(app) {
 
 export async function captureLongestItems(app) {
 	const reply = findLongestItem(QUICK_REPLY_ITEMS, (item) => item.prompt);
-	await openDrill(app, 'Risposta lampo', { changes: planNextItem('quickReply', QUICK_REPLY_ITEMS, reply) });
+	await openDrill(app, 'Risposta lampo', { changes: planNextItem('quickReply', reply) });
 	await app.pressText('Inizia');
-	await app.waitForText('Rispondi subito');
+	await app.pressText('Mostra il testo');
 	await app.captureScreenshot('quick-reply-long');
 
 	const chunk = findLongestItem(CHUNK_ITEMS, (item) => item.meaningIt + joinTiles(item.tiles));
-	await openDrill(app, 'Frasi pronte', { changes: planNextItem('chunk', CHUNK_ITEMS, chunk) });
+	await openDrill(app, 'Frasi pronte', { changes: planNextItem('chunk', chunk) });
 	await addTiles(app, chunk.tiles.slice(0, -1));
 	await app.captureScreenshot('chunk-build-long');
 }

@@ -1,38 +1,47 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CHUNK_FUNCTIONS } from '../../../constants/drills/chunkItems.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { shuffleTiles } from '../../domain/drills/chunks.js';
+import { getTileLabel, joinTiles, shuffleTiles } from '../../domain/drills/chunks.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
-import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
+import ScalePressable from '../ui/ScalePressable.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
-import Tag from '../ui/Tag.js';
-import ChunkTile from './ChunkTile.js';
-import DrillTitle from './DrillTitle.js';
+import DrillHero from './DrillHero.js';
 
-function ChunkPrompt({ chunk }) {
-	const isCompactLayout = useIsCompactLayout();
-	const { label, tone } = CHUNK_FUNCTIONS[chunk.functionId];
-	const title = <DrillTitle text={`«${chunk.meaningIt}»`} />;
+/** With `isPlaceholder` the tile is an empty shape of the same size, so that its neighbours do not move. */
+function ChunkTile({ tile, actionLabel, isPlaceholder = false, onPress }) {
+	const styles = useDrillStyles();
+	const textVariant = useIsCompactLayout() ? 'secondaryStrong' : 'label';
+	const label = getTileLabel(tile);
+	const content = (
+		<AppText variant={textVariant} isEnglish style={isPlaceholder && styles.invisible}>
+			{label}
+		</AppText>
+	);
 
-	if (isCompactLayout) {
-		return title;
+	if (isPlaceholder) {
+		return (
+			<View aria-hidden style={[styles.tile, styles.tilePlaceholder]}>
+				{content}
+			</View>
+		);
 	}
 	return (
-		<View style={layouts.tightStack}>
-			<AppText color="textMuted">Componi la frase, poi dilla ad alta voce</AppText>
-			{title}
-			<View style={layouts.row}>
-				<Tag label={label} tone={tone} />
-			</View>
-		</View>
+		<ScalePressable
+			allowsRapidTaps
+			aria-label={`${actionLabel}: ${label}`}
+			onPress={onPress}
+			style={styles.tile}
+		>
+			{content}
+		</ScalePressable>
 	);
 }
 
+/** `onSubmit` receives the text of the selected tiles. */
 export default function ChunkBuildStep({ chunk, onSubmit }) {
 	const styles = useDrillStyles();
 	const { random } = useServices();
@@ -50,13 +59,24 @@ export default function ChunkBuildStep({ chunk, onSubmit }) {
 
 	return (
 		<ScrollScreen
-			footer={<AppButton label="Controlla" isDisabled={isEmpty} onPress={() => onSubmit(selectedTiles)} />}
+			footer={
+				<AppButton
+					label="Controlla"
+					isDisabled={isEmpty}
+					onPress={() => onSubmit(joinTiles(selectedTiles))}
+				/>
+			}
 		>
-			<ChunkPrompt chunk={chunk} />
+			<DrillHero
+				tone="violet"
+				portrait={{ gesture: 'handPhone' }}
+				title={`«${chunk.meaningIt}»`}
+				subtitle={chunk.topicIt}
+			/>
 			<Card style={[styles.selectedTiles, isEmpty && styles.emptySelection]}>
 				{isEmpty && (
 					<AppText variant="secondary" color="textMuted" align="center">
-						Tocca le tessere nell’ordine giusto.{'\n'}Non servono tutte.
+						Componi la frase in inglese.{'\n'}Non servono tutte le tessere.
 					</AppText>
 				)}
 				{selectedTiles.map((tile) => (

@@ -1,23 +1,14 @@
-import { joinTiles } from '../../domain/drills/chunks.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
 import PhraseComparison from '../answer/PhraseComparison.js';
 
-/** `attempt` is `{ caption, text, isCorrect }` or null. The differences of an incorrect attempt are marked. */
-export default function ChunkComparison({ chunk, attempt = null, isPlaybackDisabled = false }) {
-	const phrase = joinTiles(chunk.tiles);
-	const isMarked = attempt !== null && !attempt.isCorrect;
-	const { saidParts, nativeParts } = isMarked
-		? diffPhrases(attempt.text, phrase)
-		: { saidParts: [{ text: attempt?.text }], nativeParts: [{ text: phrase }] };
-
+/** Shows the phrase of `attempt`, a result of gradeChunkAttempt, and under `caption` any text that differs from it. */
+export default function ChunkComparison({ chunk, attempt, caption }) {
 	return (
 		<PhraseComparison
-			text={phrase}
-			nativeParts={nativeParts}
-			saidCaption={attempt?.caption}
-			saidParts={saidParts}
+			{...diffPhrases(attempt.text, attempt.phrase)}
+			text={attempt.phrase}
+			saidCaption={attempt.isMatch ? null : caption}
 			tip={chunk.noteIt}
-			isDisabled={isPlaybackDisabled}
 		/>
 	);
 }

@@ -1,60 +1,116 @@
 import { useState } from 'react';
-import { isBuiltChunkCorrect, isSpokenChunkCorrect, joinTiles } from '../../domain/drills/chunks.js';
+import { gradeChunkAttempt } from '../../domain/drills/chunks.js';
+import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
+import SelfCheckBanner from '../answer/SelfCheckBanner.js';
+import AppButton from '../ui/AppButton.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
 import ChunkBuildStep from './ChunkBuildStep.js';
 import ChunkComparison from './ChunkComparison.js';
-import ChunkResult from './ChunkResult.js';
 import ChunkSpeakStep from './ChunkSpeakStep.js';
-import SelfCheckView from './SelfCheckView.js';
+import DrillHero from './DrillHero.js';
+import SelfCheckButtons from './SelfCheckButtons.js';
 
-function describeSpeakingTime(speakingMs) {
-	return speakingMs === null
-		? 'Ascolta la frase e confrontala con la tua.'
-		: `Hai parlato per ${formatSeconds(speakingMs)}`;
-}
-
-export default function ChunkItem({ session }) {
-	const { item: chunk, result, recordResult, advanceSession, recordResultAndAdvance } = session;
-	const [builtPhrase, setBuiltPhrase] = useState(null);
-	const [answer, setAnswer] = useState(null);
-
-	function submitTiles(tiles) {
-		setBuiltPhrase({ text: joinTiles(tiles), isCorrect: isBuiltChunkCorrect(chunk, tiles) });
-	}
-
-	function buildResult(gradedAnswer, isSpokenCorrectly) {
-		const isBuiltCorrectly = builtPhrase.isCorrect;
+function getVerdict({ builtAttempt, spokenAttempt, speakingMs }) {
+	if (!spokenAttempt.isMatch) {
 		return {
-			...gradedAnswer,
-			isBuiltCorrectly,
-			isSpokenCorrectly,
-			isCorrect: isBuiltCorrectly && isSpokenCorrectly,
+			tone: 'warning',
+			portrait: { mood: 'neutral', gesture: 'point' },
+			title: 'Non ancora',
+			subtitle: 'Guarda le parole evidenziate e riprova.',
 		};
 	}
+	return {
+		tone: 'success',
+		portrait: { gesture: 'ok' },
+		title: 'Ben detto',
+		subtitle: builtAttempt.isMatch
+			? `L’hai detta in ${formatSeconds(speakingMs)}.`
+			: 'Le tessere però non erano giuste: te la riproporremo.',
+	};
+}
+
+function ChunkResult({ chunk, result, onRetry, onContinue }) {
+	const verdict = getVerdict(result);
+	useVerdictFeedback(verdict.title);
+	const footer = result.spokenAttempt.isMatch ? (
+		<AppButton label="Avanti" onPress={onContinue} />
+	) : (
+		<>
+			<AppButton label="Dilla di nuovo" icon="mic" onPress={onRetry} />
+			<AppButton label="Avanti" variant="text" onPress={onContinue} />
+		</>
+	);
+
+	return (
+		<ScrollScreen footer={footer}>
+			<DrillHero {...verdict} />
+			<ChunkComparison chunk={chunk} attempt={result.spokenAttempt} caption="Abbiamo sentito" />
+		</ScrollScreen>
+	);
+}
+
+function ChunkSelfCheck({ chunk, phrase, selfCheckReason, onGrade }) {
+	const title = 'Com’è andata?';
+	useVerdictFeedback(title);
+
+	return (
+		<ScrollScreen footer={<SelfCheckButtons question="L’hai detta così?" onGrade={onGrade} />}>
+			<DrillHero
+				tone="violet"
+				portrait={{ gesture: 'point' }}
+				title={title}
+				subtitle="Ascolta la frase e confrontala con la tua."
+			/>
+			<ChunkComparison chunk={chunk} attempt={gradeChunkAttempt(chunk, phrase)} />
+			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
+		</ScrollScreen>
+	);
+}
+
+/** The current item of `drill`, the result of useDrillSession: build the chunk, say it, see the result. */
+export default function ChunkItem({ drill }) {
+	const { item: chunk, result, recordResult, advanceSession, recordSelfCheck } = drill;
+	const [builtAttempt, setBuiltAttempt] = useState(null);
+	const [answer, setAnswer] = useState(null);
 
 	function submitAnswer(newAnswer) {
-		if (newAnswer.transcript !== null) {
-			recordResult(buildResult(newAnswer, isSpokenChunkCorrect(chunk, newAnswer.transcript)));
+		const { transcript, latencyMs, speakingMs } = newAnswer;
+		if (transcript !== null) {
+			const spokenAttempt = gradeChunkAttempt(chunk, transcript);
+			const isCorrect = builtAttempt.isMatch && spokenAttempt.isMatch;
+			recordResult({ isCorrect, latencyMs, speakingMs, builtAttempt, spokenAttempt });
 		}
 		setAnswer(newAnswer);
 	}
 
-	if (builtPhrase === null) {
-		return <ChunkBuildStep chunk={chunk} onSubmit={submitTiles} />;
+	function submitSelfCheck(isSpokenCorrectly) {
+		recordSelfCheck({ isCorrect: builtAttempt.isMatch && isSpokenCorrectly, latencyMs: answer.latencyMs });
+	}
+
+	if (builtAttempt === null) {
+		return (
+			<ChunkBuildStep chunk={chunk} onSubmit={(text) => setBuiltAttempt(gradeChunkAttempt(chunk, text))} />
+		);
 	}
 	if (answer === null) {
-		return <ChunkSpeakStep chunk={chunk} builtPhrase={builtPhrase} onAnswer={submitAnswer} />;
+		return (
+			<ChunkSpeakStep
+				chunk={chunk}
+				builtAttempt={builtAttempt}
+				isRetry={result !== null}
+				onAnswer={submitAnswer}
+			/>
+		);
 	}
 	if (answer.transcript === null) {
 		return (
-			<SelfCheckView
-				subtitle={describeSpeakingTime(answer.speakingMs)}
-				question="L’hai detta così?"
-				reason={answer.selfCheckReason}
-				onGrade={(isSpokenCorrectly) => recordResultAndAdvance(buildResult(answer, isSpokenCorrectly))}
-			>
-				<ChunkComparison chunk={chunk} />
-			</SelfCheckView>
+			<ChunkSelfCheck
+				chunk={chunk}
+				phrase={builtAttempt.phrase}
+				selfCheckReason={answer.selfCheckReason}
+				onGrade={submitSelfCheck}
+			/>
 		);
 	}
 	return (

@@ -1,18 +1,41 @@
+import { View } from 'react-native';
 import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
+import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useDrillStyles } from '../../styles/screens/drills.js';
 import AnswerControl from '../answer/AnswerControl.js';
-import AnswerVerdict from '../answer/AnswerVerdict.js';
 import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';
 import AppButton from '../ui/AppButton.js';
+import Card from '../ui/Card.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import ChunkComparison from './ChunkComparison.js';
+import DrillHero from './DrillHero.js';
 
 const UNCAPTURED_ANSWER = { transcript: null, selfCheckReason: null, latencyMs: null, speakingMs: null };
-const CORRECT_VERDICT = { icon: 'checkmark', tone: 'success', title: 'Esatto' };
-const INCORRECT_VERDICT = { icon: 'swap-horizontal', tone: 'warning', title: 'Si dice così' };
+const HIDDEN_LETTER_WIDTH = 11;
+const HEADINGS = {
+	match: { tone: 'success', portrait: { gesture: 'ok' }, title: 'Esatto' },
+	mismatch: { tone: 'warning', portrait: { gesture: 'point' }, title: 'Si dice così' },
+	retry: { tone: 'violet', portrait: { gesture: 'point' }, title: 'Riproviamo' },
+};
 
-/** `builtPhrase` is `{ text, isCorrect }`. */
-export default function ChunkSpeakStep({ chunk, builtPhrase, onAnswer }) {
+function HiddenPhrase({ phrase }) {
+	const styles = useDrillStyles();
+
+	return (
+		<Card accessible aria-label="La frase è nascosta mentre la dici" style={styles.hiddenPhrase}>
+			{phrase.split(' ').map((word, index) => (
+				<View key={index} style={[styles.hiddenWord, { width: word.length * HIDDEN_LETTER_WIDTH }]} />
+			))}
+		</Card>
+	);
+}
+
+/** Shows the phrase of `builtAttempt`, a result of gradeChunkAttempt, until the user starts to say it. */
+export default function ChunkSpeakStep({ chunk, builtAttempt, isRetry, onAnswer }) {
 	const answerCapture = useAnswerCapture();
+	const buildHeading = builtAttempt.isMatch ? HEADINGS.match : HEADINGS.mismatch;
+	const heading = isRetry ? HEADINGS.retry : buildHeading;
+	useVerdictFeedback(heading.title);
 
 	async function captureAnswer() {
 		const { outcome, ...answer } = await answerCapture.captureAnswer();
@@ -35,15 +58,22 @@ export default function ChunkSpeakStep({ chunk, builtPhrase, onAnswer }) {
 
 	return (
 		<ScrollScreen footer={footer}>
-			<AnswerVerdict
-				{...(builtPhrase.isCorrect ? CORRECT_VERDICT : INCORRECT_VERDICT)}
-				subtitle="Ora dilla ad alta voce."
-			/>
-			<ChunkComparison
-				chunk={chunk}
-				isPlaybackDisabled={answerCapture.status !== 'idle'}
-				attempt={builtPhrase.isCorrect ? null : { ...builtPhrase, caption: 'Hai composto' }}
-			/>
+			{answerCapture.status === 'idle' ? (
+				<>
+					<DrillHero {...heading} subtitle="Leggila, poi dilla a memoria." />
+					<ChunkComparison chunk={chunk} attempt={builtAttempt} caption="Hai composto" />
+				</>
+			) : (
+				<>
+					<DrillHero
+						tone="violet"
+						portrait={{ gesture: 'handPhone' }}
+						title={`«${chunk.meaningIt}»`}
+						subtitle="Dilla in inglese, a memoria."
+					/>
+					<HiddenPhrase phrase={builtAttempt.phrase} />
+				</>
+			)}
 		</ScrollScreen>
 	);
 }

@@ -1,55 +1,78 @@
 import { View } from 'react-native';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { markEarAnswer } from '../../domain/drills/earQuestions.js';
 import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';
 import AppIcon from '../ui/AppIcon.js';
+import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
+import Card from '../ui/Card.js';
+import Divider from '../ui/Divider.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
+import ScalePressable from '../ui/ScalePressable.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
-import SectionTitle from '../ui/SectionTitle.js';
 import TipText from '../ui/TipText.js';
-import ConfusedPair from './ConfusedPair.js';
-import DrillTitle from './DrillTitle.js';
+import EarPlayer from './EarPlayer.js';
 
-const SENTENCE_VARIANTS = {
-	correct: { label: 'Frase giusta', icon: 'checkmark-circle', color: 'success', mark: 'added' },
-	wrong: { label: 'La tua risposta', icon: 'close-circle', color: 'danger', mark: 'removed' },
-};
+function getVerdictTitle({ isCorrect, isMatch }) {
+	if (!isCorrect) {
+		return 'Ecco che cosa diceva';
+	}
+	return isMatch ? 'Esatto' : 'Il suono è quello giusto';
+}
 
-function GradedSentence({ variant, text, parts }) {
+/** Plays the sentence with `side` of the pair, in the voice of `player`. */
+function PairSide({ side, player }) {
 	const styles = useDrillStyles();
-	const { label, icon, color, mark } = SENTENCE_VARIANTS[variant];
-	const variantStyle = variant === 'correct' ? styles.correctOption : styles.wrongOption;
+	const isPlaying = player.currentUtterance?.text === side.spokenText;
+	const color = isPlaying ? 'onFill' : 'accent';
 
 	return (
-		<View accessible aria-label={`${label}: ${text}`} style={[styles.option, variantStyle]}>
-			<MarkedPhrase parts={parts} mark={mark} variant="bodyStrong" color={color} style={layouts.fill} />
-			<AppIcon name={icon} size={24} color={color} />
-		</View>
+		<ScalePressable
+			aria-label={`Ascolta: ${side.text}`}
+			onPress={() => player.playSentence({ text: side.spokenText })}
+			style={[styles.pairSide, isPlaying && styles.playingPairSide]}
+		>
+			<AppIcon name="volume-high" color={color} />
+			<AppText variant="label" color={color} isEnglish style={layouts.shrink}>
+				{side.text}
+			</AppText>
+		</ScalePressable>
 	);
 }
 
-/** `children` is the player. */
-export default function EarFeedback({ question, result, player, onContinue, children }) {
-	const { sentence, pair, tipIt } = question;
+export default function EarFeedback({ question, result, player, onContinue }) {
 	const { answerText, isCorrect } = result;
-	const isCompactLayout = useIsCompactLayout();
-	const hasWrongText = !isCorrect && answerText !== '';
-	const { saidParts, nativeParts } = diffPhrases(hasWrongText ? answerText : sentence, sentence);
-	const title = isCorrect ? 'Esatto' : 'Ecco che cosa diceva';
+	const { isMatch, answerParts, sentenceParts } = markEarAnswer(question, result);
+	const title = getVerdictTitle({ isCorrect, isMatch });
 	useVerdictFeedback(title);
 
 	return (
 		<ScrollScreen footer={<AppButton label="Avanti" onPress={onContinue} />}>
-			<DrillTitle text={title} />
-			{children}
-			{hasWrongText && <GradedSentence variant="wrong" text={answerText} parts={saidParts} />}
-			<GradedSentence variant="correct" text={sentence} parts={nativeParts} />
-			{!isCompactLayout && <SectionTitle title="Senti la differenza" />}
-			<ConfusedPair pair={pair} player={player} />
-			<TipText text={tipIt} />
+			<EarPlayer player={player} title={title} tone={isCorrect ? 'success' : 'warning'} />
+			<Card>
+				<CaptionedText caption="La frase era">
+					<MarkedPhrase parts={sentenceParts} mark="added" variant="label" />
+				</CaptionedText>
+				{!isMatch && answerText !== '' && (
+					<>
+						<Divider />
+						<CaptionedText caption="La tua risposta">
+							<MarkedPhrase parts={answerParts} mark="removed" />
+						</CaptionedText>
+					</>
+				)}
+			</Card>
+			<Card>
+				<AppText variant="secondaryStrong">Senti la differenza</AppText>
+				<View style={layouts.wrappingRow}>
+					{question.pair.map((side) => (
+						<PairSide key={side.text} side={side} player={player} />
+					))}
+				</View>
+				<TipText text={question.tipIt} />
+			</Card>
 		</ScrollScreen>
 	);
 }

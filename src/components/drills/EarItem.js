@@ -1,37 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { isEarAnswerCorrect } from '../../domain/drills/earQuestions.js';
 import { listAccents } from '../../domain/drills/earVoices.js';
 import { useEarPlayer } from '../../hooks/drills/useEarPlayer.js';
+import { layouts } from '../../styles/layouts.js';
+import { useDrillStyles } from '../../styles/screens/drills.js';
+import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
-import EarChoiceStep from './EarChoiceStep.js';
+import ScalePressable from '../ui/ScalePressable.js';
+import ScrollScreen from '../ui/ScrollScreen.js';
+import TextField from '../ui/TextField.js';
 import EarFeedback from './EarFeedback.js';
 import EarPlayer from './EarPlayer.js';
-import EarTypingStep from './EarTypingStep.js';
 
-export default function EarItem({ session, voices }) {
-	const { item: question, itemIndex, result, recordResult, advanceSession } = session;
-	const navigation = useNavigation();
-	const player = useEarPlayer({ question, voices });
-	const playerCard = <EarPlayer player={player} speedLabel={question.speedLabel} />;
+const MAX_ANSWER_LENGTH = 120;
 
-	function submitAnswer(answerText) {
-		recordResult({ isCorrect: isEarAnswerCorrect(question, answerText), answerText });
-	}
+/** `onSubmit` receives an empty string when the user gives no answer. */
+function TypingStep({ player, onSubmit }) {
+	const [text, setText] = useState('');
+	const answerText = text.trim();
+	const footer = answerText ? (
+		<AppButton label="Controlla" onPress={() => onSubmit(answerText)} />
+	) : (
+		<AppButton label="Non lo so" variant="secondary" onPress={() => onSubmit('')} />
+	);
 
-	if (result) {
-		return (
-			<EarFeedback question={question} result={result} player={player} onContinue={advanceSession}>
-				{playerCard}
-			</EarFeedback>
-		);
-	}
-	if (question.isTyped) {
-		return <EarTypingStep onSubmit={submitAnswer}>{playerCard}</EarTypingStep>;
-	}
 	return (
-		<EarChoiceStep options={question.options} onSubmit={submitAnswer}>
-			{playerCard}
-			{itemIndex === 0 && listAccents(voices).length === 1 && (
+		<ScrollScreen footer={footer}>
+			<EarPlayer player={player} title="Scrivi quello che senti" />
+			<TextField
+				label="La frase, in inglese"
+				value={text}
+				onChangeText={setText}
+				onSubmitEditing={() => answerText && onSubmit(answerText)}
+				maxLength={MAX_ANSWER_LENGTH}
+				autoFocus
+				autoComplete="off"
+				autoCorrect={false}
+				spellCheck={false}
+				enterKeyHint="done"
+			/>
+		</ScrollScreen>
+	);
+}
+
+function ChoiceStep({ player, options, hasAccentNotice, onSubmit }) {
+	const navigation = useNavigation();
+	const styles = useDrillStyles();
+
+	return (
+		<ScrollScreen>
+			<EarPlayer player={player} title="Che cosa hai sentito?" />
+			{options.map((option) => (
+				<ScalePressable key={option} onPress={() => onSubmit(option)} style={styles.option}>
+					<AppText variant="bodyStrong" isEnglish style={layouts.fill}>
+						{option}
+					</AppText>
+				</ScalePressable>
+			))}
+			{hasAccentNotice && (
 				<NoticeBanner
 					icon="earth"
 					tone="warning"
@@ -39,6 +67,32 @@ export default function EarItem({ session, voices }) {
 					onPress={() => navigation.navigate('VoiceSettings')}
 				/>
 			)}
-		</EarChoiceStep>
+		</ScrollScreen>
+	);
+}
+
+/** The current item of `drill`, the result of useDrillSession. */
+export default function EarItem({ drill, voices }) {
+	const { item: question, itemIndex, result, recordResult, advanceSession } = drill;
+	const player = useEarPlayer({ question, voices });
+
+	function submitAnswer(answerText) {
+		const isCorrect = isEarAnswerCorrect(question, answerText);
+		recordResult({ isCorrect, contrastId: question.contrastId, answerText });
+	}
+
+	if (result) {
+		return <EarFeedback question={question} result={result} player={player} onContinue={advanceSession} />;
+	}
+	if (question.isTyped) {
+		return <TypingStep player={player} onSubmit={submitAnswer} />;
+	}
+	return (
+		<ChoiceStep
+			player={player}
+			options={question.options}
+			hasAccentNotice={itemIndex === 0 && listAccents(voices).length === 1}
+			onSubmit={submitAnswer}
+		/>
 	);
 }

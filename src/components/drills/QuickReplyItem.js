@@ -1,68 +1,54 @@
-import { useState } from 'react';
-import { gradeQuickReply } from '../../domain/drills/quickReply.js';
-import { formatSeconds } from '../../utils/formatNumber.js';
-import AnswerVerdict from '../answer/AnswerVerdict.js';
+import { useQuickReply } from '../../hooks/drills/useQuickReply.js';
 import AppButton from '../ui/AppButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
-import QuickReplyComparison from './QuickReplyComparison.js';
 import QuickReplyQuestion from './QuickReplyQuestion.js';
-import SelfCheckView from './SelfCheckView.js';
+import QuickReplyResult from './QuickReplyResult.js';
+import SelfCheckButtons from './SelfCheckButtons.js';
 
-const EMPTY_REPLY = { latencyMs: null, transcript: null, selfCheckReason: null };
+// Gender-neutral, because the phone does not report a voice's gender.
+const COUNTERPART_NAMES = ['Sam', 'Alex', 'Jamie', 'Morgan', 'Taylor'];
 
-const VERDICTS = {
-	correct: { icon: 'flash', tone: 'success', title: 'In tempo' },
-	tooShort: { icon: 'chatbubble-ellipses', tone: 'warning', title: 'Di’ almeno tre parole' },
-	tooLate: { icon: 'timer', tone: 'warning', title: 'Un attimo tardi' },
-	noAnswer: { icon: 'timer', tone: 'warning', title: 'Nessuna risposta' },
-};
-
-function describeLatency(latencyMs) {
-	return latencyMs === null
-		? 'Prova la risposta modello ad alta voce.'
-		: `Hai risposto in ${formatSeconds(latencyMs)}`;
-}
-
-export default function QuickReplyItem({ session }) {
-	const { item, result, recordResult, advanceSession, recordResultAndAdvance } = session;
-	const [ungradedReply, setUngradedReply] = useState(null);
-
-	function gradeReply(reply) {
-		const grade = gradeQuickReply(reply);
-		if (grade === 'needsSelfCheck') {
-			setUngradedReply(reply);
-		} else {
-			recordResult({ ...reply, grade, isCorrect: grade === 'correct' });
-		}
-	}
-
-	if (result) {
+function ResultFooter({ drill, quickReply }) {
+	if (drill.result) {
 		return (
-			<ScrollScreen footer={<AppButton label="Avanti" onPress={advanceSession} />}>
-				<AnswerVerdict {...VERDICTS[result.grade]} subtitle={describeLatency(result.latencyMs)} />
-				<QuickReplyComparison item={item} transcript={result.transcript} />
-			</ScrollScreen>
+			<>
+				<AppButton label="Avanti" onPress={drill.advanceSession} />
+				<AppButton label="Rispondi di nuovo" variant="text" onPress={quickReply.clearReply} />
+			</>
 		);
 	}
-	if (ungradedReply) {
-		const { latencyMs, selfCheckReason } = ungradedReply;
+	if (quickReply.isEvaluating) {
 		return (
-			<SelfCheckView
-				subtitle={describeLatency(latencyMs)}
-				question="Hai risposto con almeno tre parole?"
-				reason={selfCheckReason}
-				onGrade={(isCorrect) => recordResultAndAdvance({ isCorrect, latencyMs })}
-			>
-				<QuickReplyComparison item={item} />
-			</SelfCheckView>
+			<>
+				<AppButton label="Avanti" isDisabled />
+				<AppButton label="Salta il controllo" variant="text" onPress={quickReply.clearEvaluation} />
+			</>
 		);
 	}
 	return (
-		<QuickReplyQuestion
-			prompt={item.prompt}
-			onReply={gradeReply}
-			onNoReply={() => gradeReply(EMPTY_REPLY)}
-			onSelfCheck={() => setUngradedReply(EMPTY_REPLY)}
-		/>
+		<SelfCheckButtons question="Era una risposta sensata, in inglese?" onGrade={quickReply.submitSelfCheck} />
+	);
+}
+
+/** The current item of `drill`, the result of useDrillSession. */
+export default function QuickReplyItem({ drill }) {
+	const quickReply = useQuickReply(drill);
+	const name = COUNTERPART_NAMES[drill.itemIndex % COUNTERPART_NAMES.length];
+
+	if (quickReply.reply === null) {
+		return (
+			<QuickReplyQuestion
+				name={name}
+				prompt={drill.item.prompt}
+				onReply={quickReply.submitReply}
+				onNoReply={quickReply.submitSilence}
+				onSelfCheck={quickReply.skipCapture}
+			/>
+		);
+	}
+	return (
+		<ScrollScreen footer={<ResultFooter drill={drill} quickReply={quickReply} />}>
+			<QuickReplyResult name={name} item={drill.item} quickReply={quickReply} />
+		</ScrollScreen>
 	);
 }

@@ -1,5 +1,5 @@
-import { gradeAttempt } from '../repairs/grading.js';
-import { normalizeText } from '../text/normalizer.js';
+import { getCanonicalTokens } from '../text/normalizer.js';
+import { findDifferences } from '../text/tokenDiff.js';
 import { shuffleValues } from './sampling.js';
 
 export function joinTiles(tiles) {
@@ -11,18 +11,6 @@ export function getTileLabel(tile) {
 	return tile.replace(/[.,?!]$/, '');
 }
 
-function isAcceptedPhrase(chunk, text) {
-	const acceptedPhrases = [joinTiles(chunk.tiles), ...chunk.alternatives];
-	return acceptedPhrases.some((phrase) => normalizeText(phrase) === normalizeText(text));
-}
-
-/** Returns one phrase per calque, in which the calque replaces its tile. */
-export function listCalquePhrases(chunk) {
-	return Object.entries(chunk.calques).flatMap(([replacedTile, calques]) =>
-		calques.map((calque) => joinTiles(chunk.tiles.map((tile) => (tile === replacedTile ? calque : tile))))
-	);
-}
-
 /** Returns the tiles and the calques as distinct strings, with the tiles out of their correct order. */
 export function shuffleTiles(chunk, random) {
 	const tiles = shuffleValues([...chunk.tiles, ...Object.values(chunk.calques).flat()], random);
@@ -30,15 +18,26 @@ export function shuffleTiles(chunk, random) {
 	return joinTiles(correctTiles) === joinTiles(chunk.tiles) ? tiles.reverse() : tiles;
 }
 
-export function isBuiltChunkCorrect(chunk, selectedTiles) {
-	return isAcceptedPhrase(chunk, joinTiles(selectedTiles));
+function compareWithPhrase(attemptTokens, phrase) {
+	const phraseTokens = getCanonicalTokens(phrase);
+	const differences = findDifferences(attemptTokens, phraseTokens);
+	const missingTokenCount = differences.flatMap((difference) => difference.missingTokens).length;
+	return {
+		phrase,
+		isMatch: differences.length === 0,
+		sharedTokenCount: phraseTokens.length - missingTokenCount,
+	};
 }
 
-/** Grades `transcript` like a repair whose known mistakes are the calques of `chunk`. */
-export function isSpokenChunkCorrect(chunk, transcript) {
-	const native = joinTiles(chunk.tiles);
-	return (
-		isAcceptedPhrase(chunk, transcript) ||
-		listCalquePhrases(chunk).every((said) => gradeAttempt({ transcript, native, said }).grade === 'good')
-	);
+/**
+ * Compares the built or spoken `text` with the phrase of `chunk` and its alternatives. Returns
+ * `{ text, isMatch, phrase }`, where `phrase` is the one that `text` matches or shares most words with.
+ */
+export function gradeChunkAttempt(chunk, text) {
+	const attemptTokens = getCanonicalTokens(text);
+	const comparisons = [joinTiles(chunk.tiles), ...chunk.alternatives]
+		.map((phrase) => compareWithPhrase(attemptTokens, phrase))
+		.sort((first, second) => second.sharedTokenCount - first.sharedTokenCount);
+	const { phrase, isMatch } = comparisons.find((comparison) => comparison.isMatch) ?? comparisons[0];
+	return { text, isMatch, phrase };
 }

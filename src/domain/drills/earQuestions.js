@@ -1,7 +1,9 @@
+import { diffPhrases } from '../text/wordDiff.js';
 import { buildVoiceRotation } from './earVoices.js';
 import { generatePair } from './generatedPairs.js';
 import { pickRandomValue, shuffleValues } from './sampling.js';
 import { isTypedAnswerCorrect } from './typedAnswer.js';
+import { rewriteTypedNotation } from './typedNotation.js';
 
 const PAIR_PLACEHOLDER = '___';
 const TYPED_ITEM_INDEXES = [3, 6, 9];
@@ -33,6 +35,7 @@ export function buildEarQuestion(item, random) {
 	const distractorSentence = fillTemplate(distractorTemplate, pickRandomValue(sides, random).text);
 	return {
 		id: item.id,
+		contrastId: item.contrastId,
 		sentence,
 		spokenText: pair[0].spokenText,
 		options: shuffleValues([sentence, confusableSentence, distractorSentence], random),
@@ -52,4 +55,19 @@ export function buildEarQuestions({ items, voices, random }) {
 
 export function isEarAnswerCorrect(question, answerText) {
 	return question.isTyped ? isTypedAnswerCorrect(question, answerText) : answerText === question.sentence;
+}
+
+/**
+ * Returns `{ isMatch, answerParts, sentenceParts }`, with the parts of `diffPhrases`. A correct answer is left
+ * unmarked, because a notation such as "12/01" differs from the sentence only in writing.
+ */
+export function markEarAnswer({ sentence, pair }, { answerText, isCorrect }) {
+	const { saidParts, nativeParts } = diffPhrases(rewriteTypedNotation(answerText, pair), sentence);
+	return {
+		isMatch: ![...saidParts, ...nativeParts].some((part) => part.isChanged),
+		answerParts: isCorrect
+			? [{ text: answerText, isChanged: false }]
+			: diffPhrases(answerText, sentence).saidParts,
+		sentenceParts: nativeParts,
+	};
 }

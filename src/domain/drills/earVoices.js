@@ -3,9 +3,9 @@ import { shuffleValues } from './sampling.js';
 export const SLOW_REPLAY_SPEED = 0.7;
 
 const SPEED_PRESETS = [
-	{ speed: 0.9, speedLabel: 'Lento' },
-	{ speed: 1, speedLabel: 'Normale' },
-	{ speed: 1.2, speedLabel: 'Veloce' },
+	{ speed: 0.9, speedLabel: 'ritmo lento' },
+	{ speed: 1, speedLabel: 'ritmo normale' },
+	{ speed: 1.2, speedLabel: 'ritmo veloce' },
 ];
 
 /** Returns the distinct language tags of `voices`, such as 'en-GB'. */

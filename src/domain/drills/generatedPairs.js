@@ -42,7 +42,7 @@ function generatePricePair({ multiplier = 1, offset = 0 }, random) {
 			text: `${currency.symbol}${amount.toLocaleString('en-US')}`,
 			spokenText: `${toCardinal(amount, { and: true })} ${currency.name}`,
 		})),
-		tipIt: `In «${toCardinal(teen)}» senti una «i» lunga e la «n»; «${toCardinal(tens)}» finisce corto.`,
+		tipIt: `In «${toCardinal(teen)}» senti una «i» lunga e la «n»; «${toCardinal(tens)}» ha la finale breve.`,
 	};
 }
 

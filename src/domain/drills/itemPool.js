@@ -4,11 +4,21 @@ import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
 import { EAR_ITEMS } from '../../../constants/drills/earItems.js';
 import { QUICK_REPLY_ITEMS } from '../../../constants/drills/quickReplyItems.js';
 import { ENGLISH_LEVELS } from '../../../constants/englishLevels.js';
+import { compareStrings } from '../text/stringOrder.js';
+import { sumContrastResults } from './drillSession.js';
 import { shuffleValues } from './sampling.js';
 
 const DEFAULT_PROFILE = { level: 'B1', focusTypes: CALL_TYPE_IDS };
+const EMPTY_POOL = { usedItemIds: [], missedItemIds: [] };
 const ASCENDING_LEVELS = Object.keys(ENGLISH_LEVELS);
 const ITEMS_BY_MODE = { quickReply: QUICK_REPLY_ITEMS, chunk: CHUNK_ITEMS, ear: EAR_ITEMS };
+
+const MAX_MISSED_ITEM_COUNT = 3;
+const MAX_WEAK_ITEM_COUNT = 3;
+const MAX_WEAK_CONTRAST_COUNT = 2;
+const RECENT_SESSION_COUNT = 10;
+const MIN_CONTRAST_ITEM_COUNT = 3;
+const MIN_STRONG_ACCURACY = 0.75;
 
 export function getPoolItems(mode, profile) {
 	const { level, focusTypes } = profile ?? DEFAULT_PROFILE;
@@ -19,23 +29,55 @@ export function getPoolItems(mode, profile) {
 	);
 }
 
-/** Returns unused items first, then used ones if the session needs more. `profile` and `drillPool` may be null. */
-export function selectSessionItems({ mode, profile, drillPool, random }) {
-	const usedItemIds = new Set(drillPool?.usedItemIds);
-	const items = shuffleValues(getPoolItems(mode, profile), random);
-	const unusedItems = items.filter((item) => !usedItemIds.has(item.id));
-	const usedItems = items.filter((item) => usedItemIds.has(item.id));
-	return [...unusedItems, ...usedItems].slice(0, DRILL_ITEM_COUNT);
+/** Returns the ids of the contrasts with the lowest accuracy in the recent ear sessions of `drillSessions`. */
+function listWeakContrastIds(drillSessions) {
+	const recentEarSessions = drillSessions
+		.filter(({ mode }) => mode === 'ear')
+		.sort((first, second) => compareStrings(first.startedAt, second.startedAt))
+		.slice(-RECENT_SESSION_COUNT);
+	return Object.entries(sumContrastResults(recentEarSessions))
+		.filter(([, { itemCount }]) => itemCount >= MIN_CONTRAST_ITEM_COUNT)
+		.map(([contrastId, { itemCount, correctCount }]) => ({ contrastId, accuracy: correctCount / itemCount }))
+		.filter(({ accuracy }) => accuracy < MIN_STRONG_ACCURACY)
+		.sort((first, second) => first.accuracy - second.accuracy)
+		.slice(0, MAX_WEAK_CONTRAST_COUNT)
+		.map(({ contrastId }) => contrastId);
+}
+
+/**
+ * Returns the oldest missed items, then items of weak contrasts, then unused items, then used ones.
+ * `profile` and `drillPool` may be null.
+ */
+export function selectSessionItems({ mode, profile, drillPool, drillSessions, random }) {
+	const { usedItemIds, missedItemIds } = drillPool ?? EMPTY_POOL;
+	const poolItems = shuffleValues(getPoolItems(mode, profile), random);
+	const orderedItems = [
+		...poolItems.filter((item) => !usedItemIds.includes(item.id)),
+		...poolItems.filter((item) => usedItemIds.includes(item.id)),
+	];
+	const missedItems = missedItemIds
+		.flatMap((itemId) => poolItems.filter((item) => item.id === itemId))
+		.slice(0, MAX_MISSED_ITEM_COUNT);
+	const weakContrastIds = listWeakContrastIds(drillSessions);
+	const weakItems = orderedItems
+		.filter((item) => weakContrastIds.includes(item.contrastId))
+		.slice(0, MAX_WEAK_ITEM_COUNT);
+	return [...new Set([...missedItems, ...weakItems, ...orderedItems])].slice(0, DRILL_ITEM_COUNT);
 }
 
 /**
  * Returns the next `drillPools` record. The first item played from an exhausted pool starts a new cycle.
  * Ids outside the pool of `profile` are retained, so they stay used after a profile change.
  */
-export function markItemPlayed({ mode, profile, drillPool, itemId }) {
-	const usedItemIds = drillPool?.usedItemIds ?? [];
+export function markItemPlayed({ mode, profile, drillPool, itemId, isCorrect }) {
+	const { usedItemIds, missedItemIds } = drillPool ?? EMPTY_POOL;
 	const poolItemIds = getPoolItems(mode, profile).map((item) => item.id);
 	const isExhausted = poolItemIds.every((id) => usedItemIds.includes(id));
 	const retainedItemIds = isExhausted ? usedItemIds.filter((id) => !poolItemIds.includes(id)) : usedItemIds;
-	return { id: mode, usedItemIds: [...new Set([...retainedItemIds, itemId])] };
+	const otherMissedItemIds = missedItemIds.filter((id) => id !== itemId);
+	return {
+		id: mode,
+		usedItemIds: [...new Set([...retainedItemIds, itemId])],
+		missedItemIds: isCorrect ? otherMissedItemIds : [...otherMissedItemIds, itemId],
+	};
 }

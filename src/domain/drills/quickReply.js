@@ -1,26 +1,30 @@
-import { countWords } from '../text/wordCount.js';
+import { findPhraseRange } from '../text/phraseSearch.js';
+import { diffPhrases } from '../text/wordDiff.js';
 import { SECOND_MS } from '../time/units.js';
 
 export const ANSWER_WINDOW_MS = 5000;
-const MIN_WORD_COUNT = 3;
 
 export function getRemainingSeconds(deadlineMs, nowMs) {
 	return Math.max(0, Math.ceil((deadlineMs - nowMs) / SECOND_MS));
 }
 
-/**
- * Returns 'correct', 'noAnswer', 'tooLate', 'tooShort' or 'needsSelfCheck'.
- * `latencyMs` is null when no speech was detected; `transcript` is null when the speech was not transcribed.
- */
-export function gradeQuickReply({ latencyMs, transcript }) {
-	if (latencyMs === null || transcript === '') {
+/** Returns 'inTime', 'tooLate', or 'noAnswer' when `latencyMs` is null. */
+export function gradeReplyTiming(latencyMs) {
+	if (latencyMs === null) {
 		return 'noAnswer';
 	}
-	if (latencyMs > ANSWER_WINDOW_MS) {
-		return 'tooLate';
+	return latencyMs <= ANSWER_WINDOW_MS ? 'inTime' : 'tooLate';
+}
+
+/** Splits `transcript` into `diffPhrases` parts that mark the words changed by `correction`, which may be null. */
+export function markCorrectedWords(transcript, correction) {
+	const range = correction && findPhraseRange(transcript, correction.said);
+	if (!range) {
+		return [{ text: transcript, isChanged: false }];
 	}
-	if (transcript === null) {
-		return 'needsSelfCheck';
-	}
-	return countWords(transcript) >= MIN_WORD_COUNT ? 'correct' : 'tooShort';
+	return [
+		{ text: transcript.slice(0, range.startIndex), isChanged: false },
+		...diffPhrases(transcript.slice(range.startIndex, range.endIndex), correction.native).saidParts,
+		{ text: transcript.slice(range.endIndex), isChanged: false },
+	];
 }

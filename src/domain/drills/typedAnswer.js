@@ -1,46 +1,49 @@
-import { distance } from 'fastest-levenshtein';
 import { getCanonicalTokens } from '../text/normalizer.js';
+import { CARDINAL, CURRENCY, MONTH } from '../text/numberWords.js';
 import { findDifferences } from '../text/tokenDiff.js';
-import { joinTokens } from '../text/tokenizer.js';
+import { rewriteTypedNotation } from './typedNotation.js';
 
-const MAX_TYPO_COUNT = 1;
-// One edit turns a shorter word into another word, as in "we" and "he".
-const MIN_TYPO_WORD_LENGTH = 3;
+const NUMBER_PATTERN = new RegExp(`^${CARDINAL}`);
+const UNIT_PATTERN = new RegExp(`^(?:${CURRENCY}|${MONTH})$`);
 
-function listTranspositions(word) {
-	return Array.from(
-		{ length: word.length - 1 },
-		(_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2)
+function isUnit({ word }) {
+	return UNIT_PATTERN.test(word);
+}
+
+// A currency or a month may be omitted, but not replaced by another.
+function changesPair({ extraTokens, missingTokens }, isPairToken) {
+	const isUnitReplaced = extraTokens.some(isUnit);
+	return [...extraTokens, ...missingTokens].some(
+		(token) => isPairToken(token) && (isUnitReplaced || !isUnit(token))
 	);
 }
 
-function isSingleEdit(typedWord, expectedWord) {
-	return distance(typedWord, expectedWord) === 1 || listTranspositions(expectedWord).includes(typedWord);
+// "We'd" for "we" and "35" for "30" keep every token of the pair, and add one beside it.
+function extendsPair({ extraTokens, missingTokens, expectedIndex }, isPairToken, sentenceTokens) {
+	const adjacentTokens = [
+		sentenceTokens[expectedIndex - 1],
+		sentenceTokens[expectedIndex + missingTokens.length],
+	];
+	const addsToken =
+		extraTokens.length > missingTokens.length || extraTokens.some(({ word }) => NUMBER_PATTERN.test(word));
+	return addsToken && adjacentTokens.filter(Boolean).some(isPairToken);
 }
 
-function isTypo({ extraTokens, missingTokens }, sentence) {
-	const typedWord = joinTokens(extraTokens, '');
-	const canonicalWord = joinTokens(missingTokens, '');
-	if (canonicalWord.length < MIN_TYPO_WORD_LENGTH) {
-		return false;
-	}
-	// A misspelled word is not normalized: "licnce" is one edit from "licence" and two from "license".
-	const literalWord = sentence
-		.slice(missingTokens[0].startIndex, missingTokens.at(-1).endIndex)
-		.toLowerCase();
-	return isSingleEdit(typedWord, canonicalWord) || isSingleEdit(typedWord, literalWord);
-}
-
-function affectsPair({ extraTokens, missingTokens }, pair) {
-	const pairWords = pair.flatMap((side) => getCanonicalTokens(side.text)).map((token) => token.word);
-	return [...extraTokens, ...missingTokens].some((token) => pairWords.includes(token.word));
-}
-
-/** Accepts any equivalent form of `sentence`, with at most one typo outside the words of `pair`. */
+/**
+ * Returns whether `typedText` has the side of `pair` that is in `sentence`, in any notation. Errors in the other
+ * words do not count, as long as most of the typed words are in `sentence`.
+ */
 export function isTypedAnswerCorrect({ sentence, pair }, typedText) {
-	const differences = findDifferences(getCanonicalTokens(typedText), getCanonicalTokens(sentence));
-	return (
-		differences.length <= MAX_TYPO_COUNT &&
-		differences.every((difference) => isTypo(difference, sentence) && !affectsPair(difference, pair))
+	const typedTokens = getCanonicalTokens(rewriteTypedNotation(typedText, pair));
+	const sentenceTokens = getCanonicalTokens(sentence);
+	const pairWords = new Set(pair.flatMap((side) => getCanonicalTokens(side.text)).map(({ word }) => word));
+	const isPairToken = ({ word }) => pairWords.has(word);
+
+	const differences = findDifferences(typedTokens, sentenceTokens);
+	const extraTokenCount = differences.flatMap((difference) => difference.extraTokens).length;
+	const isPairMisheard = differences.some(
+		(difference) =>
+			changesPair(difference, isPairToken) || extendsPair(difference, isPairToken, sentenceTokens)
 	);
+	return !isPairMisheard && extraTokenCount < typedTokens.length / 2;
 }

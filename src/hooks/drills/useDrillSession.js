@@ -1,27 +1,19 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { createDrillSession } from '../../domain/drills/drillSession.js';
-import { markItemPlayed, selectSessionItems } from '../../domain/drills/itemPool.js';
-import { getDrillPool } from '../../domain/records/selectors.js';
-import { saveDrillPool, saveDrillSession } from '../../services/drills.js';
+import { drawDrillItems, saveDrillSession, saveItemResult } from '../../services/drills.js';
 import { useActivityTimer } from '../useActivityTimer.js';
-import { useProfile } from '../useProfile.js';
 import { useRecordStore } from '../useRecords.js';
 
 /**
  * Runs sessions of the drill `mode`. `prepareItems` maps the items drawn from the pool to the items shown.
- * A result is `{ isCorrect, latencyMs? }` plus any field that the drill's feedback needs.
- * `result` is null until the current item is graded, and `record` is null until the session is over.
+ * A result is `{ isCorrect, latencyMs?, contrastId? }` plus any field that the drill's feedback needs.
+ * `result` is null until the current item is graded, and `drillSession` is null until the session is over.
  */
 export function useDrillSession(mode, prepareItems = (items) => items) {
 	const { clock, random } = useServices();
-	const { profile } = useProfile();
 	const recordStore = useRecordStore();
 	const timer = useActivityTimer();
-
-	function readPoolOptions() {
-		return { mode, profile, drillPool: getDrillPool(recordStore, mode) };
-	}
 
 	function createState() {
 		return {
@@ -29,7 +21,7 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 			mode,
 			startedAt: new Date(clock.now()).toISOString(),
 			durationMs: 0,
-			items: prepareItems(selectSessionItems({ ...readPoolOptions(), random: random.createNumber })),
+			items: prepareItems(drawDrillItems({ recordStore, random, mode })),
 			itemIndex: 0,
 			results: [],
 			lastResultTimeMs: null,
@@ -42,8 +34,14 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 
 	function updateState(changedFields) {
 		const nextState = { ...state, ...changedFields, durationMs: state.durationMs + timer.consumeElapsedMs() };
+		// The pool takes only an item's first result, so an item that needed a retry is drawn again.
 		if (nextState.results.length > results.length) {
-			saveDrillPool({ recordStore, drillPool: markItemPlayed({ ...readPoolOptions(), itemId: item.id }) });
+			saveItemResult({
+				recordStore,
+				mode,
+				itemId: item.id,
+				isCorrect: nextState.results[itemIndex].isCorrect,
+			});
 		}
 		// Stored with each result, so that the time of an unfinished session counts for the daily goal.
 		if (nextState.results.length > 0) {
@@ -70,12 +68,12 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		item,
 		itemIndex,
 		result: results[itemIndex] ?? null,
-		missedItems: items.filter((_, index) => results[index]?.isCorrect === false),
-		record: item === null ? createDrillSession(state, state.lastResultTimeMs) : null,
+		results,
+		drillSession: item === null ? createDrillSession(state, state.lastResultTimeMs) : null,
 		recordResult: (result) => updateState(buildResultFields(result)),
 		advanceSession: () => updateState({ itemIndex: itemIndex + 1 }),
-		recordResultAndAdvance: (result) =>
-			updateState({ ...buildResultFields(result), itemIndex: itemIndex + 1 }),
+		recordSelfCheck: (result) =>
+			updateState({ ...buildResultFields({ ...result, isSelfChecked: true }), itemIndex: itemIndex + 1 }),
 		restartSession,
 	};
 }

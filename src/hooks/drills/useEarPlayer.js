@@ -25,5 +25,5 @@ export function useEarPlayer({ question, voices }) {
 		}
 	}, [isFocused]);
 
-	return { voice, currentUtterance, playSentence };
+	return { voice, speedLabel: question.speedLabel, currentUtterance, playSentence };
 }

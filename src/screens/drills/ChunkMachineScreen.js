@@ -1,6 +1,5 @@
 import ChunkItem from '../../components/drills/ChunkItem.js';
 import DrillFrame from '../../components/drills/DrillFrame.js';
-import DrillSummary from '../../components/drills/DrillSummary.js';
 import { joinTiles } from '../../domain/drills/chunks.js';
 import { useDrillSession } from '../../hooks/drills/useDrillSession.js';
 
@@ -9,14 +8,11 @@ function describeChunk({ tiles, meaningIt }) {
 }
 
 export default function ChunkMachineScreen() {
-	const session = useDrillSession('chunk');
+	const drill = useDrillSession('chunk');
 
-	if (session.record) {
-		return <DrillSummary session={session} describeItem={describeChunk} />;
-	}
 	return (
-		<DrillFrame session={session}>
-			<ChunkItem session={session} />
+		<DrillFrame drill={drill} describeItem={describeChunk}>
+			<ChunkItem drill={drill} />
 		</DrillFrame>
 	);
 }

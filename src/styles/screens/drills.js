@@ -3,14 +3,25 @@ import { createStyleHook } from '../styleHook.js';
 import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
 const TILE_HEIGHT = 48;
+const CIRCLE = { ...layouts.centered, width: 52, height: 52, borderRadius: RADIUS.pill };
 
 export const useDrillStyles = createStyleHook((colors) => ({
-	equalColumns: { flexDirection: 'row', gap: 10 },
 	nonInteractive: { pointerEvents: 'none' },
 	invisible: { opacity: 0, pointerEvents: 'none' },
+	hero: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, borderRadius: RADIUS.hero },
+	compactHero: { gap: SPACING.xs, padding: SPACING.md },
 
-	countdown: { ...layouts.centered, flexGrow: 1 },
-	countdownNumber: { fontSize: 64, lineHeight: 68, fontVariant: ['tabular-nums'] },
+	question: { ...layouts.centered, flexGrow: 1, gap: SPACING.lg },
+	timer: { ...CIRCLE, position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.buttonFill },
+	prompt: {
+		...layouts.centered,
+		minHeight: 76,
+		padding: SPACING.md,
+		borderRadius: RADIUS.card,
+		backgroundColor: colors.card,
+	},
+	reply: { ...layouts.tightRow, justifyContent: 'flex-end' },
+	replyBubble: { ...layouts.outgoingBubble, backgroundColor: colors.accentTint },
 
 	selectedTiles: {
 		...layouts.wrappingRow,
@@ -19,7 +30,7 @@ export const useDrillStyles = createStyleHook((colors) => ({
 		padding: SPACING.md,
 	},
 	emptySelection: { alignContent: 'center', justifyContent: 'center' },
-	availableTiles: { ...layouts.wrappingRow, justifyContent: 'center', marginTop: SPACING.sm },
+	availableTiles: { ...layouts.wrappingRow, justifyContent: 'center', marginVertical: SPACING.xs },
 	tile: {
 		...layouts.centered,
 		minWidth: SIZES.touchTarget,
@@ -33,30 +44,26 @@ export const useDrillStyles = createStyleHook((colors) => ({
 		backgroundColor: colors.raised,
 	},
 	tilePlaceholder: { borderColor: colors.card, backgroundColor: colors.card },
+	hiddenPhrase: { ...layouts.wrappingRow, justifyContent: 'center', paddingVertical: SPACING.xl },
+	hiddenWord: { height: 22, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
 
-	player: { alignItems: 'center' },
-	playerControls: { ...layouts.spreadRow, alignSelf: 'stretch', gap: SPACING.sm },
-	playerButton: { ...layouts.centered, borderRadius: RADIUS.pill, backgroundColor: colors.buttonFill },
-	slowPlayerButton: { backgroundColor: colors.accentTint },
-	playerTags: { ...layouts.wrappingRow, justifyContent: 'center' },
+	playerControls: { ...layouts.row, marginTop: SPACING.xs },
+	playerButton: { ...CIRCLE, backgroundColor: colors.buttonFill },
+	slowPlayerButton: { backgroundColor: colors.background },
 	option: {
 		...layouts.row,
 		minHeight: SIZES.button,
-		paddingHorizontal: SPACING.lg - SIZES.selectionBorder,
+		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.sm,
-		borderWidth: SIZES.selectionBorder,
-		borderColor: colors.card,
 		borderRadius: RADIUS.card,
 		backgroundColor: colors.card,
 	},
-	correctOption: { borderColor: colors.success, backgroundColor: colors.successTint },
-	wrongOption: { borderColor: colors.dangerTint, backgroundColor: colors.dangerTint },
 	pairSide: {
 		...layouts.tightRow,
 		flexGrow: 1,
 		justifyContent: 'center',
 		minWidth: '45%',
-		minHeight: SIZES.button,
+		minHeight: TILE_HEIGHT,
 		padding: SPACING.sm,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.accentTint,

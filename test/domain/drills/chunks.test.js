@@ -1,9 +1,5 @@
-import {
-	getTileLabel,
-	isBuiltChunkCorrect,
-	isSpokenChunkCorrect,
-	shuffleTiles,
-} from '../../../src/domain/drills/chunks.js';
+import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
+import { getTileLabel, gradeChunkAttempt, shuffleTiles } from '../../../src/domain/drills/chunks.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
 
 const CHUNK = {
@@ -30,40 +26,45 @@ describe('shuffleTiles', () => {
 	});
 });
 
-describe('isBuiltChunkCorrect', () => {
+describe('gradeChunkAttempt', () => {
 	it.each([
-		['the tiles in order', ['You’ll have the contract', 'by', 'Friday.']],
-		['a listed alternative order', ['by', 'Friday.', 'You’ll have the contract']],
-	])('accepts %s', (_, selectedTiles) => {
-		expect(isBuiltChunkCorrect(CHUNK, selectedTiles)).toBe(true);
-	});
-
-	it.each([
-		['an unlisted order', ['You’ll have the contract', 'Friday.', 'by']],
-		['a calque', ['You’ll have the contract', 'at', 'Friday.']],
-		['a missing tile', ['You’ll have the contract', 'by']],
-		['an extra tile', ['You’ll have the contract', 'by', 'Friday.', 'at']],
-		['no tiles', []],
-	])('rejects %s', (_, selectedTiles) => {
-		expect(isBuiltChunkCorrect(CHUNK, selectedTiles)).toBe(false);
-	});
-});
-
-describe('isSpokenChunkCorrect', () => {
-	it.each([
+		['the phrase', 'You’ll have the contract by Friday.'],
 		['a filler and an expanded contraction', 'Ehm, you will have the contract by Friday'],
-		['a slightly misrecognized word', 'You’ll have the contact by Friday.'],
-		['a listed alternative', "By Friday, you'll have the contract."],
-	])('accepts %s', (_, transcript) => {
-		expect(isSpokenChunkCorrect(CHUNK, transcript)).toBe(true);
+		['the tiles of a listed alternative', 'by Friday. You’ll have the contract'],
+	])('matches %s', (_, text) => {
+		expect(gradeChunkAttempt(CHUNK, text).isMatch).toBe(true);
 	});
 
 	it.each([
-		['a calque that differs by two characters', 'You’ll have the contract at Friday.'],
-		['another sentence', 'Thank you very much.'],
-		['an empty transcript', ''],
-	])('rejects %s', (_, transcript) => {
-		expect(isSpokenChunkCorrect(CHUNK, transcript)).toBe(false);
+		['an unlisted order', 'You’ll have the contract Friday. by'],
+		['a calque', 'You’ll have the contract at Friday.'],
+		['a word that differs by one letter', 'You’ll have the contact by Friday.'],
+		['a missing word', 'You’ll have the contract by'],
+		['an extra word', 'You’ll have the contract by Friday. at'],
+		['empty text', ''],
+	])('does not match %s', (_, text) => {
+		expect(gradeChunkAttempt(CHUNK, text).isMatch).toBe(false);
+	});
+
+	it.each([
+		['gaining-time-depends-on', 'It depend on the quantity', false],
+		['closing-talk-next-week', 'Talk to you last week', false],
+		['refusing-afraid-cant', "We can't do that, I'm afraid", true],
+		['asking-what-would-it-take', 'To close the deal, what would it take?', true],
+	])('for item %s and "%s" sets isMatch to %s', (itemId, text, expectedIsMatch) => {
+		const chunk = CHUNK_ITEMS.find(({ id }) => id === itemId);
+
+		expect(gradeChunkAttempt(chunk, text).isMatch).toBe(expectedIsMatch);
+	});
+
+	it('compares a mismatch with the alternative that it resembles', () => {
+		const { phrase } = gradeChunkAttempt(CHUNK, 'By Friday you have the contract.');
+
+		expect(phrase).toBe('By Friday you’ll have the contract.');
+	});
+
+	it('compares unrelated text with the main phrase', () => {
+		expect(gradeChunkAttempt(CHUNK, 'Banana').phrase).toBe('You’ll have the contract by Friday.');
 	});
 });
 

@@ -1,23 +1,25 @@
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
 import { getPoolItems, markItemPlayed, selectSessionItems } from '../../../src/domain/drills/itemPool.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
-import { buildProfile } from '../../support/recordBuilders.js';
+import { buildDrillSession, buildProfile } from '../../support/recordBuilders.js';
 
 const MODE = 'quickReply';
 const PROFILE = buildProfile({ level: 'A2', focusTypes: ['pitch'] });
 const POOL_ITEM_IDS = getPoolItems(MODE, PROFILE).map((item) => item.id);
 
-function buildDrillPool(usedItemIds) {
-	return { id: MODE, usedItemIds };
+function buildDrillPool(usedItemIds, missedItemIds = []) {
+	return { id: MODE, usedItemIds, missedItemIds };
 }
 
 function selectItemIds(drillPool, seed = 1) {
 	const random = createSeededRandom(seed);
-	return selectSessionItems({ mode: MODE, profile: PROFILE, drillPool, random }).map((item) => item.id);
+	return selectSessionItems({ mode: MODE, profile: PROFILE, drillPool, drillSessions: [], random }).map(
+		(item) => item.id
+	);
 }
 
-function playItem(drillPool, itemId) {
-	return markItemPlayed({ mode: MODE, profile: PROFILE, drillPool, itemId });
+function playItem(drillPool, itemId, { isCorrect = true } = {}) {
+	return markItemPlayed({ mode: MODE, profile: PROFILE, drillPool, itemId, isCorrect });
 }
 
 function playSessions(sessionCount) {
@@ -82,6 +84,18 @@ describe('selectSessionItems', () => {
 		expect(new Set(itemIds.slice(0, 3))).toEqual(new Set(POOL_ITEM_IDS.slice(0, 3)));
 	});
 
+	it('repeats the three oldest missed items', () => {
+		const missedItemIds = POOL_ITEM_IDS.slice(0, 5).reverse();
+
+		const itemIds = selectItemIds(buildDrillPool(missedItemIds, missedItemIds));
+
+		expect(itemIds.filter((itemId) => missedItemIds.includes(itemId))).toEqual(missedItemIds.slice(0, 3));
+	});
+
+	it('skips a missed item that is outside the pool of the profile', () => {
+		expect(selectItemIds(buildDrillPool([], ['negotiation-discount']))).not.toContain('negotiation-discount');
+	});
+
 	it('returns another selection for another seed', () => {
 		expect(selectItemIds(null, 1)).not.toEqual(selectItemIds(null, 2));
 	});
@@ -95,15 +109,65 @@ describe('selectSessionItems', () => {
 	});
 });
 
+describe('selectSessionItems for the ear gym', () => {
+	const thItemIds = getPoolItems('ear', PROFILE)
+		.filter((item) => item.contrastId === 'th')
+		.map((item) => item.id);
+
+	function buildEarSession(thResult, startedAt = '2027-01-08T08:00:00.000Z') {
+		return buildDrillSession({ mode: 'ear', startedAt, contrastResults: { th: thResult } });
+	}
+
+	// Every item of the contrast is used, so it is selected only when the contrast is weak.
+	function countThItems(drillSessions) {
+		const drillPool = { id: 'ear', usedItemIds: thItemIds, missedItemIds: [] };
+		const items = selectSessionItems({
+			mode: 'ear',
+			profile: PROFILE,
+			drillPool,
+			drillSessions,
+			random: createSeededRandom(1),
+		});
+		return items.filter((item) => item.contrastId === 'th').length;
+	}
+
+	it.each([
+		[3, { itemCount: 4, correctCount: 2 }],
+		[0, { itemCount: 4, correctCount: 3 }],
+		[0, { itemCount: 2, correctCount: 0 }],
+	])('repeats %i items of a contrast with %j', (expectedCount, thResult) => {
+		expect(countThItems([buildEarSession(thResult)])).toBe(expectedCount);
+	});
+
+	it('ignores results older than the last 10 ear sessions', () => {
+		const recentSessions = Array(10).fill(buildEarSession({ itemCount: 1, correctCount: 1 }));
+		const oldSession = buildEarSession({ itemCount: 10, correctCount: 0 }, '2026-12-01T08:00:00.000Z');
+
+		expect(countThItems([...recentSessions, oldSession])).toBe(0);
+	});
+});
+
 describe('markItemPlayed', () => {
 	const [itemId] = POOL_ITEM_IDS;
 
 	it('records only the played item', () => {
-		expect(playItem(null, itemId)).toEqual({ id: 'quickReply', usedItemIds: [itemId] });
+		expect(playItem(null, itemId)).toEqual({ id: 'quickReply', usedItemIds: [itemId], missedItemIds: [] });
 	});
 
 	it('records an item once when it is marked twice', () => {
 		expect(playItem(buildDrillPool([itemId]), itemId).usedItemIds).toEqual([itemId]);
+	});
+
+	it('moves a missed item to the end of missedItemIds', () => {
+		const drillPool = playItem(buildDrillPool([], [itemId, 'other-item']), itemId, { isCorrect: false });
+
+		expect(drillPool.missedItemIds).toEqual(['other-item', itemId]);
+	});
+
+	it('removes a correctly answered item from missedItemIds', () => {
+		expect(playItem(buildDrillPool([], [itemId, 'other-item']), itemId).missedItemIds).toEqual([
+			'other-item',
+		]);
 	});
 
 	it('starts a new cycle when the pool is exhausted', () => {

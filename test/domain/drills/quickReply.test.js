@@ -1,18 +1,38 @@
-import { getRemainingSeconds, gradeQuickReply } from '../../../src/domain/drills/quickReply.js';
+import {
+	getRemainingSeconds,
+	gradeReplyTiming,
+	markCorrectedWords,
+} from '../../../src/domain/drills/quickReply.js';
 
-describe('gradeQuickReply', () => {
+describe('gradeReplyTiming', () => {
 	it.each([
-		['three words started at 5000 ms', 'correct', 5000, 'Yes, we can.'],
-		['three words started at 5001 ms', 'tooLate', 5001, 'Yes, we can.'],
-		['an answer started at 0 ms', 'correct', 0, 'Yes, we can.'],
-		['two words', 'tooShort', 1000, 'Of course.'],
-		['two words and two fillers', 'tooShort', 1000, 'Ehm, um, of course.'],
-		['no speech', 'noAnswer', null, null],
-		['noise with an empty transcript', 'noAnswer', 1000, ''],
-		['untranscribed speech started in time', 'needsSelfCheck', 5000, null],
-		['untranscribed speech started late', 'tooLate', 5001, null],
-	])('grades %s as %s', (_, expectedGrade, latencyMs, transcript) => {
-		expect(gradeQuickReply({ latencyMs, transcript })).toBe(expectedGrade);
+		[0, 'inTime'],
+		[5000, 'inTime'],
+		[5001, 'tooLate'],
+		[null, 'noAnswer'],
+	])('grades latencyMs %s as %s', (latencyMs, expectedTiming) => {
+		expect(gradeReplyTiming(latencyMs)).toBe(expectedTiming);
+	});
+});
+
+describe('markCorrectedWords', () => {
+	const transcript = 'Of course. It depends OF the volume, I think.';
+	const correction = { said: 'it depends of the volume', native: 'It depends on the volume.' };
+
+	it('marks only the words that the correction changes', () => {
+		const parts = markCorrectedWords(transcript, correction);
+
+		expect(parts.filter((part) => part.isChanged)).toEqual([{ text: 'OF', isChanged: true }]);
+	});
+
+	it('preserves the text of the transcript', () => {
+		const parts = markCorrectedWords(transcript, correction);
+
+		expect(parts.map((part) => part.text).join('')).toBe(transcript);
+	});
+
+	it('marks nothing without a correction', () => {
+		expect(markCorrectedWords(transcript, null)).toEqual([{ text: transcript, isChanged: false }]);
 	});
 });
 
