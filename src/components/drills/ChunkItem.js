@@ -15,14 +15,13 @@ function getVerdict({ builtAttempt, spokenAttempt, speakingMs }) {
 	if (!spokenAttempt.isMatch) {
 		return {
 			tone: 'warning',
-			portrait: { mood: 'neutral', gesture: 'point' },
+			portrait: { mood: 'neutral' },
 			title: 'Non ancora',
 			subtitle: 'Guarda le parole evidenziate e riprova.',
 		};
 	}
 	return {
 		tone: 'success',
-		portrait: { gesture: 'ok' },
 		title: 'Ben detto',
 		subtitle: builtAttempt.isMatch
 			? `L’hai detta in ${formatSeconds(speakingMs)}.`
@@ -56,12 +55,7 @@ function ChunkSelfCheck({ chunk, phrase, selfCheckReason, onGrade }) {
 
 	return (
 		<ScrollScreen footer={<SelfCheckButtons question="L’hai detta così?" onGrade={onGrade} />}>
-			<DrillHero
-				tone="violet"
-				portrait={{ gesture: 'point' }}
-				title={title}
-				subtitle="Ascolta la frase e confrontala con la tua."
-			/>
+			<DrillHero tone="violet" title={title} subtitle="Ascolta la frase e confrontala con la tua." />
 			<ChunkComparison chunk={chunk} attempt={gradeChunkAttempt(chunk, phrase)} />
 			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
 		</ScrollScreen>

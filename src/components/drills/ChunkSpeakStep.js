@@ -13,9 +13,9 @@ import DrillHero from './DrillHero.js';
 const UNCAPTURED_ANSWER = { transcript: null, selfCheckReason: null, latencyMs: null, speakingMs: null };
 const HIDDEN_LETTER_WIDTH = 11;
 const HEADINGS = {
-	match: { tone: 'success', portrait: { gesture: 'ok' }, title: 'Esatto' },
-	mismatch: { tone: 'warning', portrait: { gesture: 'point' }, title: 'Si dice così' },
-	retry: { tone: 'violet', portrait: { gesture: 'point' }, title: 'Riproviamo' },
+	match: { tone: 'success', title: 'Esatto' },
+	mismatch: { tone: 'warning', title: 'Si dice così' },
+	retry: { tone: 'violet', title: 'Riproviamo' },
 };
 
 function HiddenPhrase({ phrase }) {

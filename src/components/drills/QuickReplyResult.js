@@ -15,21 +15,13 @@ import ListGroup from '../ui/ListGroup.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
 import PhraseRow from '../ui/PhraseRow.js';
 import TipText from '../ui/TipText.js';
+import DrillHero from './DrillHero.js';
 
 const TIMING_CHECKS = {
 	inTime: { status: 'passed', title: 'In tempo' },
 	tooLate: { status: 'failed', title: `Oltre i ${ANSWER_WINDOW_MS / SECOND_MS} secondi` },
-	noAnswer: { status: 'failed', title: 'Nessuna risposta' },
-	unmeasured: { status: 'neutral', title: 'Tempo non misurato' },
 };
-
-function getTimingCheck({ timing, latencyMs }) {
-	const description =
-		latencyMs === null
-			? 'Prova a dire ad alta voce la frase qui sotto'
-			: `Hai iniziato dopo ${formatSeconds(latencyMs)}`;
-	return { ...TIMING_CHECKS[timing], description };
-}
+const MISSING_REPLY_TITLES = { noAnswer: 'Nessuna risposta', unmeasured: 'Senza microfono' };
 
 function listEvaluationChecks({ isRelevant, isCorrect, feedbackIt, correction }) {
 	return [
@@ -62,29 +54,61 @@ function ReplyBubble({ reply, correction }) {
 	);
 }
 
-/** What is known about the reply to `item`. `quickReply` is the result of useQuickReply. */
-export default function QuickReplyResult({ name, item, quickReply }) {
-	const { reply, evaluation, isEvaluating, selfCheckReason } = quickReply;
+function CapturedReply({ name, prompt, quickReply: { reply, evaluation, isEvaluating } }) {
 	const correction = evaluation?.correction ?? null;
-	const checks = [getTimingCheck(reply), ...(evaluation ? listEvaluationChecks(evaluation) : [])];
+	const checks = [
+		{ ...TIMING_CHECKS[reply.timing], description: `Hai iniziato dopo ${formatSeconds(reply.latencyMs)}` },
+		...(evaluation ? listEvaluationChecks(evaluation) : []),
+	];
 	useVerdictFeedback(checks.map((check) => check.title).join('. '));
 
 	return (
 		<>
-			<CounterpartBubble name={name} text={item.prompt} />
-			{reply.samples && <ReplyBubble reply={reply} correction={correction} />}
+			<CounterpartBubble name={name} text={prompt} />
+			<ReplyBubble reply={reply} correction={correction} />
 			<ListGroup>
 				{checks.map((check) => (
 					<CheckRow key={check.title} {...check} />
 				))}
 				{isEvaluating && <CheckRow status="pending" title="Controlliamo senso e inglese" />}
 			</ListGroup>
-			{correction && <CorrectionCard phrase={{ ...correction, contextLine: item.prompt }} />}
+			{correction && <CorrectionCard phrase={{ ...correction, contextLine: prompt }} />}
+		</>
+	);
+}
+
+function MissingReply({ name, prompt, title }) {
+	useVerdictFeedback(title);
+
+	return (
+		<>
+			<DrillHero
+				tone="warning"
+				portrait={{ name, mood: 'neutral', gesture: 'handPhone' }}
+				title={title}
+				subtitle="Ascolta l’esempio e prova a dirlo ad alta voce."
+			/>
+			<CounterpartBubble name={name} text={prompt} />
+		</>
+	);
+}
+
+/** What is known about the reply to `item`. `quickReply` is the result of useQuickReply. */
+export default function QuickReplyResult({ name, item, quickReply }) {
+	const { reply, selfCheckReason } = quickReply;
+
+	return (
+		<>
+			{reply.latencyMs === null ? (
+				<MissingReply name={name} prompt={item.prompt} title={MISSING_REPLY_TITLES[reply.timing]} />
+			) : (
+				<CapturedReply name={name} prompt={item.prompt} quickReply={quickReply} />
+			)}
+			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
 			<Card>
 				<PhraseRow caption="Una risposta possibile" text={item.modelAnswer} />
 				<TipText text={item.tipIt} />
 			</Card>
-			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
 			{reply.isRetry && (
 				<AppText variant="secondary" color="textMuted" align="center">
 					Per il punteggio vale la prima risposta.

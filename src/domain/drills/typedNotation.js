@@ -74,10 +74,10 @@ function rewriteNumericDate(match, firstNumber, secondNumber) {
 function rewriteDates(text) {
 	return text
 		.replace(/\b(\d\d?)[/.-](\d\d?)(?:[/.-]\d{2,4})?\b/g, rewriteNumericDate)
-		.replaceAll('-', ' ')
+		.replace(/\b20\d\d\b|-/g, ' ')
 		.replace(new RegExp(`\\b${SMALL_NUMBER}(?= of | ${MONTH})`, 'g'), (words) => parseSmallNumber(words))
-		.replace(/(?:\bthe )?\b0?(\d\d?)(?!\d)(?: ?(?:(?:st|nd|rd|th)\b|[°º]))?/g, '$1th')
-		.replace(/(?<=\dth )(?:of )?([a-z]{3,})/g, (match, word) => findMonthName(word) ?? match);
+		.replace(/(?:\bthe )?\b0?(\d\d?)(?!\d)(?: ?(?:(?:st|nd|rd|th)\b|[°º]))?/g, '$1th ')
+		.replace(/(?<=\dth +)(?:of )?([a-z]{3,})/g, (match, word) => findMonthName(word) ?? match);
 }
 
 /**

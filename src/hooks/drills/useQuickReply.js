@@ -3,7 +3,7 @@ import { gradeReplyTiming } from '../../domain/drills/quickReply.js';
 import { useAnswerEvaluation } from '../audio/useAnswerEvaluation.js';
 import { useProfile } from '../useProfile.js';
 
-const EMPTY_ANSWER = { latencyMs: null, transcript: null, samples: null, selfCheckReason: null };
+const EMPTY_ANSWER = { latencyMs: null, transcript: null, selfCheckReason: null };
 
 /**
  * Grades the replies to the current item of `drill`. `reply` is null, or the latest answer of useAnswerCapture with

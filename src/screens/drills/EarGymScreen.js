@@ -63,7 +63,7 @@ export default function EarGymScreen({ navigation }) {
 					portrait={{ mood: 'neutral', gesture: 'handPhone' }}
 					tone="warning"
 					title="Serve una voce inglese"
-					description="Scaricane una e torna qui: l’allenamento parte da solo."
+					subtitle="Scaricane una e torna qui: l’allenamento parte da solo."
 				/>
 				<VoiceDownloadSteps />
 			</ScrollScreen>

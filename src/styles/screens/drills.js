@@ -10,6 +10,8 @@ export const useDrillStyles = createStyleHook((colors) => ({
 	invisible: { opacity: 0, pointerEvents: 'none' },
 	hero: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, borderRadius: RADIUS.hero },
 	compactHero: { gap: SPACING.xs, padding: SPACING.md },
+	portraitArea: { ...layouts.centered, flexGrow: 1, alignSelf: 'stretch' },
+	portraitBorder: { position: 'absolute', borderRadius: RADIUS.pill, backgroundColor: colors.background },
 
 	question: { ...layouts.centered, flexGrow: 1, gap: SPACING.lg },
 	timer: { ...CIRCLE, position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.buttonFill },

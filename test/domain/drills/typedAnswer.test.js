@@ -61,6 +61,8 @@ describe('isTypedAnswerCorrect', () => {
 		['January 12º', '12th of January', '20th of January'],
 		['the 12°', '12th of January', '20th of January'],
 		['15th of Dec', '15th of December', '16th of December'],
+		['15dec', '15th of December', '16th of December'],
+		['15 December 2027', '15th of December', '16th of December'],
 		['Dec. 15', '15th of December', '16th of December'],
 	])('accepts "%s" for the %s', (typedDate, spokenDate, confusableDate) => {
 		const question = buildQuestion(
