@@ -7,30 +7,42 @@ import { FONTS, MAX_FONT_SCALES, RADIUS, SIZES, SPACING } from '../../styles/tok
 import AppText from './AppText.js';
 import FieldError from './FieldError.js';
 
-export default function TextField({ label, errorMessage, style, ...inputProps }) {
+/** `trailing` is a button inside the field's right edge. A hidden label is still read by screen readers. */
+export default function TextField({
+	label,
+	isLabelHidden = false,
+	errorMessage,
+	trailing,
+	style,
+	...inputProps
+}) {
 	const colors = usePalette();
 	const styles = useTextFieldStyles();
 	const [isFocused, setIsFocused] = useState(false);
 
 	return (
 		<View style={layouts.tightStack}>
-			<AppText variant="secondaryStrong">{label}</AppText>
-			<TextInput
-				aria-label={label}
-				keyboardAppearance={colors.colorScheme}
-				maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
-				placeholderTextColor={colors.textMuted}
-				onFocus={() => setIsFocused(true)}
-				onBlur={() => setIsFocused(false)}
-				style={[
-					styles.input,
-					inputProps.multiline && styles.multilineInput,
-					isFocused && styles.focusedInput,
-					errorMessage && styles.invalidInput,
-					style,
-				]}
-				{...inputProps}
-			/>
+			{!isLabelHidden && <AppText variant="secondaryStrong">{label}</AppText>}
+			<View>
+				<TextInput
+					aria-label={label}
+					keyboardAppearance={colors.colorScheme}
+					maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
+					placeholderTextColor={colors.textMuted}
+					onFocus={() => setIsFocused(true)}
+					onBlur={() => setIsFocused(false)}
+					style={[
+						styles.input,
+						inputProps.multiline && styles.multilineInput,
+						trailing && styles.inputWithTrailing,
+						isFocused && styles.focusedInput,
+						errorMessage && styles.invalidInput,
+						style,
+					]}
+					{...inputProps}
+				/>
+				{trailing && <View style={styles.trailing}>{trailing}</View>}
+			</View>
 			{errorMessage && <FieldError message={errorMessage} />}
 		</View>
 	);
@@ -50,6 +62,8 @@ const useTextFieldStyles = createStyleHook((colors) => ({
 		fontSize: 17,
 	},
 	multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+	inputWithTrailing: { paddingRight: SIZES.button },
+	trailing: { ...layouts.centered, position: 'absolute', top: 0, right: 0, bottom: 0, width: SIZES.button },
 	focusedInput: { borderColor: colors.accent, backgroundColor: colors.background },
 	invalidInput: { borderColor: colors.danger },
 }));
