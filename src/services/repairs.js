@@ -52,10 +52,13 @@ export function setCardSuspended({ recordStore, card, isSuspended }) {
 	return recordStore.saveRecord(REPAIR_CARDS, { ...card, suspended: isSuspended });
 }
 
-export function saveReview({ recordStore, clock, cardBeforeReview, grade }) {
+export async function saveReview({ recordStore, clock, cardBeforeReview, grade }) {
 	const storedCard = getRepairCard(recordStore, cardBeforeReview.id);
 	const now = new Date(clock.now());
-	return recordStore.saveRecord(REPAIR_CARDS, applyReview({ cardBeforeReview, storedCard, grade, now }));
+	// A download of the backup can delete the card while it is being reviewed.
+	if (storedCard) {
+		await recordStore.saveRecord(REPAIR_CARDS, applyReview({ cardBeforeReview, storedCard, grade, now }));
+	}
 }
 
 export function saveRepairSession({ recordStore, repairSession }) {

@@ -17,7 +17,7 @@ const STATUS_LABELS = {
 	transcribing: 'Controlliamo la risposta…',
 };
 
-function StatusIndicator({ status, level }) {
+function StatusIndicator({ status, audioLevel }) {
 	const colors = usePalette();
 	const styles = useAnswerControlStyles();
 
@@ -33,13 +33,13 @@ function StatusIndicator({ status, level }) {
 	return status === 'transcribing' ? (
 		<ActivityIndicator size="large" color={colors.accent} />
 	) : (
-		<Waveform level={level} />
+		<Waveform level={audioLevel} />
 	);
 }
 
 /** The microphone button of `answerCapture`, the result of useAnswerCapture. */
 export default function AnswerControl({ answerCapture, onStart }) {
-	const { status, level, finishCapture } = answerCapture;
+	const { status, audioLevel, finishCapture } = answerCapture;
 	const styles = useAnswerControlStyles();
 	const indicatorHeight = useIsCompactLayout() ? 76 : 104;
 
@@ -50,7 +50,7 @@ export default function AnswerControl({ answerCapture, onStart }) {
 			style={styles.control}
 		>
 			<View style={[layouts.centered, { height: indicatorHeight }]}>
-				<StatusIndicator status={status} level={level} />
+				<StatusIndicator status={status} audioLevel={audioLevel} />
 			</View>
 			<AppText variant="secondary" color="textMuted" align="center">
 				{STATUS_LABELS[status]}

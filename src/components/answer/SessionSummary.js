@@ -26,8 +26,7 @@ export default function SessionSummary({
 }) {
 	const navigation = useNavigation();
 	const colors = usePalette();
-	const isMostlyCorrect = correctCount >= itemCount / 2;
-	const tone = isMostlyCorrect ? 'success' : 'warning';
+	const tone = correctCount >= itemCount / 2 ? 'success' : 'warning';
 	const footer = (
 		<>
 			<AppButton label="Fatto" onPress={navigation.goBack} />
@@ -39,11 +38,7 @@ export default function SessionSummary({
 		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
 			<Card style={[styles.result, { backgroundColor: getTint(colors, tone) }]}>
 				<View style={styles.figures}>
-					<Portrait
-						name={DEFAULT_PORTRAIT_NAME}
-						size={FIGURE_SIZE}
-						gesture={isMostlyCorrect ? 'ok' : 'point'}
-					/>
+					<Portrait name={DEFAULT_PORTRAIT_NAME} size={FIGURE_SIZE} />
 					<ScoreRing
 						score={correctCount}
 						maxScore={itemCount}

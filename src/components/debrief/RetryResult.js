@@ -14,10 +14,11 @@ import AppText from '../ui/AppText.js';
 import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import ListGroup from '../ui/ListGroup.js';
+import PhraseSection from '../ui/PhraseSection.js';
 import AnnotatedText from './AnnotatedText.js';
 import RetryTiming from './RetryTiming.js';
 
-function LanguageChecks({ evaluation, correction }) {
+function LanguageChecks({ outcome, evaluation, correction }) {
 	return (
 		<ListGroup>
 			{evaluation && (
@@ -28,20 +29,30 @@ function LanguageChecks({ evaluation, correction }) {
 				/>
 			)}
 			{evaluation?.isCorrect && <CheckRow status="passed" title="Nessun errore trovato" />}
-			{correction && (
-				<CheckRow status="failed" title="Una cosa da correggere" description={correction.explanationIt} />
+			{(correction || outcome === 'incorrect') && (
+				<CheckRow status="failed" title="Una cosa da correggere" description={correction?.explanationIt} />
 			)}
 		</ListGroup>
 	);
 }
 
-function MissingVerdict({ selfCheckReason, isEvaluating }) {
-	return isEvaluating ? (
-		<ListGroup>
-			<CheckRow status="pending" title="Controlliamo senso e inglese" />
-		</ListGroup>
-	) : (
-		<SelfCheckBanner reason={selfCheckReason ?? 'evaluationFailed'} />
+function MissingVerdict({ turn, mistakes, selfCheckReason, isEvaluating }) {
+	if (isEvaluating) {
+		return (
+			<ListGroup>
+				<CheckRow status="pending" title="È pertinente?" />
+				<CheckRow status="pending" title="L’inglese è corretto?" />
+			</ListGroup>
+		);
+	}
+	const phrases = mistakes
+		.filter(({ turnId }) => turnId === turn.id)
+		.map(({ native, intentIt }) => ({ english: native, italian: intentIt }));
+	return (
+		<>
+			<SelfCheckBanner reason={selfCheckReason ?? 'evaluationFailed'} />
+			<PhraseSection title="Confronta con le correzioni" phrases={phrases} />
+		</>
 	);
 }
 
@@ -66,9 +77,14 @@ export default function RetryResult({ scenario, line, turn, mistakes, answer, is
 			</View>
 			<RetryTiming comparison={comparison} areFillersCounted={parts !== null} />
 			{outcome === 'unchecked' ? (
-				<MissingVerdict selfCheckReason={answer.selfCheckReason} isEvaluating={isEvaluating} />
+				<MissingVerdict
+					turn={turn}
+					mistakes={mistakes}
+					selfCheckReason={answer.selfCheckReason}
+					isEvaluating={isEvaluating}
+				/>
 			) : (
-				<LanguageChecks evaluation={turn.retry.evaluation} correction={correction} />
+				<LanguageChecks outcome={outcome} evaluation={turn.retry.evaluation} correction={correction} />
 			)}
 			{correction && (
 				<CorrectionCard phrase={{ ...correction, contextLine: line, callId: turn.callId }}>

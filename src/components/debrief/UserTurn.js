@@ -85,7 +85,12 @@ export default function UserTurn({ turn, detail, mistakes }) {
 	return (
 		<View style={styles.userTurn}>
 			<View style={styles.userBubble}>
-				<AnnotatedText parts={annotateTurn(turn, mistakes)} />
+				{turn.text !== '' && <AnnotatedText parts={annotateTurn(turn, mistakes)} />}
+				{turn.pendingSegments.length > 0 && (
+					<AppText variant="secondary" color="textMuted">
+						Audio ancora da trascrivere
+					</AppText>
+				)}
 			</View>
 			<View style={styles.turnFooter}>
 				<AppText variant="caption" color="textMuted" style={styles.turnTiming}>

@@ -33,7 +33,7 @@ export default function QueueCard({ queue, today }) {
 	if (dueCount === 0) {
 		return (
 			<Card style={styles.nothingDueCard}>
-				<PortraitMessage gesture="ok" {...describeEmptyQueue(queue, today)} />
+				<PortraitMessage {...describeEmptyQueue(queue, today)} />
 			</Card>
 		);
 	}

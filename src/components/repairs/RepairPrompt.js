@@ -6,30 +6,29 @@ import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { layouts } from '../../styles/layouts.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';
-import CounterpartBubble from '../answer/CounterpartBubble.js';
 import { DEFAULT_PORTRAIT_NAME } from '../answer/PortraitMessage.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
-import PlayButton from '../ui/PlayButton.js';
+import PhraseRow from '../ui/PhraseRow.js';
+import Portrait from '../ui/Portrait.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 
 // The line cannot be played during capture, which would record it as the answer.
-function ContextLine({ mistake, counterpartName, isCapturing }) {
-	const callRecord = useRecords(getCall, mistake.callId);
-	const name = callRecord?.counterpartName ?? counterpartName;
+function ContextLine({ text, counterpartName, isCapturing }) {
+	const caption = counterpartName ? `${getCounterpartFirstName({ counterpartName })} ti dice` : 'Ti dicono';
 
 	return (
-		<CounterpartBubble
-			name={name ?? DEFAULT_PORTRAIT_NAME}
-			caption={name ? `${getCounterpartFirstName({ counterpartName: name })} ti dice` : 'Ti dicono'}
-			text={mistake.contextLine}
-			trailing={<PlayButton text={mistake.contextLine} shouldAutoPlay isDisabled={isCapturing} />}
-		/>
+		<Card>
+			<PhraseRow caption={caption} text={text} shouldAutoPlay isDisabled={isCapturing}>
+				<AppText isEnglish>{text}</AppText>
+			</PhraseRow>
+		</Card>
 	);
 }
 
@@ -59,6 +58,7 @@ function IntentCard({ mistake, title }) {
 export default function RepairPrompt({ mistake, title, counterpartName, onAnswer, onSkip }) {
 	const styles = useRepairStyles();
 	const isCompactLayout = useIsCompactLayout();
+	const speakerName = useRecords(getCall, mistake.callId)?.counterpartName ?? counterpartName;
 	const answerCapture = useAnswerCapture();
 	const skipAction = useAsyncAction(async () => {
 		await answerCapture.cancelCapture();
@@ -86,10 +86,15 @@ export default function RepairPrompt({ mistake, title, counterpartName, onAnswer
 		<ScrollScreen footer={footer}>
 			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
 			<View style={[styles.prompt, isCompactLayout && styles.compactPrompt]}>
+				{!isCompactLayout && (
+					<View style={layouts.centered}>
+						<Portrait name={speakerName ?? DEFAULT_PORTRAIT_NAME} size={120} />
+					</View>
+				)}
 				{Boolean(mistake.contextLine) && (
 					<ContextLine
-						mistake={mistake}
-						counterpartName={counterpartName}
+						text={mistake.contextLine}
+						counterpartName={speakerName}
 						isCapturing={answerCapture.status !== 'idle'}
 					/>
 				)}

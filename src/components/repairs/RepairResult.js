@@ -1,4 +1,5 @@
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
+import { containsPhrase } from '../../domain/text/phraseSearch.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
 import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
@@ -21,7 +22,7 @@ const PENDING_VERDICT = { isPending: true, title: 'Controlliamo…' };
 const VERDICTS_BY_OUTCOME = {
 	match: { ...SUCCESS, title: 'Esatto' },
 	alternative: { ...SUCCESS, title: 'Giusto anche così' },
-	nearMatch: { icon: 'git-compare', tone: 'accent', title: 'Quasi uguale' },
+	nearMatch: { icon: 'search', tone: 'accent', title: 'Quasi uguale' },
 	reworded: { icon: 'help', tone: 'accent', title: 'Con altre parole' },
 	skipped: { icon: 'bulb', tone: 'accent', title: 'Ecco come si dice' },
 	selfCheck: { icon: 'ear', tone: 'accent', title: 'L’hai detta così?' },
@@ -40,13 +41,15 @@ function getVerdict({ outcome, grade }) {
 	return VERDICTS_BY_OUTCOME[outcome] ?? VERDICTS_BY_OUTCOME_AND_GRADE[outcome][grade];
 }
 
-function OriginalMistake({ mistake: { said, native, explanationIt } }) {
-	if (!said && !explanationIt) {
+function OriginalMistake({ mistake: { said, native, explanationIt }, transcript }) {
+	// A mistake that `transcript` repeats is already marked there.
+	const isSaidShown = said !== null && !containsPhrase(transcript ?? '', said);
+	if (!isSaidShown && explanationIt === null) {
 		return null;
 	}
 	return (
 		<Card>
-			{said !== null && (
+			{isSaidShown && (
 				<CaptionedText caption="L’errore da evitare">
 					<MarkedPhrase parts={diffPhrases(said, native).saidParts} mark="removed" />
 				</CaptionedText>
@@ -88,7 +91,7 @@ export default function RepairResult({ review, isEvaluating, onChooseGrade, onRe
 			/>
 			<AttemptPhrases attempt={attempt} native={mistake.native} isSaved={card !== null} />
 			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
-			<OriginalMistake mistake={mistake} />
+			<OriginalMistake mistake={mistake} transcript={attempt.transcript} />
 			{hasLargeText && controls}
 		</ScrollScreen>
 	);

@@ -12,6 +12,7 @@ import AppIcon from './AppIcon.js';
 import Ring from './Ring.js';
 
 const ROTATION_DURATION_MS = 1400;
+const STROKE_RATIO = 0.09;
 const ARC_FRACTION = 0.28;
 
 export default function LoadingRing({ icon = 'sparkles', size = 112 }) {
@@ -31,7 +32,7 @@ export default function LoadingRing({ icon = 'sparkles', size = 112 }) {
 			style={[layouts.centered, { width: size, height: size }]}
 		>
 			<Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-				<Ring animatedProgress={arcFraction} size={size} />
+				<Ring animatedProgress={arcFraction} size={size} strokeWidth={size * STROKE_RATIO} />
 			</Animated.View>
 			<AppIcon name={icon} size={size / 3} color="accent" />
 		</View>

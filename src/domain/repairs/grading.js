@@ -8,6 +8,7 @@ const MIN_GOOD_SIMILARITY = 0.85;
 const MIN_HARD_SIMILARITY = 0.6;
 const ACKNOWLEDGMENT_PATTERN = /^(?:yes|yeah|okay|well|so|sure|right|oh|absolutely)$/;
 
+// `attempt`, `said` and `target` are results of parsePhrase in the private functions.
 // A target is a phrase that counts as correct. A correction is a difference between `said` and the target, and a
 // deviation is one between the attempt and the target.
 
@@ -45,8 +46,12 @@ function repeatsOmission(deviation, correction) {
 	return !hasReplacement && lacksAddedWord(deviation, correction);
 }
 
-function isCloserToSaid({ transcript, target, said }, getTokens) {
-	const attemptTokens = getTokens(transcript);
+function parsePhrase(text) {
+	return { text, tokens: getCanonicalTokens(text) };
+}
+
+function isCloserToSaid({ attempt, target, said }, getTokens) {
+	const attemptTokens = getTokens(attempt);
 	return (
 		calculateSimilarity(attemptTokens, getTokens(said)) >
 		calculateSimilarity(attemptTokens, getTokens(target))
@@ -54,11 +59,11 @@ function isCloserToSaid({ transcript, target, said }, getTokens) {
 }
 
 /** Returns 'repeated', 'corrected', or 'replaced' when the attempt has neither the mistake nor its correction. */
-function classifyMistake({ transcript, target, said, targetTokens, deviations }) {
-	const corrections = findDifferences(getCanonicalTokens(said), targetTokens);
+function classifyMistake(phrases, deviations) {
+	const corrections = findDifferences(phrases.said.tokens, phrases.target.tokens);
 	if (corrections.length === 0) {
 		// The canonical form erases this correction, as it does for "gonna" and "going to".
-		return isCloserToSaid({ transcript, target, said }, getSpokenTokens) ? 'repeated' : 'corrected';
+		return isCloserToSaid(phrases, ({ text }) => getSpokenTokens(text)) ? 'repeated' : 'corrected';
 	}
 	if (deviations.length === 0) {
 		return 'corrected';
@@ -70,7 +75,7 @@ function classifyMistake({ transcript, target, said, targetTokens, deviations })
 		return 'repeated';
 	}
 	const lacksCorrection =
-		countCorrections(lacksAddedWord) > 0 || isCloserToSaid({ transcript, target, said }, getCanonicalTokens);
+		countCorrections(lacksAddedWord) > 0 || isCloserToSaid(phrases, ({ tokens }) => tokens);
 	return lacksCorrection ? 'replaced' : 'corrected';
 }
 
@@ -83,25 +88,20 @@ function dropAcknowledgment(attemptTokens, firstTokens) {
 }
 
 /** `isIncorrect` is true when no other wording could explain the difference from `target`. */
-function compareWithTarget({ transcript, target, saidTexts }) {
-	const targetTokens = getCanonicalTokens(target);
-	const firstTokens = [targetTokens, ...saidTexts.map(getCanonicalTokens)].flatMap((tokens) =>
-		tokens.slice(0, 1)
-	);
-	const attemptTokens = dropAcknowledgment(getCanonicalTokens(transcript), firstTokens);
+function compareWithTarget({ attempt, target, saidPhrases }) {
+	const firstTokens = [target, ...saidPhrases].flatMap(({ tokens }) => tokens.slice(0, 1));
+	const attemptTokens = dropAcknowledgment(attempt.tokens, firstTokens);
 	if (attemptTokens.length === 0) {
-		return { target, grade: 'again', similarity: 0, isIncorrect: true };
+		return { target: target.text, grade: 'again', similarity: 0, isIncorrect: true };
 	}
-	const deviations = findDifferences(attemptTokens, targetTokens);
-	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, targetTokens);
-	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, targetTokens));
-	const mistakeStates = saidTexts.map((said) =>
-		classifyMistake({ transcript, target, said, targetTokens, deviations })
-	);
+	const deviations = findDifferences(attemptTokens, target.tokens);
+	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, target.tokens);
+	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, target.tokens));
+	const mistakeStates = saidPhrases.map((said) => classifyMistake({ attempt, target, said }, deviations));
 	const isCorrected = mistakeStates.every((state) => state === 'corrected');
 
 	return {
-		target,
+		target: target.text,
 		grade: isCorrected && !isMeaningChanged ? gradeSimilarity(similarity) : 'again',
 		similarity,
 		isIncorrect:
@@ -115,9 +115,9 @@ function compareWithTarget({ transcript, target, saidTexts }) {
  */
 export function gradeAttempt({ transcript, native, said }) {
 	const { grade, similarity } = compareWithTarget({
-		transcript,
-		target: native,
-		saidTexts: said ? [said] : [],
+		attempt: parsePhrase(transcript),
+		target: parsePhrase(native),
+		saidPhrases: said ? [parsePhrase(said)] : [],
 	});
 	return { grade, similarity };
 }
@@ -136,9 +136,12 @@ function getGoodOutcome({ target, similarity }, native) {
  */
 export function gradeRepair(transcript, mistakes) {
 	const { native } = mistakes.at(-1);
-	const saidTexts = [...new Set(mistakes.map(({ said }) => said))].filter((said) => said !== null);
-	const targets = new Set([native, ...mistakes.flatMap((mistake) => mistake.acceptedAlternatives)]);
-	const comparisons = Array.from(targets, (target) => compareWithTarget({ transcript, target, saidTexts }));
+	const attempt = parsePhrase(transcript);
+	const saidPhrases = mistakes.filter(({ said }) => said !== null).map(({ said }) => parsePhrase(said));
+	const targetTexts = new Set([native, ...mistakes.flatMap((mistake) => mistake.acceptedAlternatives)]);
+	const comparisons = Array.from(targetTexts, (text) =>
+		compareWithTarget({ attempt, target: parsePhrase(text), saidPhrases })
+	);
 	const [bestComparison] = comparisons
 		.filter(({ grade }) => grade === 'good')
 		.sort((first, second) => second.similarity - first.similarity);

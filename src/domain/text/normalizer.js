@@ -47,12 +47,12 @@ export function getSpokenTokens(text) {
 
 /**
  * Returns the words of `text` in the form that all its equivalent spellings and readings share.
- * `isAmbiguous` is true for a word that comes from "'s", "'d" or "m", which have several expansions.
+ * `isAmbiguous` is true for a word that comes from "'s", "'d", "m" or "4.50", which have several readings.
  */
 export function getCanonicalTokens(text) {
 	return tokenizeText(text, CANONICAL_FORM_RULES).map((token) => ({
-		...token,
 		isAmbiguous: /^(?:'[sd]|[\d ]m)$/.test(foldCharacters(text.slice(token.endIndex - 2, token.endIndex))),
+		...token,
 	}));
 }
 

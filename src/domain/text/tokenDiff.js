@@ -1,15 +1,25 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
-import { hasMixedReadings } from './numberWords.js';
+import { CURRENCY, DIGIT, hasMixedReadings, parseSmallNumber, spellCardinal } from './numberWords.js';
 import { joinTokens } from './tokenizer.js';
 
 // The diff is quadratic in the number of edits. Above this limit the texts are reported as one difference.
 const MAX_EDIT_COUNT = 200;
+
+const DECIMALS_PATTERN = new RegExp(`\\bpoint (zero|${DIGIT})(?: (${DIGIT}))?(?: ${CURRENCY})?`, 'g');
+
+/** "point five euro" -> "fifty", as the minutes of a time are read. */
+function spellDecimalsAsMinutes(_, tenths, hundredths = 'zero') {
+	return tenths === 'zero'
+		? `zero ${hundredths}`
+		: spellCardinal(parseSmallNumber(tenths) * 10 + parseSmallNumber(hundredths));
+}
 
 function contractTokens(tokens) {
 	return joinTokens(tokens)
 		.replace(/\b(?:is|has|us)\b/g, 's')
 		.replace(/\b(?:would|had)\b/g, 'd')
 		.replace(/\b(?:million|meter)\b/g, 'm')
+		.replace(DECIMALS_PATTERN, spellDecimalsAsMinutes)
 		.replaceAll(' ', '');
 }
 

@@ -41,7 +41,7 @@ export function useAnswerCapture() {
 	const navigation = useNavigation();
 	const { paidApi } = useEntitlement();
 	const selfCheckReason = useSelfCheckReason();
-	const { level, setLevel } = useMicrophoneLevel();
+	const { level: audioLevel, setLevel } = useMicrophoneLevel();
 	const [status, setStatus] = useState('idle');
 	const [lastOutcome, setLastOutcome] = useState(null);
 	const activeCaptureRef = useRef(null);
@@ -122,7 +122,7 @@ export function useAnswerCapture() {
 
 	return {
 		status,
-		level,
+		audioLevel,
 		lastOutcome,
 		selfCheckReason,
 		captureAnswer,

@@ -22,11 +22,7 @@ export default function RepairSessionScreen({ navigation, route }) {
 				header={<TopBar exitType="close" />}
 				footer={<AppButton label="Torna indietro" onPress={navigation.goBack} />}
 			>
-				<PortraitMessage
-					gesture="ok"
-					title="Niente da ripassare"
-					description="Per ora non ci sono frasi da ridire."
-				/>
+				<PortraitMessage title="Niente da ripassare" description="Per ora non ci sono frasi da ridire." />
 			</ScrollScreen>
 		);
 	}

@@ -41,6 +41,8 @@ describe('gradeAttempt', () => {
 			['500m', 'five hundred metres'],
 			['three thirty', '3.30'],
 			['three thirty', '330'],
+			['We sell at 4.50 per unit', 'We sell at €4.50 per unit.'],
+			['The rate is at 1.08', 'The rate is at one point oh eight.'],
 			['Yes, I agree with you', 'I agree with you.'],
 			['Okay, well, I agree', 'I agree.'],
 			['Well, yes, I agree', 'Yes, I agree.'],

@@ -120,13 +120,19 @@ const THOUSANDS_SEPARATOR_RULES = [
 	],
 ];
 
+// A dot separates the minutes before "pm", after a preposition of time, and in "3.30" without a unit.
+// In the last two it may still be a decimal point, as in "we sell at 4.50".
+const AMBIGUOUS_TIME_READING = { ...TIME_READING, isAmbiguous: true };
 const TIME_RULES = [
-	[buildWordPattern`${HOUR}:([0-5]\d)`, spellTime],
-	// A dot separates the minutes before "pm", after a preposition of time, and in "3.30" without a unit.
-	[buildWordPattern`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime],
-	[buildWordPattern`(?<=\b(?:at|until|till|before|after) )${HOUR}\.([0-5]\d)(?! +${UNIT})`, spellTime],
-	[buildWordPattern`${HOUR}\.(30)(?! +${UNIT})`, spellTime],
-].map((rule) => [...rule, TIME_READING]);
+	[buildWordPattern`${HOUR}:([0-5]\d)`, spellTime, TIME_READING],
+	[buildWordPattern`${HOUR}\.([0-5]\d)(?= [ap]m\b)`, spellTime, TIME_READING],
+	[
+		buildWordPattern`(?<=\b(?:at|by|around|until|till|before|after) )${HOUR}\.([0-5]\d)(?! +${UNIT})`,
+		spellTime,
+		AMBIGUOUS_TIME_READING,
+	],
+	[buildWordPattern`${HOUR}\.(30)(?! +${UNIT})`, spellTime, AMBIGUOUS_TIME_READING],
+];
 
 const DATE_RULES = [
 	[new RegExp(String.raw`\b${SHORT_MONTH}(?= \d)|(?<=\d(?:st|nd|rd|th)? )${SHORT_MONTH}`, 'g'), expandMonth],
