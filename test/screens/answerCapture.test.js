@@ -94,7 +94,7 @@ describe('Answer transcription', () => {
 		await speakAnswer(services, NATIVE);
 
 		expect(callFunction.mock.calls).toEqual([
-			['transcribe', { audio: expect.any(String) }, expect.any(String)],
+			['transcribe', { audio: expect.any(String), language: 'en' }, expect.any(String)],
 		]);
 	});
 

@@ -76,23 +76,24 @@ export default function RepairResult({ review, isEvaluating, onChooseGrade, onRe
 	const hasEvaluationFailed = attempt.outcome === 'reworded' && !isEvaluating;
 	const selfCheckReason = hasEvaluationFailed ? 'evaluationFailed' : attempt.selfCheckReason;
 
-	const controls = (
+	const gradeControl = <GradeControl review={review} isEvaluating={isEvaluating} onSelect={onChooseGrade} />;
+	// With large text the pinned grades would cover the phrases, so they scroll with the content.
+	const footer = (
 		<>
-			<GradeControl review={review} isEvaluating={isEvaluating} onSelect={onChooseGrade} />
+			{!hasLargeText && gradeControl}
 			<ResultActions review={review} onRetry={onRetry} onAdvance={onAdvance} />
 		</>
 	);
-	// With large text the pinned grades would cover the phrases, so they scroll with the content.
 	return (
-		<ScrollScreen footer={!hasLargeText && controls}>
+		<ScrollScreen footer={footer}>
 			<AnswerVerdict
 				{...(isEvaluating ? PENDING_VERDICT : getVerdict(attempt))}
 				subtitle={`«${mistake.intentIt}»`}
 			/>
 			<AttemptPhrases attempt={attempt} native={mistake.native} isSaved={card !== null} />
+			{hasLargeText && gradeControl}
 			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
 			<OriginalMistake mistake={mistake} transcript={attempt.transcript} />
-			{hasLargeText && controls}
 		</ScrollScreen>
 	);
 }

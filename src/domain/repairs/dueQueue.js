@@ -4,7 +4,7 @@ import { addDays, countDaysBetween } from '../time/localDate.js';
 const DAILY_REVIEW_LIMIT = 20;
 const MAX_PRACTICE_CARDS = 3;
 const MAX_NEW_CARD_WAIT_DAYS = 30;
-const LEARNED_INTERVAL_DAYS = 21;
+const MATURE_INTERVAL_DAYS = 21;
 
 function compareDueDates(card, otherCard) {
 	return compareStrings(card.dueAt, otherCard.dueAt);
@@ -74,7 +74,7 @@ export function getNextReviewDate(cards, today, repairSessions = []) {
 /** Returns up to three cards that are being learned: the most recently reviewed, then the lowest ease. */
 export function selectPracticeCards(cards) {
 	return cards
-		.filter((card) => !card.suspended && card.intervalDays < LEARNED_INTERVAL_DAYS)
+		.filter((card) => !card.suspended && card.intervalDays < MATURE_INTERVAL_DAYS)
 		.sort(
 			(card, otherCard) =>
 				compareStrings(otherCard.lastReviewedOn ?? '', card.lastReviewedOn ?? '') ||

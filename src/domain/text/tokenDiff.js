@@ -41,8 +41,12 @@ function isSignificant({ extraTokens, missingTokens }) {
  * of `expectedTokens` that start at `expectedIndex`.
  */
 export function findDifferences(actualTokens, expectedTokens) {
+	// Beside a decimal, a time such as "4.55" stays in one run, so that isSignificant can compare it whole.
+	const hasDecimal = [...actualTokens, ...expectedTokens].some((token) => token.word === 'point');
+	const hasSameReading = (actual, expected) =>
+		hasDecimal ? actual.reading === expected.reading : !hasMixedReadings([actual, expected]);
 	const changes = diffArrays(actualTokens, expectedTokens, {
-		comparator: (actual, expected) => actual.word === expected.word && !hasMixedReadings([actual, expected]),
+		comparator: (actual, expected) => actual.word === expected.word && hasSameReading(actual, expected),
 		maxEditLength: MAX_EDIT_COUNT,
 	});
 	if (!changes) {

@@ -33,10 +33,10 @@ function useSelfCheckReason() {
 
 /**
  * Captures and transcribes one spoken answer. It is cancelled when the screen is left or the app is backgrounded.
- * `status` is 'idle', 'opening', 'awaitingSpeech', 'speaking' or 'transcribing'.
+ * `language` is 'en' or 'it'. `status` is 'idle', 'opening', 'awaitingSpeech', 'speaking' or 'transcribing'.
  * `lastOutcome` is the outcome of the latest capture, until the next one starts or `cancelCapture` is called.
  */
-export function useAnswerCapture() {
+export function useAnswerCapture({ language = 'en' } = {}) {
 	const { clock, microphone, speech } = useServices();
 	const navigation = useNavigation();
 	const { paidApi } = useEntitlement();
@@ -71,10 +71,10 @@ export function useAnswerCapture() {
 		}
 		setStatus('transcribing');
 		try {
-			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(answer.samples) });
-			return countWords(text) === 0
-				? { outcome: 'noSpeech' }
-				: { ...answer, transcript: text, selfCheckReason: null };
+			const { text } = await paidApi.transcribe({ audio: encodeWavBase64(answer.samples), language });
+			// An Italian filler such as "allora" can be the word that the user wants translated.
+			const isEmpty = language === 'en' ? countWords(text) === 0 : text === '';
+			return isEmpty ? { outcome: 'noSpeech' } : { ...answer, transcript: text, selfCheckReason: null };
 		} catch (error) {
 			const reason = REASONS_BY_ERROR_CODE[error.code] ?? 'transcriptionFailed';
 			return { ...answer, transcript: null, selfCheckReason: reason };
@@ -84,7 +84,7 @@ export function useAnswerCapture() {
 	/**
 	 * Resolves with `{ outcome: 'noSpeech' | 'cancelled' | 'microphoneFailed' }` or
 	 * `{ outcome: 'answered', transcript, selfCheckReason, samples, latencyMs, speakingMs, pauseCount }`.
-	 * `transcript` is null exactly when `selfCheckReason` is not. An answer of fillers alone is 'noSpeech'.
+	 * `transcript` is null exactly when `selfCheckReason` is not. An English answer of fillers alone is 'noSpeech'.
 	 */
 	async function captureAnswer({
 		startTimeoutMs = DEFAULT_START_TIMEOUT_MS,

@@ -41,6 +41,7 @@ describe('gradeAttempt', () => {
 			['500m', 'five hundred metres'],
 			['three thirty', '3.30'],
 			['three thirty', '330'],
+			['We sell at 4.55', 'We sell at four point five five.'],
 			['We sell at 4.50 per unit', 'We sell at €4.50 per unit.'],
 			['The rate is at 1.08', 'The rate is at one point oh eight.'],
 			['Yes, I agree with you', 'I agree with you.'],
@@ -153,6 +154,7 @@ describe('gradeAttempt', () => {
 			['I will send you the updated proposal last week', 'I will send you the updated proposal next week.'],
 			['We need the payment after the delivery date', 'We need the payment before the delivery date.'],
 			['The tolerance of this part is 5 cm', 'The tolerance of this part is 5 mm.'],
+			['We can sell these units at 4.05', 'We can sell these units at €4.50.'],
 			['The rollout is planned for Q2', 'The rollout is planned for Q3.'],
 			['We have been their supplier since twenty', 'We have been their supplier since 2020.'],
 		])('grades %j for %j as again', (transcript, native) => {
