@@ -9,14 +9,14 @@ export const CALL_TYPES = {
 	negotiation: {
 		label: 'Negoziazione',
 		description: 'Difendi prezzo e condizioni',
-		callToAction: 'Allena la negoziazione',
+		callToAction: 'Allenati a negoziare',
 		icon: 'swap-horizontal',
 		tone: 'accent',
 	},
 	objection: {
 		label: 'Obiezioni',
 		description: 'Rispondi a un no senza esitare',
-		callToAction: 'Allenati sulle obiezioni',
+		callToAction: 'Supera le obiezioni',
 		icon: 'shield-checkmark',
 		tone: 'warning',
 	},

@@ -1,8 +1,10 @@
 // The history of the test logins. It goes through the app's own rules, so scores, levels and cards agree.
 import { CALL_TYPE_IDS } from '../../constants/callTypes.js';
+import { DRILL_ITEM_COUNT } from '../../constants/drillModes.js';
 import { planCallEnd, planCallStart } from '../../src/domain/debrief/callRecords.js';
 import { planDebrief } from '../../src/domain/debrief/debriefChanges.js';
 import { getDifficulty } from '../../src/domain/debrief/difficulty.js';
+import { createDrillSession } from '../../src/domain/drills/drillSession.js';
 import { buildSave } from '../../src/domain/records/changes.js';
 import { COLLECTIONS } from '../../src/domain/records/collections.js';
 import { getDueCards } from '../../src/domain/repairs/dueQueue.js';
@@ -13,15 +15,19 @@ import { readCallRecords } from '../../src/services/debriefs.js';
 import { createRecordStore } from '../../src/services/storage/recordStore.js';
 import { createInMemoryStorage } from '../../test/fakes/inMemoryStorage.js';
 import { createSeededRandom } from '../../test/fakes/seededRandom.js';
+import { buildRepairSession } from '../../test/support/recordBuilders.js';
 import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sampleCall.js';
 
 export const HISTORY_DAY_COUNT = 90;
 
 const STREAK_DAY_COUNT = 6;
-const CALL_DURATIONS_MIN = [6, 4, 7, 5, 9];
+const CALL_DURATIONS_MIN = [3, 6, 7, 5, 9];
 const SESSION_TIMES = ['12:52', '08:47', '18:21', '13:36', '09:14', '17:58', '21:09'];
 const SEED = 7;
 const MIN_SKILL_WITHIN_LIMIT = 0.55;
+const REVIEW_DURATION_SEC = 25;
+const EAR_DRILL_DURATION_MS = 5 * MINUTE_MS;
+const EAR_ACCURACIES = { teenTy: 0.92, price: 0.85, canCant: 0.72, th: 0.65, vowel: 0.45 };
 
 /**
  * The learner's side of every call. A line has its `flawedText` with `probability`, until `lastDaysAgo`, so the
@@ -168,27 +174,57 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 	recordStore.saveRecord('calls', { ...recordStore.getRecord('calls', callId), isDebriefUnread: false });
 }
 
-function simulateReviews(recordStore, now) {
-	for (const card of getDueCards(recordStore.getRecords('repairCards'), getLocalDate(now))) {
-		recordStore.saveRecord('repairCards', scheduleReview(card, 'good', now));
+function simulateReviews({ recordStore, now, createId }) {
+	const dueCards = getDueCards(recordStore.getRecords('repairCards'), getLocalDate(now));
+	if (dueCards.length === 0) {
+		return;
 	}
+	const repairSession = buildRepairSession({
+		id: createId(),
+		startedAt: now.toISOString(),
+		reviewCount: dueCards.length,
+		reviewedCardIds: dueCards.map((card) => card.id),
+		durationSec: dueCards.length * REVIEW_DURATION_SEC,
+	});
+	recordStore.applyChanges([
+		...dueCards.map((card) => buildSave('repairCards', scheduleReview(card, 'good', now))),
+		buildSave('repairSessions', repairSession),
+	]);
+}
+
+function simulateEarDrill({ recordStore, random, now, createId }) {
+	const contrastIds = Object.keys(EAR_ACCURACIES);
+	const results = Array.from({ length: DRILL_ITEM_COUNT }, (_, index) => {
+		const contrastId = contrastIds[index % contrastIds.length];
+		return { contrastId, isCorrect: random() < EAR_ACCURACIES[contrastId] };
+	});
+	const drill = {
+		id: createId(),
+		mode: 'ear',
+		startedAt: now.toISOString(),
+		durationMs: EAR_DRILL_DURATION_MS,
+		results,
+	};
+	recordStore.saveRecord('drillSessions', createDrillSession(drill, now));
 }
 
 /** Returns a change list. Today's repairs are still due. */
 export function planSampleHistory({ profile, nowMs, createId }) {
 	const random = createSeededRandom(SEED);
+	const drillRandom = createSeededRandom(SEED);
 	const recordStore = createRecordStore({ storage: createInMemoryStorage(), uid: 'sample' });
 	recordStore.saveRecord('profiles', profile);
 
 	for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
 		const now = getSessionEnd(nowMs, daysAgo);
 		if (daysAgo >= STREAK_DAY_COUNT) {
-			simulateReviews(recordStore, now);
+			simulateReviews({ recordStore, now, createId });
 		}
 		if (hasCallOnDay(daysAgo)) {
 			const callType = CALL_TYPE_IDS[(daysAgo + 1) % CALL_TYPE_IDS.length];
 			const durationMs = CALL_DURATIONS_MIN[daysAgo % CALL_DURATIONS_MIN.length] * MINUTE_MS;
 			simulateCall({ recordStore, callType, daysAgo, random, durationMs, now, createId });
+			simulateEarDrill({ recordStore, random: drillRandom, now, createId });
 		}
 	}
 	return COLLECTIONS.flatMap((collection) =>

@@ -48,7 +48,6 @@ export default function BottomTabs() {
 			<Tab.Screen
 				name="Progress"
 				component={ProgressScreen}
-				layout={requireMistakes}
 				options={buildTabOptions('Progressi', 'stats-chart')}
 			/>
 			<Tab.Screen

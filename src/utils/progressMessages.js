@@ -1,19 +1,105 @@
+import { COMPARED_CALL_COUNT, MIN_COMPARISON_CALL_COUNT } from '../domain/progress/trends.js';
+import { countDaysBetween } from '../domain/time/localDate.js';
+import { SECOND_MS } from '../domain/time/units.js';
 import { formatLongDate, formatShortDate, prefixArticle } from './formatDate.js';
+import { formatCount } from './formatNumber.js';
+import { formatList } from './formatText.js';
 
-const TREND_DESCRIPTIONS = { better: 'In miglioramento', worse: 'In peggioramento', equal: 'Stabile' };
+export const TREND_DESCRIPTIONS = { better: 'In miglioramento', worse: 'In peggioramento', equal: 'Stabile' };
 
-/** "↑ 32 in 30 giorni" */
-export function describeChange({ metric, difference, dayCount }) {
-	if (difference === 0) {
-		return 'Stabile';
+const METRIC_NOUNS = {
+	score: 'il punteggio',
+	wpm: 'il ritmo',
+	hesitationsPerMin: 'le esitazioni',
+	avgLatencyMs: 'il tempo di risposta',
+};
+
+/** "Oggi", "Ieri", "5 gen", or "10 dic 2026" in another year */
+export function formatPastDate(localDate, today) {
+	const [year] = localDate.split('-');
+	const dateText = today.startsWith(year)
+		? formatShortDate(localDate)
+		: `${formatShortDate(localDate)} ${year}`;
+	return ['Oggi', 'Ieri'][countDaysBetween(localDate, today)] ?? dateText;
+}
+
+function formatTimeAgo(dayCount) {
+	if (dayCount < 2) {
+		return 'qualche call fa';
 	}
-	return `${difference > 0 ? '↑' : '↓'} ${metric.formatValue(Math.abs(difference))} in ${dayCount} giorni`;
+	if (dayCount < 14) {
+		return `${dayCount}\u00A0giorni fa`;
+	}
+	if (dayCount < 25) {
+		return `${Math.round(dayCount / 7)}\u00A0settimane fa`;
+	}
+	const monthCount = Math.round(dayCount / 30);
+	return monthCount === 1 ? 'un mese fa' : `${monthCount}\u00A0mesi fa`;
+}
+
+function describeMainChange({ metricName, difference }, timeAgo) {
+	const amount = Math.abs(difference);
+	const ending = `${difference > 0 ? 'in più' : 'in meno'} di ${timeAgo}.`;
+
+	if (metricName === 'score') {
+		return `Fai ${amount} punti ${ending}`;
+	}
+	if (metricName === 'wpm') {
+		return `Dici ${amount} parole al minuto ${ending}`;
+	}
+	if (metricName === 'hesitationsPerMin') {
+		return `Hai ${formatCount(amount, 'esitazione', 'esitazioni')} al minuto ${ending}`;
+	}
+	const secondsText = formatCount(amount / SECOND_MS, 'secondo', 'secondi');
+	return `Rispondi ${secondsText} ${difference < 0 ? 'prima' : 'più tardi'} di ${timeAgo}.`;
+}
+
+/** Returns `{ title, description }`: the largest change in either direction, and every metric that got worse. */
+export function describeComparison({ changes, baselineDate, hasDifficultyRisen }, today) {
+	const timeAgo = formatTimeAgo(countDaysBetween(baselineDate, today));
+	const mainChange = changes.find(({ trend }) => trend !== 'equal');
+	const worseNouns = changes
+		.filter(({ trend }) => trend === 'worse')
+		.map(({ metricName }) => METRIC_NOUNS[metricName]);
+	const difficultyNote = hasDifficultyRisen ? ' Le ultime call, però, erano più difficili.' : '';
+
+	return {
+		title: mainChange ? describeMainChange(mainChange, timeAgo) : `Risultati stabili rispetto a ${timeAgo}.`,
+		description:
+			worseNouns.length > 0 ? `In peggioramento: ${formatList(worseNouns)}.${difficultyNote}` : null,
+	};
+}
+
+/** Returns the `{ title, description }` that open Progress, from the result of `summarizePeriod`. */
+export function describePeriod({ scoredCalls, comparison }, period) {
+	if (comparison) {
+		return describeComparison(comparison, period.endDate);
+	}
+	if (scoredCalls.length === 0) {
+		return {
+			title: `Nessuna call valutata negli ultimi ${period.dayCount} giorni.`,
+			description: 'Fai una call: i grafici ripartono dal tuo prossimo debrief.',
+		};
+	}
+	const missingCallCount = MIN_COMPARISON_CALL_COUNT - scoredCalls.length;
+	return {
+		title: `Ancora ${missingCallCount === 1 ? 'una' : missingCallCount} call per sapere se stai migliorando.`,
+		description: `Confrontiamo le prime ${COMPARED_CALL_COUNT} call del periodo con le ultime ${COMPARED_CALL_COUNT}.`,
+	};
+}
+
+/** "↑ 18 dalle prime 3" */
+export function describeChange(metric, { difference }) {
+	if (difference === 0) {
+		return `Come nelle prime ${COMPARED_CALL_COUNT}`;
+	}
+	const arrow = difference > 0 ? '↑' : '↓';
+	return `${arrow} ${metric.formatValue(Math.abs(difference))} dalle prime ${COMPARED_CALL_COUNT}`;
 }
 
 /** "5 gen · 1 call", "Oggi · media di 2 call" */
 export function describePoint({ date, callCount }, today) {
-	const dateText = date === today ? 'Oggi' : formatShortDate(date);
-	return callCount === 1 ? `${dateText} · 1 call` : `${dateText} · media di ${callCount} call`;
+	return `${formatPastDate(date, today)} · ${callCount === 1 ? '1 call' : `media di ${callCount} call`}`;
 }
 
 function describeValue(metric, point) {
@@ -21,7 +107,7 @@ function describeValue(metric, point) {
 }
 
 /** The text that replaces a chart for screen readers. `series` has at least one point. */
-export function summarizeSeries({ metric, series, trend }) {
+export function summarizeSeries(metric, series) {
 	const firstValue = describeValue(metric, series[0]);
 	if (series.length === 1) {
 		return `${metric.label}: ${firstValue}.`;
@@ -29,8 +115,34 @@ export function summarizeSeries({ metric, series, trend }) {
 	const values = series.map((point) => point[metric.name]);
 	return [
 		`${metric.label}: da ${firstValue} a ${describeValue(metric, series.at(-1))}.`,
-		`${TREND_DESCRIPTIONS[trend]}.`,
 		`Minimo ${metric.formatValue(Math.min(...values))}, massimo ${metric.formatValue(Math.max(...values))},`,
 		`su ${series.length} giorni con call.`,
 	].join(' ');
+}
+
+/** "In 5 delle ultime 8 call" */
+export function describePatternFrequency({ recentOccurrences, recentCallCount }) {
+	const callCount = recentOccurrences.length;
+	if (recentCallCount === callCount) {
+		return callCount === 1 ? 'Nell’ultima call' : `Nelle ultime ${callCount} call`;
+	}
+	return recentCallCount === 0
+		? `Mai nelle ultime ${callCount} call`
+		: `In ${recentCallCount} delle ultime ${callCount} call`;
+}
+
+/** "Non lo fai da 3 call" */
+export function describePatternRecency({ callsSinceLastCount }) {
+	return (
+		['L’hai fatto nell’ultima', 'Nell’ultima non l’hai fatto'][callsSinceLastCount] ??
+		`Non lo fai da ${callsSinceLastCount} call`
+	);
+}
+
+/** "3 minuti su 10", "12 minuti: obiettivo raggiunto" */
+export function describeGoalProgress(practiceMinutes, dailyGoalMin) {
+	const minutesText = formatCount(practiceMinutes, 'minuto', 'minuti');
+	return practiceMinutes < dailyGoalMin
+		? `${minutesText} su ${dailyGoalMin}`
+		: `${minutesText}: obiettivo raggiunto`;
 }

@@ -36,14 +36,27 @@ describe('Call history', () => {
 
 	it.each([
 		{ status: 'done', durationSec: 240, expected: '70' },
-		{ status: 'processing', durationSec: 240, expected: 'Analizza' },
-		{ status: 'failed', durationSec: 120, expected: 'Analizza' },
+		{ status: 'processing', durationSec: 240, expected: 'Da analizzare' },
+		{ status: 'failed', durationSec: 120, expected: 'Da analizzare' },
 		{ status: 'failed', durationSec: 119, expected: 'Interrotta' },
 		{ status: 'abandoned', durationSec: 48, expected: 'Troppo breve' },
 	])('marks a $status call of $durationSec s as $expected', async ({ expected, ...callFields }) => {
 		await openHistory({ calls: [buildCall(callFields)] });
 
 		expect(screen.getByText(expected)).toBeOnTheScreen();
+	});
+
+	it('shows the outcome of a debriefed call', async () => {
+		await openHistory({ calls: [buildCall({ outcome: 'outsideLimit' })] });
+
+		expect(screen.getByText('Oltre il tuo limite')).toBeOnTheScreen();
+	});
+
+	it('shows only the score of a call whose outcome and counterpart are unknown', async () => {
+		await openHistory({ calls: [buildCall({ outcome: null, counterpartName: null })] });
+
+		expect(screen.getByLabelText('Punteggio: 70 su 100')).toBeOnTheScreen();
+		expect(screen.queryByText(/Obiettivo/)).toBeNull();
 	});
 
 	it('opens the transcript of an abandoned call', async () => {
@@ -58,7 +71,7 @@ describe('Call history', () => {
 	});
 
 	it.each([
-		{ fault: { code: 'unavailable' }, expected: 'Riprova' },
+		{ fault: { code: 'unavailable' }, expected: 'Analisi non riuscita: riprova' },
 		{ fault: { delayMs: 30_000 }, expected: 'In analisi' },
 	])('marks a call as $expected after a debrief request with $fault', async ({ fault, expected }) => {
 		const { transport } = await openHistory({
@@ -68,6 +81,7 @@ describe('Call history', () => {
 		transport.setFault('buildDebrief', fault);
 
 		await pressText('Rinnovo con Norvale');
+		await pressText('Prepara il debrief');
 		await pressText('Chiudi');
 
 		expect(screen.getByText(expected)).toBeOnTheScreen();

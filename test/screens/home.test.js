@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { buildCallHistory, FIVE_CALL_RESULTS } from '../support/callHistories.js';
 import { advanceTime, pressText } from '../support/interactions.js';
 import {
 	buildCall,
 	buildCallDetail,
 	buildDrillSession,
-	buildMetrics,
 	buildMistake,
 	buildProfile,
 	buildRepairCard,
@@ -43,20 +43,39 @@ describe('Home', () => {
 		expect(screen.getByLabelText('Serie di allenamento: 2 giorni')).toBeOnTheScreen();
 	});
 
-	it('compares the latest call with the previous one', async () => {
-		const calls = [
-			buildCall({ id: 'latest', metrics: buildMetrics({ wpm: 109 }) }),
-			buildCall({
-				id: 'previous',
-				startedAt: '2027-01-07T08:00:00.000Z',
-				metrics: buildMetrics({ wpm: 100 }),
-			}),
-		];
+	it('shows each day of the week against the daily goal', async () => {
+		const calls = buildCallHistory([{ daysAgo: 4, durationSec: 720 }, { daysAgo: 2 }]);
 
 		await renderSignedInApp({ records: { calls } });
 
-		expect(screen.getByText('109')).toBeOnTheScreen();
-		expect(screen.getByText('↑ 9')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Lunedì 4 gennaio, 12 minuti: obiettivo raggiunto')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Mercoledì 6 gennaio, 4 minuti su 10')).toBeOnTheScreen();
+		expect(screen.getByLabelText('Domenica 10 gennaio')).toBeOnTheScreen();
+	});
+
+	it.each([
+		{ missedCheckIds: ['tradeConcession'], expected: 'Livello 3: concedi solo in cambio' },
+		{ missedCheckIds: [], expected: 'Livello 3: difendi prezzo e condizioni' },
+	])('suggests $expected after missing the checks $missedCheckIds', async ({ missedCheckIds, expected }) => {
+		await renderSignedInApp({ records: { calls: [buildCall({ missedCheckIds })] } });
+
+		expect(screen.getByText(expected)).toBeOnTheScreen();
+	});
+
+	it('marks a drill that was finished today', async () => {
+		await renderSignedInApp({ records: { drillSessions: [buildDrillSession({ mode: 'ear', correct: 8 })] } });
+
+		expect(screen.getByLabelText('Palestra d’ascolto')).toHaveAccessibilityValue({
+			text: 'Fatto oggi: 8 su 10',
+		});
+	});
+
+	it('shows the outcome, score and metrics of the last call', async () => {
+		await renderSignedInApp({ records: { calls: buildCallHistory(FIVE_CALL_RESULTS) } });
+
+		expect(screen.getByHintText('Apre il debrief')).toHaveTextContent(
+			/Oggi · obiettivo raggiunto in parte.*71.*104.*4.*esitazioni.*2,5 s/
+		);
 	});
 
 	it('moves to the next day at midnight without a restart', async () => {

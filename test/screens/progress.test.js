@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DAY_MS } from '../../src/domain/time/units.js';
+import {
+	buildCallHistory,
+	DECLINING_CALL_RESULTS,
+	FIVE_CALL_RESULTS,
+	THIRTY_CALL_RESULTS,
+} from '../support/callHistories.js';
 import {
 	advanceTime,
 	pressElement,
@@ -10,22 +17,21 @@ import {
 	setAppState,
 	triggerEvent,
 } from '../support/interactions.js';
-import { buildCall, buildDifficulty, buildMetrics, buildMistake } from '../support/recordBuilders.js';
+import {
+	buildCall,
+	buildDifficulty,
+	buildDrillSession,
+	buildMistake,
+	buildRepairCard,
+} from '../support/recordBuilders.js';
 import { renderSignedInApp } from '../support/renderApp.js';
 
 const WPM_CHART_LABEL = /^Parole al minuto:/;
 const CHART_WIDTH = 320;
 const DEFAULT_WINDOW = Dimensions.get('window');
 
-function buildCallOn(date, metrics) {
-	return buildCall({ id: date, startedAt: `${date}T08:00:00.000Z`, metrics: buildMetrics(metrics) });
-}
-
-const CALLS = [
-	buildCallOn('2026-11-01', { wpm: 70, hesitationsPerMin: 9, avgLatencyMs: 4000 }),
-	buildCallOn('2026-12-10', { wpm: 86, hesitationsPerMin: 7.2, avgLatencyMs: 3500 }),
-	buildCallOn('2027-01-08', { wpm: 118, hesitationsPerMin: 2.8, avgLatencyMs: 1900 }),
-];
+const CALLS = buildCallHistory(THIRTY_CALL_RESULTS);
+const OLD_CALL = buildCall({ id: 'old-call', startedAt: '2026-11-01T08:00:00.000Z' });
 
 async function openProgress(records) {
 	const services = await renderSignedInApp({ records });
@@ -41,92 +47,173 @@ async function touchWpmChart(gestureName, events) {
 	await triggerEvent(() => fireGestureHandler(getByGestureTestId(`wpm-${gestureName}`), events));
 }
 
+function tapWpmChart(x) {
+	return touchWpmChart('tap', [{ state: State.ACTIVE, x }]);
+}
+
+describe('Progress with 1 call', () => {
+	const calls = buildCallHistory(FIVE_CALL_RESULTS.slice(-1));
+
+	it('says how many calls a comparison still needs', async () => {
+		await openProgress({ calls });
+
+		expect(screen.getByText('Ancora 5 call per sapere se stai migliorando.')).toBeOnTheScreen();
+	});
+
+	it('labels the figure as that of the last call', async () => {
+		await openProgress({ calls });
+
+		expect(screen.getByText('Punteggio · ultima call')).toBeOnTheScreen();
+		expect(screen.getByText('71')).toBeOnTheScreen();
+	});
+});
+
+describe('Progress with 5 calls', () => {
+	const calls = buildCallHistory(FIVE_CALL_RESULTS);
+
+	it('claims no change', async () => {
+		await openProgress({ calls });
+
+		expect(screen.getByText('Ancora una call per sapere se stai migliorando.')).toBeOnTheScreen();
+		expect(screen.queryByText(/[↑↓]/)).toBeNull();
+	});
+
+	it('shows the mean of the last 3 calls', async () => {
+		await openProgress({ calls });
+
+		expect(screen.getByText('Punteggio · ultime 3 call')).toBeOnTheScreen();
+		expect(screen.getByText('66')).toBeOnTheScreen();
+	});
+});
+
+describe('Progress with 30 calls', () => {
+	it('opens with the largest change', async () => {
+		await openProgress({ calls: CALLS });
+
+		expect(screen.getByText('Rispondi 1,6 secondi prima di un mese fa.')).toBeOnTheScreen();
+	});
+
+	it('totals the calls, the minutes and the learned phrases', async () => {
+		const repairCards = [2, 3, 4].map((repetitions) =>
+			buildRepairCard({ id: `card-${repetitions}`, repetitions })
+		);
+
+		await openProgress({ calls: CALLS, repairCards });
+
+		expect(screen.getByLabelText('30 call')).toBeOnTheScreen();
+		expect(screen.getByLabelText('120 minuti')).toBeOnTheScreen();
+		expect(screen.getByLabelText('2 frasi imparate finora')).toBeOnTheScreen();
+	});
+
+	it('compares the last 3 calls with the first 3 in each chart', async () => {
+		await openProgress({ calls: CALLS });
+
+		expect(screen.getAllByText(/dalle prime 3/).map((tag) => tag.props.children)).toEqual([
+			'↑ 27 dalle prime 3',
+			'↑ 27 dalle prime 3',
+			'↓ 2,7 dalle prime 3',
+			'↓ 1,6\u00A0s dalle prime 3',
+		]);
+	});
+});
+
+describe('Progress with results that got worse', () => {
+	it('says so, although the last call alone is faster than the first', async () => {
+		await openProgress({ calls: buildCallHistory(DECLINING_CALL_RESULTS) });
+
+		expect(screen.getByText('Rispondi 1,4 secondi più tardi di 2 settimane fa.')).toBeOnTheScreen();
+		expect(screen.getByText('In peggioramento: il tempo di risposta e il punteggio.')).toBeOnTheScreen();
+	});
+
+	it('adds that the last calls were harder when their difficulty was higher', async () => {
+		const results = DECLINING_CALL_RESULTS.map((result, index) => ({ ...result, difficulty: index + 1 }));
+
+		await openProgress({ calls: buildCallHistory(results) });
+
+		expect(screen.getByText(/Le ultime call, però, erano più difficili\.$/)).toBeOnTheScreen();
+	});
+});
+
 describe('Progress', () => {
 	afterEach(() => act(() => Dimensions.set({ window: DEFAULT_WINDOW })));
 
-	it.each([
-		{ metricName: 'wpm', value: '118', change: '↑ 32 in 30 giorni' },
-		{ metricName: 'hesitationsPerMin', value: '2,8', change: '↓ 4,4 in 30 giorni' },
-		{ metricName: 'avgLatencyMs', value: '1,9 s', change: '↓ 1,6 s in 30 giorni' },
-	])('shows the latest $metricName and its change over 30 days', async ({ value, change }) => {
-		await openProgress({ calls: CALLS });
+	it('says that equal results are stable', async () => {
+		await openProgress({ calls: buildCallHistory([6, 5, 4, 3, 2, 1].map((daysAgo) => ({ daysAgo }))) });
 
-		expect(screen.getByText(value)).toBeOnTheScreen();
-		expect(screen.getByText(change)).toBeOnTheScreen();
+		expect(screen.getByText('Risultati stabili rispetto a 5 giorni fa.')).toBeOnTheScreen();
 	});
 
 	it('includes older calls when the period is 90 days', async () => {
-		await openProgress({ calls: CALLS });
+		await openProgress({ calls: [OLD_CALL, ...CALLS] });
 
 		await selectSegment('90 giorni');
 
-		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
+		expect(screen.getByLabelText('31 call')).toBeOnTheScreen();
 	});
 
 	it('offers the periods as chips when large text does not fit in segments', async () => {
 		Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 390, fontScale: 2 } });
 		await openProgress({ calls: CALLS });
 
-		await pressElement(screen.getByRole('radio', { name: '90 giorni' }));
+		await pressElement(screen.getByRole('radio', { name: '7 giorni' }));
 
-		expect(screen.getByText('↑ 48 in 90 giorni')).toBeOnTheScreen();
-	});
-
-	it('excludes older calls when the period returns to 30 days', async () => {
-		await openProgress({ calls: CALLS });
-		await selectSegment('90 giorni');
-
-		await selectSegment('30 giorni');
-
-		expect(screen.getByText('↑ 32 in 30 giorni')).toBeOnTheScreen();
+		expect(screen.getByLabelText('7 call')).toBeOnTheScreen();
 	});
 
 	it('summarizes a chart for screen readers', async () => {
 		await openProgress({ calls: CALLS });
 
 		expect(screen.getByLabelText(WPM_CHART_LABEL)).toHaveAccessibleName(
-			'Parole al minuto: da 86 il 10 dicembre a 118 l’8 gennaio. In miglioramento. Minimo 86, massimo 118, su 2 giorni con call.'
+			'Parole al minuto: da 90 il 10 dicembre a 119 l’8 gennaio. Minimo 90, massimo 119, su 30 giorni con call.'
 		);
+	});
+
+	it('starts the axis at the first call of the period', async () => {
+		await openProgress({ calls: buildCallHistory(FIVE_CALL_RESULTS) });
+
+		await tapWpmChart(CHART_WIDTH / 2);
+
+		expect(screen.getByText('5 gen · 1 call')).toBeOnTheScreen();
 	});
 
 	it('shows the value and date of a tapped point', async () => {
 		await openProgress({ calls: CALLS });
 
-		await touchWpmChart('tap', [{ x: 40 }]);
+		await tapWpmChart(32);
 
-		expect(screen.getByText('86')).toBeOnTheScreen();
-		expect(screen.getByText('10 dic · 1 call')).toBeOnTheScreen();
+		expect(screen.getByText('90')).toBeOnTheScreen();
+		expect(screen.getByText('10 dic 2026 · 1 call')).toBeOnTheScreen();
 	});
 
-	it('shows the change again after a second tap on the point', async () => {
+	it('shows the mean again after a second tap on the point', async () => {
 		await openProgress({ calls: CALLS });
-		await touchWpmChart('tap', [{ x: 40 }]);
+		await tapWpmChart(32);
 
-		await touchWpmChart('tap', [{ x: 40 }]);
+		await tapWpmChart(32);
 
-		expect(screen.getByText('↑ 32 in 30 giorni')).toBeOnTheScreen();
+		expect(screen.getByText('Parole al minuto · ultime 3 call')).toBeOnTheScreen();
 	});
 
 	it('selects the point at the end of a drag', async () => {
 		await openProgress({ calls: CALLS });
 
-		await touchWpmChart('pan', [{ x: 40 }, { x: 60 }, { x: 290 }, { x: 300 }]);
+		await touchWpmChart('pan', [{ x: 40 }, { x: 60 }, { x: 309 }, { x: 310 }]);
 
 		expect(screen.getByText('Oggi · 1 call')).toBeOnTheScreen();
 	});
 
-	it('shows the date of a single point instead of a change', async () => {
-		await openProgress({ calls: CALLS });
+	it('explains a period without calls', async () => {
+		await openProgress({ calls: [OLD_CALL] });
 
-		await selectSegment('7 giorni');
-
-		expect(screen.getAllByText('Oggi · 1 call')).toHaveLength(3);
+		expect(screen.getByText('Nessuna call valutata negli ultimi 30 giorni.')).toBeOnTheScreen();
 	});
 
-	it('explains a period without calls', async () => {
-		await openProgress({ calls: [buildCallOn('2026-11-01')] });
+	it('shows the ear accuracy by contrast, also before the first call', async () => {
+		const contrastResults = { teenTy: { itemCount: 4, correctCount: 3 } };
 
-		expect(screen.getByText('Nessun dato in 30 giorni')).toBeOnTheScreen();
+		await openProgress({ drillSessions: [buildDrillSession({ contrastResults })] });
+
+		expect(screen.getByLabelText('13 o 30: 75% giuste')).toBeOnTheScreen();
 	});
 
 	it('shows the empty state until a call is scored', async () => {
@@ -142,7 +229,7 @@ describe('Progress', () => {
 		jest.setSystemTime(Date.now() + DAY_MS);
 		await setAppState(appState, 'active');
 
-		expect(screen.getByLabelText('Parole al minuto: 118 l’8 gennaio.')).toBeOnTheScreen();
+		expect(screen.getByLabelText('29 call')).toBeOnTheScreen();
 	});
 
 	it('shows the stored or starting difficulty of each call type', async () => {

@@ -1,4 +1,6 @@
+import { buildSave } from '../../../src/domain/records/changes.js';
 import { DAY_MS } from '../../../src/domain/time/units.js';
+import { buildCall, buildProfile } from '../../../test/support/recordBuilders.js';
 
 export async function captureHome(app) {
 	await app.logIn('subscriber');
@@ -7,6 +9,32 @@ export async function captureHome(app) {
 
 	await app.callService('network', 'setOnline', false);
 	await app.captureScreenshot('home-offline');
+}
+
+export async function captureWeeklySummary(app) {
+	await app.logIn('subscriber');
+	await app.waitForText('Ultima call');
+	const daysUntilMonday = await app.page.evaluate(() => (8 - new Date().getDay()) % 7);
+	await app.advanceClock(daysUntilMonday * DAY_MS);
+	await app.waitForText('La settimana scorsa');
+	await app.captureScreenshot('home-weekly-summary');
+}
+
+export async function captureReminderOffer(app) {
+	const [voice] = await app.callService('speech', 'listVoices');
+	await app.logIn('newSubscriber', [
+		buildSave('profiles', buildProfile({ voiceId: voice.id, hasSeenReminderOffer: false })),
+		buildSave(
+			'calls',
+			buildCall({ startedAt: new Date().toISOString(), missedCheckIds: ['tradeConcession'] })
+		),
+	]);
+	await app.waitForText('Vuoi un promemoria?');
+	await app.captureScreenshot('reminder-offer');
+
+	await app.callService('reminders', 'setPermission', 'denied');
+	await app.pressText('Sì, avvisami');
+	await app.captureScreenshot('reminder-offer-blocked');
 }
 
 export async function captureEmptyHome(app) {

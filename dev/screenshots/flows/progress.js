@@ -1,5 +1,10 @@
 import { buildSave } from '../../../src/domain/records/changes.js';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/units.js';
+import {
+	buildCallHistory,
+	DECLINING_CALL_RESULTS,
+	FIVE_CALL_RESULTS,
+} from '../../../test/support/callHistories.js';
 import { buildCall } from '../../../test/support/recordBuilders.js';
 import { LONG_SCENARIO_FIELDS } from '../longText.js';
 
@@ -21,19 +26,47 @@ export async function captureProgress(app) {
 	await app.pressText('90 giorni');
 	await app.captureScreenshot('progress-90-days');
 
-	await app.scrollToText('Livello per tipo di call');
+	await app.scrollToText('Il tuo orecchio');
 	await app.captureScreenshot('progress-categories');
+
+	await app.scrollToText('Gli errori che tornano');
+	await app.captureScreenshot('progress-patterns');
 }
 
-export async function captureSparseProgress(app) {
+export async function captureMistakePattern(app) {
+	await app.logIn('subscriber');
+	await app.pressText('Progressi');
+	await app.pressText('Falsi amici');
+	await app.captureScreenshot('mistake-pattern');
+}
+
+export async function captureShortHistories(app) {
+	const resultsByName = {
+		'one-call': FIVE_CALL_RESULTS.slice(-1),
+		'five-calls': FIVE_CALL_RESULTS,
+		declining: DECLINING_CALL_RESULTS,
+	};
+	for (const [name, results] of Object.entries(resultsByName)) {
+		const calls = buildCallHistory(results, Date.now());
+		await app.logIn(
+			'newSubscriber',
+			calls.map((callRecord) => buildSave('calls', callRecord))
+		);
+		await app.pressText('No, grazie');
+		await app.captureScreenshot(`home-${name}`);
+
+		await app.pressText('Progressi');
+		await app.captureScreenshot(`progress-${name}`);
+	}
+}
+
+export async function captureEmptyProgress(app) {
 	await app.logIn('newSubscriber');
 	await app.pressText('Progressi');
 	await app.captureScreenshot('progress-empty');
 
 	await app.logIn('newSubscriber', [planCall('only-call', 10 * DAY_MS)]);
 	await app.pressText('Progressi');
-	await app.captureScreenshot('progress-single-point');
-
 	await app.pressText('7 giorni');
 	await app.captureScreenshot('progress-empty-period');
 }

@@ -1,17 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { CALL_OUTCOMES } from '../../../constants/callOutcomes.js';
 import { getScoredCalls } from '../../domain/debrief/callRecords.js';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { layouts } from '../../styles/layouts.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
-import MetricsCard from '../metrics/MetricsCard.js';
+import { formatSeconds } from '../../utils/formatNumber.js';
+import { formatPastDate } from '../../utils/progressMessages.js';
+import CallAvatar from '../progress/CallAvatar.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
+import RowText from '../ui/RowText.js';
 import ScalePressable from '../ui/ScalePressable.js';
+import ScoreBadge from '../ui/ScoreBadge.js';
 import SectionTitle from '../ui/SectionTitle.js';
 
-export default function LatestCallSection({ calls }) {
+/** "Ieri · obiettivo raggiunto" */
+function describeCall({ localDate, outcome }, today) {
+	const dateText = formatPastDate(localDate, today);
+	return outcome === null ? dateText : `${dateText} · ${CALL_OUTCOMES[outcome].label.toLowerCase()}`;
+}
+
+function InlineMetric({ value, label }) {
+	const styles = useHomeStyles();
+
+	return (
+		<View style={styles.callMetric}>
+			<AppText variant="secondaryStrong">{value}</AppText>
+			<AppText variant="caption" color="textMuted">
+				{label}
+			</AppText>
+		</View>
+	);
+}
+
+function LatestCallCard({ callRecord, today }) {
 	const styles = useHomeStyles();
 	const navigation = useNavigation();
-	const [latestCall, previousCall] = getScoredCalls(calls).reverse();
+	const hasLargeText = useHasLargeText();
+	const { wpm, hesitations, avgLatencyMs } = callRecord.metrics;
+
+	return (
+		<ScalePressable
+			accessibilityHint="Apre il debrief"
+			onPress={() => navigation.navigate('Debrief', { callId: callRecord.id })}
+		>
+			<Card style={styles.callCard}>
+				<View style={layouts.row}>
+					{!hasLargeText && <CallAvatar callRecord={callRecord} size={42} />}
+					<RowText title={callRecord.title} description={describeCall(callRecord, today)} />
+					<ScoreBadge score={callRecord.score} size={42} />
+				</View>
+				<View style={styles.callMetrics}>
+					<InlineMetric value={Math.round(wpm)} label="parole/min" />
+					<InlineMetric value={hesitations} label={hesitations === 1 ? 'esitazione' : 'esitazioni'} />
+					<InlineMetric value={formatSeconds(avgLatencyMs)} label="per rispondere" />
+				</View>
+			</Card>
+		</ScalePressable>
+	);
+}
+
+export default function LatestCallSection({ calls, today }) {
+	const styles = useHomeStyles();
+	const navigation = useNavigation();
+	const latestCall = getScoredCalls(calls).at(-1);
 	const historyLink = (
 		<AppButton
 			label="Tutte le call"
@@ -25,12 +79,7 @@ export default function LatestCallSection({ calls }) {
 		<>
 			<SectionTitle title="Ultima call" trailing={historyLink} />
 			{latestCall ? (
-				<ScalePressable
-					accessibilityHint="Apre il debrief"
-					onPress={() => navigation.navigate('Debrief', { callId: latestCall.id })}
-				>
-					<MetricsCard metrics={latestCall.metrics} previousMetrics={previousCall?.metrics} />
-				</ScalePressable>
+				<LatestCallCard callRecord={latestCall} today={today} />
 			) : (
 				<Card>
 					<AppText variant="secondary" color="textMuted">

@@ -1,36 +1,41 @@
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js';
+import { getSuggestedCall } from '../../domain/progress/suggestedCall.js';
+import { listDifficulties } from '../../domain/records/selectors.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useProfile } from '../../hooks/useProfile.js';
-import { formatCount } from '../../utils/formatNumber.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { describeGoalProgress } from '../../utils/progressMessages.js';
+import { DEFAULT_PORTRAIT_NAME } from '../answer/PortraitMessage.js';
 import StartCallButton from '../scenario/StartCallButton.js';
 import HeroCard from '../ui/HeroCard.js';
-import Waveform from '../ui/Waveform.js';
 
-function getTitle(profile, calls) {
-	if (!profile || calls.length === 0) {
-		return 'Ancora nessuna call: inizia la prima';
-	}
-	return CALL_TYPES[getSuggestedCallType(profile.focusTypes, calls)].callToAction;
+const EMPTY_CARD_CONTENT = {
+	title: 'Ancora nessuna call: inizia la prima',
+	portraitName: DEFAULT_PORTRAIT_NAME,
+};
+
+function buildCardContent({ callType, difficulty, skill, counterpartName }) {
+	const { callToAction, description } = CALL_TYPES[callType];
+	return {
+		title: callToAction,
+		description: `Livello ${difficulty}: ${skill ?? description.toLowerCase()}`,
+		portraitName: counterpartName ?? DEFAULT_PORTRAIT_NAME,
+	};
 }
 
-function describeGoalProgress(practiceMinutes, dailyGoalMin) {
-	const minutesText = formatCount(practiceMinutes, 'minuto', 'minuti');
-	return practiceMinutes < dailyGoalMin
-		? `Oggi ${minutesText} su ${dailyGoalMin}`
-		: `Oggi ${minutesText}: obiettivo raggiunto`;
-}
-
-export default function StartCallCard({ calls, practiceMinutes }) {
-	const { profile } = useProfile();
+/** `profile` is null after "delete all data". */
+export default function StartCallCard({ profile, calls, practiceMinutes }) {
 	const isOnline = useIsOnline();
+	const difficulties = useRecords(listDifficulties);
+	const content =
+		profile && calls.length > 0
+			? buildCardContent(getSuggestedCall({ profile, calls, difficulties }))
+			: EMPTY_CARD_CONTENT;
 
 	return (
 		<HeroCard
-			caption={profile && describeGoalProgress(practiceMinutes, profile.dailyGoalMin)}
-			title={getTitle(profile, calls)}
+			{...content}
+			caption={profile && `Oggi ${describeGoalProgress(practiceMinutes, profile.dailyGoalMin)}`}
 			isActive={isOnline}
-			renderIllustration={(color) => <Waveform height={64} barWidth={7} barCount={6} color={color} />}
 		>
 			<StartCallButton variant="inverse" />
 		</HeroCard>

@@ -3,33 +3,36 @@ import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
 import { listDifficulties } from '../../domain/records/selectors.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useProgressStyles } from '../../styles/screens/progress.js';
 import DifficultyMeter from '../metrics/DifficultyMeter.js';
+import Card from '../ui/Card.js';
 import IconBadge from '../ui/IconBadge.js';
-import ListGroup from '../ui/ListGroup.js';
-import MeterRow from '../ui/MeterRow.js';
 import SectionTitle from '../ui/SectionTitle.js';
+import InlineMeterRow from './InlineMeterRow.js';
 
 export default function DifficultySection({ profile }) {
+	const styles = useProgressStyles();
 	const difficulties = useRecords(listDifficulties);
 
 	return (
 		<>
 			<SectionTitle title="Livello per tipo di call" />
-			<ListGroup>
+			<Card style={styles.meterCard}>
 				{Object.entries(CALL_TYPES).map(([callType, { label, icon, tone }]) => {
-					const { level } = getDifficulty({ difficulties, callType, profile });
+					const difficulty = getDifficulty({ difficulties, callType, profile }).level;
 					return (
-						<MeterRow
+						<InlineMeterRow
 							key={callType}
-							leading={<IconBadge icon={icon} tone={tone} />}
+							leading={<IconBadge icon={icon} tone={tone} size={32} />}
 							label={label}
-							valueText={`${level} su ${MAX_DIFFICULTY}`}
+							valueText={`${difficulty} su ${MAX_DIFFICULTY}`}
+							shortValue={difficulty}
 						>
-							<DifficultyMeter level={level} tone={tone} />
-						</MeterRow>
+							<DifficultyMeter level={difficulty} tone={tone} />
+						</InlineMeterRow>
 					);
 				})}
-			</ListGroup>
+			</Card>
 		</>
 	);
 }

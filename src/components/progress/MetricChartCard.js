@@ -1,48 +1,46 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { compareMetric } from '../../domain/debrief/metricComparison.js';
-import { progressStyles as styles } from '../../styles/screens/progress.js';
-import { describeChange, describePoint, summarizeSeries } from '../../utils/progressMessages.js';
+import { useProgressStyles } from '../../styles/screens/progress.js';
+import { describeChange, describePoint, TREND_DESCRIPTIONS } from '../../utils/progressMessages.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Tag from '../ui/Tag.js';
 import LineChart from './LineChart.js';
 
-const TREND_TONES = { better: 'success', worse: 'warning', equal: 'neutral' };
+const TREND_TAG_PROPS = {
+	better: { tone: 'success' },
+	worse: { tone: 'warning', icon: 'alert-circle' },
+	equal: { tone: 'neutral' },
+};
 
-/** Shows the latest value and the change over `period`, or the value and date of the selected point. */
-export default function MetricChartCard({ metric, series, period }) {
+/** Shows `recentMeans` and their `change`, which is undefined with too few calls, or the selected point. */
+export default function MetricChartCard({ metric, series, recentMeans, change, today }) {
+	const styles = useProgressStyles();
 	const [selectedDate, setSelectedDate] = useState(null);
-	const latestPoint = series.at(-1);
-	// A single point has no change to show, so it is always selected.
-	const selectedPoint = series.length === 1 ? latestPoint : series.find(({ date }) => date === selectedDate);
-	const { difference, trend } = compareMetric(metric.name, latestPoint[metric.name], series[0][metric.name]);
+	const selectedPoint = series.find(({ date }) => date === selectedDate);
+	const recentCallsText =
+		recentMeans.callCount === 1 ? 'ultima call' : `ultime ${recentMeans.callCount} call`;
 
 	return (
 		<Card style={styles.chartCard}>
-			<View accessible>
-				<AppText variant="secondary" color="textMuted">
-					{metric.label}
+			<View accessible aria-valuetext={change && TREND_DESCRIPTIONS[change.trend]}>
+				<AppText variant="caption" color="textMuted">
+					{selectedPoint ? metric.label : `${metric.label} · ${recentCallsText}`}
 				</AppText>
 				<View style={styles.chartValueRow}>
 					<AppText variant="metric">
-						{metric.formatValue((selectedPoint ?? latestPoint)[metric.name])}
+						{metric.formatValue((selectedPoint ?? recentMeans)[metric.name])}
 					</AppText>
-					{selectedPoint ? (
-						<Tag label={describePoint(selectedPoint, period.today)} tone="neutral" />
-					) : (
-						<Tag
-							label={describeChange({ metric, difference, dayCount: period.dayCount })}
-							tone={TREND_TONES[trend]}
-						/>
+					{selectedPoint && <Tag label={describePoint(selectedPoint, today)} tone="neutral" />}
+					{!selectedPoint && change && (
+						<Tag label={describeChange(metric, change)} {...TREND_TAG_PROPS[change.trend]} />
 					)}
 				</View>
 			</View>
 			<LineChart
 				metric={metric}
 				series={series}
-				period={period}
-				summary={summarizeSeries({ metric, series, trend })}
+				today={today}
 				selectedPoint={selectedPoint}
 				onSelectDate={setSelectedDate}
 			/>

@@ -1,10 +1,24 @@
 import { TARGET_WPM_RANGE } from '../../domain/debrief/score.js';
-import { buildBandAxis, buildZeroBasedAxis } from '../../domain/progress/chartAxis.js';
+import { buildBandAxis, buildScoreAxis, buildZeroBasedAxis } from '../../domain/progress/chartScale.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { formatDecimal, formatNumber, formatSeconds } from '../../utils/formatNumber.js';
 
+function formatInteger(value) {
+	return formatNumber(Math.round(value));
+}
+
 /** `name` is the metric's field in a point of the daily series. */
 export const CHART_METRICS = [
+	{
+		name: 'score',
+		label: 'Punteggio',
+		description: 'Obiettivo, errori e scioltezza, su 100',
+		icon: 'trophy',
+		tone: 'accent',
+		buildAxis: buildScoreAxis,
+		formatValue: formatInteger,
+		formatTick: formatNumber,
+	},
 	{
 		name: 'wpm',
 		label: 'Parole al minuto',
@@ -13,7 +27,7 @@ export const CHART_METRICS = [
 		tone: 'accent',
 		band: { ...TARGET_WPM_RANGE, label: 'Ritmo ideale' },
 		buildAxis: (values) => buildBandAxis(values, TARGET_WPM_RANGE),
-		formatValue: (wpm) => formatNumber(Math.round(wpm)),
+		formatValue: formatInteger,
 		formatTick: formatNumber,
 	},
 	{

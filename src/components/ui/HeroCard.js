@@ -1,22 +1,30 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { GRADIENTS } from '../../styles/palettes.js';
 import { RADIUS, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
+import Portrait from './Portrait.js';
 
-/** The main card of a screen: blue while `isActive`, otherwise grey. `renderIllustration` receives a palette key. */
+/**
+ * The main card of a screen: `gradient` while `isActive`, otherwise grey. Beside the text it can show the portrait
+ * of `portraitName`, or `renderIllustration`, which receives a palette key.
+ */
 export default function HeroCard({
 	caption,
 	title,
 	description,
 	isActive = true,
+	gradient = GRADIENTS.brand,
+	portraitName,
 	renderIllustration,
 	children,
 }) {
 	const isCompactLayout = useIsCompactLayout();
+	const hasLargeText = useHasLargeText();
 	const titleColor = isActive ? 'onFill' : 'text';
 	const detailColor = isActive ? 'onFill' : 'textMuted';
 
@@ -38,14 +46,17 @@ export default function HeroCard({
 						</AppText>
 					)}
 				</View>
-				{!isCompactLayout && <View style={styles.illustration}>{renderIllustration(detailColor)}</View>}
+				{portraitName && !hasLargeText && <Portrait name={portraitName} size={isCompactLayout ? 56 : 76} />}
+				{renderIllustration && !isCompactLayout && (
+					<View style={styles.illustration}>{renderIllustration(detailColor)}</View>
+				)}
 			</View>
 			{children}
 		</>
 	);
 
 	return isActive ? (
-		<LinearGradient {...GRADIENTS.brand} style={styles.card}>
+		<LinearGradient {...gradient} style={styles.card}>
 			{content}
 		</LinearGradient>
 	) : (

@@ -2,8 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
 import AppText from './AppText.js';
 
-/** The title and description that fill the middle of a row. */
-export default function RowText({ title, titleTag, description, isEnglish }) {
+/** The title and description that fill the middle of a row. `children` go below them. */
+export default function RowText({
+	title,
+	titleTag,
+	description,
+	descriptionColor = 'textMuted',
+	isEnglish,
+	children,
+}) {
 	return (
 		<View style={layouts.fill}>
 			<View style={styles.titleLine}>
@@ -13,10 +20,11 @@ export default function RowText({ title, titleTag, description, isEnglish }) {
 				{titleTag}
 			</View>
 			{Boolean(description) && (
-				<AppText variant="secondary" color="textMuted">
+				<AppText variant="secondary" color={descriptionColor}>
 					{description}
 				</AppText>
 			)}
+			{children}
 		</View>
 	);
 }

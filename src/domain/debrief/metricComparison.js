@@ -1,18 +1,19 @@
-import { TARGET_WPM_RANGE } from './score.js';
+import { MAX_SCORE, TARGET_WPM_RANGE } from './score.js';
 
 // Values are compared at the precision at which they are shown.
-const DISPLAY_PRECISIONS = { wpm: 1, hesitations: 1, hesitationsPerMin: 0.1, avgLatencyMs: 100 };
+const DISPLAY_PRECISIONS = { score: 1, wpm: 1, hesitations: 1, hesitationsPerMin: 0.1, avgLatencyMs: 100 };
 
 function roundMetric(metricName, value) {
 	const precision = DISPLAY_PRECISIONS[metricName];
 	return Math.round(value / precision) * precision;
 }
 
-// The target of every metric except wpm is 0.
+// The target of hesitations and latency is 0.
 function getDistanceFromTarget(metricName, value) {
-	return metricName === 'wpm'
-		? Math.max(0, TARGET_WPM_RANGE.min - value, value - TARGET_WPM_RANGE.max)
-		: value;
+	if (metricName === 'wpm') {
+		return Math.max(0, TARGET_WPM_RANGE.min - value, value - TARGET_WPM_RANGE.max);
+	}
+	return metricName === 'score' ? MAX_SCORE - value : value;
 }
 
 function getTrend(distance, previousDistance) {

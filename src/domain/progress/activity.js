@@ -1,15 +1,19 @@
-// `records` is the stored `{ calls, repairSessions, drillSessions }`.
 import { DRILL_ITEM_COUNT } from '../../../constants/drillModes.js';
 import { calculateSum } from '../math/statistics.js';
 import { addDays } from '../time/localDate.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
+import { filterByPeriod } from './period.js';
+
+function isDrillFinished(drillSession) {
+	return drillSession.items === DRILL_ITEM_COUNT;
+}
 
 /** Counts consecutive days with a debriefed call, a review or a finished drill. The streak survives until today ends. */
 export function countStreakDays({ calls, repairSessions, drillSessions }, today) {
 	const activities = [
 		...calls.filter((callRecord) => callRecord.status === 'done'),
 		...repairSessions,
-		...drillSessions.filter((drillSession) => drillSession.items === DRILL_ITEM_COUNT),
+		...drillSessions.filter(isDrillFinished),
 	];
 	const activeDates = new Set(activities.map((activity) => activity.localDate));
 
@@ -20,11 +24,20 @@ export function countStreakDays({ calls, repairSessions, drillSessions }, today)
 	return dayCount;
 }
 
-export function countPracticeMinutes({ calls, repairSessions, drillSessions }, localDate) {
-	const activities = [...calls, ...repairSessions, ...drillSessions].filter(
-		(activity) => activity.localDate === localDate
+/** Counts the minutes of the `dayCount` local days that end with `endDate`. */
+export function countPracticeMinutes({ calls, repairSessions, drillSessions }, endDate, dayCount = 1) {
+	const activities = [calls, repairSessions, drillSessions].flatMap((records) =>
+		filterByPeriod(records, { endDate, dayCount })
 	);
 	const durationSec = calculateSum(activities.map((activity) => activity.durationSec));
 
 	return Math.floor((durationSec * SECOND_MS) / MINUTE_MS);
+}
+
+/** Returns the finished session of `mode` on `localDate` with the most correct answers, or null. */
+export function findBestDrillSession(drillSessions, mode, localDate) {
+	const [bestDrillSession = null] = drillSessions
+		.filter((record) => record.localDate === localDate && record.mode === mode && isDrillFinished(record))
+		.sort((first, second) => second.correct - first.correct);
+	return bestDrillSession;
 }

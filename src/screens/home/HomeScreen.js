@@ -5,47 +5,60 @@ import DueRepairsRow from '../../components/home/DueRepairsRow.js';
 import HomeHeader from '../../components/home/HomeHeader.js';
 import LatestCallSection from '../../components/home/LatestCallSection.js';
 import RehearsalCard from '../../components/home/RehearsalCard.js';
+import ReminderOffer from '../../components/home/ReminderOffer.js';
 import StartCallCard from '../../components/home/StartCallCard.js';
 import VoiceBanner from '../../components/home/VoiceBanner.js';
+import WeeklySummaryCard from '../../components/home/WeeklySummaryCard.js';
+import WeekStrip from '../../components/home/WeekStrip.js';
 import SubscriptionNotice from '../../components/paywall/SubscriptionNotice.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import { countPracticeMinutes, countStreakDays } from '../../domain/progress/activity.js';
-import {
-	listCalls,
-	listDrillSessions,
-	listRehearsals,
-	listRepairSessions,
-} from '../../domain/records/selectors.js';
+import { buildWeekDays } from '../../domain/progress/week.js';
+import { listRehearsals } from '../../domain/records/selectors.js';
 import { getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
+import { useActivityRecords } from '../../hooks/useActivityRecords.js';
 import { useToday } from '../../hooks/useClockValue.js';
+import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 export default function HomeScreen() {
 	const today = useToday();
-	const calls = useRecords(listCalls);
-	const repairSessions = useRecords(listRepairSessions);
-	const drillSessions = useRecords(listDrillSessions);
+	const { profile } = useProfile();
 	const rehearsals = useRecords(listRehearsals);
-	const activityRecords = { calls, repairSessions, drillSessions };
+	const activityRecords = useActivityRecords();
+	const { calls, drillSessions } = activityRecords;
 
 	return (
 		<ScrollScreen>
 			<HomeHeader today={today} streakDayCount={countStreakDays(activityRecords, today)} />
+			{profile && (
+				<WeekStrip
+					weekDays={buildWeekDays(activityRecords, today)}
+					dailyGoalMin={profile.dailyGoalMin}
+					today={today}
+				/>
+			)}
 			<OfflineBanner />
+			<StartCallCard
+				profile={profile}
+				calls={calls}
+				practiceMinutes={countPracticeMinutes(activityRecords, today)}
+			/>
 			<DebriefBanner calls={calls} today={today} />
 			<SubscriptionNotice />
 			<VoiceBanner />
 			<RecoveryPrompt />
-			<StartCallCard calls={calls} practiceMinutes={countPracticeMinutes(activityRecords, today)} />
+			{profile && <ReminderOffer profile={profile} calls={calls} />}
+			{profile && <WeeklySummaryCard activityRecords={activityRecords} today={today} />}
 			{getUpcomingRehearsals(rehearsals, today).map((rehearsal) => (
 				<RehearsalCard key={rehearsal.id} rehearsal={rehearsal} today={today} />
 			))}
 			<DueRepairsRow />
 			<SectionTitle title="Allenamenti rapidi" />
-			<DrillTiles />
-			{calls.length > 0 && <LatestCallSection calls={calls} />}
+			<DrillTiles drillSessions={drillSessions} today={today} />
+			{calls.length > 0 && <LatestCallSection calls={calls} today={today} />}
 		</ScrollScreen>
 	);
 }

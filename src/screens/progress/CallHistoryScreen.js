@@ -5,12 +5,12 @@ import GroupTitle from '../../components/ui/GroupTitle.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { sortCalls } from '../../domain/debrief/callRecords.js';
-import { groupCallsByDate } from '../../domain/progress/callGroups.js';
+import { groupCallsByDate } from '../../domain/progress/period.js';
 import { listCalls } from '../../domain/records/selectors.js';
 import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { progressStyles as styles } from '../../styles/screens/progress.js';
+import { useProgressStyles } from '../../styles/screens/progress.js';
 import { SPACING } from '../../styles/tokens.js';
 import { formatRelativeDate, formatWeekdayDate } from '../../utils/formatDate.js';
 
@@ -32,10 +32,11 @@ function formatSectionDate(date, today) {
 }
 
 function renderCall({ item, index, section }) {
-	return <CallHistoryRow call={item} index={index} itemCount={section.data.length} />;
+	return <CallHistoryRow callRecord={item} index={index} itemCount={section.data.length} />;
 }
 
 export default function CallHistoryScreen() {
+	const styles = useProgressStyles();
 	const today = useToday();
 	const bottomInset = useBottomInset();
 	const calls = useRecords(listCalls);

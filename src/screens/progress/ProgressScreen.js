@@ -1,35 +1,121 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DEFAULT_PORTRAIT_NAME } from '../../components/answer/PortraitMessage.js';
+import { CHART_METRICS } from '../../components/progress/chartMetrics.js';
 import DifficultySection from '../../components/progress/DifficultySection.js';
-import MetricCharts from '../../components/progress/MetricCharts.js';
+import EarAccuracySection from '../../components/progress/EarAccuracySection.js';
+import MetricChartCard from '../../components/progress/MetricChartCard.js';
 import MistakeCategorySection from '../../components/progress/MistakeCategorySection.js';
-import ProgressIntroduction from '../../components/progress/ProgressIntroduction.js';
+import PatternSection from '../../components/progress/PatternSection.js';
+import TotalsRow from '../../components/progress/TotalsRow.js';
+import StartCallButton from '../../components/scenario/StartCallButton.js';
 import AppButton from '../../components/ui/AppButton.js';
-import ScreenTitle from '../../components/ui/ScreenTitle.js';
+import AppText from '../../components/ui/AppText.js';
+import HeroCard from '../../components/ui/HeroCard.js';
+import IconBadge from '../../components/ui/IconBadge.js';
+import ListGroup from '../../components/ui/ListGroup.js';
+import ListRow from '../../components/ui/ListRow.js';
+import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import SectionTitle from '../../components/ui/SectionTitle.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 import { getScoredCalls } from '../../domain/debrief/callRecords.js';
-import { listCalls } from '../../domain/records/selectors.js';
+import { countLearnedPhrases, summarizePeriod } from '../../domain/progress/totals.js';
+import { buildDailySeries, calculateRecentMeans } from '../../domain/progress/trends.js';
+import { listRepairCards } from '../../domain/records/selectors.js';
+import { useActivityRecords } from '../../hooks/useActivityRecords.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { progressStyles as styles } from '../../styles/screens/progress.js';
+import { useProgressStyles } from '../../styles/screens/progress.js';
+import { describePeriod } from '../../utils/progressMessages.js';
 
 const PERIOD_OPTIONS = [7, 30, 90].map((dayCount) => ({ value: dayCount, label: `${dayCount} giorni` }));
 const DEFAULT_DAY_COUNT = 30;
 
+/** Replaces the charts until the first scored call. */
+function ProgressIntroduction() {
+	return (
+		<>
+			<OfflineBanner />
+			<HeroCard
+				title="Ancora nessun dato"
+				description="I grafici partono dalla prima call di 2 minuti in cui dici almeno 20 parole."
+				portraitName={DEFAULT_PORTRAIT_NAME}
+			>
+				<StartCallButton variant="inverse" />
+			</HeroCard>
+			<SectionTitle title="Che cosa misuriamo" />
+			<ListGroup>
+				{CHART_METRICS.map(({ name, label, description, icon, tone }) => (
+					<ListRow
+						key={name}
+						leading={<IconBadge icon={icon} tone={tone} />}
+						title={label}
+						description={description}
+					/>
+				))}
+			</ListGroup>
+		</>
+	);
+}
+
+function PeriodCard({ summary, period }) {
+	const learnedPhraseCount = countLearnedPhrases(useRecords(listRepairCards));
+	const hasNoCalls = summary.scoredCalls.length === 0;
+
+	return (
+		<>
+			{hasNoCalls && <OfflineBanner />}
+			<HeroCard {...describePeriod(summary, period)}>
+				<TotalsRow
+					summary={summary}
+					phraseTotal={{
+						count: learnedPhraseCount,
+						singular: 'frase imparata finora',
+						plural: 'frasi imparate finora',
+					}}
+					color="onFill"
+				/>
+				{hasNoCalls && <StartCallButton variant="inverse" />}
+			</HeroCard>
+		</>
+	);
+}
+
+function MetricCharts({ summary: { scoredCalls, comparison }, today }) {
+	const series = buildDailySeries(scoredCalls);
+	const recentMeans = calculateRecentMeans(scoredCalls);
+
+	return CHART_METRICS.map((metric) => (
+		<MetricChartCard
+			key={metric.name}
+			metric={metric}
+			series={series}
+			recentMeans={recentMeans}
+			change={comparison?.changes.find(({ metricName }) => metricName === metric.name)}
+			today={today}
+		/>
+	));
+}
+
 export default function ProgressScreen({ navigation }) {
+	const styles = useProgressStyles();
 	const today = useToday();
 	const { profile } = useProfile();
-	const calls = useRecords(listCalls);
+	const activityRecords = useActivityRecords();
 	const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-	const period = { today, dayCount };
+	const { calls, drillSessions } = activityRecords;
+	const period = { endDate: today, dayCount };
+	const summary = summarizePeriod(activityRecords, period);
 	const hasScoredCalls = getScoredCalls(calls).length > 0;
 
 	return (
 		<ScrollScreen>
 			<View style={styles.header}>
-				<ScreenTitle title="Progressi" />
+				<AppText role="heading" variant="title">
+					Progressi
+				</AppText>
 				{calls.length > 0 && (
 					<AppButton
 						label="Tutte le call"
@@ -42,12 +128,15 @@ export default function ProgressScreen({ navigation }) {
 			{hasScoredCalls ? (
 				<>
 					<SegmentedTabs options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+					<PeriodCard summary={summary} period={period} />
 					{/* The key clears the selected points and replays the reveal animation. */}
-					<MetricCharts key={dayCount} calls={calls} period={period} />
+					{summary.scoredCalls.length > 0 && <MetricCharts key={dayCount} summary={summary} today={today} />}
+					<PatternSection calls={calls} today={today} />
 				</>
 			) : (
 				<ProgressIntroduction />
 			)}
+			<EarAccuracySection drillSessions={drillSessions} period={period} />
 			{profile && <DifficultySection profile={profile} />}
 			{hasScoredCalls && <MistakeCategorySection period={period} />}
 		</ScrollScreen>

@@ -1,4 +1,8 @@
-import { countPracticeMinutes, countStreakDays } from '../../../src/domain/progress/activity.js';
+import {
+	countPracticeMinutes,
+	countStreakDays,
+	findBestDrillSession,
+} from '../../../src/domain/progress/activity.js';
 import { addDays } from '../../../src/domain/time/localDate.js';
 import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
 
@@ -96,4 +100,19 @@ describe('countPracticeMinutes', () => {
 	it('ignores other days', () => {
 		expect(countPracticeMinutes(buildDrillRecords('2027-01-07T23:59', '2027-01-09T00:00'), TODAY)).toBe(0);
 	});
+});
+
+describe('findBestDrillSession', () => {
+	it('returns the finished session of the day with the most correct answers', () => {
+		const drillSessions = [6, 9, 7].map((correct) => buildDrillSession({ correct }));
+
+		expect(findBestDrillSession(drillSessions, 'ear', '2027-01-08').correct).toBe(9);
+	});
+
+	it.each([{ items: 9 }, { mode: 'chunk' }, { localDate: '2027-01-07' }])(
+		'ignores a session with %j',
+		(fields) => {
+			expect(findBestDrillSession([buildDrillSession(fields)], 'ear', '2027-01-08')).toBeNull();
+		}
+	);
 });

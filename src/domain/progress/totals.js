@@ -1,0 +1,38 @@
+import { sumContrastResults } from '../drills/drillSession.js';
+import { calculateSum } from '../math/statistics.js';
+import { countPracticeMinutes } from './activity.js';
+import { filterByPeriod, getPeriodCalls } from './period.js';
+import { compareFirstAndLastCalls } from './trends.js';
+
+export const MIN_CONTRAST_ITEM_COUNT = 3;
+
+const MIN_LEARNED_REPETITIONS = 3;
+
+/** Returns the scored calls of `period`, their comparison (null when they are too few) and the period's totals. */
+export function summarizePeriod(activityRecords, period) {
+	const scoredCalls = getPeriodCalls(activityRecords.calls, period);
+	const repairSessions = filterByPeriod(activityRecords.repairSessions, period);
+
+	return {
+		scoredCalls,
+		comparison: compareFirstAndLastCalls(scoredCalls),
+		practiceMinutes: countPracticeMinutes(activityRecords, period.endDate, period.dayCount),
+		reviewCount: calculateSum(repairSessions.map(({ reviewCount }) => reviewCount)),
+	};
+}
+
+/** The count has no period, because a card does not store when it reached its `repetitions`. */
+export function countLearnedPhrases(cards) {
+	return cards.filter((card) => card.repetitions >= MIN_LEARNED_REPETITIONS).length;
+}
+
+/** Returns `[{ contrastId, percent }]`, highest first, for the ear contrasts with enough answers in `period`. */
+export function getContrastAccuracies(drillSessions, period) {
+	return Object.entries(sumContrastResults(filterByPeriod(drillSessions, period)))
+		.filter(([, { itemCount }]) => itemCount >= MIN_CONTRAST_ITEM_COUNT)
+		.map(([contrastId, { itemCount, correctCount }]) => ({
+			contrastId,
+			percent: Math.round((100 * correctCount) / itemCount),
+		}))
+		.sort((first, second) => second.percent - first.percent);
+}

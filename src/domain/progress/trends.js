@@ -1,0 +1,71 @@
+// In this module `calls` holds scored calls, oldest first.
+import { compareMetric } from '../debrief/metricComparison.js';
+import { removeFloatingPointError } from '../math/rounding.js';
+import { calculateMean } from '../math/statistics.js';
+import { countDaysBetween } from '../time/localDate.js';
+import { groupCallsByDate } from './period.js';
+
+export const COMPARED_CALL_COUNT = 3;
+export const MIN_COMPARISON_CALL_COUNT = 2 * COMPARED_CALL_COUNT;
+
+// A smaller difference is neither better nor worse. These are also the units in which changes are ranked.
+const MIN_DIFFERENCES = { avgLatencyMs: 200, hesitationsPerMin: 0.5, score: 4, wpm: 5 };
+const METRIC_NAMES = Object.keys(MIN_DIFFERENCES);
+
+function calculateMeans(calls) {
+	const results = calls.map(({ metrics, score }) => ({ ...metrics, score }));
+	return Object.fromEntries(
+		METRIC_NAMES.map((metricName) => [metricName, calculateMean(results.map((result) => result[metricName]))])
+	);
+}
+
+function calculateMeanDifficulty(calls) {
+	return calculateMean(calls.map((callRecord) => callRecord.difficulty));
+}
+
+function buildChange(metricName, lastMean, firstMean) {
+	const comparison = compareMetric(metricName, lastMean, firstMean);
+	const difference = removeFloatingPointError(comparison.difference);
+	const magnitude = Math.abs(difference) / MIN_DIFFERENCES[metricName];
+	return { metricName, difference, magnitude, trend: magnitude < 1 ? 'equal' : comparison.trend };
+}
+
+/** Returns one point for each day with calls, with that day's means. `dayIndex` is 0 on the first of those days. */
+export function buildDailySeries(calls) {
+	// After travel, a later call can have an earlier `localDate`.
+	const groups = groupCallsByDate(calls).sort((first, second) => countDaysBetween(second.date, first.date));
+
+	return groups.map((group) => ({
+		date: group.date,
+		dayIndex: countDaysBetween(groups[0].date, group.date),
+		callCount: group.calls.length,
+		...calculateMeans(group.calls),
+	}));
+}
+
+/** Returns the means of the last three calls, or of all when there are fewer, with their `callCount`. */
+export function calculateRecentMeans(calls) {
+	const lastCalls = calls.slice(-COMPARED_CALL_COUNT);
+	return { callCount: lastCalls.length, ...calculateMeans(lastCalls) };
+}
+
+/**
+ * Compares the means of the last and the first three calls, or returns null with fewer than six.
+ * `changes` has one `{ metricName, difference, trend }` for each metric, largest first.
+ */
+export function compareFirstAndLastCalls(calls) {
+	if (calls.length < MIN_COMPARISON_CALL_COUNT) {
+		return null;
+	}
+	const firstCalls = calls.slice(0, COMPARED_CALL_COUNT);
+	const lastCalls = calls.slice(-COMPARED_CALL_COUNT);
+	const firstMeans = calculateMeans(firstCalls);
+	const lastMeans = calculateMeans(lastCalls);
+	const changes = METRIC_NAMES.map((name) => buildChange(name, lastMeans[name], firstMeans[name]));
+
+	return {
+		changes: changes.sort((first, second) => second.magnitude - first.magnitude),
+		baselineDate: firstCalls[Math.floor(COMPARED_CALL_COUNT / 2)].localDate,
+		hasDifficultyRisen: calculateMeanDifficulty(lastCalls) > calculateMeanDifficulty(firstCalls),
+	};
+}

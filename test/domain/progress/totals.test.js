@@ -1,0 +1,42 @@
+import { getContrastAccuracies, summarizePeriod } from '../../../src/domain/progress/totals.js';
+import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
+
+const WEEK = { endDate: '2027-01-08', dayCount: 7 };
+
+describe('summarizePeriod', () => {
+	it('sums the minutes and the reviews of the period only', () => {
+		const activityRecords = {
+			calls: [buildCall({ durationSec: 250 }), buildCall({ localDate: '2027-01-01' })],
+			repairSessions: [
+				buildRepairSession({ durationSec: 110, reviewCount: 5 }),
+				buildRepairSession({ localDate: '2027-01-01' }),
+			],
+			drillSessions: [buildDrillSession({ localDate: '2027-01-02', durationSec: 180 })],
+		};
+
+		expect(summarizePeriod(activityRecords, WEEK)).toMatchObject({ practiceMinutes: 9, reviewCount: 5 });
+	});
+});
+
+describe('getContrastAccuracies', () => {
+	it('sums each contrast over the sessions, highest accuracy first', () => {
+		const drillSessions = [
+			{ vowel: { itemCount: 2, correctCount: 0 }, teenTy: { itemCount: 4, correctCount: 3 } },
+			{ vowel: { itemCount: 1, correctCount: 1 } },
+		].map((contrastResults) => buildDrillSession({ contrastResults }));
+
+		expect(getContrastAccuracies(drillSessions, WEEK)).toEqual([
+			{ contrastId: 'teenTy', percent: 75 },
+			{ contrastId: 'vowel', percent: 33 },
+		]);
+	});
+
+	it('omits a contrast with 2 answers in the period', () => {
+		const contrastResults = { vowel: { itemCount: 2, correctCount: 2 } };
+		const drillSessions = ['2027-01-01', '2027-01-08'].map((localDate) =>
+			buildDrillSession({ localDate, contrastResults })
+		);
+
+		expect(getContrastAccuracies(drillSessions, WEEK)).toEqual([]);
+	});
+});
