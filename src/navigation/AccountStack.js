@@ -16,6 +16,7 @@ import OnboardingScreen from '../screens/onboarding/OnboardingScreen.js';
 import PaywallScreen from '../screens/paywall/PaywallScreen.js';
 import SubscriptionScreen from '../screens/paywall/SubscriptionScreen.js';
 import CallHistoryScreen from '../screens/progress/CallHistoryScreen.js';
+import MistakePatternScreen from '../screens/progress/MistakePatternScreen.js';
 import RehearsalFormScreen from '../screens/rehearsal/RehearsalFormScreen.js';
 import RepairSessionScreen from '../screens/repairs/RepairSessionScreen.js';
 import ScenarioBriefScreen from '../screens/scenario/ScenarioBriefScreen.js';
@@ -65,6 +66,7 @@ export default function AccountStack() {
 			<Stack.Screen name="Debrief" component={DebriefScreen} layout={requireMistakes} />
 			<Stack.Screen name="TurnRetry" component={TurnRetryScreen} layout={requireMicrophone} />
 			<Stack.Screen name="CallHistory" component={CallHistoryScreen} />
+			<Stack.Screen name="MistakePattern" component={MistakePatternScreen} layout={requireMistakes} />
 			<Stack.Screen name="RepairSession" component={RepairSessionScreen} layout={requireRepairAccess} />
 			<Stack.Screen name="QuickReply" component={QuickReplyScreen} layout={requireMicrophone} />
 			<Stack.Screen name="ChunkMachine" component={ChunkMachineScreen} layout={requireMicrophone} />
