@@ -188,6 +188,12 @@ describe('a voice 10 dB softer than the user', () => {
 		expect(detector.hasBackgroundSpeech()).toBe(true);
 	});
 
+	it('is not background speech when it is only an occasional crackle', () => {
+		const crackle = concatenateSamples([synthesizeNoise(900), synthesizeSoftSpeech(40, { pitchHz: 300 })]);
+
+		expect(createDetectorAfter(userSpeech, ...Array(8).fill(crackle)).hasBackgroundSpeech()).toBe(false);
+	});
+
 	it('is the user when it follows the user at the same pitch', () => {
 		const chunks = surroundWithNoise(userSpeech, synthesizeSoftSpeech(20_000));
 

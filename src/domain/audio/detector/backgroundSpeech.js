@@ -5,6 +5,8 @@ const LEVEL_FRAME_COUNT = 15;
 const MIN_SOFT_DB_BELOW_USER = 6;
 const MAX_SOFT_SPEECH_MS = 3700;
 const MAX_SOFT_SPEECH_WITH_BACKGROUND_MS = 2000;
+// Rain or a fire has an occasional voiced frame too.
+const MIN_VOICED_SHARE = 0.25;
 const INITIAL_FRAME_COUNT = 10;
 // A sound that is further below the user is the room, not a voice.
 const INITIAL_DB_BELOW_USER = { min: 3, max: 20 };
@@ -32,6 +34,10 @@ function createVoiceComparator({ initialSilenceMs }) {
 	let userLevelDbfs = -Infinity;
 	let lastLoudMs = 0;
 	let hasSecondVoice = false;
+
+	function hasSoftSpeechPersisted(durationMs) {
+		return durationMs > MAX_SOFT_SPEECH_MS && softPitchesHz.length * FRAME_MS > MIN_VOICED_SHARE * durationMs;
+	}
 
 	function didSofterVoiceSpeakFirst() {
 		const dbBelowUser = userLevelDbfs - Math.max(...initialEnergiesDbfs);
@@ -66,7 +72,7 @@ function createVoiceComparator({ initialSilenceMs }) {
 		if (isLoud) {
 			userPitchesHz.push(...softPitchesHz);
 			softPitchesHz = [];
-		} else if (frameEndMs - lastLoudMs > MAX_SOFT_SPEECH_MS) {
+		} else if (hasSoftSpeechPersisted(frameEndMs - lastLoudMs)) {
 			hasSecondVoice = didSofterVoiceSpeakFirst() || hasDifferentPitch();
 		}
 	}
