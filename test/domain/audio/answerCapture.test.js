@@ -115,7 +115,7 @@ describe('startAnswerCapture', () => {
 
 		capture.finish();
 
-		expect(await capture.result).toEqual({ outcome: 'noSpeech' });
+		expect(await waitForResult(capture)).toEqual({ outcome: 'noSpeech' });
 	});
 
 	it('leaves the microphone closed when cancelled while it opens', async () => {
