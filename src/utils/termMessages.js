@@ -24,3 +24,16 @@ export function formatAmount(value, unit) {
 	}
 	return formatCount(value, ...UNIT_NOUNS[unit]);
 }
+
+/** Returns "sconto 5%" for the first of `judgedTerms` outside its limit, or else the first agreed one, or null. */
+export function describeDeal(judgedTerms) {
+	const term =
+		judgedTerms.find(({ status }) => status === 'outsideLimit') ??
+		judgedTerms.find(({ agreedValue }) => agreedValue !== null);
+	if (!term) {
+		return null;
+	}
+	const { labelIt, agreedValue, unit } = term;
+	const isAcronym = labelIt === labelIt.toUpperCase();
+	return `${isAcronym ? labelIt : labelIt.toLowerCase()} ${formatAmount(agreedValue, unit)}`;
+}

@@ -1,12 +1,14 @@
 // In both plans, `records` is the stored `{ profile, calls, difficulties, mistakes, cards }`.
+import { describeDeal } from '../../utils/termMessages.js';
 import { buildSave } from '../records/changes.js';
 import { CALLS, CALL_DETAILS, DIFFICULTIES } from '../records/collections.js';
 import { planMistakeDeletion, planMistakeSaves } from '../repairs/repairCards.js';
 import { getDifficulty, getNextLevel } from './difficulty.js';
 import { calculateScore } from './score.js';
+import { listJudgedTerms } from './strategy.js';
 
 /** The call's summary repeats these fields of `debrief`, so that Home and Progress load no call detail. */
-function summarizeDebrief(debrief, mistakes) {
+function summarizeDebrief({ scenario, debrief, mistakes }) {
 	const { outcome, adviceIt, checks, mistakeIds, hasPatternIds } = debrief;
 	const patternIds = mistakes
 		.filter(({ id, patternId }) => patternId !== null && mistakeIds.includes(id))
@@ -14,6 +16,7 @@ function summarizeDebrief(debrief, mistakes) {
 
 	return {
 		outcome,
+		dealSummaryIt: describeDeal(listJudgedTerms({ scenario, debrief })),
 		adviceIt,
 		missedCheckIds: checks.length > 0 ? checks.filter((check) => !check.isPassed).map(({ id }) => id) : null,
 		patternIds: hasPatternIds ? [...new Set(patternIds)] : null,
@@ -28,7 +31,8 @@ function planScoring({ call, detail, debrief, mistakes, records, now }) {
 		goalProgress: debrief.goalProgress,
 		mistakeCount,
 	});
-	const scoredCall = { ...call, ...summarizeDebrief(debrief, mistakes), status: 'done', score, mistakeCount };
+	const summary = summarizeDebrief({ scenario: detail.scenario, debrief, mistakes });
+	const scoredCall = { ...call, ...summary, status: 'done', score, mistakeCount };
 
 	const difficulty = getDifficulty({ ...records, callType: call.callType });
 	const calls = records.calls.map((other) => (other.id === call.id ? scoredCall : other));

@@ -33,3 +33,8 @@ export function checkPracticePhrases({ scenario, turns }) {
 		isUsed: userTurns.some((turn) => containsPhrase(turn.text, phrase)),
 	}));
 }
+
+/** Returns each term of `scenario` merged with its result in `debrief`. */
+export function listJudgedTerms({ scenario, debrief }) {
+	return debrief.termResults.map((termResult, index) => ({ ...scenario.terms[index], ...termResult }));
+}

@@ -3,19 +3,30 @@ import { planDebrief, planMistakeDismissal } from '../../../src/domain/debrief/d
 import { readCallRecords } from '../../../src/services/debriefs.js';
 import { createRecordStore } from '../../../src/services/storage/recordStore.js';
 import { createInMemoryStorage } from '../../fakes/inMemoryStorage.js';
-import { buildCall, buildCallDetail, buildMistake, buildProfile } from '../../support/recordBuilders.js';
+import {
+	buildCall,
+	buildCallDetail,
+	buildMistake,
+	buildProfile,
+	buildScenario,
+} from '../../support/recordBuilders.js';
 
 const NOW = new Date('2027-01-08T09:00:00.000Z');
 const MISTAKES = [
 	buildMistake({ patternId: 'verbPreposition' }),
 	buildMistake({ id: 'mistake-2', patternId: 'beOrHave', said: 'I am agree.', native: 'I agree.' }),
 ];
+const TERMS = [
+	{ labelIt: 'Sconto', kind: 'max', target: 5, limit: 10, unit: 'percent', detailIt: null },
+	{ labelIt: 'MOQ', kind: 'min', target: 500, limit: 200, unit: 'units', detailIt: null },
+];
+const NOT_DISCUSSED = { status: 'notDiscussed', agreedValue: null };
 
 /** Holds a call at level 3 with full fluency points. With MISTAKES it scores 54 plus its goal points. */
 async function createStore() {
 	const recordStore = createRecordStore({ storage: createInMemoryStorage(), uid: 'user-1' });
 	await recordStore.saveRecord('profiles', buildProfile());
-	await recordStore.saveRecord('callDetails', buildCallDetail());
+	await recordStore.saveRecord('callDetails', buildCallDetail({ scenario: buildScenario({ terms: TERMS }) }));
 	await recordStore.saveRecord('calls', buildCall({ status: 'processing', score: null, mistakeCount: null }));
 	return recordStore;
 }
@@ -28,6 +39,7 @@ function planAnalysis(recordStore, analysisFields) {
 		mistakes: MISTAKES,
 		objections: [],
 		checks: [],
+		termResults: [],
 		hasPatternIds: true,
 		...analysisFields,
 	};
@@ -62,6 +74,31 @@ describe('planDebrief', () => {
 		const recordStore = await createDebriefedStore(fields);
 
 		expect(recordStore.getRecord('calls', 'call-1')).toMatchObject(fields);
+	});
+
+	it.each([
+		[
+			'the first agreed term',
+			[
+				{ status: 'met', agreedValue: 5 },
+				{ status: 'met', agreedValue: 300 },
+			],
+			'sconto 5%',
+		],
+		[
+			'a term outside its limit',
+			[
+				{ status: 'met', agreedValue: 5 },
+				{ status: 'outsideLimit', agreedValue: 100 },
+			],
+			'MOQ 100 unità',
+		],
+		['an agreed value of 0', [{ status: 'met', agreedValue: 0 }, NOT_DISCUSSED], 'sconto 0%'],
+		['null when no figure was agreed', [NOT_DISCUSSED, NOT_DISCUSSED], null],
+	])('sets dealSummaryIt to %s', async (_, termResults, expectedSummary) => {
+		const recordStore = await createDebriefedStore({ termResults });
+
+		expect(recordStore.getRecord('calls', 'call-1').dealSummaryIt).toBe(expectedSummary);
 	});
 
 	it('lists the missed checks in the call', async () => {
