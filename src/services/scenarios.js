@@ -1,18 +1,21 @@
+import { TOUGHNESS_OPTIONS } from '../../constants/rehearsals.js';
 import { sortCalls } from '../domain/debrief/callRecords.js';
 import { getDifficulty } from '../domain/debrief/difficulty.js';
-import { REHEARSALS } from '../domain/records/collections.js';
 import {
 	getMistake,
 	getProfile,
-	getRehearsal,
 	listCalls,
 	listDifficulties,
 	listMistakes,
+	listRehearsals,
 	listRepairCards,
 	loadMistakes,
 } from '../domain/records/selectors.js';
 import { selectPracticeCards } from '../domain/repairs/dueQueue.js';
-import { getTopCategories } from '../domain/scenario/weakPoints.js';
+import { getObjectionCount, selectAttemptObjections } from '../domain/scenario/objections.js';
+import { getAttempts } from '../domain/scenario/rehearsal.js';
+import { getDescription } from '../domain/scenario/rehearsalForm.js';
+import { getTopCategories, getTopPatternIds } from '../domain/scenario/weakPoints.js';
 
 const RECENT_TITLE_COUNT = 10;
 
@@ -21,26 +24,55 @@ function getCurrentDifficulty(recordStore, callType) {
 	return getDifficulty({ difficulties: listDifficulties(recordStore), callType, profile }).level;
 }
 
-/** Returns the stored scenario of `rehearsal` at the current difficulty, so that each attempt counts for it. */
-export function getRehearsalScenario(recordStore, { scenario }) {
-	return { ...scenario, difficulty: getCurrentDifficulty(recordStore, scenario.callType) };
+export function getRehearsalDifficulty(recordStore, { callType, toughness }) {
+	return Math.max(getCurrentDifficulty(recordStore, callType), TOUGHNESS_OPTIONS[toughness].minDifficulty);
 }
 
-async function buildScenarioRequest({ recordStore, clock, callType, skippedTitles }) {
+/** Returns the scenario of the next attempt of `rehearsal`, which must have a stored scenario. */
+export function getAttemptScenario(recordStore, rehearsal) {
+	const difficulty = getRehearsalDifficulty(recordStore, rehearsal);
+	const attemptIndex = getAttempts(rehearsal, listCalls(recordStore)).length;
+	return {
+		...rehearsal.scenario,
+		level: getProfile(recordStore).level,
+		difficulty,
+		hiddenObjections: selectAttemptObjections({ rehearsal, difficulty, attemptIndex }),
+	};
+}
+
+/** Returns the played `scenario` at the current difficulty. For a rehearsal's scenario, it is the next attempt. */
+export function getReplayScenario(recordStore, scenario) {
+	const rehearsal = listRehearsals(recordStore).find(({ scenarioIds }) => scenarioIds.includes(scenario.id));
+	if (rehearsal) {
+		return getAttemptScenario(recordStore, rehearsal);
+	}
+	const difficulty = getCurrentDifficulty(recordStore, scenario.callType);
+	return {
+		...scenario,
+		level: getProfile(recordStore).level,
+		difficulty,
+		hiddenObjections: scenario.hiddenObjections.slice(0, getObjectionCount(difficulty)),
+	};
+}
+
+async function buildScenarioRequest({ recordStore, clock, callType, skippedTitles = [] }) {
 	await loadMistakes(recordStore);
-	const profile = getProfile(recordStore);
-	const playedTitles = sortCalls(listCalls(recordStore).filter((call) => call.callType === callType)).map(
-		(call) => call.title
-	);
+	const { industry, role, offering, level } = getProfile(recordStore);
+	const mistakes = listMistakes(recordStore);
+	const now = new Date(clock.now());
+	const playedTitles = sortCalls(
+		listCalls(recordStore).filter((callRecord) => callRecord.callType === callType)
+	).map(({ title }) => title);
 	const practiceMistakes = selectPracticeCards(listRepairCards(recordStore))
 		.map((card) => getMistake(recordStore, card.mistakeId))
 		.filter((mistake) => mistake !== null);
 
 	return {
-		profile: { industry: profile.industry, role: profile.role, level: profile.level },
+		profile: { industry, role, offering, level },
 		callType,
 		difficulty: getCurrentDifficulty(recordStore, callType),
-		topCategories: getTopCategories(listMistakes(recordStore), new Date(clock.now())),
+		topCategories: getTopCategories(mistakes, now),
+		topPatternIds: getTopPatternIds(mistakes, now),
 		recentTitles: [...playedTitles, ...skippedTitles].slice(-RECENT_TITLE_COUNT),
 		practicePhrases: practiceMistakes.map((mistake) => mistake.native),
 	};
@@ -50,20 +82,11 @@ export async function fetchScenario({ api, ...requestOptions }) {
 	return api.generateScenario(await buildScenarioRequest(requestOptions));
 }
 
-/** A rehearsal's scenario is generated once and stored with it. */
-export async function fetchRehearsalScenario({ api, recordStore, clock, rehearsalId }) {
-	const rehearsal = getRehearsal(recordStore, rehearsalId);
-	if (rehearsal.scenario) {
-		return getRehearsalScenario(recordStore, rehearsal);
-	}
-	const { callType, situation, goal, fearedObjection } = rehearsal;
-	const scenario = await api.generateScenario({
-		...(await buildScenarioRequest({ recordStore, clock, callType, skippedTitles: [] })),
-		rehearsal: { situation, goal, fearedObjection },
+export async function fetchRehearsalScenario({ api, recordStore, clock, rehearsal }) {
+	const { callType, ...description } = getDescription(rehearsal);
+	return api.generateScenario({
+		...(await buildScenarioRequest({ recordStore, clock, callType })),
+		difficulty: getRehearsalDifficulty(recordStore, rehearsal),
+		rehearsal: description,
 	});
-	// The user can edit or remove the rehearsal while the request is pending.
-	if (getRehearsal(recordStore, rehearsalId) === rehearsal) {
-		await recordStore.saveRecord(REHEARSALS, { ...rehearsal, scenario });
-	}
-	return scenario;
 }

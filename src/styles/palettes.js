@@ -96,6 +96,7 @@ export const NAVY_SHEET_PALETTE = { ...NAVY_PALETTE, background: '#141D38' };
 export const GRADIENTS = {
 	navy: { colors: ['#12285C', '#070C1C'], locations: [0, 0.65] },
 	brand: { colors: ['#0A5FE8', '#1230A8'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
+	violet: { colors: ['#6B35D6', '#211668'], start: { x: 0, y: 0 }, end: { x: 1, y: 1 } },
 };
 
 export function getTint(colors, tone) {

@@ -18,6 +18,7 @@ export function createFakeReminders() {
 		},
 		scheduleDailyReminder: storeReminder,
 		scheduleDatedReminder: storeReminder,
+		listReminderIds: async () => [...remindersById.keys()],
 		async cancelReminder(id) {
 			remindersById.delete(id);
 		},

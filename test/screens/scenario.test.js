@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressText, triggerEvent } from '../support/interactions.js';
+import { advanceTime, fillField, pressText, triggerEvent } from '../support/interactions.js';
 import {
 	buildCall,
 	buildDifficulty,
@@ -7,7 +7,7 @@ import {
 	buildProfile,
 	buildRepairCard,
 } from '../support/recordBuilders.js';
-import { renderSignedInApp } from '../support/renderApp.js';
+import { relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 
 async function openPicker(records) {
 	const services = await renderSignedInApp({ records });
@@ -49,7 +49,8 @@ describe('Scenario Picker', () => {
 	it('generates from the profile, the selected type, its difficulty and the weak points', async () => {
 		const { backend } = await openPicker({
 			difficulties: [buildDifficulty({ callType: 'pitch', level: 7 })],
-			mistakes: [buildMistake({ category: 'register' })],
+			mistakes: [buildMistake({ category: 'vocabulary', patternId: 'falseFriend' })],
+			profiles: [buildProfile({ offering: 'Un CRM per le banche' })],
 		});
 		await pressText('Pitch');
 
@@ -57,12 +58,37 @@ describe('Scenario Picker', () => {
 
 		expect(backend.languageModel.listInputs('generateScenario')).toMatchObject([
 			{
-				profile: { industry: 'SaaS', role: 'Account executive', level: 'B2' },
+				profile: {
+					industry: 'SaaS',
+					role: 'Account executive',
+					level: 'B2',
+					offering: 'Un CRM per le banche',
+				},
 				callType: 'pitch',
 				difficulty: 7,
-				topCategories: ['register'],
+				topCategories: ['vocabulary'],
 			},
 		]);
+	});
+
+	it('stays on the picker when a cancelled request succeeds', async () => {
+		const { transport } = await openPicker();
+		transport.setFault('generateScenario', { delayMs: 3000 });
+		await pressText('Genera per me');
+
+		await pressText('Annulla');
+		await advanceTime(5000);
+
+		expect(screen.getByText('Che call vuoi fare?')).toBeOnTheScreen();
+	});
+
+	it('is shown again, without a new request, on the way back from the brief', async () => {
+		const { backend } = await openBrief();
+
+		await pressText('Indietro');
+
+		expect(screen.getByText('Che call vuoi fare?')).toBeOnTheScreen();
+		expect(backend.languageModel.requests).toHaveLength(1);
 	});
 });
 
@@ -82,6 +108,44 @@ describe('Scenario brief', () => {
 		expect(screen.getByText('6,5 secondi per rispondere')).toBeOnTheScreen();
 	});
 
+	it('shows the target and the limit of a negotiation', async () => {
+		await openBrief();
+
+		expect(screen.getByLabelText('Sconto. Punti a: 5%. Il tuo limite: 10%')).toBeOnTheScreen();
+	});
+
+	it.each(['discovery', 'objection', 'pitch'])(
+		'shows what to find out or get across in a call of type %s',
+		async (callType) => {
+			await openBrief({ profiles: [buildProfile({ focusTypes: [callType] })] });
+
+			expect(screen.getAllByText(/^Da (scoprire|far capire) · /).length).toBeGreaterThanOrEqual(2);
+		}
+	);
+
+	it('names the recurring mistake that the scenario trains', async () => {
+		await openBrief({ mistakes: [buildMistake({ category: 'vocabulary', patternId: 'falseFriend' })] });
+
+		expect(screen.getByText('Falsi amici')).toBeOnTheScreen();
+	});
+
+	it('says before the first call that a Bluetooth microphone is not used', async () => {
+		await openBrief({ profiles: [buildProfile({ hasSeenHeadsetNotice: false })] });
+
+		expect(screen.getByText(/Bluetooth/)).toBeOnTheScreen();
+	});
+
+	it('drops the Bluetooth notice after the first call', async () => {
+		const services = await openBrief({ profiles: [buildProfile({ hasSeenHeadsetNotice: false })] });
+		await pressText('Chiama Sam');
+		await relaunchApp(services);
+
+		await pressText('Inizia una call');
+		await pressText('Genera per me');
+
+		expect(screen.queryByText(/Bluetooth/)).toBeNull();
+	});
+
 	it('lists the phrases that are being learned', async () => {
 		await openBrief({ mistakes: [buildMistake()], repairCards: [buildRepairCard()] });
 
@@ -98,11 +162,23 @@ describe('Scenario brief', () => {
 
 	it('replaces the scenario with a different one on request', async () => {
 		await openBrief();
+		await pressText('Altre azioni');
 
 		await pressText('Genera un altro scenario');
 
-		expect(screen.getByText('Il tuo obiettivo')).toBeOnTheScreen();
+		expect(screen.getByText('Il tuo scenario')).toBeOnTheScreen();
 		expect(screen.queryByText('Sam Whitfield')).toBeNull();
+	});
+
+	it('keeps the scenario when its replacement fails', async () => {
+		const { transport } = await openBrief();
+		transport.setFault('generateScenario', { code: 'unavailable' });
+		await pressText('Altre azioni');
+		await pressText('Genera un altro scenario');
+
+		await pressText('Non ora');
+
+		expect(screen.getByText('Chiama Sam')).toBeOnTheScreen();
 	});
 
 	it('recovers from a failed request with Retry', async () => {
@@ -128,6 +204,7 @@ describe('Scenario brief', () => {
 describe('Reporting a scenario', () => {
 	async function fillReport() {
 		const services = await openBrief();
+		await pressText('Altre azioni');
 		await pressText('Segnala questo scenario');
 		await pressText('Sbagliato');
 		fillField('Vuoi aggiungere qualcosa?', 'Le cifre non tornano');

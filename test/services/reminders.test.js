@@ -127,3 +127,12 @@ describe('subscribeToOpening', () => {
 		expect(listener).not.toHaveBeenCalled();
 	});
 });
+
+describe('listReminderIds', () => {
+	it('returns the id of each scheduled notification', async () => {
+		await reminders.scheduleDailyReminder(DAILY_REMINDER);
+		await reminders.scheduleDatedReminder(DATED_REMINDER);
+
+		expect(await reminders.listReminderIds()).toEqual(['daily', 'dated']);
+	});
+});

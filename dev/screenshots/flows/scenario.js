@@ -1,3 +1,5 @@
+import { buildSave } from '../../../src/domain/records/changes.js';
+import { buildProfile } from '../../../test/support/recordBuilders.js';
 import { lengthenScenarios } from '../longText.js';
 
 export async function captureScenario(app) {
@@ -18,30 +20,32 @@ export async function captureScenario(app) {
 
 	await app.callService('transport', 'setFault', 'generateScenario', null);
 	await app.pressText('Riprova');
-	await app.waitForText('Il tuo obiettivo');
+	await app.waitForText('Il tuo scenario');
 	await app.captureScreenshot('scenario-brief');
+
+	await app.scrollToText('Che cosa ti aspetta');
+	await app.captureScreenshot('scenario-brief-end');
+
+	await app.pressText('Altre azioni');
+	await app.captureScreenshot('scenario-menu');
 
 	await app.pressText('Segnala questo scenario');
 	await app.pressText('Sbagliato');
 	await app.captureScreenshot('content-report');
 }
 
-export async function captureRehearsal(app) {
-	await app.logIn('subscriber');
+export async function captureFirstBriefs(app) {
+	await app.logIn('newSubscriber', [buildSave('profiles', buildProfile({ hasSeenHeadsetNotice: false }))]);
 	await app.pressText('Inizia una call');
-	await app.pressText('Negoziazione');
-	await app.pressText('Hai una call vera in arrivo?');
-	await app.fillField(
-		'Con chi parli, e di che cosa?',
-		'Il buyer inglese di un cliente storico. Rinnovo da 48.000 £, vuole il 20% di sconto.'
-	);
-	await app.fillField('Che cosa vuoi ottenere?', 'Chiudere con l’8% al massimo');
-	await app.captureScreenshot('rehearsal-form');
-
-	await app.pressText('Crea la prova');
-	await app.waitForText('Frasi da avere pronte');
-	await app.captureScreenshot('rehearsal-brief');
-
-	await app.pressText('Più tardi');
-	await app.captureScreenshot('home-rehearsal');
+	for (const [callType, label] of Object.entries({
+		discovery: 'Discovery',
+		objection: 'Obiezioni',
+		pitch: 'Pitch',
+	})) {
+		await app.pressText(label);
+		await app.pressText('Genera per me');
+		await app.waitForText('Il tuo scenario');
+		await app.captureScreenshot(`scenario-brief-${callType}`);
+		await app.pressText('Indietro');
+	}
 }

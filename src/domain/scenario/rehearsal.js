@@ -1,36 +1,46 @@
-import { cleanFieldText, validateMaxLength } from '../text/lengthValidation.js';
+// A rehearsal is the record of a real call: its description, its generated scenario and how it went.
+import { sortCalls } from '../debrief/callRecords.js';
 import { compareStrings } from '../text/stringOrder.js';
+import { addDays } from '../time/localDate.js';
 
-const MAX_TEXT_LENGTHS = { situation: 500, goal: 200, fearedObjection: 200 };
+const FOLLOW_UP_DAY_COUNT = 14;
 
-function validateLength(fields, fieldName) {
-	return validateMaxLength(fields[fieldName], MAX_TEXT_LENGTHS[fieldName]);
-}
+/** `outcome` is a key of REAL_CALL_OUTCOMES, and `phrases` is `[{ native, intentIt }]`. */
+const EMPTY_FOLLOW_UP = { outcome: null, phrases: [], isComplete: false };
 
-/** Returns the rehearsal fields that the form sets. */
-export function parseRehearsalForm({ date, callType, situation, goal, fearedObjection }) {
-	return {
-		date,
-		callType,
-		situation: cleanFieldText(situation),
-		goal: cleanFieldText(goal),
-		fearedObjection: cleanFieldText(fearedObjection),
-	};
-}
-
-/** Returns the error message of each text field of the parsed form, or null where it is valid. */
-export function validateRehearsalFields(fields) {
-	return {
-		situation:
-			fields.situation === '' ? 'Descrivi la call in una o due frasi.' : validateLength(fields, 'situation'),
-		goal: fields.goal === '' ? 'Scrivi che cosa vuoi ottenere.' : validateLength(fields, 'goal'),
-		fearedObjection: validateLength(fields, 'fearedObjection'),
-	};
+function sortByDate(rehearsals) {
+	return [...rehearsals].sort((first, second) => compareStrings(first.date, second.date));
 }
 
 /** Returns the rehearsals whose day has not passed, soonest first. */
 export function getUpcomingRehearsals(rehearsals, today) {
-	return rehearsals
-		.filter((rehearsal) => rehearsal.date >= today)
-		.sort((first, second) => compareStrings(first.date, second.date));
+	return sortByDate(rehearsals).filter(({ date }) => date >= today);
+}
+
+export function getFollowUp(rehearsal) {
+	return rehearsal.followUp ?? EMPTY_FOLLOW_UP;
+}
+
+/** Returns the rehearsals of the last FOLLOW_UP_DAY_COUNT days whose follow-up is not complete, oldest first. */
+export function getRehearsalsAwaitingFollowUp(rehearsals, today) {
+	const earliestDate = addDays(today, -FOLLOW_UP_DAY_COUNT);
+	return sortByDate(rehearsals).filter(
+		(rehearsal) =>
+			rehearsal.date >= earliestDate && rehearsal.date < today && !getFollowUp(rehearsal).isComplete
+	);
+}
+
+/** Returns the calls that were played for `rehearsal`, oldest first. An abandoned call is not an attempt. */
+export function getAttempts(rehearsal, calls) {
+	return sortCalls(
+		calls.filter(
+			({ scenarioId, status }) =>
+				rehearsal.scenarioIds.includes(scenarioId) && status !== 'live' && status !== 'abandoned'
+		)
+	);
+}
+
+/** The attempts of the earlier scenarios stay with the rehearsal. */
+export function attachScenario(rehearsal, scenario) {
+	return { ...rehearsal, scenario, scenarioIds: [...rehearsal.scenarioIds, scenario.id] };
 }

@@ -1,62 +1,58 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
 import { getRehearsal } from '../../domain/records/selectors.js';
-import { parseRehearsalForm, validateRehearsalFields } from '../../domain/scenario/rehearsal.js';
+import {
+	applyRehearsalForm,
+	createRehearsal,
+	hasSameDescription,
+	validateRehearsalForm,
+} from '../../domain/scenario/rehearsalForm.js';
 import { addDays } from '../../domain/time/localDate.js';
-import { deleteRehearsal, saveRehearsal } from '../../services/rehearsals.js';
-import { useRecordStore } from '../useRecords.js';
+import { useToday } from '../useClockValue.js';
+import { useRecords } from '../useRecords.js';
 
-/** Edits the rehearsal `rehearsalId`, or a new one of `callType`. */
-export function useRehearsalForm({ rehearsalId, callType, today }) {
+function clampDate(rehearsal, minDate) {
+	return { ...rehearsal, date: rehearsal.date < minDate ? minDate : rehearsal.date };
+}
+
+/**
+ * Edits the rehearsal `rehearsalId`, or a new one that starts with the fields of `description`.
+ * `editedRehearsal` is the record that the form describes, and `storedRehearsal` is null until a new one is saved.
+ */
+export function useRehearsalForm({ rehearsalId, description } = {}) {
 	const { random } = useServices();
-	const recordStore = useRecordStore();
-	const [draft, setDraft] = useState(
-		() =>
-			getRehearsal(recordStore, rehearsalId) ?? {
-				id: random.createId(),
-				date: addDays(today, 1),
-				callType,
-				situation: '',
-				goal: '',
-				fearedObjection: '',
-				counterpart: '',
-				toughness: 'friendly',
-				concessions: '',
-				scenario: null,
-				scenarioIds: [],
-				followUp: null,
-			}
+	const today = useToday();
+	const [newRehearsal] = useState(() =>
+		createRehearsal({
+			id: random.createId(),
+			date: addDays(today, 1),
+			callType: 'negotiation',
+			...description,
+		})
 	);
-	const [savedDraft, setSavedDraft] = useState(draft);
-	const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+	const storedRehearsal = useRecords(getRehearsal, rehearsalId ?? newRehearsal.id);
+	const [changedFields, setChangedFields] = useState({});
+	const [validatedFieldNames, setValidatedFieldNames] = useState([]);
 	// The selected day can pass while the form is open.
-	const form = { ...draft, date: draft.date < today ? today : draft.date };
-	const errors = validateRehearsalFields(parseRehearsalForm(form));
+	const baseline = clampDate(storedRehearsal ?? newRehearsal, today);
+	const form = clampDate({ ...baseline, ...changedFields }, today);
+	const errors = validateRehearsalForm(form);
 
-	/** Resolves with true when the form was valid and has been stored. */
-	async function submitForm() {
-		setAreErrorsVisible(true);
-		if (Object.values(errors).some(Boolean)) {
-			return false;
-		}
-		setSavedDraft(draft);
-		await saveRehearsal({ recordStore, rehearsal: { ...form, ...parseRehearsalForm(form) } });
-		return true;
-	}
-
-	function confirmDeletion() {
-		setSavedDraft(draft);
-		return deleteRehearsal({ recordStore, rehearsalId: form.id });
+	/** Shows the errors of `fieldNames`, and returns whether they are all valid. */
+	function validateFields(fieldNames) {
+		setValidatedFieldNames(fieldNames);
+		return fieldNames.every((fieldName) => errors[fieldName] === null);
 	}
 
 	return {
-		form,
-		errors: areErrorsVisible ? errors : {},
-		hasUnsavedChanges: draft !== savedDraft,
-		setDate: (date) => setDraft({ ...form, date }),
-		// The scenario depends on every field except the date, so a change to one discards it.
-		setFields: (changedFields) => setDraft({ ...form, ...changedFields, scenario: null }),
-		saveRehearsal: submitForm,
-		deleteRehearsal: confirmDeletion,
+		storedRehearsal,
+		editedRehearsal: applyRehearsalForm(baseline, form),
+		hasUnsavedChanges: form.date !== baseline.date || !hasSameDescription(form, baseline),
+		fieldProps: {
+			form,
+			errors: Object.fromEntries(validatedFieldNames.map((fieldName) => [fieldName, errors[fieldName]])),
+			onChange: (fields) => setChangedFields((currentFields) => ({ ...currentFields, ...fields })),
+		},
+		validateFields,
 	};
 }

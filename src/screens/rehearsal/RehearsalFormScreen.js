@@ -1,96 +1,109 @@
-import { useState } from 'react';
-import CallTypeField from '../../components/rehearsal/CallTypeField.js';
-import DayField from '../../components/rehearsal/DayField.js';
-import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
+import { useEffect, useState } from 'react';
+import CallFields from '../../components/rehearsal/CallFields.js';
+import CounterpartFields from '../../components/rehearsal/CounterpartFields.js';
+import ScenarioRequestView from '../../components/scenario/ScenarioRequestView.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
-import IconButton from '../../components/ui/IconButton.js';
-import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import StepBar from '../../components/ui/StepBar.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
-import TextField from '../../components/ui/TextField.js';
-import TopBar from '../../components/ui/TopBar.js';
+import { attachScenario } from '../../domain/scenario/rehearsal.js';
 import { useRehearsalForm } from '../../hooks/scenario/useRehearsalForm.js';
-import { useToday } from '../../hooks/useClockValue.js';
+import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
+import { useRecordStore } from '../../hooks/useRecords.js';
+import { saveRehearsal } from '../../services/rehearsals.js';
+import { fetchRehearsalScenario } from '../../services/scenarios.js';
 
+const FORM_STEPS = [
+	{ title: 'Che call ti aspetta?', Fields: CallFields, fieldNames: ['situation', 'goal'] },
+	{
+		title: 'Con chi parlerai?',
+		Fields: CounterpartFields,
+		fieldNames: ['counterpart', 'fearedObjection', 'concessions'],
+	},
+];
+
+/** The params are those of useRehearsalForm. Without any, it describes a new call. */
 export default function RehearsalFormScreen({ navigation, route }) {
-	const today = useToday();
-	const { form, errors, hasUnsavedChanges, setDate, setFields, saveRehearsal, deleteRehearsal } =
-		useRehearsalForm({ ...route.params, today });
-	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-	const isEditing = Boolean(route.params.rehearsalId);
+	const recordStore = useRecordStore();
+	const { storedRehearsal, editedRehearsal, hasUnsavedChanges, fieldProps, validateFields } =
+		useRehearsalForm(route.params);
+	const request = useScenarioRequest(fetchRehearsalScenario);
+	const [stepIndex, setStepIndex] = useState(0);
+	const [savedRehearsalId, setSavedRehearsalId] = useState(null);
+	const { title, Fields, fieldNames } = FORM_STEPS[stepIndex];
+	const isLastStep = stepIndex === FORM_STEPS.length - 1;
+	const isFormVisible = request.status === 'idle';
+	const hasStoredScenario = Boolean(storedRehearsal?.scenario);
+	const submitLabel = hasStoredScenario ? 'Salva le modifiche' : 'Crea la simulazione';
+	const showPreviousStep = isFormVisible && stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+	useHardwareBack(showPreviousStep);
 
-	async function submitForm() {
-		if (await saveRehearsal()) {
-			navigation.replace('ScenarioBrief', { rehearsalId: form.id });
+	// DiscardGuard blocks the navigation until it has rendered without unsaved changes.
+	useEffect(() => {
+		if (savedRehearsalId !== null) {
+			navigation.popTo('Rehearsal', { rehearsalId: savedRehearsalId });
+		}
+	}, [navigation, savedRehearsalId]);
+
+	async function saveAndOpenRehearsal(rehearsal) {
+		await saveRehearsal({ recordStore, rehearsal });
+		setSavedRehearsalId(rehearsal.id);
+	}
+
+	// A new description is stored at once. An edit waits for its scenario, so that a failure keeps the stored notes.
+	async function generateScenario() {
+		if (!hasStoredScenario) {
+			saveRehearsal({ recordStore, rehearsal: editedRehearsal });
+		}
+		const scenario = await request.startRequest({ rehearsal: editedRehearsal });
+		if (scenario) {
+			await saveAndOpenRehearsal(attachScenario(editedRehearsal, scenario));
 		}
 	}
 
-	async function confirmDeletion() {
-		setIsConfirmingDeletion(false);
-		await deleteRehearsal();
-		navigation.goBack();
+	function submitStep() {
+		if (!validateFields(fieldNames)) {
+			return;
+		}
+		if (!isLastStep) {
+			setStepIndex(stepIndex + 1);
+		} else if (editedRehearsal.scenario === null) {
+			generateScenario();
+		} else {
+			saveAndOpenRehearsal(editedRehearsal);
+		}
 	}
 
-	const deleteButton = isEditing && (
-		<IconButton
-			icon="trash-outline"
-			size={22}
-			color="danger"
-			label="Elimina la prova"
-			onPress={() => setIsConfirmingDeletion(true)}
-		/>
-	);
-
 	return (
-		<ScrollScreen
-			header={<TopBar trailing={deleteButton} />}
-			footer={
-				<SubmitButton
-					errors={errors}
-					label={isEditing ? 'Aggiorna la prova' : 'Crea la prova'}
-					icon="sparkles"
-					onPress={submitForm}
-				/>
-			}
-		>
-			<ScreenTitle title="Prepara una call vera" />
-			<DayField today={today} value={form.date} onChange={setDate} />
-			<CallTypeField value={form.callType} onChange={(callType) => setFields({ callType })} />
-			<TextField
-				label="Con chi parli, e di che cosa?"
-				placeholder="Es. Il buyer di un cliente storico. Rinnovo da 48.000 €, vuole il 20% di sconto."
-				multiline
-				value={form.situation}
-				errorMessage={errors.situation}
-				onChangeText={(situation) => setFields({ situation })}
-			/>
-			<TextField
-				label="Che cosa vuoi ottenere?"
-				placeholder="Es. Sconto entro l’8%"
-				value={form.goal}
-				errorMessage={errors.goal}
-				onChangeText={(goal) => setFields({ goal })}
-			/>
-			<TextField
-				label="Che cosa temi di sentirti dire?"
-				placeholder="Facoltativo"
-				value={form.fearedObjection}
-				errorMessage={errors.fearedObjection}
-				onChangeText={(fearedObjection) => setFields({ fearedObjection })}
-			/>
-			<NoticeBanner icon="lock-closed" message="Non servono i nomi veri di persone o aziende." />
-			<DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
-			{isConfirmingDeletion && (
-				<ConfirmDialog
-					title="Eliminare la prova generale?"
-					message="Sparisce dalla Home. Le call che hai già fatto restano."
-					confirmLabel="Elimina"
-					isDestructive
-					onConfirm={confirmDeletion}
-					onCancel={() => setIsConfirmingDeletion(false)}
+		<>
+			{isFormVisible ? (
+				<ScrollScreen
+					contentKey={stepIndex}
+					header={
+						<StepBar stepNumber={stepIndex + 1} stepCount={FORM_STEPS.length} onExit={showPreviousStep} />
+					}
+					footer={
+						<SubmitButton
+							errors={fieldProps.errors}
+							label={isLastStep ? submitLabel : 'Avanti'}
+							onPress={submitStep}
+						/>
+					}
+				>
+					<ScreenTitle title={title} />
+					<Fields {...fieldProps} />
+				</ScrollScreen>
+			) : (
+				<ScenarioRequestView
+					request={request}
+					callType={editedRehearsal.callType}
+					isRehearsal
+					onRetry={generateScenario}
 				/>
 			)}
-		</ScrollScreen>
+			<DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+		</>
 	);
 }

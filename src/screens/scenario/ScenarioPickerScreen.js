@@ -1,61 +1,93 @@
 import { useState } from 'react';
-import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
-import CallTypeTile from '../../components/scenario/CallTypeTile.js';
+import { View } from 'react-native';
+import { CALL_TYPE_IDS, CALL_TYPES } from '../../../constants/callTypes.js';
+import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
+import DifficultyMeter from '../../components/metrics/DifficultyMeter.js';
+import RehearsalOffer from '../../components/rehearsal/RehearsalOffer.js';
+import ScenarioRequestView from '../../components/scenario/ScenarioRequestView.js';
 import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
 import EqualColumns from '../../components/ui/EqualColumns.js';
 import IconBadge from '../../components/ui/IconBadge.js';
-import ListGroup from '../../components/ui/ListGroup.js';
-import ListRow from '../../components/ui/ListRow.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import SectionTitle from '../../components/ui/SectionTitle.js';
+import SelectableCard from '../../components/ui/SelectableCard.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
 import { listCalls, listDifficulties } from '../../domain/records/selectors.js';
 import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js';
+import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { fetchScenario } from '../../services/scenarios.js';
+import { useScenarioStyles } from '../../styles/screens/scenario.js';
+
+function CallTypeTile({ callType, difficulty, isSelected, onPress }) {
+	const styles = useScenarioStyles();
+	const { label, description, icon, tone } = CALL_TYPES[callType];
+
+	return (
+		<SelectableCard isSelected={isSelected} onPress={onPress} style={styles.callTypeTile}>
+			<IconBadge icon={icon} tone={tone} isFilled={isSelected} />
+			<View>
+				<AppText variant="bodyStrong">{label}</AppText>
+				<AppText variant="secondary" color="textMuted">
+					{description}
+				</AppText>
+			</View>
+			<View style={styles.callTypeDifficulty}>
+				<AppText variant="caption" color="textMuted">
+					Livello {difficulty} su {MAX_DIFFICULTY}
+				</AppText>
+				<DifficultyMeter level={difficulty} tone={tone} />
+			</View>
+		</SelectableCard>
+	);
+}
 
 export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();
 	const calls = useRecords(listCalls);
 	const difficulties = useRecords(listDifficulties);
 	const isOnline = useIsOnline();
+	const request = useScenarioRequest(fetchScenario);
 	const [selectedType, setSelectedType] = useState(() => getSuggestedCallType(profile.focusTypes, calls));
 
-	const generateButton = (
-		<AppButton
-			label="Genera per me"
-			icon="sparkles"
-			isDisabled={!isOnline}
-			onPress={() => navigation.navigate('ScenarioBrief', { callType: selectedType })}
-		/>
-	);
+	async function generateScenario() {
+		const scenario = await request.startRequest({ callType: selectedType });
+		if (scenario) {
+			navigation.navigate('ScenarioBrief', { scenario });
+		}
+	}
 
+	if (request.status !== 'idle') {
+		return <ScenarioRequestView request={request} callType={selectedType} onRetry={generateScenario} />;
+	}
 	return (
-		<ScrollScreen header={<TopBar />} footer={generateButton}>
+		<ScrollScreen
+			header={<TopBar />}
+			footer={
+				<AppButton label="Genera per me" icon="sparkles" isDisabled={!isOnline} onPress={generateScenario} />
+			}
+		>
 			<ScreenTitle title="Che call vuoi fare?" />
 			<OfflineBanner />
+			<RehearsalOffer />
+			<SectionTitle title="Oppure scegli che cosa allenare" />
 			<EqualColumns role="radiogroup">
 				{CALL_TYPE_IDS.map((callType) => (
 					<CallTypeTile
 						key={callType}
 						callType={callType}
-						level={getDifficulty({ difficulties, callType, profile }).level}
+						difficulty={getDifficulty({ difficulties, callType, profile }).level}
 						isSelected={callType === selectedType}
 						onPress={() => setSelectedType(callType)}
 					/>
 				))}
 			</EqualColumns>
-			<ListGroup>
-				<ListRow
-					leading={<IconBadge icon="calendar" tone="danger" />}
-					title="Hai una call vera in arrivo?"
-					description="Descrivila e provala prima"
-					onPress={() => navigation.navigate('RehearsalForm', { callType: selectedType })}
-				/>
-			</ListGroup>
 		</ScrollScreen>
 	);
 }

@@ -43,6 +43,10 @@ export function createReminders() {
 		scheduleDailyReminder: ({ hour, minute, ...reminder }) =>
 			scheduleWithTrigger(reminder, { type: 'daily', hour, minute }),
 		scheduleDatedReminder: ({ date, ...reminder }) => scheduleWithTrigger(reminder, { type: 'date', date }),
+		async listReminderIds() {
+			const requests = await Notifications.getAllScheduledNotificationsAsync();
+			return requests.map((request) => request.identifier);
+		},
 		cancelReminder: Notifications.cancelScheduledNotificationAsync,
 		async cancelAllReminders() {
 			await Notifications.cancelAllScheduledNotificationsAsync();

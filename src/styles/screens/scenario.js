@@ -1,10 +1,35 @@
-import { StyleSheet } from 'react-native';
 import { layouts } from '../layouts.js';
-import { SPACING } from '../tokens.js';
+import { createStyleHook } from '../styleHook.js';
+import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
-export const scenarioStyles = StyleSheet.create({
+const CAST_BORDER_WIDTH = 4;
+
+export const useScenarioStyles = createStyleHook((colors) => ({
 	callTypeTile: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
-	callTypeLevel: { ...layouts.tightStack, marginTop: 'auto' },
-	counterpart: { ...layouts.tightStack, alignItems: 'center' },
-	tags: { ...layouts.wrappingRow, justifyContent: 'center', marginBottom: SPACING.xs },
-});
+	callTypeDifficulty: { ...layouts.tightStack, marginTop: 'auto' },
+	portraitHeader: { ...layouts.row, gap: SPACING.lg },
+	portraitHeaderText: { ...layouts.textStack, flex: 1 },
+	centeredMessage: { ...layouts.centered, gap: SPACING.sm },
+	centeredTags: { ...layouts.wrappingRow, justifyContent: 'center', marginVertical: SPACING.sm },
+	cast: { flexDirection: 'row', alignItems: 'center' },
+	castLead: {
+		zIndex: 1,
+		marginHorizontal: -SPACING.lg,
+		borderWidth: CAST_BORDER_WIDTH,
+		borderColor: colors.background,
+		borderRadius: RADIUS.pill,
+	},
+	listRow: { ...layouts.row, paddingVertical: SPACING.md },
+	leadingButton: { marginHorizontal: -SPACING.sm },
+	choiceTile: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 0 },
+	shortMultilineField: { minHeight: 74 },
+	realCallCard: { paddingVertical: 0, backgroundColor: colors.violetTint },
+	translucentButton: { backgroundColor: 'rgba(255, 255, 255, 0.18)' },
+	heroLink: {
+		...layouts.tightRow,
+		justifyContent: 'center',
+		minHeight: SIZES.touchTarget,
+		marginTop: SPACING.xs,
+		marginBottom: -SPACING.lg,
+	},
+}));

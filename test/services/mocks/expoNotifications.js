@@ -51,6 +51,8 @@ export const expoNotificationsMock = {
 		notificationCenter.scheduledRequests.set(identifier, request);
 		return identifier;
 	},
+	getAllScheduledNotificationsAsync: async () =>
+		[...notificationCenter.scheduledRequests].map(([identifier, request]) => ({ identifier, ...request })),
 	async cancelScheduledNotificationAsync(identifier) {
 		notificationCenter.scheduledRequests.delete(identifier);
 	},

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { CALL_OUTCOMES } from '../../../constants/callOutcomes.js';
+import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
+import { listCalls } from '../../domain/records/selectors.js';
+import { getAttempts } from '../../domain/scenario/rehearsal.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { formatPastDate } from '../../utils/progressMessages.js';
+import IconBadge from '../ui/IconBadge.js';
+import ListGroup from '../ui/ListGroup.js';
+import ListRow from '../ui/ListRow.js';
+import ScoreBadge from '../ui/ScoreBadge.js';
+import SectionTitle from '../ui/SectionTitle.js';
+
+function getResultProps(callRecord) {
+	if (callRecord.status === 'done') {
+		return {
+			leading: <ScoreBadge score={callRecord.score} />,
+			title: CALL_OUTCOMES[callRecord.outcome]?.label ?? 'Simulazione completata',
+		};
+	}
+	return isAwaitingDebrief(callRecord)
+		? { leading: <IconBadge icon="hourglass" tone="warning" />, title: 'In attesa del debrief' }
+		: { leading: <IconBadge icon="call" tone="neutral" />, title: 'Simulazione interrotta' };
+}
+
+function describeAttempt({ localDate, dealSummaryIt, difficulty }, today) {
+	return `${formatPastDate(localDate, today)} · ${dealSummaryIt ?? `livello ${difficulty}`}`;
+}
+
+/** The attempts of `rehearsal`, latest first. Each opens its debrief. */
+export default function AttemptList({ rehearsal, today }) {
+	const navigation = useNavigation();
+	const attempts = getAttempts(rehearsal, useRecords(listCalls)).reverse();
+
+	return (
+		<>
+			<SectionTitle title="Le tue simulazioni" />
+			<ListGroup>
+				{attempts.length === 0 && (
+					<ListRow
+						leading={<IconBadge icon="call" tone="violet" />}
+						title="Ancora nessuna"
+						description="Fai la prima: qui vedrai com’è finita ogni volta."
+					/>
+				)}
+				{attempts.map((callRecord) => (
+					<ListRow
+						key={callRecord.id}
+						{...getResultProps(callRecord)}
+						description={describeAttempt(callRecord, today)}
+						onPress={() => navigation.navigate('Debrief', { callId: callRecord.id })}
+					/>
+				))}
+			</ListGroup>
+		</>
+	);
+}

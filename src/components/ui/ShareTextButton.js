@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+import { useServices } from '../../context/ServicesContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
+import IconButton from './IconButton.js';
+
+const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
+
+/** Opens the system's share sheet with `text`. */
+export default function ShareTextButton({ label, text }) {
+	const { sharing } = useServices();
+	const showErrorToast = useErrorToast();
+
+	function shareText() {
+		sharing
+			.shareText(text)
+			.catch((error) => showErrorToast('La condivisione non si è aperta. Riprova.', error));
+	}
+
+	return <IconButton icon={SHARE_ICON} label={label} onPress={shareText} />;
+}

@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { REAL_CALL_OUTCOMES } from '../../../constants/rehearsals.js';
+import ChoiceTiles from '../../components/rehearsal/ChoiceTiles.js';
+import SavePhraseButton from '../../components/repairs/SavePhraseButton.js';
+import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
+import DiscardGuard from '../../components/ui/DiscardGuard.js';
+import IconBadge from '../../components/ui/IconBadge.js';
+import ItalianPhraseField from '../../components/ui/ItalianPhraseField.js';
+import ListGroup from '../../components/ui/ListGroup.js';
+import ListRow from '../../components/ui/ListRow.js';
+import PlayButton from '../../components/ui/PlayButton.js';
+import Portrait from '../../components/ui/Portrait.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import TextLink from '../../components/ui/TextLink.js';
+import TipText from '../../components/ui/TipText.js';
+import TopBar from '../../components/ui/TopBar.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { getRehearsal } from '../../domain/records/selectors.js';
+import { getFollowUp } from '../../domain/scenario/rehearsal.js';
+import { getDescription } from '../../domain/scenario/rehearsalForm.js';
+import { cleanFieldText } from '../../domain/text/lengthValidation.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useToday } from '../../hooks/useClockValue.js';
+import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
+import { useTranslation } from '../../hooks/useTranslation.js';
+import { saveFollowUp, saveFollowUpPhrase } from '../../services/rehearsals.js';
+import { useScenarioStyles } from '../../styles/screens/scenario.js';
+import {
+	getFollowUpQuestion,
+	getRehearsalPortraitName,
+	getRehearsalTitle,
+} from '../../utils/rehearsalMessages.js';
+
+function FollowUpHeading({ rehearsal }) {
+	const styles = useScenarioStyles();
+	const today = useToday();
+	const isCompactLayout = useIsCompactLayout();
+
+	return (
+		<View style={styles.centeredMessage}>
+			{!isCompactLayout && <Portrait name={getRehearsalPortraitName(rehearsal)} size={96} />}
+			<AppText role="heading" variant={isCompactLayout ? 'metric' : 'title'} align="center">
+				{getFollowUpQuestion(rehearsal.date, today)}
+			</AppText>
+			<AppText color="textMuted" align="center">
+				{getRehearsalTitle(rehearsal)}
+			</AppText>
+		</View>
+	);
+}
+
+function FollowUpPhrases({ phrases }) {
+	const styles = useScenarioStyles();
+
+	if (phrases.length === 0) {
+		return (
+			<TipText text="Una parola o una frase alla volta: la traduciamo e la mettiamo nei tuoi ripassi." />
+		);
+	}
+	return (
+		<ListGroup>
+			{phrases.map((phrase) => (
+				<ListRow
+					key={phrase.native}
+					leading={
+						<View style={styles.leadingButton}>
+							<SavePhraseButton phrase={phrase} />
+						</View>
+					}
+					title={phrase.native}
+					description={phrase.intentIt}
+					isEnglish
+					trailing={<PlayButton text={phrase.native} />}
+				/>
+			))}
+		</ListGroup>
+	);
+}
+
+export default function RehearsalFollowUpScreen({ navigation, route }) {
+	const { rehearsalId } = route.params;
+	const { clock, random } = useServices();
+	const recordStore = useRecordStore();
+	const rehearsal = useRecords(getRehearsal, rehearsalId);
+	const { isPending, errorMessage, requestTranslation } = useTranslation('en');
+	const [typedText, setTypedText] = useState('');
+	const { outcome, phrases } = getFollowUp(rehearsal);
+
+	async function addPhrase(text) {
+		const result = await requestTranslation(text, rehearsal.situation);
+		if (result) {
+			const phrase = { native: result.translation, intentIt: result.text };
+			setTypedText('');
+			await saveFollowUpPhrase({ recordStore, clock, random, rehearsalId, phrase });
+		}
+	}
+
+	function updateFollowUp(changedFields) {
+		saveFollowUp({ recordStore, rehearsalId, changedFields });
+	}
+
+	function prepareNextCall() {
+		updateFollowUp({ isComplete: true });
+		navigation.replace('RehearsalForm', { description: getDescription(rehearsal) });
+	}
+
+	function finishFollowUp() {
+		updateFollowUp({ isComplete: true });
+		navigation.goBack();
+	}
+
+	const footer = (
+		<>
+			<AppButton label="Prepara la prossima call" onPress={prepareNextCall} />
+			<AppButton label="Fatto" variant="text" onPress={finishFollowUp} />
+		</>
+	);
+
+	return (
+		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
+			<FollowUpHeading rehearsal={rehearsal} />
+			<ChoiceTiles
+				label="Esito della call"
+				options={REAL_CALL_OUTCOMES}
+				value={outcome}
+				renderIllustration={({ icon, tone }) => <IconBadge icon={icon} tone={tone} />}
+				onChange={(selectedOutcome) => updateFollowUp({ outcome: selectedOutcome })}
+			/>
+			<ItalianPhraseField
+				label="Che cosa avresti voluto saper dire?"
+				value={typedText}
+				isPending={isPending}
+				errorMessage={errorMessage}
+				onChangeText={setTypedText}
+				onSubmit={addPhrase}
+			/>
+			<FollowUpPhrases phrases={phrases} />
+			{outcome === null && (
+				<TextLink
+					label="È stata rinviata? Cambia la data"
+					variant="secondary"
+					onPress={() => navigation.replace('RehearsalEditor', { rehearsalId })}
+				/>
+			)}
+			<DiscardGuard hasUnsavedChanges={cleanFieldText(typedText) !== ''} />
+		</ScrollScreen>
+	);
+}
