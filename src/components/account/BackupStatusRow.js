@@ -40,7 +40,9 @@ function describeQueuedChanges({ callCount, mistakeCount, otherCount }) {
 		callCount > 0 && formatCount(callCount, 'call', 'call'),
 		mistakeCount > 0 && formatCount(mistakeCount, 'frase', 'frasi'),
 		otherCount > 0 && formatCount(otherCount, 'modifica', 'modifiche'),
-	].filter(Boolean);
+	]
+		.filter(Boolean)
+		.map((part) => part.replace(' ', '\u00A0'));
 	return parts.length === 0 ? null : `Solo su questo telefono: ${formatList(parts)}.`;
 }
 

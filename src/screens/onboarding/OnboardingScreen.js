@@ -16,6 +16,7 @@ import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/profile/profi
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { useProfile } from '../../hooks/useProfile.js';
+import { useAccountStyles } from '../../styles/screens/account.js';
 
 const FORM_STEPS = [
 	{
@@ -48,6 +49,7 @@ const FORM_STEPS = [
 const STEP_COUNT = FORM_STEPS.length + 1;
 
 export default function OnboardingScreen({ navigation }) {
+	const styles = useAccountStyles();
 	const { microphone } = useServices();
 	const { account } = useAccountSession();
 	const { saveProfile } = useProfile();
@@ -75,7 +77,22 @@ export default function OnboardingScreen({ navigation }) {
 		navigation.navigate('VoiceSetup');
 	}
 
-	const header = <StepBar stepNumber={stepIndex + 1} stepCount={STEP_COUNT} onExit={showPreviousStep} />;
+	const recoveryButton = (
+		<AppButton
+			label="Ho già un account"
+			variant="text"
+			onPress={() => navigation.navigate('RecoverySignIn')}
+			style={styles.headerButton}
+		/>
+	);
+	const header = (
+		<StepBar
+			stepNumber={stepIndex + 1}
+			stepCount={STEP_COUNT}
+			onExit={showPreviousStep}
+			{...(isFirstStep && { trailing: recoveryButton })}
+		/>
+	);
 
 	if (formStep) {
 		return (
@@ -93,13 +110,6 @@ export default function OnboardingScreen({ navigation }) {
 				)}
 				<ScreenTitle title={formStep.title} subtitle={formStep.subtitle} />
 				<formStep.Fields {...fieldProps} />
-				{isFirstStep && (
-					<AppButton
-						label="Ho già un account"
-						variant="text"
-						onPress={() => navigation.navigate('RecoverySignIn')}
-					/>
-				)}
 			</ScrollScreen>
 		);
 	}

@@ -29,6 +29,11 @@ export default function WelcomeScreen({ navigation }) {
 				isLoading={signIn.isPending}
 				onPress={signIn.runAction}
 			/>
+			<AppButton
+				label="Ho già un account"
+				variant="text"
+				onPress={() => navigation.navigate('RecoverySignIn')}
+			/>
 			<View style={styles.legalRow}>
 				<AppText variant="caption" color="textMuted">
 					Niente nome, niente e-mail.
@@ -43,12 +48,6 @@ export default function WelcomeScreen({ navigation }) {
 			<View style={styles.brand}>
 				<BrandMark />
 				<AppText variant="heading">Sciolto</AppText>
-				<AppButton
-					label="Ho già un account"
-					variant="text"
-					onPress={() => navigation.navigate('RecoverySignIn')}
-					style={styles.recoveryLink}
-				/>
 			</View>
 			{isCompactLayout ? <Waveform style={layouts.grow} /> : <SampleConversation />}
 			<View style={layouts.stack}>

@@ -3,7 +3,6 @@ import { buildDeletion, buildSave } from '../../domain/records/changes.js';
 import { BACKUP_COLLECTIONS, COLLECTIONS, LAUNCH_COLLECTIONS } from '../../domain/records/collections.js';
 import { createSerialQueue } from '../../domain/serialQueue.js';
 import { createAccountStorage } from './accountStorage.js';
-import { createRecordCache } from './recordCache.js';
 import {
 	getRecordKey,
 	getUnreadableKey,
@@ -15,13 +14,37 @@ import {
 } from './storedFormat.js';
 import { createSyncQueue } from './syncQueue.js';
 
+/** Records in memory. `getRecords` returns the same array until its collection changes. */
+function createRecordCache() {
+	const recordsByCollection = new Map(COLLECTIONS.map((collection) => [collection, new Map()]));
+	const arraysByCollection = new Map();
+
+	return {
+		getRecord: (collection, id) => recordsByCollection.get(collection).get(id) ?? null,
+		getRecords(collection) {
+			if (!arraysByCollection.has(collection)) {
+				arraysByCollection.set(collection, [...recordsByCollection.get(collection).values()]);
+			}
+			return arraysByCollection.get(collection);
+		},
+		applyChange({ collection, id, record }) {
+			if (record === null) {
+				recordsByCollection.get(collection).delete(id);
+			} else {
+				recordsByCollection.get(collection).set(id, record);
+			}
+			arraysByCollection.delete(collection);
+		},
+	};
+}
+
 /**
  * The records of one uid. Reads are synchronous. A change is visible at once and is then written to `storage`;
  * its promise never rejects, because a failed write stays queued and is reported through `hasFailedWrite`.
  */
 export function createRecordStore({ storage, uid }) {
 	const emitter = createEmitter();
-	const cache = createRecordCache(COLLECTIONS);
+	const cache = createRecordCache();
 	const accountStorage = createAccountStorage({ storage, uid, onStatusChange: emitter.emit });
 	const syncQueue = createSyncQueue(uid);
 	const enqueueLoad = createSerialQueue();

@@ -19,5 +19,6 @@ export const useAccountStyles = createStyleHook(() => ({
 		fontFamily: FONTS.semibold,
 		letterSpacing: CODE_LETTER_SPACING,
 	},
+	headerButton: { maxWidth: 200 },
 	promptButton: { flexGrow: 1 },
 }));

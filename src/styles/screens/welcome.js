@@ -6,7 +6,6 @@ export const SAMPLE_AVATAR_SIZE = 34;
 
 export const useWelcomeStyles = createStyleHook((colors) => ({
 	brand: { ...layouts.row, flexWrap: 'wrap', marginTop: SPACING.sm },
-	recoveryLink: { marginLeft: 'auto', marginRight: -SPACING.md },
 	conversation: { ...layouts.stack, flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
 	counterpartRow: { ...layouts.tightRow, alignItems: 'flex-end' },
 	counterpartBubble: { ...layouts.incomingBubble, backgroundColor: colors.raised },
