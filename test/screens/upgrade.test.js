@@ -156,8 +156,9 @@ describe.each([
 		const storedDebrief = fixture.firestore[`users/${fixture.uid}/debriefs/${id}`];
 		const services = await openAccount();
 		await openCallHistory();
-
 		await pressText(title);
+
+		await pressText('Prepara il debrief');
 
 		const mistakes = (await readStoredRecords(services, 'mistakes')).filter(({ callId }) => callId === id);
 		expect(listMissingTexts([storedDebrief.summaryIt])).toEqual([]);
@@ -170,7 +171,7 @@ describe.each([
 
 		await pressText('Ripassi');
 
-		expect(listMissingTexts(listRecords('mistakes').map(({ native }) => native))).toEqual([]);
+		expect(listMissingTexts(listRecords('mistakes').map(({ intentIt }) => intentIt))).toEqual([]);
 	});
 
 	it('starts a review with one of its phrases', async () => {

@@ -43,8 +43,17 @@ export function createAccountStorage({ storage, uid, onStatusChange }) {
 	const journalKey = getJournalKey(uid);
 	const enqueueFlush = createSerialQueue();
 	const pendingBatches = [];
-	let accountKeys = new Set();
+	const keysByCollection = new Map();
 	let hasFailedWrite = false;
+
+	/** Returns the Set of the keys in the same collection as `key`. */
+	function getCollectionKeys(key) {
+		const { collection } = parseRecordKey(key);
+		if (!keysByCollection.has(collection)) {
+			keysByCollection.set(collection, new Set());
+		}
+		return keysByCollection.get(collection);
+	}
 
 	/** With `isAtomic`, a later launch finds all of `writes` or none. */
 	function enqueueWrites(writes, { isAtomic }) {
@@ -53,15 +62,20 @@ export function createAccountStorage({ storage, uid, onStatusChange }) {
 		}
 		const lastWritePerKey = [...new Map(writes)];
 		pendingBatches.push({ writes: lastWritePerKey, isAtomic });
-		lastWritePerKey.forEach(([key, text]) =>
-			text === null ? accountKeys.delete(key) : accountKeys.add(key)
-		);
+		for (const [key, text] of lastWritePerKey) {
+			if (text === null) {
+				getCollectionKeys(key).delete(key);
+			} else {
+				getCollectionKeys(key).add(key);
+			}
+		}
 	}
 
 	/** Also completes the atomic batch that an earlier launch did not finish. */
 	async function loadKeys() {
-		accountKeys = new Set(await listAccountKeys(storage, uid));
-		if (accountKeys.has(journalKey)) {
+		const keys = await listAccountKeys(storage, uid);
+		keys.forEach((key) => getCollectionKeys(key).add(key));
+		if (keys.includes(journalKey)) {
 			enqueueWrites(parseValue(await storage.getItem(journalKey)) ?? [], { isAtomic: true });
 			await flushWrites();
 		}
@@ -118,9 +132,9 @@ export function createAccountStorage({ storage, uid, onStatusChange }) {
 
 	return {
 		loadKeys,
-		hasKey: (key) => accountKeys.has(key),
+		hasKey: (key) => getCollectionKeys(key).has(key),
 		listKeys: (collections) =>
-			[...accountKeys].filter((key) => collections.includes(parseRecordKey(key).collection)),
+			collections.flatMap((collection) => [...(keysByCollection.get(collection) ?? [])]),
 		readInBatches,
 		enqueueWrites,
 		flushWrites,

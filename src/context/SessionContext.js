@@ -1,4 +1,0 @@
-export {
-	AccountSessionProvider as SessionProvider,
-	useAccountSession as useSession,
-} from './AccountSessionContext.js';
