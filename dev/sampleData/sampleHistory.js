@@ -20,7 +20,7 @@ import { buildSampleAnalysis, buildSampleScenario, buildSampleTurns } from './sa
 
 export const HISTORY_DAY_COUNT = 90;
 
-const STREAK_DAY_COUNT = 6;
+const DAILY_CALL_DAY_COUNT = 6;
 const CALL_DURATIONS_MIN = [3, 6, 7, 5, 9];
 const SESSION_TIMES = ['12:52', '08:47', '18:21', '13:36', '09:14', '17:58', '21:09'];
 const SEED = 7;
@@ -100,7 +100,7 @@ const LINES = [
 ];
 
 function hasCallOnDay(daysAgo) {
-	return daysAgo < STREAK_DAY_COUNT || daysAgo % 3 === 2;
+	return daysAgo < DAILY_CALL_DAY_COUNT || daysAgo % 3 === 2;
 }
 
 /** Today's session has just ended. The earlier ones cycle through SESSION_TIMES. */
@@ -217,7 +217,7 @@ export function planSampleHistory({ profile, nowMs, createId }) {
 
 	for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= 1) {
 		const now = getSessionEnd(nowMs, daysAgo);
-		if (daysAgo >= STREAK_DAY_COUNT) {
+		if (daysAgo >= DAILY_CALL_DAY_COUNT) {
 			simulateReviews({ recordStore, now, createId });
 		}
 		if (hasCallOnDay(daysAgo)) {

@@ -39,7 +39,7 @@ function formatTimeAgo(dayCount) {
 
 function describeMainChange({ metricName, difference }, timeAgo) {
 	const amount = Math.abs(difference);
-	const ending = `${difference > 0 ? 'in più' : 'in meno'} di ${timeAgo}.`;
+	const ending = `${difference > 0 ? 'in più' : 'in meno'} rispetto a ${timeAgo}.`;
 
 	if (metricName === 'score') {
 		return `Fai ${amount} punti ${ending}`;
@@ -51,7 +51,9 @@ function describeMainChange({ metricName, difference }, timeAgo) {
 		return `Hai ${formatCount(amount, 'esitazione', 'esitazioni')} al minuto ${ending}`;
 	}
 	const secondsText = formatCount(amount / SECOND_MS, 'secondo', 'secondi');
-	return `Rispondi ${secondsText} ${difference < 0 ? 'prima' : 'più tardi'} di ${timeAgo}.`;
+	return difference < 0
+		? `Rispondi ${secondsText} prima di ${timeAgo}.`
+		: `Per rispondere ci metti ${secondsText} ${ending}`;
 }
 
 /** Returns `{ title, description }`: the largest change in either direction, and every metric that got worse. */
@@ -124,7 +126,7 @@ export function summarizeSeries(metric, series) {
 export function describePatternFrequency({ recentOccurrences, recentCallCount }) {
 	const callCount = recentOccurrences.length;
 	if (recentCallCount === callCount) {
-		return callCount === 1 ? 'Nell’ultima call' : `Nelle ultime ${callCount} call`;
+		return callCount === 1 ? 'In 1 call su 1' : `Nelle ultime ${callCount} call`;
 	}
 	return recentCallCount === 0
 		? `Mai nelle ultime ${callCount} call`
@@ -134,7 +136,7 @@ export function describePatternFrequency({ recentOccurrences, recentCallCount })
 /** "Non lo fai da 3 call" */
 export function describePatternRecency({ callsSinceLastCount }) {
 	return (
-		['L’hai fatto nell’ultima', 'Nell’ultima non l’hai fatto'][callsSinceLastCount] ??
+		['C’era nell’ultima call', 'Non c’era nell’ultima call'][callsSinceLastCount] ??
 		`Non lo fai da ${callsSinceLastCount} call`
 	);
 }

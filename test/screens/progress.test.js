@@ -121,7 +121,9 @@ describe('Progress with results that got worse', () => {
 	it('says so, although the last call alone is faster than the first', async () => {
 		await openProgress({ calls: buildCallHistory(DECLINING_CALL_RESULTS) });
 
-		expect(screen.getByText('Rispondi 1,4 secondi più tardi di 2 settimane fa.')).toBeOnTheScreen();
+		expect(
+			screen.getByText('Per rispondere ci metti 1,4 secondi in più rispetto a 2 settimane fa.')
+		).toBeOnTheScreen();
 		expect(screen.getByText('In peggioramento: il tempo di risposta e il punteggio.')).toBeOnTheScreen();
 	});
 

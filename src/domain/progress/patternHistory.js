@@ -1,3 +1,4 @@
+import { MISTAKE_PATTERNS } from '../../../constants/mistakePatterns.js';
 import { sortCalls } from '../debrief/callRecords.js';
 import { hasEnoughWords } from '../debrief/score.js';
 import { isSpokenMistake } from '../scenario/weakPoints.js';
@@ -39,12 +40,15 @@ function buildPatternHistory(patternId, calls) {
 export function buildPatternHistories(calls, today) {
 	const period = { endDate: today, dayCount: HISTORY_DAY_COUNT };
 	const evidenceCalls = sortCalls(filterByPeriod(calls, period).filter(hasPatternEvidence));
-	const patternIds = new Set(evidenceCalls.flatMap((callRecord) => callRecord.patternIds));
 
-	return Array.from(patternIds, (patternId) => buildPatternHistory(patternId, evidenceCalls)).sort(
-		(first, second) =>
-			second.recentCallCount - first.recentCallCount || first.callsSinceLastCount - second.callsSinceLastCount
-	);
+	return Object.keys(MISTAKE_PATTERNS)
+		.map((patternId) => buildPatternHistory(patternId, evidenceCalls))
+		.filter(({ callCount }) => callCount > 0)
+		.sort(
+			(first, second) =>
+				second.recentCallCount - first.recentCallCount ||
+				first.callsSinceLastCount - second.callsSinceLastCount
+		);
 }
 
 /** Returns the histories of the patterns found in at least two calls, as `{ recurring, stopped }`. */

@@ -15,7 +15,7 @@ export const useProgressStyles = createStyleHook((colors) => ({
 	chart: { height: CHART_HEIGHT },
 	chartReveal: { position: 'absolute', height: CHART_HEIGHT, overflow: 'hidden' },
 	totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
-	occurrences: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, height: 20 },
+	occurrences: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, height: 28 },
 	occurrence: { width: 8, height: 20, borderRadius: RADIUS.pill, backgroundColor: colors.danger },
 	absence: {
 		width: 8,

@@ -67,6 +67,10 @@ describe('getRepeatedPatterns', () => {
 		expect(recurring.map(({ patternId }) => patternId)).toEqual(['article', 'plural']);
 	});
 
+	it('omits a pattern of a newer server that the catalogue lacks', () => {
+		expect(getPatternsAfter(Array(2).fill({ patternIds: ['unknownPattern'] })).recurring).toEqual([]);
+	});
+
 	it('ignores a call from 90 days ago', () => {
 		expect(getPatternsAfter([{ ...PRESENT, daysAgo: 90 }, PRESENT]).recurring).toEqual([]);
 	});
