@@ -4,29 +4,26 @@ import DrillTiles from '../../components/home/DrillTiles.js';
 import DueRepairsRow from '../../components/home/DueRepairsRow.js';
 import HomeHeader from '../../components/home/HomeHeader.js';
 import LatestCallSection from '../../components/home/LatestCallSection.js';
-import RehearsalCard from '../../components/home/RehearsalCard.js';
 import ReminderOffer from '../../components/home/ReminderOffer.js';
 import StartCallCard from '../../components/home/StartCallCard.js';
 import VoiceBanner from '../../components/home/VoiceBanner.js';
 import WeeklySummaryCard from '../../components/home/WeeklySummaryCard.js';
 import WeekStrip from '../../components/home/WeekStrip.js';
 import SubscriptionNotice from '../../components/paywall/SubscriptionNotice.js';
+import RehearsalDayHero from '../../components/rehearsal/RehearsalDayHero.js';
+import RehearsalRows from '../../components/rehearsal/RehearsalRows.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import { countPracticeMinutes, countStreakDays } from '../../domain/progress/activity.js';
 import { buildWeekDays } from '../../domain/progress/week.js';
-import { listRehearsals } from '../../domain/records/selectors.js';
-import { getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
 import { useActivityRecords } from '../../hooks/useActivityRecords.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useRecords } from '../../hooks/useRecords.js';
 
 export default function HomeScreen() {
 	const today = useToday();
 	const { profile } = useProfile();
-	const rehearsals = useRecords(listRehearsals);
 	const activityRecords = useActivityRecords();
 	const { calls, drillSessions } = activityRecords;
 
@@ -41,20 +38,20 @@ export default function HomeScreen() {
 				/>
 			)}
 			<OfflineBanner />
-			<StartCallCard
-				profile={profile}
-				calls={calls}
-				practiceMinutes={countPracticeMinutes(activityRecords, today)}
-			/>
-			<DebriefBanner calls={calls} today={today} />
+			<RehearsalDayHero today={today}>
+				<StartCallCard
+					profile={profile}
+					calls={calls}
+					practiceMinutes={countPracticeMinutes(activityRecords, today)}
+				/>
+			</RehearsalDayHero>
 			<SubscriptionNotice />
+			<DebriefBanner calls={calls} today={today} />
 			<VoiceBanner />
 			<RecoveryPrompt />
 			{profile && <ReminderOffer profile={profile} calls={calls} />}
 			{profile && <WeeklySummaryCard activityRecords={activityRecords} today={today} />}
-			{getUpcomingRehearsals(rehearsals, today).map((rehearsal) => (
-				<RehearsalCard key={rehearsal.id} rehearsal={rehearsal} today={today} />
-			))}
+			<RehearsalRows today={today} />
 			<DueRepairsRow />
 			<SectionTitle title="Allenamenti rapidi" />
 			<DrillTiles drillSessions={drillSessions} today={today} />

@@ -43,5 +43,4 @@ export const useHomeStyles = createStyleHook((colors) => ({
 	callMetrics: { ...layouts.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
 	callMetric: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 	sectionLink: { marginVertical: -SPACING.md, paddingHorizontal: 0 },
-	rehearsalCard: { gap: 0, paddingTop: SPACING.xs },
 }));
