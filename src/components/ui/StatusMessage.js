@@ -5,11 +5,25 @@ import AppText from './AppText.js';
 import IconBadge from './IconBadge.js';
 import LoadingRing from './LoadingRing.js';
 
-/** The centred illustration and text of an empty, loading or error state. It fills the free height. */
-export default function StatusMessage({ icon, iconSize = 96, tone, title, description, isLoading = false }) {
+/** The centred `icon` or `illustration` and the text of an empty, loading or error state. It fills the free height. */
+export default function StatusMessage({
+	icon,
+	iconSize = 96,
+	tone,
+	illustration,
+	title,
+	description,
+	isLoading = false,
+}) {
+	const badge = isLoading ? (
+		<LoadingRing icon={icon} />
+	) : (
+		<IconBadge icon={icon} tone={tone} size={iconSize} />
+	);
+
 	return (
 		<View style={styles.message}>
-			{isLoading ? <LoadingRing icon={icon} /> : <IconBadge icon={icon} tone={tone} size={iconSize} />}
+			{illustration ?? badge}
 			<AppText role="heading" variant="heading" align="center" style={styles.title}>
 				{title}
 			</AppText>
