@@ -141,6 +141,8 @@ export async function captureDeletion(app) {
 	await app.relaunchApp();
 	await app.waitForText('Questo account non esiste più');
 	await app.captureScreenshot('account-not-found');
+	await app.pressText('Elimina e ricomincia');
+	await app.captureScreenshot('account-not-found-confirm');
 	// Chromium logs the refused requests of the deleted account.
 	app.consoleProblems.length = problemCount;
 }

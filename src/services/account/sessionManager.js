@@ -2,6 +2,7 @@ import { EMPTY_ACCOUNT_SESSION, getPendingTaskName } from '../../domain/account/
 import { createEmitter } from '../../domain/events/emitter.js';
 import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
+import { cancelRehearsalReminders } from '../rehearsalReminders.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../storage/storedFormat.js';
 import { createAuthenticator } from './authenticator.js';
@@ -146,7 +147,11 @@ export function createSessionManager(services) {
 		async signOut() {
 			await saveAccountSession({ ...accountSession, isSignedIn: false });
 			await closeAccount(null);
-			await Promise.all([auth.signOut(), reminders.cancelReminder(DAILY_REMINDER.id)]);
+			await Promise.all([
+				auth.signOut(),
+				reminders.cancelReminder(DAILY_REMINDER.id),
+				cancelRehearsalReminders(reminders),
+			]);
 		},
 		signOutAndErase: () => changeAccountSession({ ...EMPTY_ACCOUNT_SESSION, uidToErase: accountSession.uid }),
 		deleteAllData: () => changeAccountSession({ ...accountSession, deletionPending: true }),

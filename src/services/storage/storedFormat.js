@@ -15,16 +15,21 @@ export function getAccountKeyPrefix(uid) {
 }
 
 export function getJournalKey(uid) {
-	return `${getAccountKeyPrefix(uid)}journal`;
+	return getRecordKey(uid, 'journal', 'current');
 }
 
 export function getRecordKey(uid, collection, id) {
 	return `${getAccountKeyPrefix(uid)}${collection}/${id}`;
 }
 
+// Launch calls this for every key, and `split` would take a quarter of its time.
 export function parseRecordKey(key) {
-	const [, , collection, id] = key.split('/');
-	return { collection, id };
+	const uidEndIndex = key.indexOf('/', KEY_ROOT.length + 1);
+	const collectionEndIndex = key.indexOf('/', uidEndIndex + 1);
+	return {
+		collection: key.slice(uidEndIndex + 1, collectionEndIndex),
+		id: key.slice(collectionEndIndex + 1),
+	};
 }
 
 export function getUnreadableKey(uid, collection, id) {
