@@ -9,11 +9,15 @@ export async function startProviderServer() {
 
 	const server = createServer(async (message, response) => {
 		const { method, headers, url } = message;
-		requests.push(
-			new Request(`http://${headers.host}${url}`, { method, headers, body: await buffer(message) })
-		);
+		const request = new Request(`http://${headers.host}${url}`, {
+			method,
+			headers,
+			body: await buffer(message),
+		});
+		requests.push(request);
 		if (reply) {
-			response.writeHead(reply.status, reply.headers).end(JSON.stringify(reply.body));
+			const body = typeof reply.body === 'function' ? await reply.body(request) : reply.body;
+			response.writeHead(reply.status, reply.headers).end(JSON.stringify(body));
 		}
 		server.emit('requestRecorded');
 	}).listen(0, '127.0.0.1');
@@ -22,6 +26,7 @@ export async function startProviderServer() {
 	return {
 		baseUrl: `http://127.0.0.1:${server.address().port}/v1`,
 		requests,
+		/** `body` is an object, or an async function of the Request. */
 		setReply(body, status = 200, headers = {}) {
 			reply = { body, status, headers };
 		},
