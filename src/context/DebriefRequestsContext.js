@@ -31,7 +31,7 @@ export function DebriefRequestsProvider({ children }) {
 	}
 
 	/** Does nothing for a call that awaits no debrief, or whose request is pending. */
-	async function requestDebrief(callId) {
+	async function requestDebrief(callId, { allowsMissingSpeech } = {}) {
 		const callRecord = getCall(recordStore, callId);
 		if (!callRecord || !isAwaitingDebrief(callRecord) || pendingCallIdsRef.current.has(callId)) {
 			return;
@@ -39,7 +39,7 @@ export function DebriefRequestsProvider({ children }) {
 		pendingCallIdsRef.current.add(callId);
 		setRequest(callId, { isPending: true, error: null });
 		try {
-			await fetchDebrief({ ...services, api: paidApi, recordStore, callId });
+			await fetchDebrief({ ...services, api: paidApi, recordStore, callId, allowsMissingSpeech });
 			setRequest(callId, { isPending: false, error: null });
 		} catch (error) {
 			setRequest(callId, { isPending: false, error });
@@ -55,7 +55,7 @@ export function DebriefRequestsProvider({ children }) {
 	const retryFailedRequests = useEffectEvent(() =>
 		Object.keys(requestsByCallId)
 			.filter((callId) => requestsByCallId[callId].error)
-			.forEach(requestDebrief)
+			.forEach((callId) => requestDebrief(callId))
 	);
 
 	useEffect(() => {

@@ -13,6 +13,7 @@ import { relaunchApp } from '../support/renderApp.js';
 
 const USER_LINE = 'I am calling about the renewal.';
 const CLOSING_LINE = 'Thank you for your time.';
+const MISSING_SPEECH_NOTICE = /^Non siamo riusciti a trascrivere/;
 
 function setOnline({ network }, isOnline) {
 	return triggerEvent(() => network.setOnline(isOnline));
@@ -24,13 +25,17 @@ async function answerOffline(services) {
 	await pressText('Ho finito');
 }
 
+function waitForDebriefRequest() {
+	return waitUntil(() => screen.queryByText('Analizziamo la tua call') === null);
+}
+
 async function endCallWithTranscribeFault(services, fault) {
 	await speakLine(services, USER_LINE);
 	await advanceCallTime(120_000);
 	services.transport.setFault('transcribe', fault);
 	await advanceTime(services.microphone.speakLine(CLOSING_LINE));
 	await endCall();
-	await waitUntil(() => screen.queryByText('Rifai la call') !== null);
+	await waitForDebriefRequest();
 }
 
 describe('An answer given offline', () => {
@@ -64,12 +69,35 @@ describe('A closing sentence', () => {
 		await endCallWithTranscribeFault(services, { delayMs: 7000 });
 
 		expect(buildDebrief.mock.lastCall[0].turns.at(-1).text).toBe(CLOSING_LINE);
+		expect(screen.getByText('Rifai la call')).toBeOnTheScreen();
 	});
 
-	it('is reported by the debrief when it cannot be transcribed', async () => {
+	it('is in the debrief after an outage of the transcriber and "Riprova"', async () => {
+		const services = await renderCall();
+		await endCallWithTranscribeFault(services, { code: 'unavailable' });
+		services.transport.setFault('transcribe', null);
+
+		await pressText('Riprova');
+		await selectSegment('Trascrizione');
+
+		expect(screen.getByText(CLOSING_LINE)).toBeOnTheScreen();
+	});
+
+	it('is reported by the debrief when the user continues without it', async () => {
 		await endCallWithTranscribeFault(await renderCall(), { code: 'unavailable' });
 
-		expect(screen.getByText(/^Non siamo riusciti a trascrivere/)).toBeOnTheScreen();
+		await pressText('Continua senza la parte mancante');
+		await waitForDebriefRequest();
+
+		expect(screen.getByText('Rifai la call')).toBeOnTheScreen();
+		expect(screen.getByText(MISSING_SPEECH_NOTICE)).toBeOnTheScreen();
+	});
+
+	it('is reported by the debrief when the server refuses its audio', async () => {
+		await endCallWithTranscribeFault(await renderCall(), { code: 'invalid-argument' });
+
+		expect(screen.getByText('Rifai la call')).toBeOnTheScreen();
+		expect(screen.getByText(MISSING_SPEECH_NOTICE)).toBeOnTheScreen();
 	});
 });
 

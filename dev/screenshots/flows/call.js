@@ -27,6 +27,7 @@ export async function captureConversation(app) {
 	await app.captureScreenshot('call-user', { delayMs: 200 });
 
 	await app.pressText('Ho finito');
+	await app.waitForText(OPENING_LINE);
 	await app.captureScreenshot('call-waiting');
 
 	await app.waitForText('Sta parlando');
@@ -90,10 +91,12 @@ export async function captureTurnTaking(app) {
 
 	await app.waitForText('Tocca a te');
 	await app.callService('microphone', 'setBackgroundSound', 'secondVoice');
+	await app.callService('microphone', 'speakLine', 'I see your point.', { durationMs: 2000 });
 	await app.waitForText('Attivali');
 	await app.captureScreenshot('call-manual-offer');
 
 	await app.callService('microphone', 'setBackgroundSound', 'quietRoom');
+	await app.waitForText('Sta parlando');
 	await app.pressText('Attivali');
 	await app.pressText('Opzioni');
 	await app.captureScreenshot('call-options');
@@ -107,6 +110,7 @@ export async function captureTurnTaking(app) {
 export async function captureNetworkFaults(app) {
 	await logInSubscriber(app);
 	await startCall(app);
+	await speakLine(app, 'Good morning.');
 	await advanceCallTime(app, 120_000);
 	await app.callService('network', 'setOnline', false);
 	await app.callService('microphone', 'speakLine', OPENING_LINE, { durationMs: 2000 });
@@ -124,6 +128,10 @@ export async function captureNetworkFaults(app) {
 
 	await app.callService('transport', 'setFault', 'transcribe', { code: 'unavailable' });
 	await app.pressText('Vai al debrief');
+	await app.waitForText('Riprova');
+	await app.captureScreenshot('debrief-pending-speech');
+
+	await app.pressText('Continua senza la parte mancante');
 	await app.waitForText('Rifai la call');
 	await app.captureScreenshot('debrief-missing-speech');
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppButton from '../ui/AppButton.js';
@@ -26,12 +27,12 @@ function HintCard({ hint }) {
 	);
 }
 
-function UserCaption({ text }) {
+function UserCaption({ text, maxLineCount }) {
 	const styles = useCallStyles();
 
 	return (
 		<View style={styles.userCaption}>
-			<AppText variant="secondary" isEnglish>
+			<AppText variant="secondary" numberOfLines={maxLineCount} isEnglish>
 				{text}
 			</AppText>
 		</View>
@@ -42,15 +43,19 @@ function UserCaption({ text }) {
 function Captions({ snapshot }) {
 	const { caption, userText, isUserTextAnswered, hasSpeechFailed } = snapshot;
 	const { areCaptionsEnabled } = useProfile().profile;
-	const userCaption = areCaptionsEnabled && userText !== '' && <UserCaption text={userText} />;
+	const hasUserCaption = areCaptionsEnabled && userText !== '';
+	// An answered turn must not push the line that follows it off the screen.
+	const hasRoomAboveLine = !useIsCompactLayout() && snapshot.hint === null;
 
 	return (
 		<>
-			{isUserTextAnswered && userCaption}
+			{hasUserCaption && isUserTextAnswered && hasRoomAboveLine && (
+				<UserCaption text={userText} maxLineCount={2} />
+			)}
 			{caption !== null && (areCaptionsEnabled || hasSpeechFailed) && (
 				<LineCard heading={hasSpeechFailed && SPEECH_FAILURE_HEADING} text={caption} isEnglish />
 			)}
-			{!isUserTextAnswered && userCaption}
+			{hasUserCaption && !isUserTextAnswered && <UserCaption text={userText} />}
 		</>
 	);
 }

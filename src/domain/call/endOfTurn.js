@@ -13,6 +13,7 @@ const FUNCTION_WORDS = new Set(
 		prepositions: 'of to for with from in on at by about into between without',
 		subjectPronouns: "i we they he she i'm we're you're they're it's that's there's i'll we'll i'd we'd",
 		auxiliaries: AUXILIARIES,
+		adverbs: 'just quite very',
 	}).flatMap((words) => words.split(' '))
 );
 

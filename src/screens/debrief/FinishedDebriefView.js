@@ -22,8 +22,8 @@ export default function FinishedDebriefView({ call, detail }) {
 			footer={<RepeatCallButtons scenario={scenario} />}
 		>
 			<DebriefTabs call={call} detail={detail} mistakes={mistakes}>
-				<DebriefOverview call={call} debrief={debrief} />
 				<PendingSpeechNotice turns={detail.turns} />
+				<DebriefOverview call={call} debrief={debrief} />
 			</DebriefTabs>
 		</ScreenFrame>
 	);

@@ -10,6 +10,9 @@ import LoadingRing from '../../components/ui/LoadingRing.js';
 import RetryButton from '../../components/ui/RetryButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
+import { isRetryable } from '../../domain/call/callRequests.js';
+import { hasPendingSegments } from '../../domain/call/turnRecords.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
 
@@ -28,7 +31,8 @@ function StoredCallView({ call, detail, footer, icon, tone, title, description }
 	);
 }
 
-function FailedRequestView({ call, detail, error, onRetry }) {
+function FailedRequestView({ call, detail, error, onRetry, onSkipSpeech }) {
+	const isOnline = useIsOnline();
 	const [isConsentOpen, setIsConsentOpen] = useState(false);
 	const needsConsent = error.code === 'consent-required';
 
@@ -39,10 +43,16 @@ function FailedRequestView({ call, detail, error, onRetry }) {
 	const cause = needsConsent
 		? 'Per analizzarla serve il tuo consenso all’uso dell’AI.'
 		: describeRequestError(error);
+	const canSkipSpeech = isOnline && isRetryable(error) && detail.turns.some(hasPendingSegments);
 	const footer = needsConsent ? (
 		<AppButton label="Leggi e dai il consenso" onPress={() => setIsConsentOpen(true)} />
 	) : (
-		<RetryButton error={error} onRetry={onRetry} />
+		<>
+			<RetryButton error={error} onRetry={onRetry} />
+			{canSkipSpeech && (
+				<AppButton label="Continua senza la parte mancante" variant="text" onPress={onSkipSpeech} />
+			)}
+		</>
 	);
 
 	return (
@@ -77,7 +87,15 @@ export default function PendingDebriefView({ call, detail }) {
 		);
 	}
 	if (request.error) {
-		return <FailedRequestView call={call} detail={detail} error={request.error} onRetry={startRequest} />;
+		return (
+			<FailedRequestView
+				call={call}
+				detail={detail}
+				error={request.error}
+				onRetry={startRequest}
+				onSkipSpeech={() => requestDebrief(call.id, { allowsMissingSpeech: true })}
+			/>
+		);
 	}
 	return (
 		<DebriefSkeleton call={call}>

@@ -1,6 +1,6 @@
 // Completes what a call left unfinished: its end after the app was terminated, and the text of its stored audio.
 import { fromByteArray } from 'base64-js';
-import { createCallRequests } from '../../domain/call/callRequests.js';
+import { createCallRequests, isRetryable } from '../../domain/call/callRequests.js';
 import { hasPendingSegments, insertSegmentText } from '../../domain/call/turnRecords.js';
 import { planCallRecovery, planTurnUpdate } from '../../domain/debrief/callRecords.js';
 import { getCall, getCallDetail, listCalls, loadCallDetail } from '../../domain/records/selectors.js';
@@ -19,18 +19,17 @@ export async function recoverInterruptedCalls({ recordStore, recordings, errorRe
 }
 
 /**
- * Transcribes the pending segments of the ended call `callId`, and updates its turns and metrics. It rejects while
- * offline. A segment that fails for another reason stays pending, so that it cannot withhold the debrief for ever.
+ * Transcribes the pending segments of the ended call `callId`, and updates its turns and metrics. It rejects when a
+ * later attempt could succeed, unless `allowsMissingSpeech`. A segment that cannot be transcribed stays pending.
  */
 export async function transcribePendingTurns({
 	api,
-	clock,
-	errorReporter,
-	network,
-	recordings,
 	recordStore,
 	callId,
+	allowsMissingSpeech = false,
+	...services
 }) {
+	const { clock, errorReporter, network, recordings } = services;
 	const { scenario, turns } = await loadCallDetail(recordStore, callId);
 	const requests = createCallRequests({ callId, scenario, api, clock });
 	const callRecordings = createCallRecordings({ recordStore, recordings, errorReporter, callId });
@@ -40,7 +39,7 @@ export async function transcribePendingTurns({
 			const wavBytes = await callRecordings.readSegmentAudio(segmentId);
 			return wavBytes && (await requests.requestTranscript(fromByteArray(wavBytes), network.isOnline));
 		} catch (error) {
-			if (!network.isOnline()) {
+			if (isRetryable(error) && !allowsMissingSpeech) {
 				throw error;
 			}
 			errorReporter.reportError(error);

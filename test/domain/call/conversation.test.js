@@ -1,4 +1,5 @@
 import { convertSamplesToMs } from '../../../src/domain/audio/pcm.js';
+import { createCallEngine } from '../../../src/domain/call/callEngine.js';
 import { connectCall, createCall, GREETING, matchDuration, REPLY, USER_LINE } from './callHarness.js';
 
 describe('a conversation', () => {
@@ -186,5 +187,25 @@ describe('the snapshot', () => {
 		call.pauseCall();
 
 		expect(snapshots).toMatchObject([{ state: 'paused', replyWindow: null, isMicrophoneOpen: false }]);
+	});
+});
+
+describe('the required options', () => {
+	it('are enough for a call', async () => {
+		const call = await connectCall({
+			createEngine: ({ network, clock: { now, setTimeout, clearTimeout }, ...options }) =>
+				createCallEngine({
+					...options,
+					clock: { now, setTimeout, clearTimeout },
+					profile: { level: 'B2', voiceId: null, speechRate: 1 },
+					scenario: { difficulty: 1 },
+				}),
+		});
+
+		await call.speakLine();
+		await call.waitForState('awaitingReply');
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE, REPLY]);
+		expect(call.getElapsedMs()).toBe(call.clock.now());
 	});
 });
