@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAccountSession } from '../context/AccountSessionContext.js';
 import { useTrialReminder } from '../hooks/paywall/useTrialReminder.js';
+import { useRehearsalReminders } from '../hooks/scenario/useRehearsalReminders.js';
 import { useDailyReminder } from '../hooks/settings/useDailyReminder.js';
 import { useProfile } from '../hooks/useProfile.js';
 import DataSettingsScreen from '../screens/account/DataSettingsScreen.js';
@@ -17,7 +18,10 @@ import PaywallScreen from '../screens/paywall/PaywallScreen.js';
 import SubscriptionScreen from '../screens/paywall/SubscriptionScreen.js';
 import CallHistoryScreen from '../screens/progress/CallHistoryScreen.js';
 import MistakePatternScreen from '../screens/progress/MistakePatternScreen.js';
+import RehearsalFollowUpScreen from '../screens/rehearsal/RehearsalFollowUpScreen.js';
 import RehearsalFormScreen from '../screens/rehearsal/RehearsalFormScreen.js';
+import RehearsalNotesScreen from '../screens/rehearsal/RehearsalNotesScreen.js';
+import RehearsalScreen from '../screens/rehearsal/RehearsalScreen.js';
 import RepairSessionScreen from '../screens/repairs/RepairSessionScreen.js';
 import ScenarioBriefScreen from '../screens/scenario/ScenarioBriefScreen.js';
 import ScenarioPickerScreen from '../screens/scenario/ScenarioPickerScreen.js';
@@ -34,6 +38,7 @@ import {
 	requireMicrophone,
 	requireMistakes,
 	requireProfile,
+	requireRehearsal,
 	requireRepairAccess,
 } from './screenLayouts.js';
 import { useStackScreenOptions } from './useStackScreenOptions.js';
@@ -46,6 +51,7 @@ export default function AccountStack() {
 	const initialRouteName = profile || account.isOnboardingDeferred ? 'Tabs' : 'Onboarding';
 	const screenOptions = useStackScreenOptions();
 	useDailyReminder();
+	useRehearsalReminders();
 	useTrialReminder();
 
 	return (
@@ -56,7 +62,11 @@ export default function AccountStack() {
 			<Stack.Screen name="Paywall" component={PaywallScreen} />
 			<Stack.Screen name="ScenarioPicker" component={ScenarioPickerScreen} layout={requireCallAccess} />
 			<Stack.Screen name="ScenarioBrief" component={ScenarioBriefScreen} layout={requireCallAccess} />
-			<Stack.Screen name="RehearsalForm" component={RehearsalFormScreen} />
+			<Stack.Screen name="RehearsalForm" component={RehearsalFormScreen} layout={requireCallAccess} />
+			<Stack.Screen name="RehearsalEditor" component={RehearsalFormScreen} layout={requireRehearsal} />
+			<Stack.Screen name="Rehearsal" component={RehearsalScreen} layout={requireRehearsal} />
+			<Stack.Screen name="RehearsalNotes" component={RehearsalNotesScreen} layout={requireRehearsal} />
+			<Stack.Screen name="RehearsalFollowUp" component={RehearsalFollowUpScreen} layout={requireRehearsal} />
 			<Stack.Screen
 				name="Call"
 				component={CallScreen}

@@ -7,6 +7,7 @@ import MicrophoneGate from './gates/MicrophoneGate.js';
 import MistakesGate from './gates/MistakesGate.js';
 import NetworkGate from './gates/NetworkGate.js';
 import ProfileGate from './gates/ProfileGate.js';
+import RehearsalGate from './gates/RehearsalGate.js';
 
 export function requireCallAccess({ children }) {
 	return (
@@ -38,6 +39,10 @@ export function requireMicrophone({ children }) {
 
 export function requireMistakes({ children }) {
 	return <MistakesGate>{children}</MistakesGate>;
+}
+
+export function requireRehearsal({ route, children }) {
+	return <RehearsalGate rehearsalId={route.params.rehearsalId}>{children}</RehearsalGate>;
 }
 
 export function requireProfile({ children }) {
