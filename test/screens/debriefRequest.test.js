@@ -65,7 +65,7 @@ describe('Debrief request', () => {
 		await triggerEvent(() => services.network.setOnline(false));
 		await relaunchApp(services);
 
-		await pressText('parole al minuto');
+		await pressText('parole/min');
 
 		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
 	});

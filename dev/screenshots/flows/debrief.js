@@ -93,7 +93,7 @@ export async function captureDebriefWithoutMistakes(app) {
 
 export async function captureCallsWithoutDebrief(app) {
 	await logInAfterCall(app, { lines: FLAWED_LINES.slice(0, 2), durationMs: 48_000 });
-	await app.pressText('parole al minuto');
+	await app.pressText('parole/min');
 	await app.captureScreenshot('debrief-unreadable');
 
 	await app.pressText('Chiudi');
