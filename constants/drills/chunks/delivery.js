@@ -35,7 +35,7 @@ export const DELIVERY_CHUNKS = [
 		callTypes: CALL_TYPE_IDS,
 		meaningIt: 'Spediamo la merce via mare.',
 		tiles: ['We ship', 'the goods', 'by sea.'],
-		calques: { 'the goods': ['the good'], 'by sea.': ['with sea', 'for sea'] },
+		calques: { 'the goods': ['the merchandises'], 'by sea.': ['with sea', 'for sea'] },
 		noteIt: 'La merce è «the goods»; il mezzo vuole «by», senza articolo.',
 	},
 	{

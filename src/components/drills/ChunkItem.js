@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { gradeChunkAttempt } from '../../domain/drills/chunks.js';
+import { gradeChunkAttempt, joinTiles } from '../../domain/drills/chunks.js';
 import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
@@ -36,7 +36,7 @@ function ChunkResult({ chunk, result, onRetry, onContinue }) {
 		<AppButton label="Avanti" onPress={onContinue} />
 	) : (
 		<>
-			<AppButton label="Dilla di nuovo" icon="mic" onPress={onRetry} />
+			<AppButton label="Dilla di nuovo" onPress={onRetry} />
 			<AppButton label="Avanti" variant="text" onPress={onContinue} />
 		</>
 	);
@@ -68,6 +68,12 @@ export default function ChunkItem({ drill }) {
 	const [builtAttempt, setBuiltAttempt] = useState(null);
 	const [answer, setAnswer] = useState(null);
 
+	// Wrong tiles are corrected to the main phrase, because an alternative order is often less natural.
+	function submitTiles(text) {
+		const attempt = gradeChunkAttempt(chunk, text);
+		setBuiltAttempt(attempt.isMatch ? attempt : { ...attempt, phrase: joinTiles(chunk.tiles) });
+	}
+
 	function submitAnswer(newAnswer) {
 		const { transcript, latencyMs, speakingMs } = newAnswer;
 		if (transcript !== null) {
@@ -83,9 +89,7 @@ export default function ChunkItem({ drill }) {
 	}
 
 	if (builtAttempt === null) {
-		return (
-			<ChunkBuildStep chunk={chunk} onSubmit={(text) => setBuiltAttempt(gradeChunkAttempt(chunk, text))} />
-		);
+		return <ChunkBuildStep chunk={chunk} onSubmit={submitTiles} />;
 	}
 	if (answer === null) {
 		return (

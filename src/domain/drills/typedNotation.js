@@ -49,6 +49,7 @@ function rewritePairWords(text, pairTexts) {
 
 function rewriteAmounts(text) {
 	return text
+		.replace(/(?<=\d)'(?=\d{3})/g, '')
 		.replace(/(?<=\d) ?mila\b/g, ' thousand')
 		.replace(new RegExp(String.raw`\b${CURRENCY_NAME}(?= ?\d)`, 'g'), (_, name) => CURRENCY_SYMBOLS[name])
 		.replace(new RegExp(String.raw`(?<=\d ?)${CURRENCY_NAME}\b`, 'g'), (_, name) => CURRENCY_SYMBOLS[name]);

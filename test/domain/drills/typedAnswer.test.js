@@ -44,6 +44,7 @@ describe('isTypedAnswerCorrect', () => {
 		['an amount with zero cents', AMOUNT_QUESTION, 'The total is 213,00 euro'],
 		['an amount without its currency', AMOUNT_QUESTION, 'The total is 213'],
 		['an abbreviated amount', PRICE_QUESTION, 'Our budget is euro 15k'],
+		['an apostrophe as the thousands separator', PRICE_QUESTION, 'Our budget is 15’000 euro'],
 		['thousands in Italian', PRICE_QUESTION, 'Our budget is 15mila euro'],
 	])('accepts %s', (_, question, typedText) => {
 		expect(isTypedAnswerCorrect(question, typedText)).toBe(true);
