@@ -55,6 +55,13 @@ describe('evaluateAnswer', () => {
 	});
 
 	describe('with the fake model', () => {
+		it.each(['What do you think would put them off?', 'We prepare the export documents.'])(
+			'takes the follow-up "%s" as a reply',
+			async (answer) => {
+				expect(await evaluateAnswer({ answer })).toMatchObject({ isRelevant: true });
+			}
+		);
+
 		it.each([
 			'Banana banana banana',
 			'Non lo so, mi dispiace',

@@ -7,6 +7,8 @@ const FUNCTION_WORD_PATTERN =
 	/^(an?|the|(i|we|you|it|that|they)(m|s|re|ve|ll|d)?|me|us|my|y?our|this|am|is|are|be|been|(do|does|did|have|has|is|are|could|would)(nt)?|can(t|not)?|will|wont|shall|may|not|to|of|on|in|at|for|with|and|but|so|what|how|yes|please|just|very|really|completely|totally|absolutely|fully|ehm|um|uh)$/;
 const REPLY_PATTERN =
 	/\b(yes|yeah|no|not|sure|absolutely|certainly|definitely|exactly|of course|okay|ok|right|fine|good|great|perfect|fair|maybe|probably|sorry|afraid|thanks?|hello|agreed?|depends?|understand|i see|let me|lets|(can|could|would|shall) (i|you)|i (can|could|will|need|must)|ill|id|wh(at|y|en|o)|how|we|y?our)\b/;
+// An open question, or a statement about either company.
+const FOLLOW_UP_PATTERN = /\b(what|how|when|why|which|we|weve|y?our)\b/;
 const BUSINESS_WORD_PATTERN =
 	/\b(\d+|two|three|four|five|six|ten|(twen|thir|for|fif|six|nine)(ty|teen)|percent|\w*days?|tomorrow|(week|month|year|hour|price|cost|discount|offer|quot|order|contract|deliver|ship|pay|invoic|budget|customer|client|team|compan|product|servic|support|qualit|warrant|train|sav|includ|send|check|meet|call|start|sign|pilot|problem|risk|result|deci|propos|manag|suppl|work)\w*)\b/;
 const MAX_LENGTH_RATIO = 1.5;
@@ -36,6 +38,7 @@ function isReplyRelevant({ prompt, answer }) {
 	const promptWords = listContentWords(prompt);
 	const isOnTopic =
 		BUSINESS_WORD_PATTERN.test(normalizedAnswer) ||
+		FOLLOW_UP_PATTERN.test(normalizedAnswer) ||
 		listContentWords(answer).some((word) => promptWords.includes(word));
 	return !isSamePhrase(answer, prompt) && (isOnTopic || REPLY_PATTERN.test(normalizedAnswer));
 }
