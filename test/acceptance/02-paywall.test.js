@@ -27,6 +27,6 @@ describe('Acceptance check 2: Paywall', () => {
 		await pressText('Inizia una call');
 		await pressText('Genera per me');
 
-		expect(screen.getByText('Il tuo obiettivo')).toBeOnTheScreen();
+		expect(screen.getByText('Il tuo scenario')).toBeOnTheScreen();
 	});
 });

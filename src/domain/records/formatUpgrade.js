@@ -15,6 +15,8 @@ import {
 
 export const FORMAT_VERSION = 2;
 
+const MIN_PARTIAL_GOAL_PROGRESS = 0.5;
+
 function upgradeProfile(profile) {
 	return {
 		...profile,
@@ -47,10 +49,17 @@ function upgradeCall(callRecord) {
 	};
 }
 
+function getOutcome({ goalAchieved, goalProgress }) {
+	if (goalAchieved) {
+		return 'achieved';
+	}
+	return goalProgress >= MIN_PARTIAL_GOAL_PROGRESS ? 'partial' : 'missed';
+}
+
 function upgradeDebrief(debrief) {
 	return {
 		...debrief,
-		outcome: debrief.goalAchieved ? 'achieved' : 'missed',
+		outcome: getOutcome(debrief),
 		adviceIt: null,
 		previousAdvice: null,
 		counterpartLimitIt: null,
