@@ -12,9 +12,9 @@ import { translateText } from './handlers/translateText.js';
 import { verifyEntitlement } from './handlers/verifyEntitlement.js';
 
 /**
- * Each callable has `authorize(context)`, `inputSchema`, `handleRequest(input, context)`, `runtimeOptions` and,
- * when it counts against a quota, `getUsage(input)`. Its `timeoutSeconds` lies between the provider's timeout
- * and the app's.
+ * Each callable has `authorizeRequest(context)`, `inputSchema`, `handleRequest(input, context)`,
+ * `runtimeOptions` and, when it counts against a quota, `getUsage(input)`. Its `timeoutSeconds` lies between the
+ * provider's timeout and the app's.
  */
 export const CALLABLES = {
 	buildDebrief,

@@ -14,8 +14,8 @@ function parseInput(inputSchema, data) {
 	return result.data;
 }
 
-async function processRequest({ authorize, inputSchema, getUsage, handleRequest }, data, context) {
-	const entitlement = await authorize(context);
+async function processRequest({ authorizeRequest, inputSchema, getUsage, handleRequest }, data, context) {
+	const entitlement = await authorizeRequest(context);
 	// A warm-up request only starts this instance and its Firestore connection.
 	if (data?.isWarmUp) {
 		return {};

@@ -151,6 +151,12 @@ describe('buildDebrief', () => {
 		});
 	});
 
+	it.each(['upgrades', 'freezeLines'])('keeps a debrief whose %s are null', async (field) => {
+		const { mistakes } = await buildDebriefFromOutput({ [field]: null });
+
+		expect(mistakes).toHaveLength(1);
+	});
+
 	it('formats the advice to follow "La prossima volta:"', async () => {
 		const { adviceIt } = await buildDebriefFromOutput({ adviceIt: 'La prossima volta: Fai una domanda.' });
 
@@ -205,6 +211,8 @@ describe('buildDebrief', () => {
 			['max', { agreedValue: 5.5 }, 'outsideLimit', 5.5],
 			['min', { agreedValue: 5 }, 'met', 5],
 			['min', { agreedValue: 4 }, 'outsideLimit', 4],
+			['min', { agreedValue: 0 }, 'outsideLimit', 0],
+			['min', { agreedValue: -1 }, 'missed', null],
 			['min', { state: 'open', agreedValue: 0 }, 'missed', null],
 			['min', { state: 'notDiscussed', agreedValue: 0 }, 'notDiscussed', null],
 			['max', { termIndex: 1, agreedValue: 24 }, 'notDiscussed', null],
@@ -224,6 +232,18 @@ describe('buildDebrief', () => {
 				goalAchieved: false,
 				goalProgress: 0.25,
 				summaryIt: expect.stringContaining('oltre il tuo limite'),
+			});
+		});
+
+		it('gives at most half of the goal to a success that the model also places outside the limit', async () => {
+			const terms = [
+				{ labelIt: 'Sconto', kind: 'max', target: 5, limit: 5, unit: 'percent', detailIt: null },
+			];
+			const output = { ...SUCCESS, isOutsideLimit: true, termResults: [] };
+
+			expect(await buildDebriefFromOutput(output, { scenario: buildScenario({ terms }) })).toMatchObject({
+				outcome: 'partial',
+				goalProgress: 0.5,
 			});
 		});
 

@@ -128,6 +128,7 @@ describe('createHttpLanguageModel', () => {
 		['in a code fence', '```json\n{"text":"Hello"}\n```'],
 		['after a think block', '<think>Maybe {"text":"Hi"}?</think>\n{"text":"Hello"}'],
 		['after a think block with no opening tag', 'Maybe {"text":"Hi"}?</think>{"text":"Hello"}'],
+		['after a thinking block', '<thinking>Maybe {"text":"Hi"}?</thinking>{"text":"Hello"}'],
 		['between sentences', 'Here it is:\n```\n{"text":"Hello"}\n```\nAnything else?'],
 	])('reads JSON %s', async (description, content) => {
 		server.setReply(buildCompletion({ content }));

@@ -1,6 +1,11 @@
 import { buildReportRequest } from './support/requestBuilders.js';
 import { createTestBackend, START_TIME } from './support/testBackend.js';
 
+function getStoredReport(backend) {
+	const reportPath = backend.listDocumentPaths().find((path) => path.startsWith('users/user-1/reports/'));
+	return backend.database.getDocument(reportPath);
+}
+
 describe('reportContent', () => {
 	it('stores the report of a user who has no subscription', async () => {
 		const backend = createTestBackend();
@@ -8,10 +13,15 @@ describe('reportContent', () => {
 
 		await backend.callFunction('reportContent', request);
 
-		const path = backend
-			.listDocumentPaths()
-			.find((candidate) => candidate.startsWith('users/user-1/reports/'));
-		expect(await backend.database.getDocument(path)).toEqual({ ...request, createdAt: START_TIME });
+		expect(await getStoredReport(backend)).toEqual({ ...request, createdAt: START_TIME });
+	});
+
+	it('replaces an unpaired surrogate in the comment', async () => {
+		const backend = createTestBackend();
+
+		await backend.callFunction('reportContent', buildReportRequest({ comment: 'Che tono \ud83d' }));
+
+		expect(await getStoredReport(backend)).toMatchObject({ comment: 'Che tono \ufffd' });
 	});
 
 	it('logs the report without its content', async () => {

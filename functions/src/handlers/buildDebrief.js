@@ -30,7 +30,7 @@ const turnSchema = lineSchema.extend({
 
 export const buildDebrief = {
 	runtimeOptions: { timeoutSeconds: 95 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: z.object({
 		callId: idSchema,
 		scenario: scenarioSchema,

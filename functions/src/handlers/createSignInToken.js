@@ -5,7 +5,7 @@ import { computeSha256 } from '../sha256.js';
 export const createSignInToken = {
 	runtimeOptions: { timeoutSeconds: 20 },
 	// Open to signed-out callers: `accountKey` is the credential.
-	authorize: () => {},
+	authorizeRequest: () => {},
 	inputSchema: z.object({ accountKey: z.string().regex(/^[0-9a-f]{32}$/), mustExist: z.boolean().nullish() }),
 
 	async handleRequest({ accountKey, mustExist }, { auth }) {

@@ -12,7 +12,7 @@ async function deleteDocuments({ uid, database }) {
 export const deleteAllData = {
 	runtimeOptions: { timeoutSeconds: 55 },
 	// Not `requireAccount`: a retry after a lost response must succeed.
-	authorize: requireSignIn,
+	authorizeRequest: requireSignIn,
 	inputSchema: z.object({}),
 
 	async handleRequest(input, context) {

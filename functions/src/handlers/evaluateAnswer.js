@@ -10,7 +10,7 @@ const answerSchema = z.object({ answer: textSchema, level: cefrLevelSchema });
 
 export const evaluateAnswer = {
 	runtimeOptions: { timeoutSeconds: 18 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: z.discriminatedUnion('task', [
 		answerSchema.extend({ task: z.literal('reply'), prompt: textSchema }),
 		answerSchema.extend({ task: z.literal('phrase'), intentIt: textSchema, native: textSchema }),

@@ -38,7 +38,7 @@ const rehearsalSchema = z.object({
 
 export const generateScenario = {
 	runtimeOptions: { timeoutSeconds: 42 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: z.object({
 		profile: profileSchema,
 		callType: callTypeSchema,

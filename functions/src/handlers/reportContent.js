@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { requireAccount } from '../authorization.js';
 import { getUserDocumentPath } from '../documentPaths.js';
-import { buildTextSchema } from '../schemas.js';
+import { buildOptionalTextSchema, buildTextSchema } from '../schemas.js';
 
 export const reportContent = {
 	runtimeOptions: { timeoutSeconds: 20 },
-	authorize: requireAccount,
+	authorizeRequest: requireAccount,
 	inputSchema: z.object({
 		contentType: z.enum(['scenario', 'line', 'debrief']),
 		content: buildTextSchema(4000),
 		reason: z.enum(['offensive', 'incorrect', 'other']),
-		comment: z.string().trim().max(500).nullish(),
+		comment: buildOptionalTextSchema(500),
 	}),
 	getUsage: () => ({ reports: 1 }),
 

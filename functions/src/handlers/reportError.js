@@ -21,7 +21,7 @@ function formatStackTrace({ name, code, stack }) {
 export const reportError = {
 	runtimeOptions: { timeoutSeconds: 20, maxInstances: 1 },
 	// Open to signed-out callers, because launch and sign-in can fail too.
-	authorize: () => {},
+	authorizeRequest: () => {},
 	inputSchema: z.object({
 		name: identifierSchema,
 		code: identifierSchema.nullish(),

@@ -5,7 +5,7 @@ import { conversationSchema } from '../schemas.js';
 
 export const suggestReply = {
 	runtimeOptions: { timeoutSeconds: 11 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: conversationSchema,
 	getUsage: () => ({ hints: 1 }),
 

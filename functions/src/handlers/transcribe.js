@@ -17,7 +17,7 @@ const languageSchema = z
 export const transcribe = {
 	// Each request holds several copies of up to 1.5 MB of audio in memory.
 	runtimeOptions: { timeoutSeconds: 11, concurrency: 20 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: z.object({ audio: wavSchema, callId: idSchema.nullish(), language: languageSchema }),
 
 	// Repairs and drills have their own quota, so they cannot exhaust that of a call.

@@ -8,7 +8,7 @@ const contextSchema = buildOptionalTextSchema(1500);
 
 export const translateText = {
 	runtimeOptions: { timeoutSeconds: 18 },
-	authorize: requireEntitlement,
+	authorizeRequest: requireEntitlement,
 	inputSchema: z.discriminatedUnion('targetLanguage', [
 		z.object({ targetLanguage: z.literal('en'), text: buildTextSchema(200), context: contextSchema }),
 		z.object({ targetLanguage: z.literal('it'), text: buildTextSchema(1000), context: contextSchema }),

@@ -24,7 +24,7 @@ async function acknowledgePurchase({ store, reference }, { receiptVerifiers, log
 
 export const verifyEntitlement = {
 	runtimeOptions: { timeoutSeconds: 24 },
-	authorize: requireSignIn,
+	authorizeRequest: requireSignIn,
 	inputSchema: z.object({
 		receipt: z.object({ store: buildTextSchema(20), token: buildTextSchema(20_000) }).nullish(),
 		allowTransfer: z.boolean().nullish(),

@@ -6,7 +6,8 @@ import { hasLimit, judgeTerm } from './terms.js';
 
 const DEBRIEF_VERSION = 2;
 
-// `goalProgress` replaces a value outside 0 to 1, and is also the most that a deal outside the limit earns.
+// `goalProgress` replaces a value outside 0 to 1, and is also the maximum when the model is overruled or the
+// deal is outside the limit.
 const OUTCOME_DEFAULTS = {
 	achieved: { goalProgress: 0.85, summaryIt: 'Hai ottenuto quello che volevi.' },
 	partial: {
@@ -42,14 +43,15 @@ function judgeGoal(output, terms) {
 	const defaults = OUTCOME_DEFAULTS[outcome];
 	const goalAchieved = outcome === 'achieved';
 	const goalProgress = output.goalProgress ?? defaults.goalProgress;
-	// A model that was overruled has described a success.
-	const summaryIt = goalAchieved === output.goalAchieved ? output.summaryIt : null;
+	const isOutsideLimit = outcome === 'outsideLimit';
+	const isOverruled = goalAchieved !== output.goalAchieved || isOutsideLimit !== output.isOutsideLimit;
 	return {
 		termResults,
 		outcome,
 		goalAchieved,
-		goalProgress: outcome === 'outsideLimit' ? Math.min(goalProgress, defaults.goalProgress) : goalProgress,
-		summaryIt: summaryIt ?? defaults.summaryIt,
+		goalProgress:
+			isOverruled || isOutsideLimit ? Math.min(goalProgress, defaults.goalProgress) : goalProgress,
+		summaryIt: isOverruled ? defaults.summaryIt : (output.summaryIt ?? defaults.summaryIt),
 	};
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { scenarioSchema, stringSchema } from '../schemas.js';
 import { cleanSpokenLine } from '../text/cleanSpokenLine.js';
-import { formatTurn, INPUT_RULES, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
+import { formatTurn, INPUT_RULES, LANGUAGE_BY_CEFR_LEVEL } from './sharedInstructions.js';
 
 const BEHAVIOUR_BY_CALL_TYPE = {
 	discovery:
@@ -14,7 +14,7 @@ const BEHAVIOUR_BY_CALL_TYPE = {
 		'You have a few minutes and have heard many pitches. You care about what changes for you, what it costs, why now and who else has done it. Stop a list of features by asking what it means for your business.',
 };
 
-const PRESSURE_LEVELS = [
+const PRESSURE_BY_DIFFICULTY = [
 	{
 		maxDifficulty: 2,
 		description: 'You are friendly and have time. Accept a reasonable first answer to an objection.',
@@ -54,7 +54,7 @@ function buildOutputSchema(scenario) {
 }
 
 function buildInstructions({ callType, difficulty, level }) {
-	const pressure = PRESSURE_LEVELS.find(({ maxDifficulty }) => difficulty <= maxDifficulty);
+	const pressure = PRESSURE_BY_DIFFICULTY.find(({ maxDifficulty }) => difficulty <= maxDifficulty);
 
 	return `You play the counterpart in a business phone call. The caller, "learner" in the transcript, is an Italian professional who is rehearsing in English. The rehearsal is only useful if it feels real, so you are a busy person with an agenda of your own, not a tutor or an assistant.
 
@@ -65,7 +65,7 @@ ${pressure.description}
 
 # How you speak
 - One to three sentences, at most 45 words and at most one question. Not every line needs a question.
-- Your English is ${LANGUAGE_BY_LEVEL[level]}. Simple language does not make you easier to convince.
+- Your English is ${LANGUAGE_BY_CEFR_LEVEL[level]}. Simple language does not make you easier to convince.
 - A speech synthesizer reads your line aloud. Use contractions, and write numbers and currencies as they are spoken ("twenty percent"). No lists, symbols, emoji, stage directions or speaker labels.
 - React to the substance of their last line. Do not paraphrase it, praise it, or open two lines in the same way.
 - When they offer or accept a figure or a date, read it back exactly as they said it ("Thirteen percent, over two years?"), even if you suspect that they meant another.

@@ -4,7 +4,7 @@ import { sentenceSchema } from '../schemas.js';
 import { findFreezes } from '../text/transcriptEvidence.js';
 import { CHECK_CRITERIA } from './callChecks.js';
 import { MISTAKE_FIELDS, MISTAKE_RULES, mistakeSchema } from './mistakePatterns.js';
-import { formatTurn, INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
+import { formatTurn, INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_CEFR_LEVEL } from './sharedInstructions.js';
 
 export const MAX_MISTAKE_COUNT = 10;
 export const MAX_ALTERNATIVE_COUNT = 3;
@@ -24,6 +24,7 @@ const termResultSchema = z.object({
 	termIndex: z.int(),
 	noteIt: nullableSentenceSchema,
 	state: z.enum(['settled', 'open', 'notDiscussed']),
+	// 0 is a figure that a limit can rule out, so the model writes -1 for none.
 	agreedValue: z.number().nonnegative().catch(null),
 });
 
@@ -47,10 +48,10 @@ function buildOutputSchema({ callType }) {
 		mistakes: buildListSchema(
 			mistakeSchema.extend({ acceptedAlternatives: buildListSchema(sentenceSchema).catch([]) })
 		),
-		upgrades: buildListSchema(mistakeSchema.omit({ category: true, patternId: true })),
+		upgrades: buildListSchema(mistakeSchema.omit({ category: true, patternId: true })).catch([]),
 		objections: buildListSchema(objectionSchema),
 		checks: buildListSchema(checkSchema),
-		freezeLines: buildListSchema(freezeLineSchema),
+		freezeLines: buildListSchema(freezeLineSchema).catch([]),
 		termResults: buildListSchema(termResultSchema),
 		counterpartLimitIt: nullableSentenceSchema,
 		previousAdviceVerdict: z.enum(['followed', 'notFollowed', 'notApplicable']).catch('notApplicable'),
@@ -83,7 +84,7 @@ ${checkCriteria.join('\n')}
 ${INPUT_RULES}
 
 # Output
-A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_LEVEL[level]}. A betterLine is one English sentence of at most 20 words that a skilled professional would have said at that point of this call, and betterLineIt is its Italian.
+A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[level]}. A betterLine is one English sentence of at most 20 words that a skilled professional would have said at that point of this call, and betterLineIt is its Italian.
 - mistakes: a list of objects with
 ${MISTAKE_FIELDS}
   - acceptedAlternatives: up to ${MAX_ALTERNATIVE_COUNT} other fully correct ways in which the learner is likely to say intentIt.
@@ -99,7 +100,7 @@ ${MISTAKE_FIELDS}
   - termIndex: that of the term.
   - noteIt: at most ten Italian words on what was agreed, learned or said, or an empty string.
   - state: "settled" when a figure was agreed or conceded, the answer was found out or the point got across. "open" when it came up without that result. Otherwise "notDiscussed".
-  - agreedValue: the last figure agreed or conceded, converted to the term's unit (two years are 24 months), even when it is beyond the limit. 0 when there is none.
+  - agreedValue: the last figure agreed or conceded, converted to the term's unit (two years are 24 months), even when it is beyond the limit. "No discount" and "no down payment" are 0. -1 when there is no figure.
 - counterpartLimitIt: what the counterpart would have accepted or revealed according to scenario.counterpartBrief, as one short Italian sentence in their voice, without quotation marks. Example: "Avrei firmato anche al 6%." An empty string when the brief does not say.
 - previousAdviceVerdict: whether the learner acted on previousAdviceIt, the advice after their last call: "followed", "notFollowed", or "notApplicable" when it is empty or this call gave no occasion.
 - isOutsideLimit: true when the learner agreed to or conceded something that the goal or a term rules out.

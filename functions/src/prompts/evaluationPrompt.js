@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { buildListSchema, nullableSentenceSchema } from '../modelOutput.js';
 import { MISTAKE_FIELDS, MISTAKE_RULES, mistakeSchema } from './mistakePatterns.js';
-import { INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
+import { INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_CEFR_LEVEL } from './sharedInstructions.js';
 
 const RELEVANCE_BY_TASK = {
 	reply:
@@ -30,7 +30,7 @@ ${MISTAKE_RULES}
 ${INPUT_RULES}
 
 # Output
-A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_LEVEL[level]}.
+A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[level]}.
 - mistakes: an empty list, or one object for the most harmful mistake in answer, with
 ${MISTAKE_FIELDS}
 - isFreeOfErrors: true when answer holds no mistake.

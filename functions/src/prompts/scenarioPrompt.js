@@ -11,7 +11,7 @@ import {
 	unitSchema,
 } from '../schemas.js';
 import { EXAMPLES_BY_PATTERN_ID } from './mistakePatterns.js';
-import { INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_LEVEL } from './sharedInstructions.js';
+import { INPUT_RULES, ITALIAN_STYLE, LANGUAGE_BY_CEFR_LEVEL } from './sharedInstructions.js';
 
 export const MAX_FIGURE_COUNT = 5;
 export const LIKELY_OBJECTION_COUNT = 6;
@@ -110,7 +110,7 @@ ${rehearsal ? REHEARSAL_RULES : ''}
 ${INPUT_RULES}
 
 # Output
-A JSON object with these fields. ${ITALIAN_STYLE} English for the learner to say is ${LANGUAGE_BY_LEVEL[profile.level]}.
+A JSON object with these fields. ${ITALIAN_STYLE} English for the learner to say is ${LANGUAGE_BY_CEFR_LEVEL[profile.level]}.
 - company: an invented company outside Italy, unless the input names one.
 - counterpartName: a gender-neutral first name (such as Alex, Robin, Morgan, Jamie or Casey) and a surname, because the voice may be male or female.
 - counterpartRole: a job title in English, at most four words.

@@ -8,7 +8,7 @@ Keep everything fit for a workplace. Write nothing sexual, hateful, violent, dem
 export const ITALIAN_STYLE =
 	'Italian text is natural, direct and warm, addresses the learner as "tu", assumes no gender for anyone, avoids grammar jargon and puts «» around English words.';
 
-export const LANGUAGE_BY_LEVEL = {
+export const LANGUAGE_BY_CEFR_LEVEL = {
 	A2: 'CEFR A2: sentences of at most 10 words, the most common words, simple tenses, one idea at a time, no idioms or phrasal verbs',
 	B1: 'CEFR B1: sentences of at most 14 words, everyday business vocabulary, only transparent phrasal verbs, no idioms',
 	B2: 'CEFR B2: natural business English, with common phrasal verbs, conditionals and an occasional idiom',

@@ -3,6 +3,9 @@
 export const TRANSCRIPTION_PROMPT =
 	'Um, our Lisbon warehouse, uh, it have, ehm, forty pallets of, er, blue folders.';
 
+/** The words of TRANSCRIPTION_PROMPT that a business call is least likely to hold. */
+export const RARE_PROMPT_WORDS = ['lisbon', 'blue', 'folders'];
+
 /** The forms in which a transcriber returns the prompt: with or without fillers, in words or in digits. */
 export const PROMPT_ECHOES = [
 	TRANSCRIPTION_PROMPT,

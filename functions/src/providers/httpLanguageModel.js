@@ -5,7 +5,7 @@ import { postToProvider } from './providerRequest.js';
 
 const INCOMPLETE_FINISH_REASONS = ['length', 'content_filter'];
 // Some chat templates put the opening <think> tag in the prompt, so the content has only the closing one.
-const REASONING_PATTERN = /^(?!\s*[{`]).*?<\/think>/s;
+const REASONING_PATTERN = /^(?!\s*[{`]).*?<\/think(ing)?>/s;
 
 const choiceSchema = z.object({
 	finish_reason: z.string().nullish(),

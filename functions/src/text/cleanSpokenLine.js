@@ -1,22 +1,30 @@
-import { includesPhrase } from './words.js';
+import { splitWords } from './words.js';
 
 // About twice the 45 words that the prompt allows.
 const MAX_LINE_LENGTH = 600;
 
 // A chat template can supply the opening tag, and the token limit can cut off the closing one.
-const THINK_BLOCK_PATTERN = /<think>.*?(<\/think>|$)|^(?!.*<think>).*<\/think>/gis;
-const LEARNER_TURN_PATTERN = /\n\s*(learner|caller|user):.*/is;
-const SPEAKER_LABEL_PATTERN = /^([^:(]+)(\([^)]*\))?:\s/;
-const ENCLOSED_SPAN_PATTERN = /\*[^*]+\*|\([^)]+\)|\[[^\]]+\]/g;
-const STAGE_ACTION_PATTERN =
-	/^.(\w+ ){0,2}(sigh|laugh|chuckl|paus|smil|cough|nod|frown|shrug|lean|clears? (\w+ )?throat)(e|s|es|ing|ding|ging)?\b/i;
-// A span in lower case that is outside any sentence.
-const DETACHED_SPAN_PATTERN = /(?<=^|[.!?…] )(\*[a-z][^*]*\*|\([a-z][^)]*\)|\[[a-z][^\]]*\])(?= [A-Z]|$)/g;
-const EMOJI_PATTERN = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200D|\uFE0F/gu;
+const THINK_BLOCK_PATTERN = /<think(ing)?>.*?(<\/think(ing)?>|$)|^(?!.*<think(ing)?>).*<\/think(ing)?>/gis;
+const MARKUP_PATTERN = /<[/|]?[a-z][^<>]*>|\*\*|~~|[_`]|^\s*(#+|[-•>]) /gm;
+const LEARNER_TURN_PATTERN = /(?<=[\n.!?])\s*(learner|caller|user):.*/is;
+const SPEAKER_LABEL_PATTERN = /^([^:(\n]+)(\([^)]*\))?:/gm;
+const GENERIC_SPEAKER_NAMES = 'Mr Mrs Ms Dr counterpart buyer customer client assistant AI';
+const STAGE_ACTION = 'sigh|laugh|chuckle|pause|smile|cough|nod|frown|shrug|lean|exhale|hesitate|scoff|groan';
+const STAGE_DIRECTION_PATTERNS = [
+	/\[[^\]]+\]/g,
+	// A span between sentences that is no sentence itself. One capitalized word can be emphasis: "*Maybe* I can".
+	/(?<=^|[.!?…] )[*(]([a-z]|[A-Z]\w* )[^*().!?]*[*)](?= +[A-Z]|\s*$)/g,
+	// Inside a sentence, "*pauses*" is a direction and "*pause*" is emphasis.
+	new RegExp(String.raw`\*(\w+ly )?((${STAGE_ACTION})s|clears (\w+ )?throat)\b[^*]*\*`, 'gi'),
+	new RegExp(String.raw`(\(|(?<=^|[.!?…] )\*)(\w+ )?(${STAGE_ACTION})(s|ing)?\b[^*()]*[*)]`, 'gi'),
+];
+const EMOJI_PATTERN =
+	/\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200D|\uFE0F|\u20E3/gu;
 // "48.000" and "1.250,50", but not the decimals in "0.125", "3.125%" and "1.250 million".
 const DOT_GROUPED_NUMBER_PATTERN =
 	/(?<![\d.,])[1-9]\d{0,2}(\.\d{3})+(,\d{1,2})?(?!\d| ?(%|percent|[mb]illion))/g;
-const DECIMAL_COMMA_PATTERN = /(?<=\d),(?=\d{1,2}\b)/g;
+// "2,5", but not the list "1,2,3".
+const DECIMAL_COMMA_PATTERN = /(?<=\d)(?<!,\d{1,2}),(?=\d{1,2}\b(?!,\d))/g;
 
 function collapseWhitespace(text) {
 	return text
@@ -25,19 +33,21 @@ function collapseWhitespace(text) {
 		.trim();
 }
 
-function removeSpeakerLabel(text, { counterpartName, counterpartRole }) {
-	const speakerNames = `${counterpartName} ${counterpartRole} counterpart assistant AI`;
+function removeSpeakerLabels(text, { counterpartName, counterpartRole, company }) {
+	const speakerWords = splitWords(
+		`${counterpartName} ${counterpartRole} ${company} ${GENERIC_SPEAKER_NAMES}`
+	);
 	return text.replace(SPEAKER_LABEL_PATTERN, (label, name) =>
-		includesPhrase(speakerNames, name) ? '' : label
+		splitWords(name).every((word) => speakerWords.includes(word)) ? '' : label
 	);
 }
 
 /** Keeps the words of any other enclosed span: "that is *not* enough", "ten euros (plus VAT)". */
 function removeStageDirections(text) {
-	return text
-		.replace(DETACHED_SPAN_PATTERN, '')
-		.replace(ENCLOSED_SPAN_PATTERN, (span) => (STAGE_ACTION_PATTERN.test(span) ? '' : span))
-		.replace(/[*[\]]/g, '');
+	return STAGE_DIRECTION_PATTERNS.reduce(
+		(speech, pattern) => collapseWhitespace(speech).replace(pattern, ''),
+		text
+	).replaceAll('*', '');
 }
 
 function convertNumberSeparators(text) {
@@ -54,10 +64,10 @@ function truncateAtSentence(text) {
 export function cleanSpokenLine(rawText, scenario) {
 	const plainText = rawText
 		.replace(THINK_BLOCK_PATTERN, ' ')
-		.replace(/\*\*|[_`]|^\s*(#+|[-•]) /gm, '')
+		.replace(MARKUP_PATTERN, '')
 		.replace(LEARNER_TURN_PATTERN, '')
 		.replace(EMOJI_PATTERN, ' ');
-	const speech = removeStageDirections(removeSpeakerLabel(collapseWhitespace(plainText), scenario));
+	const speech = removeStageDirections(removeSpeakerLabels(plainText, scenario));
 	return truncateAtSentence(
 		convertNumberSeparators(collapseWhitespace(speech)).replace(/^["“]([^"“”]*)["”]$/, '$1')
 	);

@@ -1,5 +1,5 @@
 // A token is `{ text, word }`: a space-separated part of the transcript, and its form for comparisons.
-import { PROMPT_ECHOES } from '../prompts/transcriptionPrompt.js';
+import { PROMPT_ECHOES, RARE_PROMPT_WORDS } from '../prompts/transcriptionPrompt.js';
 import { includesSequence, splitWords } from './words.js';
 
 // Both exceed real speech: the longest word, and what fits in the longest accepted audio.
@@ -10,16 +10,19 @@ const MAX_WORDS_PER_SECOND = 7;
 const MAX_SPOKEN_REPETITION_COUNT = 12;
 const MAX_LOOP_PHRASE_LENGTH = 30;
 
-// The more a match with the prompt is surrounded by other speech, the longer it must be to count as an echo.
-const MIN_ECHO_LENGTHS = { wholeSentence: 3, lastClause: 4, elsewhere: 5 };
+// The word counts from which a match with the prompt is an echo. One of RARE_PROMPT_WORDS lowers them by one.
+const MIN_ECHO_LENGTHS = { wholeSentence: 3, partOfSentence: 5 };
 // A match of shorter words only, such as "uh, it have, ehm", is what learners really say.
 const MIN_CONTENT_WORD_LENGTH = 5;
 const PROMPT_ECHO_WORDS = PROMPT_ECHOES.map((text) => splitWords(text));
 
-const SOUND_TAG_PATTERN = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*|<\|[^|]*\|>|[♪♫]/g;
+// Parentheses inside a sentence can hold speech, so there they must name a sound.
+const PARENTHESIZED_SOUND_PATTERN =
+	/(?<![\p{L}\p{N}%,] )\([^)]*\)|\([^)]*\b(audio|applause|beep|breath|chuckl|cough|inaudible|indistinct|language|laugh|mumbl|music|noise|pause|ring|sigh|silence|speak|static|throat|unintelligible)[^)]*\)/giu;
+const SOUND_TAG_PATTERN = /\[[^\]]*\]|\*[^*]*\*|<\|[^|]*\|>|[♪♫]/g;
 // Speech models trained on subtitles return these for silence.
 const SIGN_OFF_PATTERNS = [
-	/^(thanks|thank you)( so much| very much)? for watching( (and )?(see you next time|please subscribe|bye))?$/,
+	/^(thanks|thank you)( all)?( so much| very much)? for watching( (this|my) video)?( guys| everyone)?( and)?( (ill |well )?see you (next time|in the next \w+)| please subscribe| bye)?$/,
 	/^((please|dont forget to|like and) )+subscribe( to (my|our|the) channel)?$/,
 	/^subscribe to (my|our|the) channel$/,
 	/^(ill )?see you in the next video$/,
@@ -90,11 +93,10 @@ function isPromptFragment(tokens) {
 	return PROMPT_ECHO_WORDS.some((promptWords) => includesSequence(promptWords, getWords(tokens)));
 }
 
-function getMinEchoLength(sentence, startIndex, endIndex) {
-	if (endIndex < sentence.length || !isClauseStart(sentence, startIndex)) {
-		return MIN_ECHO_LENGTHS.elsewhere;
-	}
-	return startIndex === 0 ? MIN_ECHO_LENGTHS.wholeSentence : MIN_ECHO_LENGTHS.lastClause;
+function getMinEchoLength(fragment, sentence) {
+	const minLength =
+		MIN_ECHO_LENGTHS[fragment.length === sentence.length ? 'wholeSentence' : 'partOfSentence'];
+	return fragment.some(({ word }) => RARE_PROMPT_WORDS.includes(word)) ? minLength - 1 : minLength;
 }
 
 /** Returns the tokens of the prompt echo that starts at `startIndex`, or an empty array. */
@@ -104,7 +106,7 @@ function findPromptEcho(sentence, startIndex) {
 		endIndex += 1;
 	}
 	const fragment = sentence.slice(startIndex, endIndex);
-	const minLength = getMinEchoLength(sentence, startIndex, endIndex);
+	const minLength = getMinEchoLength(fragment, sentence);
 	const hasContentWord = fragment.some(({ word }) => word.length >= MIN_CONTENT_WORD_LENGTH);
 	return fragment.length >= minLength && hasContentWord ? fragment : [];
 }
@@ -131,7 +133,9 @@ function removeSignOff(sentence) {
  * tags, repetition loops, echoes of the prompt and video sign-offs. Returns '' when no word remains.
  */
 export function cleanTranscript(rawText, durationSeconds) {
-	const rawTokens = splitTokens(rawText.replace(SOUND_TAG_PATTERN, ' '));
+	const rawTokens = splitTokens(
+		rawText.replace(SOUND_TAG_PATTERN, ' ').replace(PARENTHESIZED_SOUND_PATTERN, ' ')
+	);
 	const tokens = collapseLoops(rawTokens, durationSeconds).slice(0, MAX_TOKEN_COUNT);
 	const spokenTokens = splitSentences(tokens).map(removePromptEchoes).flatMap(removeSignOff);
 	return spokenTokens.some((token) => token.word) ? spokenTokens.map((token) => token.text).join(' ') : '';
