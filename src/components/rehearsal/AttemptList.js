@@ -40,7 +40,7 @@ export default function AttemptList({ rehearsal, today }) {
 					<ListRow
 						leading={<IconBadge icon="call" tone="violet" />}
 						title="Ancora nessuna"
-						description="Fai la prima: qui vedrai com’è finita ogni volta."
+						description="Qui vedrai l’esito di ognuna"
 					/>
 				)}
 				{attempts.map((callRecord) => (

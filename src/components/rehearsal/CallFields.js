@@ -7,11 +7,12 @@ import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { formatRelativeDate, formatShortWeekday, formatWeekdayDate } from '../../utils/formatDate.js';
 import AppText from '../ui/AppText.js';
 import ChipScroller from '../ui/ChipScroller.js';
+import ChoiceChip from '../ui/ChoiceChip.js';
+import EqualColumns from '../ui/EqualColumns.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
-import TextField from '../ui/TextField.js';
+import RehearsalTextField from './RehearsalTextField.js';
 
 const SELECTABLE_DAY_COUNT = 28;
-const CALL_TYPE_OPTIONS = Object.entries(CALL_TYPES).map(([value, { label }]) => ({ value, label }));
 
 function DayField({ value, onChange }) {
 	const today = useToday();
@@ -34,38 +35,42 @@ function DayField({ value, onChange }) {
 }
 
 /** The first step of the rehearsal form. It takes the `fieldProps` of useRehearsalForm. */
-export default function CallFields({ form, errors, onChange }) {
+export default function CallFields(fieldProps) {
+	const { form, onChange } = fieldProps;
 	const styles = useScenarioStyles();
 
 	return (
-		<>
+		<View style={styles.fields}>
 			<DayField value={form.date} onChange={(date) => onChange({ date })} />
 			<View style={layouts.tightStack}>
 				<AppText variant="secondaryStrong">Che tipo di call è?</AppText>
-				<ChipScroller
-					options={CALL_TYPE_OPTIONS}
-					value={form.callType}
-					onChange={(callType) => onChange({ callType })}
-				/>
+				<EqualColumns role="radiogroup">
+					{Object.entries(CALL_TYPES).map(([callType, { label }]) => (
+						<ChoiceChip
+							key={callType}
+							label={label}
+							isSelected={callType === form.callType}
+							onPress={() => onChange({ callType })}
+						/>
+					))}
+				</EqualColumns>
 			</View>
-			<TextField
+			<RehearsalTextField
+				fieldName="situation"
+				fieldProps={fieldProps}
 				label="Di che cosa parlerete?"
 				placeholder="Es. Rinnovo da 48.000 € con un cliente storico, che vuole il 20% di sconto."
 				multiline
-				value={form.situation}
-				errorMessage={errors.situation}
-				onChangeText={(situation) => onChange({ situation })}
 			/>
-			<TextField
+			<RehearsalTextField
+				fieldName="goal"
+				fieldProps={fieldProps}
 				label="Che cosa vuoi ottenere?"
 				placeholder="Es. Chiudere con al massimo l’8% di sconto."
 				multiline
-				value={form.goal}
-				errorMessage={errors.goal}
-				onChangeText={(goal) => onChange({ goal })}
 				style={styles.shortMultilineField}
 			/>
 			<NoticeBanner icon="lock-closed" message="Scrivi le cifre, ma non i nomi veri di persone o aziende." />
-		</>
+		</View>
 	);
 }

@@ -7,22 +7,22 @@ import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { getRehearsalPortraitName } from '../../utils/rehearsalMessages.js';
 import AppText from '../ui/AppText.js';
 import Portrait from '../ui/Portrait.js';
-import TextField from '../ui/TextField.js';
 import ChoiceTiles from './ChoiceTiles.js';
+import RehearsalTextField from './RehearsalTextField.js';
 
 /** The second step of the rehearsal form. It takes the `fieldProps` of useRehearsalForm. */
-export default function CounterpartFields({ form, errors, onChange }) {
+export default function CounterpartFields(fieldProps) {
+	const { form, onChange } = fieldProps;
 	const styles = useScenarioStyles();
 	const difficulty = useRecords(getRehearsalDifficulty, form);
 
 	return (
-		<>
-			<TextField
+		<View style={styles.fields}>
+			<RehearsalTextField
+				fieldName="counterpart"
+				fieldProps={fieldProps}
 				label="Ruolo e paese"
 				placeholder="Es. Buyer, Germania"
-				value={form.counterpart}
-				errorMessage={errors.counterpart}
-				onChangeText={(counterpart) => onChange({ counterpart })}
 			/>
 			<View style={layouts.tightStack}>
 				<View style={layouts.spreadRow}>
@@ -41,24 +41,22 @@ export default function CounterpartFields({ form, errors, onChange }) {
 					onChange={(toughness) => onChange({ toughness })}
 				/>
 			</View>
-			<TextField
+			<RehearsalTextField
+				fieldName="fearedObjection"
+				fieldProps={fieldProps}
 				label="Che cosa temi di sentirti dire?"
 				placeholder="Facoltativo. Es. Che un concorrente costa meno."
 				multiline
-				value={form.fearedObjection}
-				errorMessage={errors.fearedObjection}
-				onChangeText={(fearedObjection) => onChange({ fearedObjection })}
 				style={styles.shortMultilineField}
 			/>
-			<TextField
+			<RehearsalTextField
+				fieldName="concessions"
+				fieldProps={fieldProps}
 				label="Che cosa puoi offrire in cambio?"
 				placeholder="Facoltativo. Es. La formazione inclusa nel prezzo."
 				multiline
-				value={form.concessions}
-				errorMessage={errors.concessions}
-				onChangeText={(concessions) => onChange({ concessions })}
 				style={styles.shortMultilineField}
 			/>
-		</>
+		</View>
 	);
 }

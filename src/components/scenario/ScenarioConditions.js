@@ -40,7 +40,7 @@ export default function ScenarioConditions({ scenario }) {
 					<ListRow
 						leading={<IconBadge icon="locate" tone="success" size={BADGE_SIZE} />}
 						title={weakPointLabels.length === 1 ? 'Alleni un punto debole' : 'Alleni i tuoi punti deboli'}
-						description={weakPointLabels.join(' · ')}
+						description={weakPointLabels.join('\n')}
 					/>
 				)}
 			</ListGroup>

@@ -32,14 +32,14 @@ export default function ScenarioMenu({ scenario, onReplace }) {
 							<ListRow
 								leading={<IconBadge icon="sparkles" />}
 								title="Genera un altro scenario"
-								description="Stesso tipo di call, un’altra situazione"
+								description="Dello stesso tipo di call"
 								onPress={replaceScenario}
 							/>
 						)}
 						<ListRow
 							leading={<IconBadge icon="flag" tone="danger" />}
 							title="Segnala questo scenario"
-							description="È generato dall’AI, che può sbagliare"
+							description="L’AI può sbagliare"
 							onPress={() => setOpenSheetName('report')}
 						/>
 					</ListGroup>

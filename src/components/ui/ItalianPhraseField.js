@@ -52,6 +52,7 @@ export default function ItalianPhraseField({
 	errorMessage,
 	onChangeText,
 	onSubmit,
+	onDictationStart,
 	...textFieldProps
 }) {
 	const colors = usePalette();
@@ -76,6 +77,7 @@ export default function ItalianPhraseField({
 	}
 
 	async function dictateText() {
+		onDictationStart?.();
 		setDictationFailure(null);
 		Keyboard.dismiss();
 		const permission = await microphone.getPermission();

@@ -1,7 +1,7 @@
 import { useEntitlement } from '../../context/EntitlementContext.js';
 import { useLatestRequest } from '../useLatestRequest.js';
 
-/** Asks the server whether an answer is relevant and correct: useLatestRequest for `evaluateAnswer`. */
+/** useLatestRequest for `evaluateAnswer`, which says whether an answer is relevant and correct. */
 export function useAnswerEvaluation() {
 	const { paidApi } = useEntitlement();
 	const { status, response, error, startRequest, clearRequest } = useLatestRequest(paidApi.evaluateAnswer);

@@ -81,6 +81,7 @@ function FollowUpPhrases({ phrases }) {
 
 export default function RehearsalFollowUpScreen({ navigation, route }) {
 	const { rehearsalId } = route.params;
+	const styles = useScenarioStyles();
 	const { clock, random } = useServices();
 	const recordStore = useRecordStore();
 	const rehearsal = useRecords(getRehearsal, rehearsalId);
@@ -120,22 +121,24 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 
 	return (
 		<ScrollScreen header={<TopBar exitType="close" />} footer={footer}>
-			<FollowUpHeading rehearsal={rehearsal} />
-			<ChoiceTiles
-				label="Esito della call"
-				options={REAL_CALL_OUTCOMES}
-				value={outcome}
-				renderIllustration={({ icon, tone }) => <IconBadge icon={icon} tone={tone} />}
-				onChange={(selectedOutcome) => updateFollowUp({ outcome: selectedOutcome })}
-			/>
-			<ItalianPhraseField
-				label="Che cosa avresti voluto saper dire?"
-				value={typedText}
-				isPending={isPending}
-				errorMessage={errorMessage}
-				onChangeText={setTypedText}
-				onSubmit={addPhrase}
-			/>
+			<View style={styles.fields}>
+				<FollowUpHeading rehearsal={rehearsal} />
+				<ChoiceTiles
+					label="Esito della call"
+					options={REAL_CALL_OUTCOMES}
+					value={outcome}
+					renderIllustration={({ icon, tone }) => <IconBadge icon={icon} tone={tone} />}
+					onChange={(selectedOutcome) => updateFollowUp({ outcome: selectedOutcome })}
+				/>
+				<ItalianPhraseField
+					label="Che cosa avresti voluto saper dire?"
+					value={typedText}
+					isPending={isPending}
+					errorMessage={errorMessage}
+					onChangeText={setTypedText}
+					onSubmit={addPhrase}
+				/>
+			</View>
 			<FollowUpPhrases phrases={phrases} />
 			{outcome === null && (
 				<TextLink
