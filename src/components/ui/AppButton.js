@@ -9,6 +9,7 @@ import ScalePressable from './ScalePressable.js';
 const VARIANTS = {
 	primary: { fill: 'buttonFill', labelColor: 'onFill' },
 	secondary: { fill: 'accentTint', labelColor: 'accent' },
+	neutral: { fill: 'raised', labelColor: 'text' },
 	inverse: { fill: 'onFill', labelColor: 'buttonFill' },
 	danger: { fill: 'dangerFill', labelColor: 'onFill' },
 	text: { fill: null, labelColor: 'accent' },
