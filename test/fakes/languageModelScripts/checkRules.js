@@ -1,7 +1,7 @@
 /** By check id. A learner sentence that matches `pattern` passes, as does `line` ([english, italian]). */
 export const CHECK_RULES = {
 	openQuestion: {
-		pattern: /^(what|how|why)\b.*\?|(tell|walk) me|explain/i,
+		pattern: /^((and|so),? )?(what|how|why)\b(?! are you( today)?\?).*\?|(tell|walk) me|explain/i,
 		line: ['How do you handle this today?', 'Come lo gestite oggi?'],
 		adviceIt: 'apri con una domanda a cui non basta un sì o un no.',
 	},
@@ -59,7 +59,7 @@ export const CHECK_RULES = {
 	},
 	nextStep: {
 		pattern:
-			/\b(shall (I|we)|let['’]s|can we|I( will|['’]ll)) (send|speak|meet|talk|book|schedule|call|sign)|next step/i,
+			/\b(shall (I|we)|let['’]s|(can|could) we|I( will|['’]ll)) (send|speak|meet|talk|book|schedule|arrange|fix|set up|call|sign)|next step/i,
 		line: ['Shall we speak again on Thursday to confirm?', 'Ci risentiamo giovedì per confermare?'],
 		adviceIt: 'chiudi con una data per il prossimo passo.',
 	},

@@ -19,6 +19,10 @@ export const COMMON_LINES = {
 		'I have another meeting in a minute. Send me a summary and I’ll get back to you.',
 		'Tra un minuto ho un’altra riunione. Mandami un riepilogo e ti faccio sapere.',
 	],
+	refusal: [
+		'I’m sorry, but as things stand the answer is no.',
+		'Mi dispiace, ma così come stanno le cose la risposta è no.',
+	],
 	repetition: ['Of course.', 'Certo.'],
 	noItalian: [
 		'Sorry, I don’t speak Italian. Could you say that in English?',
@@ -74,10 +78,6 @@ export const TACTICS = [
 ];
 
 export const REFUSAL_LINES = [
-	[
-		'I’m sorry, but on these terms the answer is no. Is there anything else?',
-		'Mi dispiace, ma a queste condizioni la risposta è no. C’è altro?',
-	],
 	[
 		'I told you what worries me, and I didn’t get an answer.',
 		'Ti ho detto che cosa mi preoccupa, e non ho avuto risposta.',

@@ -15,21 +15,22 @@ import { SCENARIOS } from './scenarios.js';
 import { formatLine, isItalian, listLines } from './sentences.js';
 
 const OPENING_HINT = ['Thanks for your time. I’m calling about', 'our proposal.'];
-// The learner answers an objection twice: after it is raised, and after the follow-up.
+// An objection can be answered in this many turns after each line that states it.
 const ANSWERS_PER_OBJECTION = 2;
 const MAX_FRIENDLY_DIFFICULTY = 4;
 
 const REPEAT_REQUEST_PATTERN =
-	/\b((you|please) repeat|say (that|it) again|didn['’]t (catch|hear|understand))\b|^(repeat|pardon|sorry\?$)/i;
-const GOODBYE_PATTERN = /\b(good ?bye|bye|have a (good|nice|great) day)\b/i;
+	/\b((you|please) repeat|say (that|it) again|didn['’]t (catch|hear|understand)|speak (more )?slow\w+|slow down)\b|^(repeat|pardon|(sorry,? )?((sorry|what|come again|excuse me)\?|I don['’]t understand\.?)$)/i;
+const GOODBYE_PATTERN =
+	/\b(good ?bye|bye|have a (good|nice|great) day|(talk|speak)( to you)? soon|arrivederci)\b/i;
 
 /** Returns the reply to a `learnerLine` that does not advance the call, or null. */
 function findReaction(learnerLine, previousLine = '') {
-	if (isItalian(learnerLine)) {
-		return { text: formatLine(COMMON_LINES.noItalian), mood: 'sceptical' };
-	}
 	if (GOODBYE_PATTERN.test(learnerLine)) {
 		return { text: formatLine(COMMON_LINES.goodbye), mood: 'neutral' };
+	}
+	if (isItalian(learnerLine)) {
+		return { text: formatLine(COMMON_LINES.noItalian), mood: 'sceptical' };
 	}
 	if (REPEAT_REQUEST_PATTERN.test(learnerLine)) {
 		const opening = `${formatLine(COMMON_LINES.repetition)} `;
@@ -42,30 +43,39 @@ function findReaction(learnerLine, previousLine = '') {
 	return word ? { text: formatLine(LITERAL_REPLIES[word]), mood: 'sceptical' } : null;
 }
 
-function findCounterpartTurnIndex(transcript, line) {
-	return transcript.findIndex(({ speaker, text }) => speaker === 'counterpart' && includesPhrase(text, line));
+function hasCounterpartSaid(transcript, line) {
+	return listLines(transcript, 'counterpart').some((text) => includesPhrase(text, line));
 }
 
 export function getObjectionOutcome(line, transcript) {
-	const raisedIndex = findCounterpartTurnIndex(transcript, line);
-	if (raisedIndex === -1) {
-		return 'notRaised';
-	}
-	let answerCount = 0;
-	for (const answer of listLines(transcript.slice(raisedIndex), 'learner')) {
-		if (getObjection(line).answerPattern.test(answer)) {
-			return 'handled';
-		}
-		answerCount += findReaction(answer) ? 0 : 1;
-		if (answerCount === ANSWERS_PER_OBJECTION) {
-			break;
+	let remainingAnswerCount = 0;
+	for (const { speaker, text } of transcript) {
+		if (speaker === 'counterpart' && includesPhrase(text, line)) {
+			remainingAnswerCount = ANSWERS_PER_OBJECTION;
+		} else if (speaker === 'learner' && remainingAnswerCount > 0) {
+			if (getObjection(line).answerPattern.test(text)) {
+				return 'handled';
+			}
+			remainingAnswerCount -= findReaction(text) ? 0 : 1;
 		}
 	}
-	return 'unresolved';
+	return hasCounterpartSaid(transcript, line) ? 'unresolved' : 'notRaised';
 }
 
 export function hasCounterpartAgreed({ callType }, transcript) {
-	return findCounterpartTurnIndex(transcript, formatLine(DIALOGUES[callType].agreement)) !== -1;
+	return hasCounterpartSaid(transcript, formatLine(DIALOGUES[callType].agreement));
+}
+
+/** A refusal restates the first unanswered objection, which the learner can then still answer. */
+function listEndingLines({ callType, hiddenObjections }, transcript) {
+	const openObjection = hiddenObjections.find((line) => getObjectionOutcome(line, transcript) !== 'handled');
+	if (!openObjection) {
+		return [DIALOGUES[callType].agreement, ...CLOSING_LINES].map(([text]) => ({ text, mood: 'friendly' }));
+	}
+	return [
+		{ text: `${formatLine(COMMON_LINES.refusal)} ${openObjection}`, mood: 'sceptical' },
+		...REFUSAL_LINES.map(([text]) => ({ text, mood: 'sceptical' })),
+	];
 }
 
 function formatPosition({ callType, company, counterpartBrief }) {
@@ -82,7 +92,7 @@ function formatPosition({ callType, company, counterpartBrief }) {
 /** Returns the first line of the script that is not yet in `transcript`. */
 function selectScriptedLine(scenario, transcript) {
 	const { callType, counterpartName, difficulty, hiddenObjections } = scenario;
-	const { followUps, agreement } = DIALOGUES[callType];
+	const { followUps } = DIALOGUES[callType];
 	const isFriendly = difficulty <= MAX_FRIENDLY_DIFFICULTY;
 	if (transcript.length === 0) {
 		return {
@@ -92,8 +102,6 @@ function selectScriptedLine(scenario, transcript) {
 	}
 
 	const mood = isFriendly ? 'neutral' : 'sceptical';
-	const isConvinced = hiddenObjections.every((line) => getObjectionOutcome(line, transcript) === 'handled');
-	const endingLines = isConvinced ? [agreement, ...CLOSING_LINES] : REFUSAL_LINES;
 	const script = [
 		{ text: formatPosition(scenario), mood },
 		...hiddenObjections.flatMap((line, index) => [
@@ -104,9 +112,9 @@ function selectScriptedLine(scenario, transcript) {
 			text: formatLine(line),
 			mood,
 		})),
-		...endingLines.map((line) => ({ text: formatLine(line), mood: isConvinced ? 'friendly' : 'sceptical' })),
+		...listEndingLines(scenario, transcript),
 	];
-	return script.find(({ text }) => findCounterpartTurnIndex(transcript, text) === -1) ?? script.at(-1);
+	return script.find(({ text }) => !hasCounterpartSaid(transcript, text)) ?? script.at(-1);
 }
 
 export function writeCounterpartLine({ scenario, transcript, isInterrupting, isWrappingUp }) {

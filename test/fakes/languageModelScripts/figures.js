@@ -1,3 +1,5 @@
+import { toCardinal as toEnglishCardinal } from 'n2words/en-GB';
+import { toCardinal as toItalianCardinal } from 'n2words/it-IT';
 import { isNegated, splitSentences } from './sentences.js';
 
 const UNITS = {
@@ -23,7 +25,7 @@ const TOPICS = [
 		labelIt: 'Acconto',
 		kind: 'min',
 		units: ['percent'],
-		pattern: /acconto|anticip|down payment|deposit|advance|up ?front/i,
+		pattern: /acconto|anticip|down payment|deposit|advance|up ?front|\bpay\b/i,
 	},
 	{ labelIt: 'Aumento', kind: 'min', units: ['percent'], pattern: /aument|increase/i },
 	{ labelIt: 'Prezzo', kind: 'min', units: ['EUR', 'USD', 'GBP'], pattern: /./ },
@@ -34,37 +36,47 @@ const TOPICS = [
 	{ labelIt: 'Quantità', kind: 'min', units: ['units'], pattern: /./ },
 ];
 
-const SMALL_NUMBERS =
-	'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
-		' '
-	);
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const NUMBER_WORD = `(?:${[...SMALL_NUMBERS, ...TENS].join('|')})\\b`;
-const SPELLED_NUMBER_PATTERN = new RegExp(
-	`\\b${NUMBER_WORD}(?: hundred(?: and)?)?(?:[ -]${NUMBER_WORD})*`,
+// The index of each word is its value.
+const ENGLISH_NUMBERS = Array.from({ length: 100 }, (_, value) => toEnglishCardinal(value));
+const ITALIAN_NUMBERS = Array.from({ length: 100 }, (_, value) => toItalianCardinal(value));
+const NUMBER_WORD = `(?:${ENGLISH_NUMBERS.join('|')})\\b`;
+const ENGLISH_NUMBER_PATTERN = new RegExp(
+	`\\b${NUMBER_WORD}(?:[ -]${NUMBER_WORD}| (?:hundred|thousand)(?: and ${NUMBER_WORD})?)*`,
 	'gi'
 );
+const ITALIAN_NUMBER_PATTERN = new RegExp(`\\b(?:${ITALIAN_NUMBERS.join('|')})(?= |mila)`, 'gi');
 const FIGURE_PATTERN =
 	/([€$£])? ?(\d+(?:[.,]\d+)*) ?(?:(?:k|mila|thousand|milion[ei](?: di)?|million)\b)?[ -]?(%|[€$£]|per cento?|\p{L}+)?/giu;
-const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?]\s|\s(?:e|ma|con|and|but|if|with)\s/i;
+const CLAUSE_BOUNDARY_PATTERN =
+	/[.,;:!?]\s|\s(?:e|ma|con|and|but|if|with|because|for(?= an? \d+ ?(?:%|per)))\s/i;
 
-// A percentage is an offer unless it is a result or someone else's. Any other figure needs a word of the deal.
+// A figure is an offer in a sentence that has a word of the deal or starts with a percentage, unless its clause
+// rejects it or makes it a result or someone else's.
 const OFFER_PATTERN =
-	/%|per ?cent|offer|give|accept|agree|sign|pay|deposit|deliver|contract|warranty|price|deal|fine|\bok|s say|(can|could) (do|go)|(how|what) about/i;
+	/^(\w+,? ){0,2}[\d.,]+ ?(%|per ?cent)[^?]*$|offer|give|accept|agree|sign|pay|deposit|advance|up ?front|discount|\boff\b|deliver|contract|warranty|price|deal|fine|\bok|s say|(reduce|lower|cut) it|(can|could) (do|go|make)|(how|what) about/i;
 const NON_OFFER_PATTERN =
-	/\b(their|they|competitors?|customers?|sav\w+|gr[eo]w\w*|costs|sure|faster|cheaper|too|a lot|impossible)\b|(%|cent) of (?!discount)/i;
+	/\b(their|they|competitors?|customers?|clients?|you (want|ask)\w*|sav\w+|gr[eo]w\w*|costs|sure|faster|cheaper|too|a lot|impossible|agree 100)\b|(%|cent) of (?!discount)/i;
+const ACCEPTANCE_PATTERN = /(not|n['’]t) a problem|why not/i;
 
 function addNumberWord(total, word) {
-	if (word === 'hundred') {
-		return total * 100;
+	if (word === 'thousand') {
+		return total * 1000;
 	}
-	return total + (TENS.includes(word) ? (TENS.indexOf(word) + 2) * 10 : SMALL_NUMBERS.indexOf(word));
+	if (word === 'hundred') {
+		const hundredCount = total % 1000;
+		return total - hundredCount + hundredCount * 100;
+	}
+	return total + ENGLISH_NUMBERS.indexOf(word);
 }
 
 function convertSpelledNumbers(text) {
-	return text.replace(SPELLED_NUMBER_PATTERN, (words) =>
-		words.toLowerCase().replace(' and', '').split(/[ -]/).reduce(addNumberWord, 0)
-	);
+	return text
+		.replace(ENGLISH_NUMBER_PATTERN, (words) =>
+			words.toLowerCase().replaceAll(' and', '').split(/[ -]/).reduce(addNumberWord, 0)
+		)
+		.replace(ITALIAN_NUMBER_PATTERN, (word) => ITALIAN_NUMBERS.indexOf(word.toLowerCase()))
+		.replace(/(?<=\d) (point|virgola) (?=\d)/gi, '.')
+		.replace(/(?<=\d) (and a half|e mezzo)/gi, '.5');
 }
 
 /** In both languages, a separator before exactly three digits groups thousands. */
@@ -88,17 +100,19 @@ export function findFigures(text) {
 
 /** Returns the figures that the learner proposes or accepts in `line`. */
 export function findOffers(line) {
-	return splitSentences(line)
+	return splitSentences(convertSpelledNumbers(line))
 		.filter((sentence) => OFFER_PATTERN.test(sentence))
 		.flatMap(findFigures)
-		.filter(({ clause }) => !isNegated(clause) && !NON_OFFER_PATTERN.test(clause));
+		.filter(
+			({ clause }) => !isNegated(clause.replace(ACCEPTANCE_PATTERN, '')) && !NON_OFFER_PATTERN.test(clause)
+		);
 }
 
 function getLimitKind(clause, defaultKind) {
 	if (/almeno|minim/i.test(clause)) {
 		return 'min';
 	}
-	return /massim|\bmax|entro|oltre|più d/i.test(clause) ? 'max' : defaultKind;
+	return /massim|\bmax|entro (il |i |l['’])?\d|oltre|più d/i.test(clause) ? 'max' : defaultKind;
 }
 
 /** Returns a term for each figure of `goalIt`, with a target that is somewhat better. */

@@ -12,7 +12,7 @@ export const MISTAKE_RULES = {
 			'«Eventually» vuol dire «alla fine», non «eventualmente».',
 		],
 		[
-			/^actually (we|I|our \w+) (works?|has|have|use|is|are|am|produce|sell)\b/i,
+			/^actually (we|I|our \w+) (works?|ha(?:s|ve)(?! already| \w+ed\b)|use|(?:is|are|am)(?= \w+ing\b)|produce|sell)\b/i,
 			'currently $1 $2',
 			'Attualmente…',
 			'«Actually» vuol dire «in realtà». «Attualmente» si dice «currently».',
@@ -48,7 +48,7 @@ export const MISTAKE_RULES = {
 			'«Society» è la società in cui viviamo. Un’azienda è una «company».',
 		],
 		[
-			/\bpretend(s?) (a discount|a refund|too much|payment)\b/i,
+			/\bpretend(s?) (an? (?:\w+ )?(?:discount|refund|price)|too much|payment|\w+ percent|\d+)\b/i,
 			'demand$1 $2',
 			'Pretendere',
 			'«Pretend» vuol dire «fingere».',
@@ -68,29 +68,29 @@ export const MISTAKE_RULES = {
 	],
 	bluntRequest: [
 		[
-			/\byou must(?= (?:decide|pay|sign|send|give|accept|tell|confirm|order)\b)/i,
+			/(?:\byou must|^you have to)(?= (?:decide|pay|sign|send|give|accept|confirm|order)\b)/i,
 			'it would help if you could',
 			'Sarebbe utile se poteste…',
 			'«You must» suona come un ordine. A un cliente si chiede con il condizionale.',
 		],
-		[/^I want (an?|the|your) (\w+)/i, 'I would like $1 $2', 'Vorrei…'],
+		[/^I want (an?|the|your) (\w+)(?=(?: \w+){0,2}[.!]?$)/i, 'I would like $1 $2', 'Vorrei…'],
 	],
 	bluntDisagreement: [[/^you(?: are|['’]re) wrong\b/i, 'I see it differently', 'La vedo diversamente.']],
 	verbPreposition: [
 		[
-			/\b(it )?(depends?) (?:of|from)\b(?! course)/i,
+			/\b(it )?(depends?) (?:of|from|by)\b(?! course)/i,
 			'$1$2 on',
 			'Dipende da…',
 			'«Dipendere da» vuole sempre «on».',
 		],
 		[
-			/\b(discuss(?:ed|ing)?) about (?=the|it|this|that|y?our|price)(\w+)/i,
+			/\b(discuss(?:ed|ing)?) about (?=the|it|this|that|y?our|price|deliver|pay|money)(\w+)/i,
 			'$1 $2',
 			'Discutere di…',
 			'«Discuss» non vuole la preposizione.',
 		],
 		[
-			/\b(wait(?:ing)?) (your|the|an?) (answer|reply|order|offer|payment|confirmation)\b/i,
+			/\b(wait(?:ing)?) (y?our|the|an?(?= answer| reply| offer)) (?!whole|entire|turn)(\w+)/i,
 			'$1 for $2 $3',
 			'Aspettare qualcosa',
 			'Ciò che aspetti vuole «for»: «wait for».',
@@ -109,7 +109,11 @@ export const MISTAKE_RULES = {
 			'$1 have been $2ing $3for $4',
 			'Lo facciamo da… (di’ da quanto tempo)',
 		],
-		[/(?<=\w )since (\w+ (?:years|months|weeks))(?=[.,!?]|$| and\b)/i, 'for $1', 'Da… (di’ da quanto tempo)'],
+		[
+			/(?<=\w )since (\w+ (?:years|months|weeks|days)|a long time)(?=[.,!?]|$| and\b)/i,
+			'for $1',
+			'Da… (di’ da quanto tempo)',
+		],
 	],
 	beOrHave: [
 		[
@@ -119,6 +123,8 @@ export const MISTAKE_RULES = {
 			'«Agree» è già un verbo: non serve «am», anche se in italiano dici «sono d’accordo».',
 		],
 		[/\b(I|we)(?: am| are|['’]m|['’]re) not agree\b/i, '$1 don’t agree', 'Non sono d’accordo.'],
+		[/\b(I|we|they)(?: am| are|['’]m|['’]re) (\w+ly) agree\b/i, '$1 $2 agree', 'Sono del tutto d’accordo.'],
+		[/\b(?!do )(\w+) is (\w+ly )?agree\b/i, '$1 $2agrees', 'È d’accordo.'],
 		[/\bare you agree\b/i, 'do you agree', 'Sei d’accordo?'],
 		[/\byou have reason\b(?! to| for)/i, 'you are right', 'Hai ragione.'],
 	],
@@ -132,32 +138,41 @@ export const MISTAKE_RULES = {
 	],
 	adjectivePreposition: [
 		[/\binterested (?:to|at) (y?our|the|this|an?)\b/i, 'interested in $1', 'Avere interesse per…'],
-		[/(?<=(?:am|are|['’]m|['’]re) )responsible of\b/i, 'responsible for', 'Responsabile di…'],
+		[/(?<=(?:am|is|are|['’](?:m|s|re)) )responsible of\b/i, 'responsible for', 'Responsabile di…'],
 	],
 	timePreposition: [
-		[/\bwithin (\w+day|tomorrow|the end of)\b(?!['’])/i, 'by $1', 'Entro… (di’ la scadenza)'],
+		[/\bwithin ((?:next )?\w+day|tomorrow|the end of)\b(?!['’])/i, 'by $1', 'Entro… (di’ la scadenza)'],
 		[
-			/\b(meet|speak|you|start|deliver) (?:in|at) ((?:mon|tues|wednes|thurs|fri)day)\b(?!['’])/i,
+			/\b(meet|speak|talk|you|it|start|deliver|ship|pay|sign) (?:in|at) ((?:mon|tues|wednes|thurs|fri)day)\b(?!['’])/i,
 			'$1 on $2',
 			'Un appuntamento in un certo giorno',
 		],
 	],
 	pastSimple: [
 		[
-			/\b(I|we)(?: have|['’]ve) ((?:sent|made|paid|met|\w{3,}ed) (?:(?:it|you|them|the \w+) ){0,2}(?:yesterday|last (?:week|month|year)))\b(?!['’])/i,
+			/\b(I|we)(?: have|['’]ve) ((?:sent|made|paid|met|sold|bought|told|\w{3,}ed) (?:(?:it|you|them|(?:the|y?our) \w+) ){0,2}(?:yesterday|last (?:week|month|year|\w+day)|\w+ \w+s ago))\b(?!['’])/i,
 			'$1 $2',
 			'L’ho fatto… (di’ quando)',
 		],
 	],
 	futureWill: [
 		[
-			/^I ((?:send|call|write|confirm|tell) (?:\w+ ){1,3}(?:tomorrow|later))\b/i,
-			'I will $1',
+			/^(I|we) ((?:send|call|write|confirm|tell|let you) (?:\w+ ){1,3}(?:tomorrow|later|next \w+|this afternoon))\b/i,
+			'$1 will $2',
+			'Lo faccio più tardi, promesso.',
+		],
+		[
+			/^(tomorrow|later),? (I|we) (send|call|write|confirm|tell)\b/i,
+			'$1 $2 will $3',
 			'Lo faccio più tardi, promesso.',
 		],
 	],
 	conditional: [
-		[/^if (you|we|they) will (sign|order|buy|pay|accept|confirm)\b/i, 'if $1 $2', 'Se… (poni la condizione)'],
+		[
+			/(?<!(?:know|wonder|sure|ask|see|me|us) )\bif (you|we|they) will (sign|order|buy|pay|accept|confirm|increase)\b(?! my)/i,
+			'if $1 $2',
+			'Se… (poni la condizione)',
+		],
 	],
 	uncountableNoun: [
 		[
@@ -168,31 +183,46 @@ export const MISTAKE_RULES = {
 		],
 		[/\b(advice)s\b/i, '$1', 'Consigli'],
 		[/\b(equipment)s\b/i, '$1', 'Attrezzature'],
+		[/\b(software)s\b/i, '$1', 'Programmi'],
+		[/\b(documentation)s\b/i, '$1', 'Documenti'],
 		[/\b(feedback)s\b/i, '$1', 'Riscontri'],
 	],
 	verbPattern: [
 		[/\b(want|would like) that you (\w+)/i, '$1 you to $2', 'Vorrei che tu…'],
-		[/\b(I|we) suggest you to (?!my|our|the)(\w+)/i, '$1 suggest you $2', 'Vi suggerisco di…'],
-		[/\b(look(?:ing)? forward to) (hear|meet|work|see|speak)\b/i, '$1 $2ing', 'Non vedo l’ora di…'],
+		[
+			/\b(I|we) (suggest|recommend) you to (?!my|our|the|every|any|other|all)(\w+)/i,
+			'$1 $2 you $3',
+			'Vi suggerisco di…',
+		],
+		[
+			/\b(look(?:ing)? forward to) (hear|meet|work(?= with)|see|speak|talk|receiv)e?\b/i,
+			'$1 $2ing',
+			'Non vedo l’ora di…',
+		],
 	],
 	modalVerb: [
 		[
-			/(?<!(?:all|everything|what|whatever|best|as) )\b(I|we|you) (can|must|should|could) to (\w+)/i,
+			/(?<!(?:all|everything|what|whatever|best|as) )\b(I|we|you) (can|must|should|could|will) to (\w+)/i,
 			'$1 $2 $3',
 			'Potere o dovere fare qualcosa',
 		],
 	],
 	article: [
 		[
-			/\b(you|start|deliver|meet|speak) the next (week|month|year)\b/i,
+			/\b(you|start|deliver|meet|speak) the next (week|month|year|\w{3,}day)\b/i,
 			'$1 next $2',
 			'La prossima settimana, il prossimo mese',
+		],
+		[
+			/\b(I am|I['’]m) ((?:sales |project )?(?:manager|consultant|buyer))(?=[.,]|$)/i,
+			'$1 a $2',
+			'Sono… (di’ la tua professione)',
 		],
 		[/\b(I am|I['’]m) (engineer|accountant|architect)\b/i, '$1 an $2', 'Sono… (di’ la tua professione)'],
 	],
 	thirdPerson: [
 		[
-			/(?<=^|\b(?:and|but|because) )(it|he|she|(?:the|our) (?:price|machine|company|offer)) (depend|include|need|work|want|produce)\b(?! is\b)/i,
+			/(?<=^|\b(?:and|but|because) )(it|he|she|(?:the|this|my|y?our) (?:price|machine|company|offer|product|boss|manager|customer)) (depend|include|need|work|want|produce|prefer|think)\b(?! is\b)/i,
 			'$1 $2s',
 			'Un verbo al presente, in terza persona',
 		],
@@ -200,23 +230,29 @@ export const MISTAKE_RULES = {
 	],
 	plural: [
 		[
-			/\bothers (customers|clients|suppliers|companies|products)\b/i,
+			/\bothers (customers|clients|suppliers|companies|products|solutions|options|questions|offers)\b/i,
 			'other $1',
 			'Altri… (clienti, fornitori)',
 		],
-		[/^(the )?people is\b/i, '$1people are', 'La gente è…'],
+		[/^(the |y?our )?people is\b/i, '$1people are', 'La gente è…'],
+		[
+			/\b(two|three|four|five|many) (solution|option|customer|machine|question|year|month|week|day)(?=[.!?]|$)/i,
+			'$1 $2s',
+			'Un nome al plurale',
+		],
 	],
 	comparative: [
 		[
-			/\bmore (cheap|fast|high|low|long|small)(?:er)?(?=[.,!?]|$| than\b)/i,
+			/\bmore (cheap|fast|high|low|long|small|bett|strong|quick|slow)(?:er)?(?=[.,!?]|$| (?:than|for)\b)/i,
 			'$1er',
 			'Più… (fai un confronto)',
 		],
+		[/\bmore eas(?:y|ier)(?=[.,!?]|$| (?:than|for|to)\b)/i, 'easier', 'Più facile'],
 	],
 	makeOrDo: [
 		[
-			/\b(?:make|do) (you )?a question\b/i,
-			'ask $1a question',
+			/\b(?:make|do) (you )?(a question|(?:some|a few|two) questions)\b/i,
+			'ask $1$2',
 			'Fare una domanda',
 			'In inglese una domanda non si «fa»: il verbo è «ask».',
 		],
@@ -233,6 +269,11 @@ export const MISTAKE_RULES = {
 	],
 	sayOrTell: [
 		[/\bsay (me|us)\b/, 'tell $1', 'Dimmi…'],
+		[
+			/\b(I|we|he|she|they|can) (tell|told) to (me|us|you|him|her|them)\b(?! (?:is|was))/i,
+			'$1 $2 $3',
+			'Dire a qualcuno',
+		],
 		[/\bsaid (me|us)\b/, 'told $1', 'Mi ha detto…'],
 	],
 	overFormal: [
@@ -258,7 +299,7 @@ export const MISTAKE_RULES = {
 	initialH: [[/\b(too|very) eye\b(?![ -](?:catching|opening))/i, '$1 high', 'Troppo alto']],
 	missingSubject: [
 		[
-			/^(for (?:us|me),? )?is ((?:not |very |too )?(?:important|possible|impossible|difficult|necessary|expensive|better|a problem))\b(?!.*\?)/i,
+			/^(for (?:us|me),? |I think )?is ((?:not |very |too )?(?:important|possible|impossible|difficult|necessary|expensive|better|okay|fine|much|high|a problem|a good \w+))\b(?!.*\?)/i,
 			'$1it is $2',
 			'È… (importante, possibile)',
 			'In inglese il soggetto non si sottintende: serve «it».',
@@ -270,12 +311,22 @@ export const MISTAKE_RULES = {
 			'$1 really $2 $3 $4',
 			'Mi piace molto…',
 		],
+		[
+			/\b(I|we|they) (deliver|pay|respect|use|work|send|give) (always|usually)\b/i,
+			'$1 $3 $2',
+			'Lo facciamo sempre, o di solito',
+		],
 	],
 	directQuestion: [
 		[
-			/^(what|when|why|how) you (think|need|want|mean|prefer)\b(?=[^,]*\?|$)/i,
+			/^(what|when|where|why|how(?: much| many(?: \w{3,}s)?)?) you (think|need|want|mean|prefer|use|pay|buy)\b(?=[^,]*\?|$)/i,
 			'$1 do you $2',
 			'Che cosa… ? (fai una domanda diretta)',
+		],
+		[
+			/^(what|when|where|why|how) (you|we) (can|could|will)\b(?=[^,]*\?)/i,
+			'$1 $3 $2',
+			'Quando potete… ? (fai una domanda diretta)',
 		],
 		[/^how much (?:it costs|costs it)(?=\?|$)/i, 'how much does it cost', 'Quanto costa?'],
 	],
@@ -290,9 +341,9 @@ export const MISTAKE_RULES = {
 	doubleNegative: [
 		[/\b((?:don|didn|doesn)['’]t have) no (\w+)/i, '$1 any $2', 'Non abbiamo nessun…'],
 		[
-			/\b((?:don|can|didn|won)['’]t (?:do|have|know|need|pay|change|promise)) nothing\b/i,
-			'$1 anything',
-			'Non… niente',
+			/\b((?:don|can|didn|won)['’]t (?:do|have|know|need|pay|change|promise|see|tell|receive|want)) no(thing|body)\b/i,
+			'$1 any$2',
+			'Non… niente, non… nessuno',
 		],
 	],
 };

@@ -2,7 +2,7 @@ import { splitWords } from '../../../functions/src/text/words.js';
 
 // Frequent Italian words that are neither English words nor fillers.
 const ITALIAN_WORD_PATTERN =
-	/^(il|lo|la|le|gli|un|una|di|del|della|dal|dai|al|con|che|non|mi|ti|ci|vi|ma|se|è|ho|ha|sì|più|sono|siamo|mio|cosa|anche|perché|però|quest[oa]|[nv]ostr[oaie]|posso|puoi|devo|vorrei|\w+iamo|molto|troppo|va|bene|certo|grazie|buongiorno|scus[ai]|dispiace|capito|prezzo|sconto|dipende)$/;
+	/^(il|lo|la|le|gli|un|una|di|del|della|dal|dai|al|con|che|non|mi|ti|ci|vi|ma|se|è|ho|ha|sì|più|sono|siamo|mio|cosa|anche|perché|però|quest[oa]|[nv]ostr[oaie]|posso|puoi|devo|vorrei|\w+iamo|molto|troppo|va|bene|certo|grazie|buongiorno|scus[ai]|dispiace|capito|prezzo|sconto|dipende|aspetta|attimo|momento|adesso|domani|quanto|quando|fare)$/;
 const MIN_ITALIAN_WORD_SHARE = 0.3;
 
 export function splitSentences(text) {
@@ -13,8 +13,9 @@ export function capitalizeText(text) {
 	return text.replace(/^./u, (letter) => letter.toUpperCase());
 }
 
+/** A capitalized word inside a sentence is a name, as in "Marco Di Stefano". */
 export function isItalian(text) {
-	const words = splitWords(text);
+	const words = splitWords(text.replace(/(?<=\p{L} )\p{Lu}\p{Ll}+/gu, ''));
 	const italianWordCount = words.filter((word) => ITALIAN_WORD_PATTERN.test(word)).length;
 	return (
 		italianWordCount >= Math.min(2, words.length) && italianWordCount / words.length >= MIN_ITALIAN_WORD_SHARE
