@@ -128,6 +128,7 @@ describe('the mistakes that the fake model finds', () => {
 		'Why does my boss want a discount?',
 		'We have two delivery options.',
 		'What I think is important is trust.',
+		'I will wait the full week.',
 		'Our CEO is Al Di Meola.',
 		'We will do everything we can to help.',
 		'Does it depend on the volume?',

@@ -18,7 +18,7 @@ const PROMPT_ECHO_WORDS = PROMPT_ECHOES.map((text) => splitWords(text));
 
 // Parentheses inside a sentence can hold speech, so there they must name a sound.
 const PARENTHESIZED_SOUND_PATTERN =
-	/(?<![\p{L}\p{N}%,] )\([^)]*\)|\([^)]*\b(audio|applause|beep|breath|chuckl|cough|inaudible|indistinct|language|laugh|mumbl|music|noise|pause|ring|sigh|silence|speak|static|throat|unintelligible)[^)]*\)/giu;
+	/(?<![\p{L}\p{N}%,] )\([^()]*\)|\([^()]*\b(audio|applause|beep|breath|chuckl|cough|inaudible|indistinct|language|laugh|mumbl|music|noise|pause|ring|sigh|silence|speak|static|throat|unintelligible)[^()]*\)/giu;
 const SOUND_TAG_PATTERN = /\[[^\]]*\]|\*[^*]*\*|<\|[^|]*\|>|[♪♫]/g;
 // Speech models trained on subtitles return these for silence.
 const SIGN_OFF_PATTERNS = [

@@ -90,7 +90,7 @@ export const MISTAKE_RULES = {
 			'«Discuss» non vuole la preposizione.',
 		],
 		[
-			/\b(wait(?:ing)?) (y?our|the|an?(?= answer| reply| offer)) (?!whole|entire|turn)(\w+)/i,
+			/\b(wait(?:ing)?) (y?our|the|an?(?= answer| reply| offer)) (?!whole|entire|full|turn)(\w+)/i,
 			'$1 for $2 $3',
 			'Aspettare qualcosa',
 			'Ciò che aspetti vuole «for»: «wait for».',
