@@ -215,10 +215,9 @@ describe('Call', () => {
 
 	describe('screen readers', () => {
 		it('announces nothing during the conversation', async () => {
-			const services = await renderSignedInApp();
+			const services = await renderCall();
 			AccessibilityInfo.announceForAccessibility.mockClear();
 
-			await startCall(services);
 			await pressText('Spunto');
 			await speakLine(services, USER_LINE);
 
