@@ -129,6 +129,7 @@ describe('the mistakes that the fake model finds', () => {
 		'We have two delivery options.',
 		'What I think is important is trust.',
 		'I will wait the full week.',
+		'It depends of, sorry, it depends on the volume.',
 		'Our CEO is Al Di Meola.',
 		'We will do everything we can to help.',
 		'Does it depend on the volume?',
