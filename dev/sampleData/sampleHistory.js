@@ -147,7 +147,7 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 		profile: records.profile,
 		callType,
 		difficulty: getDifficulty({ ...records, callType }).level,
-		recentTitles: records.calls.slice(-CALL_TYPE_IDS.length).map((call) => call.title),
+		recentTitles: records.calls.slice(-CALL_TYPE_IDS.length).map(({ title }) => title),
 	});
 	recordStore.applyChanges(planCallStart({ callId, scenario, now: new Date(now - durationMs) }));
 

@@ -13,10 +13,13 @@ export function isSpokenMistake(mistake) {
 /** Returns `[[key, count]]` for every key of `catalogue` as a value of `fieldName`, most frequent first. */
 function countMistakesByField({ mistakes, fieldName, catalogue, since }) {
 	const sinceIso = since.toISOString();
+	const recentMistakes = mistakes.filter(
+		(mistake) => mistake.createdAt >= sinceIso && isSpokenMistake(mistake)
+	);
 	const counts = new Map(Object.keys(catalogue).map((key) => [key, 0]));
-	for (const mistake of mistakes) {
+	for (const mistake of recentMistakes) {
 		const key = mistake[fieldName];
-		if (counts.has(key) && isSpokenMistake(mistake) && mistake.createdAt >= sinceIso) {
+		if (counts.has(key)) {
 			counts.set(key, counts.get(key) + 1);
 		}
 	}
