@@ -28,6 +28,17 @@ describe('The follow-up of a real call', () => {
 		expect(screen.getByLabelText('Salva nei ripassi: down payment')).toBeChecked();
 	});
 
+	it('leaves the call in Progress, with its outcome and its notes', async () => {
+		await openFollowUp();
+		await pressText('Bene');
+		await pressText('Fatto');
+		await pressText('Progressi');
+
+		await pressText('Ieri · Bene');
+
+		expect(screen.getByText('La tua scheda')).toBeOnTheScreen();
+	});
+
 	it('starts the next round from the same description', async () => {
 		await openFollowUp();
 

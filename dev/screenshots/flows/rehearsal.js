@@ -102,6 +102,14 @@ export async function captureRehearsalFollowUp(app) {
 		await app.waitForText(text);
 	}
 	await app.captureScreenshot('rehearsal-follow-up');
+
+	await app.pressText('Fatto');
+	await app.pressText('Progressi');
+	await app.scrollToText('Le tue call vere');
+	await app.captureScreenshot('progress-real-calls');
+
+	await app.pressText('Ieri · In sospeso');
+	await app.captureScreenshot('rehearsal-page-past');
 }
 
 export async function captureFormat1Rehearsal(app) {

@@ -32,6 +32,9 @@ export default function AttemptList({ rehearsal, today }) {
 	const navigation = useNavigation();
 	const attempts = getAttempts(rehearsal, useRecords(listCalls)).reverse();
 
+	if (attempts.length === 0 && rehearsal.date < today) {
+		return null;
+	}
 	return (
 		<>
 			<SectionTitle title="Le tue simulazioni" />

@@ -35,7 +35,7 @@ export default function PreparationList({ rehearsal, today }) {
 
 	return (
 		<>
-			<SectionTitle title="Per arrivare al meglio" />
+			<SectionTitle title={rehearsal.date < today ? 'Da riusare' : 'Per arrivare al meglio'} />
 			<ListGroup>
 				<ListRow
 					leading={<IconBadge icon="document-text" />}

@@ -17,16 +17,22 @@ export function getUpcomingRehearsals(rehearsals, today) {
 	return sortByDate(rehearsals).filter(({ date }) => date >= today);
 }
 
+/** Returns the rehearsals whose day has passed, latest first. */
+export function getPastRehearsals(rehearsals, today) {
+	return sortByDate(rehearsals)
+		.filter(({ date }) => date < today)
+		.reverse();
+}
+
 export function getFollowUp(rehearsal) {
 	return rehearsal.followUp ?? EMPTY_FOLLOW_UP;
 }
 
-/** Returns the rehearsals of the last FOLLOW_UP_DAY_COUNT days whose follow-up is not complete, oldest first. */
+/** Returns the rehearsals of the last FOLLOW_UP_DAY_COUNT days whose follow-up is not complete, latest first. */
 export function getRehearsalsAwaitingFollowUp(rehearsals, today) {
 	const earliestDate = addDays(today, -FOLLOW_UP_DAY_COUNT);
-	return sortByDate(rehearsals).filter(
-		(rehearsal) =>
-			rehearsal.date >= earliestDate && rehearsal.date < today && !getFollowUp(rehearsal).isComplete
+	return getPastRehearsals(rehearsals, today).filter(
+		(rehearsal) => rehearsal.date >= earliestDate && !getFollowUp(rehearsal).isComplete
 	);
 }
 

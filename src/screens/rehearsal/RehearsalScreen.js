@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TOUGHNESS_OPTIONS } from '../../../constants/rehearsals.js';
@@ -80,11 +81,28 @@ function DeleteButton({ rehearsalId }) {
 	);
 }
 
-export default function RehearsalScreen({ navigation, route }) {
-	const { rehearsalId } = route.params;
+function PastRehearsalView({ rehearsal, today }) {
+	const navigation = useNavigation();
+	const openFollowUp = () => navigation.navigate('RehearsalFollowUp', { rehearsalId: rehearsal.id });
+
+	return (
+		<ScrollScreen header={<TopBar />} footer={<AppButton label="Com’è andata?" onPress={openFollowUp} />}>
+			<RehearsalSummary rehearsal={rehearsal} today={today} />
+			{rehearsal.scenario && (
+				<>
+					<AttemptList rehearsal={rehearsal} today={today} />
+					<PreparationList rehearsal={rehearsal} today={today} />
+				</>
+			)}
+			<DeleteButton rehearsalId={rehearsal.id} />
+		</ScrollScreen>
+	);
+}
+
+function UpcomingRehearsalView({ rehearsal, today }) {
+	const rehearsalId = rehearsal.id;
+	const navigation = useNavigation();
 	const recordStore = useRecordStore();
-	const rehearsal = useRecords(getRehearsal, rehearsalId);
-	const today = useToday();
 	const isOnline = useIsOnline();
 	const request = useScenarioRequest(fetchRehearsalScenario);
 
@@ -150,4 +168,12 @@ export default function RehearsalScreen({ navigation, route }) {
 			<DeleteButton rehearsalId={rehearsalId} />
 		</ScrollScreen>
 	);
+}
+
+export default function RehearsalScreen({ route }) {
+	const rehearsal = useRecords(getRehearsal, route.params.rehearsalId);
+	const today = useToday();
+	const RehearsalView = rehearsal.date < today ? PastRehearsalView : UpcomingRehearsalView;
+
+	return <RehearsalView rehearsal={rehearsal} today={today} />;
 }
