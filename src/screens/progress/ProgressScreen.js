@@ -8,6 +8,7 @@ import MetricChartCard from '../../components/progress/MetricChartCard.js';
 import MistakeCategorySection from '../../components/progress/MistakeCategorySection.js';
 import PatternSection from '../../components/progress/PatternSection.js';
 import TotalsRow from '../../components/progress/TotalsRow.js';
+import PastRehearsalSection from '../../components/rehearsal/PastRehearsalSection.js';
 import StartCallButton from '../../components/scenario/StartCallButton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
@@ -136,6 +137,7 @@ export default function ProgressScreen({ navigation }) {
 			) : (
 				<ProgressIntroduction />
 			)}
+			<PastRehearsalSection today={today} />
 			<EarAccuracySection drillSessions={drillSessions} period={period} />
 			{profile && <DifficultySection profile={profile} />}
 			{hasScoredCalls && <MistakeCategorySection period={period} />}
