@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { TOUGHNESS_OPTIONS } from '../../../constants/rehearsals.js';
+import { REAL_CALL_OUTCOMES, TOUGHNESS_OPTIONS } from '../../../constants/rehearsals.js';
 import AttemptList from '../../components/rehearsal/AttemptList.js';
 import PreparationList from '../../components/rehearsal/PreparationList.js';
 import ScenarioRequestView from '../../components/scenario/ScenarioRequestView.js';
@@ -11,12 +11,13 @@ import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
 import IconButton from '../../components/ui/IconButton.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
+import PhraseSection from '../../components/ui/PhraseSection.js';
 import Portrait from '../../components/ui/Portrait.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import Tag from '../../components/ui/Tag.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getRehearsal } from '../../domain/records/selectors.js';
-import { attachScenario } from '../../domain/scenario/rehearsal.js';
+import { attachScenario, getFollowUp } from '../../domain/scenario/rehearsal.js';
 import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
@@ -36,6 +37,7 @@ import {
 function RehearsalSummary({ rehearsal, today }) {
 	const styles = useScenarioStyles();
 	const portraitSize = useIsCompactLayout() ? 64 : 84;
+	const { outcome } = getFollowUp(rehearsal);
 
 	return (
 		<>
@@ -46,8 +48,12 @@ function RehearsalSummary({ rehearsal, today }) {
 					mood={TOUGHNESS_OPTIONS[rehearsal.toughness].mood}
 				/>
 				<View style={styles.portraitHeaderText}>
-					<View style={layouts.row}>
-						<Tag label={describeRehearsalDate(rehearsal.date, today)} tone="danger" />
+					<View style={layouts.wrappingRow}>
+						<Tag
+							label={describeRehearsalDate(rehearsal.date, today)}
+							tone={rehearsal.date < today ? 'neutral' : 'danger'}
+						/>
+						{outcome && <Tag {...REAL_CALL_OUTCOMES[outcome]} />}
 					</View>
 					<AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}>
 						{getRehearsalTitle(rehearsal)}
@@ -83,11 +89,19 @@ function DeleteButton({ rehearsalId }) {
 
 function PastRehearsalView({ rehearsal, today }) {
 	const navigation = useNavigation();
+	const { outcome, phrases } = getFollowUp(rehearsal);
 	const openFollowUp = () => navigation.navigate('RehearsalFollowUp', { rehearsalId: rehearsal.id });
 
 	return (
-		<ScrollScreen header={<TopBar />} footer={<AppButton label="Com’è andata?" onPress={openFollowUp} />}>
+		<ScrollScreen
+			header={<TopBar />}
+			footer={<AppButton label={outcome ? 'Aggiorna l’esito' : 'Com’è andata?'} onPress={openFollowUp} />}
+		>
 			<RehearsalSummary rehearsal={rehearsal} today={today} />
+			<PhraseSection
+				title="Quello che volevi dire"
+				phrases={phrases.map(({ native, intentIt }) => ({ english: native, italian: intentIt }))}
+			/>
 			{rehearsal.scenario && (
 				<>
 					<AttemptList rehearsal={rehearsal} today={today} />
