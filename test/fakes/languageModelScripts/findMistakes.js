@@ -6,7 +6,7 @@ import { capitalizeText, isItalian, splitSentences } from './sentences.js';
 
 // Words that the learner withdrew with "sorry" or "I mean", and then any opening words.
 const OPENING_WORDS_PATTERN =
-	/^(.+, (sorry|I mean), )?((ehm|um|uh|allora|well|yes|no|okay|ok|so|but|and|sorry),? )+/i;
+	/^(.+, (sorry|I mean), )?((ehm|um|uh|allora|well|yes|no|okay|ok|so|but|and|sorry),? )*/i;
 // What to say in place of an Italian sentence that the phrasebook lacks.
 const UNKNOWN_SENTENCE = ['Sorry, let me say that in English.', 'Scusa, lo ridico in inglese.'];
 
