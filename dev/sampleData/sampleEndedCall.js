@@ -7,15 +7,22 @@ export const SAMPLE_AUDIO_PATH = 'sample/call/turn.wav';
 
 const DELIVERY = { wpm: 118, latencyMs: 2400, pauseCount: 3 };
 
-/** Returns the change list of a negotiation in which the user said `lines`. It has just ended and has no debrief. */
-export function planSampleEndedCall({ lines, scenarioFields, durationMs = 4 * MINUTE_MS, createId }) {
+/** Returns the change list of a call in which the user said `lines`. It has just ended and has no debrief. */
+export function planSampleEndedCall({
+	callType = 'negotiation',
+	lines,
+	lookups = [],
+	scenarioFields,
+	durationMs = 4 * MINUTE_MS,
+	createId,
+}) {
 	const now = new Date();
 	const callId = createId();
 	const scenario = {
 		...buildSampleScenario({
 			id: createId(),
 			profile: buildProfile(),
-			callType: 'negotiation',
+			callType,
 			difficulty: 4,
 			now,
 		}),
@@ -24,18 +31,20 @@ export function planSampleEndedCall({ lines, scenarioFields, durationMs = 4 * MI
 	const turns = buildSampleTurns({ callId, scenario, lines, ...DELIVERY, createId }).map((turn) =>
 		turn.speaker === 'user' ? { ...turn, audioPath: SAMPLE_AUDIO_PATH } : turn
 	);
-	const { title, difficulty } = scenario;
+	const { title, difficulty, counterpartName } = scenario;
 
 	return planCallEnd({
 		call: buildCall({
 			id: callId,
+			callType,
 			title,
+			counterpartName,
 			difficulty,
 			startedAt: now.toISOString(),
 			score: null,
 			mistakeCount: null,
 		}),
-		detail: buildCallDetail({ id: callId, scenario, turns, hintCount: 1 }),
+		detail: buildCallDetail({ id: callId, scenario, turns, hintCount: 1, lookups }),
 		durationMs,
 		hasFailed: false,
 		now,

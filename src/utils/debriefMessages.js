@@ -1,67 +1,70 @@
-import { MAX_POINTS, MAX_SCORE } from '../domain/debrief/score.js';
-import { formatCount, formatSeconds } from './formatNumber.js';
+import { CALL_CHECKS } from '../../constants/callChecks.js';
+import { TARGET_WPM_RANGE } from '../domain/debrief/score.js';
+import { getCounterpartFirstName } from '../domain/scenario/counterpart.js';
+import { formatSeconds } from './formatNumber.js';
+import { formatAmount } from './termMessages.js';
 
-const NEAR_GOAL_MIN_PROGRESS = 0.5;
+export const ADVICE_PREFIX = 'La prossima volta:';
+export const BETTER_LINE_CAPTION = 'Potevi dire';
 
-export const SCORE_PART_LABELS = { goal: 'Obiettivo', accuracy: 'Precisione', fluency: 'Fluidità' };
+export const SCORE_PARTS = {
+	goal: { label: 'Obiettivo', description: 'Quanto hai ottenuto di quello che volevi' },
+	accuracy: { label: 'Precisione', description: 'Ogni errore di inglese costa 3 punti' },
+	fluency: {
+		label: 'Fluidità',
+		description: `Da ${TARGET_WPM_RANGE.min} a ${TARGET_WPM_RANGE.max} parole al minuto, poche esitazioni e risposte pronte`,
+	},
+};
 
 export const OBJECTION_OUTCOMES = {
 	handled: { label: 'Superata', icon: 'checkmark', tone: 'success', lineCaption: 'Un altro modo di dirlo' },
 	unresolved: {
 		label: 'Rimasta aperta',
-		icon: 'ellipsis-horizontal',
+		icon: 'alert-circle',
 		tone: 'warning',
-		lineCaption: 'Potevi dire',
+		lineCaption: BETTER_LINE_CAPTION,
 	},
-	notRaised: { label: 'Non emersa', icon: 'eye-off', tone: 'neutral', lineCaption: 'Potevi dire' },
+	notRaised: { label: 'Non emersa', icon: 'eye-off', tone: 'neutral', lineCaption: BETTER_LINE_CAPTION },
 };
 
-export function describeGoalOutcome({ goalAchieved, goalProgress }) {
-	if (goalAchieved) {
-		return 'Obiettivo raggiunto';
+const TALKING_POINT_RESULTS = {
+	findOut: { met: 'l’hai scoperto', missed: 'resta da scoprire', notDiscussed: 'non se n’è parlato' },
+	getAcross: { met: 'l’hai fatto capire', missed: 'resta da far capire', notDiscussed: 'non se n’è parlato' },
+};
+const AMOUNT_RESULTS = {
+	met: 'entro il limite',
+	outsideLimit: 'oltre il limite',
+	missed: 'In sospeso',
+	notDiscussed: 'Non discusso',
+};
+
+/** Takes an element of `listJudgedTerms`, and returns "8%, entro il limite", "In sospeso" or "l’hai scoperto". */
+export function describeTermResult({ kind, unit, status, agreedValue }) {
+	if (unit === null) {
+		return TALKING_POINT_RESULTS[kind][status];
 	}
-	return goalProgress >= NEAR_GOAL_MIN_PROGRESS ? 'Obiettivo sfiorato' : 'Obiettivo mancato';
+	const result = AMOUNT_RESULTS[status];
+	return agreedValue === null ? result : `${formatAmount(agreedValue, unit)}, ${result}`;
 }
 
-function formatScore({ score, scoreParts }) {
-	const parts = Object.entries(SCORE_PART_LABELS).map(
-		([name, label]) => `${label} ${scoreParts[name]}/${MAX_POINTS[name]}`
-	);
-	return `${score} su ${MAX_SCORE} (${parts.join(', ')})`;
-}
-
-function formatMetrics({ wordCount, wpm, hesitations, avgLatencyMs }) {
-	if (wordCount === 0) {
-		return 'Nessuna risposta in questa call';
+export function describePreviousAdvice({ adviceIt, previousAdvice }) {
+	if (previousAdvice.isFollowed) {
+		return `Hai seguito l’ultimo consiglio: ${previousAdvice.adviceIt}`;
 	}
-	return [
-		`${formatCount(Math.round(wpm), 'parola', 'parole')} al minuto`,
-		formatCount(hesitations, 'esitazione', 'esitazioni'),
-		`${formatSeconds(avgLatencyMs)} per rispondere`,
-	].join(' · ');
+	return previousAdvice.adviceIt === adviceIt
+		? 'È lo stesso consiglio dell’ultima volta.'
+		: `Resta da seguire l’ultimo consiglio: ${previousAdvice.adviceIt}`;
 }
 
-function formatMistake({ said, native, explanationIt }) {
-	return `Hai detto: ${said}\nUn madrelingua direbbe: ${native}\n${explanationIt}`;
+export function getCounterpartLimitCaption(scenario) {
+	return `Quello che ${getCounterpartFirstName(scenario)} non ti ha detto`;
 }
 
-function formatObjection({ objectionIt, outcome, explanationIt, betterLine }) {
-	const { label, lineCaption } = OBJECTION_OUTCOMES[outcome];
-	return `Obiezione ${label.toLowerCase()}: ${objectionIt}\n${explanationIt}\n${lineCaption}: ${betterLine}`;
+export function getCheckTitle({ id, isPassed }, { callType }) {
+	const { passedTitle, missedTitle } = CALL_CHECKS[callType].find((check) => check.id === id);
+	return isPassed ? passedTitle : missedTitle;
 }
 
-/** Returns the parts of a debrief that the model wrote, as plain text. */
-export function formatAnalysis({ debrief, mistakes }) {
-	return [debrief.summaryIt, ...mistakes.map(formatMistake), ...debrief.objections.map(formatObjection)].join(
-		'\n\n'
-	);
-}
-
-export function formatSharedDebrief({ call, debrief, mistakes }) {
-	return [
-		`Debrief di Sciolto: ${call.title}`,
-		`${describeGoalOutcome(debrief)}: ${formatScore(debrief)}\n${formatMetrics(call.metrics)}`,
-		formatAnalysis({ debrief, mistakes }),
-		'Contiene testo generato dall’AI, che può sbagliare.',
-	].join('\n\n');
+export function describeFreeze({ kind, durationMs }) {
+	return `${formatSeconds(durationMs)} ${kind === 'latency' ? 'prima di rispondere' : 'a metà risposta'}`;
 }

@@ -27,6 +27,6 @@ describe('Acceptance check 7: difficulty up', () => {
 			{ difficulty: 3, score: 80, mistakeCount: 2 },
 		]);
 		expect(await readStoredRecords(services, 'difficulties')).toMatchObject([{ level: 4 }]);
-		expect(screen.getByText('Sali al livello 4 in Negoziazione')).toBeOnTheScreen();
+		expect(screen.getByText('Ora sei al livello 4')).toBeOnTheScreen();
 	});
 });

@@ -90,7 +90,8 @@ describe('Trascrizione tab', () => {
 		const { api } = await openTranscript();
 		jest.spyOn(api, 'reportContent');
 
-		await pressText('Segnala la frase, minuto 00:00');
+		await pressText('Altre azioni, minuto 00:00');
+		await pressText('Segnala questa frase');
 		await pressText('Offensivo o inappropriato');
 		await pressText('Invia la segnalazione');
 

@@ -138,7 +138,7 @@ describe('Repair practice', () => {
 	it('practises an unsaved mistake of a debrief without creating a card', async () => {
 		const services = await openDebrief();
 		await setSwitch(/^Salva nei ripassi/, false);
-		await pressText('Allena subito questa frase');
+		await pressText('Allena questa frase');
 
 		await speakAnswer(services, NATIVE);
 

@@ -12,8 +12,8 @@ const ICONS_BY_STATUS = {
 	neutral: { name: 'remove-circle', color: 'textMuted' },
 };
 
-/** One finding about an answer, for a ListGroup. `status` is 'pending' or a key of ICONS_BY_STATUS. */
-export default function CheckRow({ status, title, description }) {
+/** One finding about an answer or a call, for a ListGroup. `status` is 'pending' or a key of ICONS_BY_STATUS. */
+export default function CheckRow({ status, ...textProps }) {
 	const colors = usePalette();
 	const indicator = (
 		<View style={[layouts.centered, { width: ICON_SIZE }]}>
@@ -25,5 +25,5 @@ export default function CheckRow({ status, title, description }) {
 		</View>
 	);
 
-	return <ListRow leading={indicator} title={title} description={description} />;
+	return <ListRow leading={indicator} {...textProps} />;
 }

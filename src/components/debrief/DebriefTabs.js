@@ -1,31 +1,58 @@
-import { useState } from 'react';
 import { SectionList, View } from 'react-native';
 import { useCollapsingHeader } from '../../hooks/debrief/useCollapsingHeader.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
+import { formatAnalysis } from '../../utils/debriefText.js';
+import { buildReportAction } from '../report/ReportForm.js';
+import AppText from '../ui/AppText.js';
+import MenuButton from '../ui/MenuButton.js';
 import SegmentedTabs from '../ui/SegmentedTabs.js';
-import AiDisclosure from './AiDisclosure.js';
-import MistakesTab from './MistakesTab.js';
+import EnglishTab from './EnglishTab.js';
 import StrategyTab from './StrategyTab.js';
 import TranscriptTurn from './TranscriptTurn.js';
 
+function AiDisclosure({ detail, mistakes }) {
+	const content = formatAnalysis({ detail, mistakes });
+
+	return (
+		<View style={layouts.row}>
+			<AppText variant="caption" color="textMuted" style={layouts.fill}>
+				Il debrief è generato dall’AI, che può sbagliare. Se qualcosa non va, segnalacelo.
+			</AppText>
+			<MenuButton
+				label="Altre azioni sul debrief"
+				color="textMuted"
+				title="Qualcosa non torna?"
+				actions={[buildReportAction({ contentType: 'debrief', content })]}
+			/>
+		</View>
+	);
+}
+
 /**
  * One list: `children` scroll away, the tab bar is its sticky section header, and the turns are its rows.
- * Only the selected tab is mounted, so changing tab stops its speech or its recording.
+ * Only the tab `tabName` is mounted, so changing tab stops its speech or its recording. `secondaryAction` follows it.
  */
-export default function DebriefTabs({ call, detail, mistakes, children }) {
+export default function DebriefTabs({
+	detail,
+	mistakes,
+	phraseCount,
+	tabName,
+	onTabChange,
+	secondaryAction,
+	children,
+}) {
 	const styles = useDebriefStyles();
-	const [tabName, setTabName] = useState('mistakes');
 	const { listRef, minContentHeight, measureList, measureHeader, collapseHeader } = useCollapsingHeader();
 	const isTranscriptSelected = tabName === 'transcript';
 	const tabOptions = [
-		{ value: 'mistakes', label: `Errori (${mistakes.length})` },
+		{ value: 'english', label: phraseCount > 0 ? `Inglese (${phraseCount})` : 'Inglese' },
 		{ value: 'strategy', label: 'Strategia' },
 		{ value: 'transcript', label: 'Trascrizione' },
 	];
 
 	function selectTab(nextTabName) {
-		setTabName(nextTabName);
+		onTabChange(nextTabName);
 		collapseHeader();
 	}
 
@@ -41,9 +68,10 @@ export default function DebriefTabs({ call, detail, mistakes, children }) {
 	);
 	const analysis = (
 		<View style={layouts.stack}>
-			{tabName === 'mistakes' && <MistakesTab call={call} detail={detail} mistakes={mistakes} />}
+			{tabName === 'english' && <EnglishTab detail={detail} mistakes={mistakes} />}
 			{tabName === 'strategy' && <StrategyTab detail={detail} />}
-			<AiDisclosure debrief={detail.debrief} mistakes={mistakes} />
+			{secondaryAction}
+			<AiDisclosure detail={detail} mistakes={mistakes} />
 		</View>
 	);
 

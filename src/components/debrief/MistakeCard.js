@@ -1,64 +1,130 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
+import { MISTAKE_PATTERNS } from '../../../constants/mistakePatterns.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { listMistakes } from '../../domain/records/selectors.js';
+import { getPatternOccurrenceNumber } from '../../domain/scenario/weakPoints.js';
 import { diffPhrases } from '../../domain/text/wordDiff.js';
-import { useMistakeActions } from '../../hooks/debrief/useMistakeActions.js';
+import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
+import { dismissMistake } from '../../services/debriefs.js';
+import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
+import { formatMistake } from '../../utils/debriefText.js';
+import SaveMistakeToggle from '../repairs/SaveMistakeToggle.js';
+import { buildReportAction } from '../report/ReportForm.js';
 import AppText from '../ui/AppText.js';
 import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
-import ConfirmDialog from '../ui/ConfirmDialog.js';
-import Divider from '../ui/Divider.js';
+import { ConfirmForm } from '../ui/ConfirmDialog.js';
 import MarkedPhrase from '../ui/MarkedPhrase.js';
-import PhraseRow from '../ui/PhraseRow.js';
+import MenuButton from '../ui/MenuButton.js';
+import PlayButton from '../ui/PlayButton.js';
+import ScalePressable from '../ui/ScalePressable.js';
 import Tag from '../ui/Tag.js';
-import TextLink from '../ui/TextLink.js';
-import ToggleRow from '../ui/ToggleRow.js';
 
-export default function MistakeCard({ mistake }) {
+function PatternTags({ mistake, debriefMistakeIds }) {
 	const styles = useDebriefStyles();
-	const { setSaved, confirmDismissal } = useMistakeActions(mistake);
-	const [isDialogOpen, setIsDialogOpen] = useState(false);
+	const navigation = useNavigation();
+	const mistakes = useRecords(listMistakes);
+	const { patternId, category } = mistake;
+	const { label } = MISTAKE_PATTERNS[patternId];
+	const occurrenceNumber = getPatternOccurrenceNumber({ mistake, mistakes, debriefMistakeIds });
+
+	return (
+		<>
+			<ScalePressable
+				aria-label={`${label}: vedi la regola`}
+				onPress={() => navigation.navigate('MistakePattern', { patternId })}
+				style={styles.patternLink}
+			>
+				<Tag label={`${label}\u00A0›`} tone={MISTAKE_CATEGORIES[category].tone} />
+			</ScalePressable>
+			{occurrenceNumber > 1 && <Tag label={`${occurrenceNumber}ª volta`} tone="danger" />}
+		</>
+	);
+}
+
+function MistakeMenu({ mistake }) {
+	const { clock } = useServices();
+	const recordStore = useRecordStore();
+	const saidText = (
+		<CaptionedText caption="Abbiamo sentito">
+			<AppText isEnglish>{mistake.said}</AppText>
+		</CaptionedText>
+	);
+	const dismissAction = {
+		icon: 'ear',
+		title: 'Non l’ho detto',
+		description: 'Se abbiamo sentito male, non conta',
+		renderForm: (closeMenu) => (
+			<ConfirmForm
+				message="Togliamo l’errore dal debrief, dai ripassi e dai punti deboli, e ricalcoliamo il punteggio."
+				confirmLabel="Togli l’errore"
+				isDestructive
+				onConfirm={() => dismissMistake({ recordStore, clock, mistake })}
+				onCancel={closeMenu}
+			>
+				<Card>{saidText}</Card>
+			</ConfirmForm>
+		),
+	};
+	const reportAction = buildReportAction({
+		title: 'Segnala questa correzione',
+		contentType: 'debrief',
+		content: formatMistake(mistake),
+	});
+
+	return (
+		<MenuButton
+			label={`Altre azioni: ${mistake.native}`}
+			color="textMuted"
+			title="Qualcosa non torna?"
+			actions={[dismissAction, reportAction]}
+		>
+			{saidText}
+		</MenuButton>
+	);
+}
+
+export default function MistakeCard({ mistake, debriefMistakeIds }) {
+	const styles = useDebriefStyles();
 	const { saidParts, nativeParts } = diffPhrases(mistake.said, mistake.native);
 
 	return (
 		<Card style={styles.mistakeCard}>
-			<View style={styles.mistakeHeader}>
-				<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
-				<TextLink label="Non l’ho detto" onPress={() => setIsDialogOpen(true)} />
+			<View style={layouts.row}>
+				<View style={styles.mistakeTags}>
+					{mistake.patternId in MISTAKE_PATTERNS ? (
+						<PatternTags mistake={mistake} debriefMistakeIds={debriefMistakeIds} />
+					) : (
+						<Tag {...MISTAKE_CATEGORIES[mistake.category]} />
+					)}
+				</View>
+				<MistakeMenu mistake={mistake} />
 			</View>
-			<CaptionedText caption="Hai detto">
-				<MarkedPhrase parts={saidParts} mark="removed" />
-			</CaptionedText>
-			<PhraseRow caption="Un madrelingua direbbe" text={mistake.native}>
-				<MarkedPhrase parts={nativeParts} mark="added" variant="label" />
-			</PhraseRow>
-			<AppText variant="secondary" color="textMuted">
+			<View style={layouts.row}>
+				<View style={layouts.fill}>
+					<MarkedPhrase
+						parts={saidParts}
+						mark="removed"
+						variant="secondary"
+						color="textMuted"
+						accessibilityHint="Quello che hai detto"
+					/>
+					<MarkedPhrase
+						parts={nativeParts}
+						mark="added"
+						variant="label"
+						accessibilityHint="La frase corretta"
+					/>
+				</View>
+				<PlayButton text={mistake.native} />
+			</View>
+			<AppText variant="secondary" color="textMuted" style={styles.explanation}>
 				{mistake.explanationIt}
 			</AppText>
-			<View style={styles.mistakeFooter}>
-				<Divider />
-				<ToggleRow
-					title="Salva nei ripassi"
-					switchLabel={`Salva nei ripassi: ${mistake.native}`}
-					isOn={mistake.saved}
-					onChange={setSaved}
-				/>
-			</View>
-			{isDialogOpen && (
-				<ConfirmDialog
-					title="Abbiamo sentito male?"
-					message="Se non hai detto questa frase, togliamo l’errore dal debrief, dai ripassi e dai punti deboli, e ricalcoliamo il punteggio."
-					confirmLabel="Togli l’errore"
-					isDestructive
-					onConfirm={confirmDismissal}
-					onCancel={() => setIsDialogOpen(false)}
-				>
-					<Card>
-						<AppText isEnglish>{mistake.said}</AppText>
-					</Card>
-				</ConfirmDialog>
-			)}
+			<SaveMistakeToggle mistake={mistake} />
 		</Card>
 	);
 }

@@ -1,26 +1,36 @@
 import { View } from 'react-native';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
+import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatTimer } from '../../utils/formatNumber.js';
-import ReportButton from '../report/ReportButton.js';
+import CounterpartBubble from '../answer/CounterpartBubble.js';
+import { buildReportAction } from '../report/ReportForm.js';
 import AppText from '../ui/AppText.js';
+import MenuButton from '../ui/MenuButton.js';
+import PhraseRow from '../ui/PhraseRow.js';
 import UserTurn from './UserTurn.js';
 
 function CounterpartTurn({ turn, scenario }) {
 	const styles = useDebriefStyles();
+	const firstName = getCounterpartFirstName(scenario);
+	const startTime = formatTimer(turn.startMs);
 
 	return (
 		<View style={styles.counterpartTurn}>
-			<View style={styles.counterpartBubble}>
-				<AppText isEnglish aria-label={`${getCounterpartFirstName(scenario)}: ${turn.text}`}>
-					{turn.text}
-				</AppText>
+			<View style={layouts.shrink}>
+				<CounterpartBubble name={scenario.counterpartName} caption={firstName} text={turn.text} />
 			</View>
-			<ReportButton
-				label={`Segnala la frase, minuto ${formatTimer(turn.startMs)}`}
-				contentType="line"
-				content={turn.text}
-			/>
+			<MenuButton
+				label={`Altre azioni, minuto ${startTime}`}
+				color="textMuted"
+				style={styles.turnMenu}
+				title={`La frase di ${firstName}`}
+				actions={[buildReportAction({ contentType: 'line', content: turn.text })]}
+			>
+				<PhraseRow caption={`Minuto ${startTime}`} text={turn.text}>
+					<AppText isEnglish>{turn.text}</AppText>
+				</PhraseRow>
+			</MenuButton>
 		</View>
 	);
 }

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import BottomSheet from '../ui/BottomSheet.js';
 import IconButton from '../ui/IconButton.js';
-import ContentReportSheet from './ContentReportSheet.js';
+import ReportForm from './ReportForm.js';
 
 export default function ReportButton({ label, contentType, content }) {
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const closeSheet = () => setIsSheetOpen(false);
 
 	return (
 		<>
@@ -15,11 +17,9 @@ export default function ReportButton({ label, contentType, content }) {
 				onPress={() => setIsSheetOpen(true)}
 			/>
 			{isSheetOpen && (
-				<ContentReportSheet
-					contentType={contentType}
-					content={content}
-					onClose={() => setIsSheetOpen(false)}
-				/>
+				<BottomSheet title={label} onClose={closeSheet}>
+					<ReportForm contentType={contentType} content={content} onClose={closeSheet} />
+				</BottomSheet>
 			)}
 		</>
 	);

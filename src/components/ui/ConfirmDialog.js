@@ -18,13 +18,12 @@ function LongPressHint() {
 }
 
 /**
- * A question that is open while it is mounted. `children` appear between the message and the buttons.
+ * The content of a sheet that asks for confirmation. `children` appear between the message and the buttons.
  *
  * The confirm button can appear under the finger that opened the dialog. A tap at that position never confirms,
  * whatever the interval: from then on the button needs a long press.
  */
-export default function ConfirmDialog({
-	title,
+export function ConfirmForm({
 	message,
 	confirmLabel,
 	cancelLabel = 'Annulla',
@@ -38,7 +37,7 @@ export default function ConfirmDialog({
 	const requireLongPress = () => setNeedsLongPress(true);
 
 	return (
-		<BottomSheet title={title} onClose={onCancel}>
+		<>
 			<AppText color="textMuted">{message}</AppText>
 			{children}
 			<View style={styles.buttons}>
@@ -53,6 +52,15 @@ export default function ConfirmDialog({
 				/>
 				<AppButton label={cancelLabel} variant="text" onPress={onCancel} />
 			</View>
+		</>
+	);
+}
+
+/** A ConfirmForm in a sheet of its own, which is open while it is mounted. */
+export default function ConfirmDialog({ title, palette, ...formProps }) {
+	return (
+		<BottomSheet title={title} palette={palette} onClose={formProps.onCancel}>
+			<ConfirmForm {...formProps} />
 		</BottomSheet>
 	);
 }

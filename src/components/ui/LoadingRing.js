@@ -15,7 +15,8 @@ const ROTATION_DURATION_MS = 1400;
 const STROKE_RATIO = 0.09;
 const ARC_FRACTION = 0.28;
 
-export default function LoadingRing({ icon = 'sparkles', size = 112 }) {
+/** A turning ring around `icon`, or around `children` when given. */
+export default function LoadingRing({ icon = 'sparkles', size = 112, children }) {
 	const arcFraction = useSharedValue(ARC_FRACTION);
 	const angleDeg = useSharedValue(0);
 	const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angleDeg.get()}deg` }] }));
@@ -34,7 +35,7 @@ export default function LoadingRing({ icon = 'sparkles', size = 112 }) {
 			<Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
 				<Ring animatedProgress={arcFraction} size={size} strokeWidth={size * STROKE_RATIO} />
 			</Animated.View>
-			<AppIcon name={icon} size={size / 3} color="accent" />
+			{children ?? <AppIcon name={icon} size={size / 3} color="accent" />}
 		</View>
 	);
 }

@@ -2,10 +2,10 @@ import { MAX_DIFFICULTY, MIN_DIFFICULTY } from '../../../constants/difficulty.js
 import { getScoredCalls } from './callRecords.js';
 
 export const PROMOTION_MIN_SCORE = 75;
+export const PROMOTION_MAX_MISTAKE_COUNT = 3;
 export const DEMOTION_SCORE_THRESHOLD = 45;
 
 const STARTING_DIFFICULTIES = { A2: 1, B1: 2, B2: 3, C1: 5 };
-const PROMOTION_MAX_MISTAKE_COUNT = 3;
 const DEMOTION_CALL_COUNT = 2;
 
 /** Returns the stored Difficulty of `callType`, or the starting one for the profile's English level. */

@@ -1,5 +1,4 @@
 import { calculateSum } from '../math/statistics.js';
-import { containsPhrase } from '../text/phraseSearch.js';
 import { countWords } from '../text/wordCount.js';
 import { getUserTurns, sumSpeakingMs } from './metrics.js';
 
@@ -22,16 +21,6 @@ export function calculateConversationStats(turns) {
 		questionCount: calculateSum(userTurns.map((turn) => countQuestions(turn.text))),
 		longestTurnMs: Math.max(0, ...userTurns.map((turn) => turn.speakingMs)),
 	};
-}
-
-/** Returns `[{ phrase, isUsed }]` for the scenario's practice phrases. */
-export function checkPracticePhrases({ scenario, turns }) {
-	const userTurns = getUserTurns(turns);
-
-	return scenario.practicePhrases.map((phrase) => ({
-		phrase,
-		isUsed: userTurns.some((turn) => containsPhrase(turn.text, phrase)),
-	}));
 }
 
 /** Returns each term of `scenario` merged with its result in `debrief`. */

@@ -12,16 +12,16 @@ import ShortCallView from './ShortCallView.js';
 
 export default function DebriefScreen({ route }) {
 	const { callId } = route.params;
-	const call = useRecords(getCall, callId);
+	const callRecord = useRecords(getCall, callId);
 	const { detail, isLoading, reloadDetail } = useCallDetail(callId);
-	useDebriefReadMarker(call);
+	useDebriefReadMarker(callRecord);
 
-	if (call && isLoading) {
-		return <DebriefSkeleton call={call} />;
+	if (callRecord && isLoading) {
+		return <DebriefSkeleton title={callRecord.title} />;
 	}
 	// A backup that was interrupted can hold a finished call with the detail from before its debrief.
 	// A download of the backup can also delete the call.
-	if (call === null || detail === null || (call.status === 'done' && detail.debrief === null)) {
+	if (callRecord === null || detail === null || (callRecord.status === 'done' && detail.debrief === null)) {
 		return (
 			<StatusScreen
 				icon="document-text"
@@ -32,11 +32,11 @@ export default function DebriefScreen({ route }) {
 			/>
 		);
 	}
-	if (call.status === 'done') {
-		return <FinishedDebriefView call={call} detail={detail} />;
+	if (callRecord.status === 'done') {
+		return <FinishedDebriefView callRecord={callRecord} detail={detail} />;
 	}
-	if (isAwaitingDebrief(call)) {
-		return <PendingDebriefView call={call} detail={detail} />;
+	if (isAwaitingDebrief(callRecord)) {
+		return <PendingDebriefView callRecord={callRecord} detail={detail} />;
 	}
-	return <ShortCallView call={call} detail={detail} />;
+	return <ShortCallView callRecord={callRecord} detail={detail} />;
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import CallMetrics from '../../components/debrief/CallMetrics.js';
-import DebriefHero from '../../components/debrief/DebriefHero.js';
+import DebriefHero, { HERO_ILLUSTRATION_SIZE } from '../../components/debrief/DebriefHero.js';
 import DebriefSkeleton from '../../components/debrief/DebriefSkeleton.js';
-import DebriefTopBar from '../../components/debrief/DebriefTopBar.js';
 import TranscriptList from '../../components/debrief/TranscriptList.js';
 import AppButton from '../../components/ui/AppButton.js';
-import IconBadge from '../../components/ui/IconBadge.js';
 import LoadingRing from '../../components/ui/LoadingRing.js';
+import Portrait from '../../components/ui/Portrait.js';
 import RetryButton from '../../components/ui/RetryButton.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
+import TopBar from '../../components/ui/TopBar.js';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { isRetryable } from '../../domain/call/callRequests.js';
 import { hasPendingSegments } from '../../domain/call/turnRecords.js';
@@ -16,22 +16,25 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
 
-function StoredCallView({ call, detail, footer, icon, tone, title, description }) {
+const LOADING_RING_SIZE = 100;
+
+function StoredCallView({ callRecord, detail, footer, mood, ...heroProps }) {
 	return (
-		<ScreenFrame header={<DebriefTopBar call={call} />} footer={footer}>
+		<ScreenFrame header={<TopBar exitType="close" title={callRecord.title} />} footer={footer}>
 			<TranscriptList detail={detail}>
 				<DebriefHero
-					illustration={<IconBadge icon={icon} tone={tone} size={72} />}
-					title={title}
-					description={description}
+					illustration={
+						<Portrait name={detail.scenario.counterpartName} size={HERO_ILLUSTRATION_SIZE} mood={mood} />
+					}
+					{...heroProps}
 				/>
-				<CallMetrics call={call} />
+				<CallMetrics callRecord={callRecord} />
 			</TranscriptList>
 		</ScreenFrame>
 	);
 }
 
-function FailedRequestView({ call, detail, error, onRetry, onSkipSpeech }) {
+function FailedRequestView({ callRecord, detail, error, onRetry, onSkipSpeech }) {
 	const isOnline = useIsOnline();
 	const [isConsentOpen, setIsConsentOpen] = useState(false);
 	const needsConsent = error.code === 'consent-required';
@@ -57,10 +60,10 @@ function FailedRequestView({ call, detail, error, onRetry, onSkipSpeech }) {
 
 	return (
 		<StoredCallView
-			call={call}
+			callRecord={callRecord}
 			detail={detail}
 			footer={footer}
-			icon="alert-circle"
+			mood="neutral"
 			tone="warning"
 			title="Il debrief non è arrivato"
 			description={`La call è salvata. ${cause}`}
@@ -68,18 +71,18 @@ function FailedRequestView({ call, detail, error, onRetry, onSkipSpeech }) {
 	);
 }
 
-export default function PendingDebriefView({ call, detail }) {
+export default function PendingDebriefView({ callRecord, detail }) {
 	const { requestsByCallId, requestDebrief } = useDebriefRequests();
-	const request = requestsByCallId[call.id];
-	const startRequest = () => requestDebrief(call.id);
+	const request = requestsByCallId[callRecord.id];
+	const startRequest = () => requestDebrief(callRecord.id);
 
 	if (!request) {
 		return (
 			<StoredCallView
-				call={call}
+				callRecord={callRecord}
 				detail={detail}
 				footer={<AppButton label="Prepara il debrief" onPress={startRequest} />}
-				icon="sparkles"
+				mood="friendly"
 				tone="accent"
 				title="Manca solo il debrief"
 				description="La call è salvata. Analizzala per avere punteggio e correzioni."
@@ -89,22 +92,27 @@ export default function PendingDebriefView({ call, detail }) {
 	if (request.error) {
 		return (
 			<FailedRequestView
-				call={call}
+				callRecord={callRecord}
 				detail={detail}
 				error={request.error}
 				onRetry={startRequest}
-				onSkipSpeech={() => requestDebrief(call.id, { allowsMissingSpeech: true })}
+				onSkipSpeech={() => requestDebrief(callRecord.id, { allowsMissingSpeech: true })}
 			/>
 		);
 	}
 	return (
-		<DebriefSkeleton call={call}>
+		<DebriefSkeleton title={callRecord.title}>
 			<DebriefHero
-				illustration={<LoadingRing />}
+				tone="accent"
+				illustration={
+					<LoadingRing size={LOADING_RING_SIZE}>
+						<Portrait name={detail.scenario.counterpartName} size={HERO_ILLUSTRATION_SIZE} />
+					</LoadingRing>
+				}
 				title="Analizziamo la tua call"
 				description="Puoi chiudere: la ritrovi nella Home."
 			/>
-			<CallMetrics call={call} />
+			<CallMetrics callRecord={callRecord} />
 		</DebriefSkeleton>
 	);
 }

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import AnswerControl from '../../components/answer/AnswerControl.js';
 import CaptureFailureBanner from '../../components/answer/CaptureFailureBanner.js';
-import RepeatOrCloseButtons from '../../components/debrief/RepeatOrCloseButtons.js';
 import RetryPrompt from '../../components/debrief/RetryPrompt.js';
 import RetryResult from '../../components/debrief/RetryResult.js';
 import AppButton from '../../components/ui/AppButton.js';
+import EqualColumns from '../../components/ui/EqualColumns.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { findAnsweredLine } from '../../domain/debrief/transcript.js';
@@ -12,6 +13,7 @@ import { useTurnRetry } from '../../hooks/debrief/useTurnRetry.js';
 import { useRecords } from '../../hooks/useRecords.js';
 
 function RetryFooter({ turnRetry }) {
+	const navigation = useNavigation();
 	const { answer, answerCapture, isLinePlaying, startAttempt } = turnRetry;
 
 	if (isLinePlaying) {
@@ -21,7 +23,12 @@ function RetryFooter({ turnRetry }) {
 		return <AnswerControl answerCapture={answerCapture} onStart={startAttempt} />;
 	}
 	if (answer?.outcome === 'answered') {
-		return <RepeatOrCloseButtons repeatLabel="Ridillo" onRepeat={startAttempt} />;
+		return (
+			<EqualColumns>
+				<AppButton label="Ridillo" variant="secondary" onPress={startAttempt} />
+				<AppButton label="Fatto" onPress={navigation.goBack} />
+			</EqualColumns>
+		);
 	}
 	return (
 		<>

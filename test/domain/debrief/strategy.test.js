@@ -1,5 +1,5 @@
-import { calculateConversationStats, checkPracticePhrases } from '../../../src/domain/debrief/strategy.js';
-import { buildScenario, buildTurn } from '../../support/recordBuilders.js';
+import { calculateConversationStats } from '../../../src/domain/debrief/strategy.js';
+import { buildTurn } from '../../support/recordBuilders.js';
 
 describe('calculateConversationStats', () => {
 	const turns = [
@@ -36,24 +36,5 @@ describe('calculateConversationStats', () => {
 			questionCount: 0,
 			longestTurnMs: 0,
 		});
-	});
-});
-
-describe('checkPracticePhrases', () => {
-	function isPhraseUsed(phrase, turnFields) {
-		const scenario = buildScenario({ practicePhrases: [phrase] });
-		return checkPracticePhrases({ scenario, turns: [buildTurn(turnFields)] })[0].isUsed;
-	}
-
-	it('finds an equivalent form of the phrase inside a turn', () => {
-		expect(isPhraseUsed('I will send it.', { text: 'Sure, I’ll, um, send it today.' })).toBe(true);
-	});
-
-	it('does not accept the uncorrected mistake', () => {
-		expect(isPhraseUsed('It depends on the volume.', { text: 'It depends of the volume.' })).toBe(false);
-	});
-
-	it('does not accept a phrase that the counterpart said', () => {
-		expect(isPhraseUsed('I agree.', { speaker: 'ai', text: 'I agree.' })).toBe(false);
 	});
 });

@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+import { checkPracticePhrases, listLookupPhrases, listUpgradePhrases } from '../../domain/debrief/phrases.js';
+import { hasEnoughWords } from '../../domain/debrief/score.js';
+import { useDebriefStyles } from '../../styles/screens/debrief.js';
+import CheckRow from '../answer/CheckRow.js';
+import PortraitMessage from '../answer/PortraitMessage.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import ListGroup from '../ui/ListGroup.js';
+import SectionTitle from '../ui/SectionTitle.js';
+import MistakeCard from './MistakeCard.js';
+import SuggestedLine from './SuggestedLine.js';
+
+const NO_MISTAKES_MESSAGE = {
+	title: 'Nessun errore',
+	description: 'Il tuo inglese ha retto. In Strategia vedi come hai condotto la call.',
+};
+const FEW_WORDS_MESSAGE = {
+	gesture: 'handPhone',
+	title: 'Poco da correggere',
+	description: 'Rifai la call e parla di più. Se ti blocchi, tocca Spunto.',
+};
+
+/** Renders nothing when the array `children` is empty. */
+function ListSection({ title, children }) {
+	if (children.length === 0) {
+		return null;
+	}
+	return (
+		<>
+			<SectionTitle title={title} />
+			<ListGroup>{children}</ListGroup>
+		</>
+	);
+}
+
+function LookupRow({ phrase }) {
+	const styles = useDebriefStyles();
+
+	return (
+		<View style={styles.listRow}>
+			<SuggestedLine caption={phrase.intentIt} phrase={phrase} />
+			{phrase.example && (
+				<AppText variant="secondary" color="textMuted" isEnglish>
+					{phrase.example}
+				</AppText>
+			)}
+		</View>
+	);
+}
+
+function UpgradeRow({ phrase }) {
+	const styles = useDebriefStyles();
+
+	return (
+		<View style={styles.listRow}>
+			<SuggestedLine caption={`Invece di «${phrase.replacedLine}»`} phrase={phrase} />
+			<AppText variant="secondary" color="textMuted">
+				{phrase.explanationIt}
+			</AppText>
+		</View>
+	);
+}
+
+export default function EnglishTab({ detail, mistakes }) {
+	const { debrief, scenario } = detail;
+
+	return (
+		<>
+			{mistakes.map((mistake) => (
+				<MistakeCard key={mistake.id} mistake={mistake} debriefMistakeIds={debrief.mistakeIds} />
+			))}
+			{mistakes.length === 0 && (
+				<Card>
+					<PortraitMessage
+						name={scenario.counterpartName}
+						{...(hasEnoughWords(debrief) ? NO_MISTAKES_MESSAGE : FEW_WORDS_MESSAGE)}
+					/>
+				</Card>
+			)}
+			<ListSection title="Le parole che hai cercato">
+				{listLookupPhrases(detail).map((phrase) => (
+					<LookupRow key={phrase.native} phrase={phrase} />
+				))}
+			</ListSection>
+			<ListSection title="Giusto, ma puoi dirlo meglio">
+				{listUpgradePhrases(detail).map((phrase) => (
+					<UpgradeRow key={phrase.native} phrase={phrase} />
+				))}
+			</ListSection>
+			<ListSection title="Le frasi dei tuoi ripassi">
+				{checkPracticePhrases(detail).map(({ phrase, isUsed }) => (
+					<CheckRow
+						key={phrase}
+						status={isUsed ? 'passed' : 'neutral'}
+						title={phrase}
+						description={isUsed ? 'Usata in questa call' : 'Non usata questa volta'}
+						isEnglish
+					/>
+				))}
+			</ListSection>
+		</>
+	);
+}
