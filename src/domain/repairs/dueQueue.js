@@ -1,5 +1,5 @@
 import { compareStrings } from '../text/stringOrder.js';
-import { addDays, countDaysBetween } from '../time/localDate.js';
+import { addDays } from '../time/localDate.js';
 
 const DAILY_REVIEW_LIMIT = 20;
 const MAX_PRACTICE_CARDS = 3;
@@ -10,20 +10,23 @@ function compareDueDates(card, otherCard) {
 	return compareStrings(card.dueAt, otherCard.dueAt);
 }
 
-// Travelling west can put the last review one day ahead. More than that comes from a wrong clock, as does a
-// long wait for a card that was never reviewed.
-function wasScheduledInFuture({ lastReviewedOn, dueAt }, today) {
-	return lastReviewedOn === null
-		? countDaysBetween(today, dueAt) > MAX_NEW_CARD_WAIT_DAYS
-		: lastReviewedOn > today && countDaysBetween(today, lastReviewedOn) > 1;
+function filterDueCards(cards, today) {
+	// Travelling west can put the last review one day ahead. More than that comes from a wrong clock, as does a
+	// long wait for a card that was never reviewed.
+	const maxReviewDate = addDays(today, 1);
+	const maxNewCardDueDate = addDays(today, MAX_NEW_CARD_WAIT_DAYS);
+	const wasScheduledInFuture = ({ lastReviewedOn, dueAt }) =>
+		lastReviewedOn === null ? dueAt > maxNewCardDueDate : lastReviewedOn > maxReviewDate;
+
+	return cards.filter(
+		(card) =>
+			!card.suspended && card.lastReviewedOn !== today && (card.dueAt <= today || wasScheduledInFuture(card))
+	);
 }
 
 /** Returns whether `card` awaits a review on the local date `today`, whatever the daily limit. */
 export function isCardDue(card, today) {
-	if (card.suspended || card.lastReviewedOn === today) {
-		return false;
-	}
-	return card.dueAt <= today || wasScheduledInFuture(card, today);
+	return filterDueCards([card], today).length > 0;
 }
 
 // Only `repairSessions` still counts a card that was deleted after its review.
@@ -42,8 +45,8 @@ export function getDueCards(cards, today, repairSessions = []) {
 	const maxCount = countRemainingReviews(cards, today, repairSessions);
 	let dueCards = [];
 	// Only the longest overdue are kept sorted, so the time is linear in a backlog of thousands.
-	for (const card of cards) {
-		if (isCardDue(card, today) && (dueCards.length < maxCount || card.dueAt < dueCards.at(-1)?.dueAt)) {
+	for (const card of filterDueCards(cards, today)) {
+		if (dueCards.length < maxCount || card.dueAt < dueCards.at(-1)?.dueAt) {
 			dueCards = [...dueCards, card].sort(compareDueDates).slice(0, maxCount);
 		}
 	}
@@ -52,7 +55,7 @@ export function getDueCards(cards, today, repairSessions = []) {
 
 /** Counts the due cards within the daily limit, and those that exceed it. */
 export function countDueCards(cards, today, repairSessions = []) {
-	const totalCount = cards.filter((card) => isCardDue(card, today)).length;
+	const totalCount = filterDueCards(cards, today).length;
 	const dueCount = Math.min(totalCount, countRemainingReviews(cards, today, repairSessions));
 	return { dueCount, carriedOverCount: totalCount - dueCount };
 }
