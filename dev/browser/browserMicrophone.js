@@ -41,7 +41,7 @@ async function connectListener(mediaStream, onSamples) {
 	return context;
 }
 
-export function createBrowserMicrophone() {
+export function createBrowserMicrophone({ clock }) {
 	// Some browsers report 'prompt' again after a grant that is valid for this page only.
 	let lastRequestResult = 'undetermined';
 	let mediaStream = null;
@@ -74,6 +74,6 @@ export function createBrowserMicrophone() {
 			}
 			return lastRequestResult;
 		},
-		...createSerialCapture(openStream),
+		...createSerialCapture({ openStream, clock }),
 	};
 }

@@ -20,7 +20,7 @@ export function createBrowserServices({ clock, storage }) {
 			openURL: (url) => Linking.openURL(url),
 			openSettings: async () => window.alert('On a phone this opens the system settings of the app.'),
 		},
-		microphone: createBrowserMicrophone(),
+		microphone: createBrowserMicrophone({ clock }),
 		recordings: createBrowserRecordings(),
 		reminders: createFakeReminders(),
 		secureStorage: createFakeSecureStorage(storage),

@@ -1,14 +1,14 @@
-/** Goes from Home to the Call screen of a negotiation. */
-export async function dialCall(app) {
+/** Goes from Home to the Call screen. */
+export async function dialCall(app, callTypeLabel = 'Negoziazione') {
 	await app.pressText('Inizia una call');
-	await app.pressText('Negoziazione');
+	await app.pressText(callTypeLabel);
 	await app.pressText('Genera per me');
 	await app.pressText(/^Chiama /);
 }
 
 /** Goes from Home to the user's first turn. */
-export async function startCall(app) {
-	await dialCall(app);
+export async function startCall(app, callTypeLabel) {
+	await dialCall(app, callTypeLabel);
 	await app.waitForText('Tocca a te');
 }
 

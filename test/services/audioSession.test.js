@@ -17,7 +17,7 @@ function emitPlayerStatus({ playing }) {
 }
 
 async function captureUserTurn() {
-	const microphone = createMicrophone();
+	const microphone = createMicrophone({ clock });
 	await microphone.startCapture(jest.fn());
 	await microphone.stopCapture();
 }
@@ -59,7 +59,7 @@ describe('A held audio session', () => {
 	});
 
 	it('treats a pause during capture as an interruption only on Android, since iOS capture stops playback', async () => {
-		await createMicrophone().startCapture(jest.fn());
+		await createMicrophone({ clock }).startCapture(jest.fn());
 
 		emitPlayerStatus({ playing: false });
 		await clock.advanceTime(1000);

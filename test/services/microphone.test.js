@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { waitForDelay } from '../../src/domain/time/timeout.js';
 import { createMicrophone } from '../../src/services/device/microphone.js';
 import { createVirtualClock } from '../fakes/virtualClock.js';
+import { createPendingPromise } from '../support/faults.js';
 import { audioDevice, resetAudioDevice } from './mocks/expoAudio.js';
 
 jest.mock('expo-audio', () => require('./mocks/expoAudio.js').expoAudioMock);
@@ -16,12 +17,14 @@ function countOpenStreams() {
 }
 
 describe('createMicrophone', () => {
+	let clock;
 	let microphone;
 	let onSamples;
 
 	beforeEach(() => {
 		resetAudioDevice();
-		microphone = createMicrophone();
+		clock = createVirtualClock();
+		microphone = createMicrophone({ clock });
 		onSamples = jest.fn();
 	});
 
@@ -77,7 +80,6 @@ describe('createMicrophone', () => {
 	});
 
 	it('closes a stream that was still starting at stopCapture', async () => {
-		const clock = createVirtualClock();
 		audioDevice.streamReadiness = waitForDelay(clock, 1500);
 		microphone.startCapture(onSamples);
 		await clock.advanceTime(100);
@@ -130,6 +132,24 @@ describe('createMicrophone', () => {
 		await expect(microphone.startCapture(onSamples)).rejects.toThrow('The stream cannot start');
 
 		expect(audioDevice.isOutputAudible).toBe(true);
+	});
+
+	it('starts again after a start that never settles', async () => {
+		audioDevice.streamReadiness = createPendingPromise();
+		await Promise.allSettled([microphone.startCapture(onSamples), clock.advanceTime(5000)]);
+		audioDevice.streamReadiness = Promise.resolve();
+
+		await microphone.startCapture(onSamples);
+
+		expect(countOpenStreams()).toBe(1);
+	});
+
+	it('closes a stream that opens after its start timed out', async () => {
+		audioDevice.streamReadiness = waitForDelay(clock, 6000);
+
+		await Promise.allSettled([microphone.startCapture(onSamples), clock.advanceTime(6000)]);
+
+		expect(audioDevice.streams).toMatchObject([{ isStreaming: false, isReleased: true }]);
 	});
 
 	it('starts again after a failed start', async () => {

@@ -41,11 +41,6 @@ export async function captureConversation(app) {
 	await app.waitForText('Microfono spento');
 	await app.captureScreenshot('call-muted');
 
-	await app.pressText('Spunto');
-	await app.pressText('Muto');
-	await app.waitForText(/^Tocca a te · /);
-	await app.captureScreenshot('call-hint');
-
 	await app.callService('appState', 'setState', 'background');
 	await app.captureScreenshot('call-paused');
 }

@@ -7,51 +7,40 @@ import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import ControlCircle from './ControlCircle.js';
 
-function CallControl({
-	icon,
-	iconStyle,
-	label,
-	fill,
-	isActive,
-	isDisabled = false,
-	onPress,
-	...pressableProps
-}) {
+function CallControl({ icon, iconStyle, label, fill, isActive, isDisabled = false, ...pressableProps }) {
 	const styles = useCallStyles();
 	const sizes = useCallSizes();
 
 	return (
-		<ScalePressable
-			aria-label={label}
-			disabled={isDisabled}
-			onPress={onPress}
-			style={styles.control}
-			{...pressableProps}
-		>
+		<ScalePressable aria-label={label} disabled={isDisabled} style={styles.control} {...pressableProps}>
 			<View style={isDisabled && styles.disabledControl}>
 				<ControlCircle size={sizes.control} fill={fill} isActive={isActive}>
 					<View style={iconStyle}>
-						<AppIcon name={icon} size={28} />
+						<AppIcon name={icon} size={26} />
 					</View>
 				</ControlCircle>
 			</View>
-			<AppText
-				variant="captionStrong"
-				color={isDisabled ? 'textMuted' : 'text'}
-				maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
-			>
-				{label}
-			</AppText>
+			<View style={styles.controlLabel}>
+				<AppText
+					variant="captionStrong"
+					color={isDisabled ? 'textMuted' : 'text'}
+					align="center"
+					maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+				>
+					{label}
+				</AppText>
+			</View>
 		</ScalePressable>
 	);
 }
 
-export default function CallControls({ callSession, snapshot, onEnd, onConfirmEnd }) {
+export default function CallControls({ callSession, snapshot, onOpenLookup, onEnd, onConfirmEnd }) {
 	const styles = useCallStyles();
-	const { isMuted, hint, canRepeatLine, canRequestHint } = snapshot;
+	const { sectionMargin } = useCallSizes();
+	const { isMuted, hint, canRequestHint } = snapshot;
 
 	return (
-		<View style={styles.controls}>
+		<View style={[styles.controls, { marginTop: sectionMargin }]}>
 			<CallControl
 				role="switch"
 				aria-checked={isMuted}
@@ -60,12 +49,7 @@ export default function CallControls({ callSession, snapshot, onEnd, onConfirmEn
 				isActive={isMuted}
 				onPress={() => callSession.setMuted(!isMuted)}
 			/>
-			<CallControl
-				icon="refresh"
-				label="Ripeti"
-				isDisabled={!canRepeatLine}
-				onPress={callSession.repeatLastLine}
-			/>
+			<CallControl icon="chatbubble-ellipses" label="Come si dice?" onPress={onOpenLookup} />
 			<CallControl
 				icon="bulb"
 				label="Spunto"

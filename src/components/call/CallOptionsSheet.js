@@ -1,17 +1,13 @@
-import { useCallHold } from '../../hooks/call/useCallSession.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { NAVY_SHEET_PALETTE } from '../../styles/palettes.js';
-import AppButton from '../ui/AppButton.js';
-import BottomSheet from '../ui/BottomSheet.js';
 import ListGroup from '../ui/ListGroup.js';
 import ToggleRow from '../ui/ToggleRow.js';
+import CallSheet from './CallSheet.js';
 
-export default function CallOptionsSheet({ callSession, turnMode, onClose }) {
+export default function CallOptionsSheet({ callSession, snapshot, onClose }) {
 	const { profile, saveProfile } = useProfile();
-	useCallHold(callSession);
 
 	return (
-		<BottomSheet title="Opzioni della call" palette={NAVY_SHEET_PALETTE} onClose={onClose}>
+		<CallSheet title="Opzioni della call" snapshot={snapshot} onClose={onClose}>
 			<ListGroup>
 				<ToggleRow
 					title="Sottotitoli"
@@ -22,11 +18,10 @@ export default function CallOptionsSheet({ callSession, turnMode, onClose }) {
 				<ToggleRow
 					title="Turni manuali"
 					description="Tocchi Parla per iniziare e Ho finito per chiudere. Utile in open space o con un lettore di schermo."
-					isOn={turnMode === 'manual'}
+					isOn={snapshot.turnMode === 'manual'}
 					onChange={(isManual) => callSession.setTurnMode(isManual ? 'manual' : 'automatic')}
 				/>
 			</ListGroup>
-			<AppButton label="Torna alla call" onPress={onClose} />
-		</BottomSheet>
+		</CallSheet>
 	);
 }

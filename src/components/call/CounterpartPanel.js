@@ -1,79 +1,77 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCallSizes } from '../../hooks/call/useCallSizes.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';
-import CountdownRing from '../ui/CountdownRing.js';
-import Portrait from '../ui/Portrait.js';
 import ScalePressable from '../ui/ScalePressable.js';
-import PulsingHalo from './PulsingHalo.js';
+import CounterpartPortrait from './CounterpartPortrait.js';
+import TurnStatus from './TurnStatus.js';
 
-function ReplyRing({ replyWindow, isMuted }) {
-	const sizes = useCallSizes();
+const SPEAKING_RING = { heldProgress: 1, tone: 'violet' };
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
+
+function getReplyRing({ replyWindow, isMuted }) {
+	if (replyWindow === null) {
+		return null;
+	}
 	const { deadlineMs, durationMs, remainingMs } = replyWindow;
-
-	return (
-		<View style={StyleSheet.absoluteFill}>
-			<CountdownRing
-				deadlineMs={deadlineMs}
-				durationMs={durationMs}
-				heldProgress={remainingMs / durationMs}
-				tone={isMuted ? 'warning' : 'success'}
-				size={sizes.ring}
-				strokeWidth={sizes.ringStroke}
-			/>
-		</View>
-	);
+	return {
+		deadlineMs,
+		durationMs,
+		heldProgress: remainingMs / durationMs,
+		tone: isMuted ? 'warning' : 'success',
+	};
 }
 
-export default function CounterpartPanel({ scenario, snapshot, onInterrupt }) {
+/** The portrait, the name and whose turn it is. With `isExpanded` the portrait is large and centred. */
+export default function CounterpartPanel({ scenario, snapshot, audioLevel, isExpanded, onInterrupt }) {
 	const styles = useCallStyles();
 	const sizes = useCallSizes();
-	const isCompactLayout = useIsCompactLayout();
+	const isNarrowLayout = useIsNarrowLayout();
+	const isSpeaking = snapshot.state === 'counterpartSpeaking' && !snapshot.isHeld;
 
 	return (
-		<View style={[styles.counterpartPanel, !isCompactLayout && styles.regularCounterpartPanel]}>
-			<ScalePressable
-				aria-label="Prendi la parola"
-				onPress={onInterrupt}
-				style={[layouts.centered, { width: sizes.ring, height: sizes.ring }]}
-			>
-				{snapshot.state === 'counterpartSpeaking' && <PulsingHalo size={sizes.ring} />}
-				{snapshot.replyWindow && <ReplyRing replyWindow={snapshot.replyWindow} isMuted={snapshot.isMuted} />}
-				<Portrait name={scenario.counterpartName} size={sizes.avatar} />
+		<View
+			style={[
+				isExpanded ? styles.counterpartColumn : styles.counterpartRow,
+				{ marginVertical: sizes.sectionMargin },
+			]}
+		>
+			<ScalePressable aria-label="Prendi la parola" disabled={!snapshot.canInterrupt} onPress={onInterrupt}>
+				<CounterpartPortrait
+					name={scenario.counterpartName}
+					size={isExpanded ? sizes.largeRing : sizes.ring}
+					mood={snapshot.mood}
+					isSpeaking={isSpeaking}
+					ring={isSpeaking ? SPEAKING_RING : getReplyRing(snapshot)}
+				/>
 			</ScalePressable>
-			<View style={styles.identity}>
+			<View style={isExpanded ? styles.columnIdentity : styles.rowIdentity}>
 				<AppText
 					role="heading"
-					variant={isCompactLayout ? 'heading' : 'title'}
-					align="center"
-					numberOfLines={1}
+					variant={isNarrowLayout ? 'label' : 'heading'}
 					isEnglish
+					{...SINGLE_LINE_PROPS}
 				>
 					{scenario.counterpartName}
 				</AppText>
-				<View style={styles.roleLine}>
+				<View style={styles.companyLine}>
 					<AppText
 						variant="secondary"
 						color="textMuted"
-						maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
-						numberOfLines={1}
 						isEnglish
 						style={layouts.shrink}
+						{...SINGLE_LINE_PROPS}
 					>
-						{scenario.counterpartRole}, {scenario.company}
+						{scenario.company}
 					</AppText>
-					<AppText
-						variant="secondary"
-						color="textMuted"
-						maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
-						style={styles.aiLabel}
-					>
+					<AppText variant="secondary" color="textMuted" style={styles.aiLabel} {...SINGLE_LINE_PROPS}>
 						· voce AI
 					</AppText>
 				</View>
+				<TurnStatus snapshot={snapshot} audioLevel={audioLevel} />
 			</View>
 		</View>
 	);

@@ -4,69 +4,36 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
-import NoticeBanner from '../ui/NoticeBanner.js';
-import ScrollScreen from '../ui/ScrollScreen.js';
+import ScreenFrame from '../ui/ScreenFrame.js';
+import CallCaptions from './CallCaptions.js';
 import CallControls from './CallControls.js';
-import CallGuidance from './CallGuidance.js';
+import CallNotices from './CallNotices.js';
+import CallTerms from './CallTerms.js';
 import CounterpartPanel from './CounterpartPanel.js';
-import LineCard from './LineCard.js';
-import ManualTurnsOffer from './ManualTurnsOffer.js';
-import TurnStatus from './TurnStatus.js';
 
-const HINT_HEADING = { icon: 'bulb', text: 'Puoi iniziare così' };
-const SPEECH_FAILURE_HEADING = { icon: 'volume-mute', text: 'La voce non è partita: leggi qui' };
-const LATE_REPLY_MESSAGE = 'La risposta tarda ad arrivare. Resta in linea, ci riproviamo.';
-
-function HintCard({ hint }) {
-	return hint.isLoading ? (
-		<LineCard heading={HINT_HEADING} text="Cerchiamo le parole…" color="textMuted" />
-	) : (
-		<LineCard heading={HINT_HEADING} text={hint.text} isEnglish />
-	);
-}
-
-function UserCaption({ text, maxLineCount }) {
-	const styles = useCallStyles();
-
+function Instruction({ text }) {
 	return (
-		<View style={styles.userCaption}>
-			<AppText variant="secondary" numberOfLines={maxLineCount} isEnglish>
-				{text}
-			</AppText>
-		</View>
+		<AppText
+			variant="caption"
+			color="textMuted"
+			align="center"
+			maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
+		>
+			{text}
+		</AppText>
 	);
 }
 
-/** The counterpart's line and what was heard from the user, in the order in which they were said. */
-function Captions({ snapshot }) {
-	const { caption, userText, isUserTextAnswered, hasSpeechFailed } = snapshot;
-	const { areCaptionsEnabled } = useProfile().profile;
-	const hasUserCaption = areCaptionsEnabled && userText !== '';
-	// An answered turn must not push the line that follows it off the screen.
-	const hasRoomAboveLine = !useIsCompactLayout() && snapshot.hint === null;
-
-	return (
-		<>
-			{hasUserCaption && isUserTextAnswered && hasRoomAboveLine && (
-				<UserCaption text={userText} maxLineCount={2} />
-			)}
-			{caption !== null && (areCaptionsEnabled || hasSpeechFailed) && (
-				<LineCard heading={hasSpeechFailed && SPEECH_FAILURE_HEADING} text={caption} isEnglish />
-			)}
-			{hasUserCaption && !isUserTextAnswered && <UserCaption text={userText} />}
-		</>
-	);
-}
-
-function TurnAction({ scenario, callSession, snapshot }) {
+function TurnAction({ callSession, snapshot }) {
 	if (snapshot.canContinueTurn) {
 		return (
 			<AppButton
 				label="Non avevo finito"
 				icon="hand-left"
-				variant="secondary"
+				variant="neutral"
 				onPress={callSession.continueTurn}
 			/>
 		);
@@ -77,7 +44,10 @@ function TurnAction({ scenario, callSession, snapshot }) {
 	if (snapshot.canStartTurn) {
 		return <AppButton label="Parla" icon="mic" onPress={callSession.startTurn} />;
 	}
-	return <CallGuidance goalSummary={scenario.goalSummary} getElapsedMs={callSession.getElapsedMs} />;
+	if (snapshot.isMuted) {
+		return <Instruction text="Tocca Muto per rispondere" />;
+	}
+	return snapshot.canInterrupt && <Instruction text="Tocca il ritratto per interrompere" />;
 }
 
 /**
@@ -90,36 +60,50 @@ export default function LiveCallView({
 	callSession,
 	snapshot,
 	audioLevel,
+	onOpenSheet,
 	onEnd,
 	onConfirmEnd,
 }) {
 	const styles = useCallStyles();
+	const isCompactLayout = useIsCompactLayout();
+	const isCaptioned = useProfile().profile.areCaptionsEnabled || snapshot.hasSpeechFailed;
 	const { wakeLock } = useServices();
 	useEffect(() => wakeLock.acquireLock(), [wakeLock]);
 
 	const footer = (
 		<>
 			<View style={styles.turnAction}>
-				<TurnAction scenario={scenario} callSession={callSession} snapshot={snapshot} />
+				<TurnAction callSession={callSession} snapshot={snapshot} />
 			</View>
-			<CallControls callSession={callSession} snapshot={snapshot} onEnd={onEnd} onConfirmEnd={onConfirmEnd} />
+			<CallControls
+				callSession={callSession}
+				snapshot={snapshot}
+				onOpenLookup={() => onOpenSheet('lookup')}
+				onEnd={onEnd}
+				onConfirmEnd={onConfirmEnd}
+			/>
 		</>
 	);
 
 	return (
-		<ScrollScreen header={header} footer={footer}>
-			<CounterpartPanel
-				scenario={scenario}
-				snapshot={snapshot}
-				onInterrupt={callSession.interruptCounterpart}
-			/>
-			<View style={styles.status}>
-				<TurnStatus snapshot={snapshot} audioLevel={audioLevel} />
+		<ScreenFrame header={header} footer={footer} hasFooterDivider={false}>
+			<View style={styles.liveContent}>
+				<CounterpartPanel
+					scenario={scenario}
+					snapshot={snapshot}
+					audioLevel={audioLevel}
+					isExpanded={!isCaptioned && !isCompactLayout}
+					onInterrupt={callSession.interruptCounterpart}
+				/>
+				<CallTerms scenario={scenario} onPress={() => onOpenSheet('notes')} />
+				<CallCaptions
+					scenario={scenario}
+					callSession={callSession}
+					snapshot={snapshot}
+					isCaptioned={isCaptioned}
+				/>
+				<CallNotices callSession={callSession} snapshot={snapshot} />
 			</View>
-			{snapshot.isReplyLate && <NoticeBanner icon="hourglass" tone="warning" message={LATE_REPLY_MESSAGE} />}
-			<ManualTurnsOffer callSession={callSession} snapshot={snapshot} />
-			{snapshot.hint && <HintCard hint={snapshot.hint} />}
-			<Captions snapshot={snapshot} />
-		</ScrollScreen>
+		</ScreenFrame>
 	);
 }

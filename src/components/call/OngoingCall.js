@@ -1,17 +1,40 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
+import { NAVY_SHEET_PALETTE } from '../../styles/palettes.js';
+import ConfirmDialog from '../ui/ConfirmDialog.js';
 import CallHeader from './CallHeader.js';
+import CallNotesSheet from './CallNotesSheet.js';
 import CallOptionsSheet from './CallOptionsSheet.js';
-import EndCallDialog from './EndCallDialog.js';
 import LiveCallView from './LiveCallView.js';
+import LookupSheet from './LookupSheet.js';
 import PausedCallView from './PausedCallView.js';
 
-/** A call that is live or paused, with its options and the confirmation before it ends. */
+const CONFIRMATION_WITH_DEBRIEF = {
+	title: 'Terminare la call?',
+	message: 'È durata abbastanza: se chiudi adesso, prepariamo il tuo debrief.',
+	confirmLabel: 'Vai al debrief',
+};
+const CONFIRMATION_WITHOUT_DEBRIEF = {
+	title: 'Terminare già la call?',
+	message:
+		'Per avere il debrief servono almeno 2 minuti. Se chiudi adesso, non avrai né punteggio né correzioni.',
+	confirmLabel: 'Termina senza debrief',
+	isDestructive: true,
+};
+
+/** A call that is live or paused, with its sheets and the confirmation before it ends. */
 export default function OngoingCall({ scenario, callSession, snapshot, audioLevel }) {
 	const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-	const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+	// 'options', 'notes', 'lookup' or null
+	const [sheetName, setSheetName] = useState(null);
 	useHardwareBack(openConfirmation);
+
+	// An effect runs after the cleanup of a closed sheet, which stops the shared microphone and speech.
+	// Releasing the hold earlier would let that cleanup stop the call's own capture or line.
+	useEffect(() => {
+		callSession.setHeld(sheetName !== null);
+	}, [callSession, sheetName]);
 
 	function isDebriefAvailable() {
 		return callSession.getElapsedMs() >= MIN_DEBRIEF_DURATION_MS;
@@ -36,13 +59,10 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 		}
 	}
 
+	const sheetProps = { scenario, callSession, snapshot, onClose: () => setSheetName(null) };
 	const viewProps = {
 		header: (
-			<CallHeader
-				scenario={scenario}
-				getElapsedMs={callSession.getElapsedMs}
-				onOpenOptions={() => setAreOptionsOpen(true)}
-			/>
+			<CallHeader scenario={scenario} getElapsedMs={callSession.getElapsedMs} onOpenSheet={setSheetName} />
 		),
 		scenario,
 		callSession,
@@ -57,18 +77,16 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 			{snapshot.state === 'paused' ? (
 				<PausedCallView {...viewProps} isDebriefAvailable={isDebriefAvailable()} />
 			) : (
-				<LiveCallView {...viewProps} audioLevel={audioLevel} />
+				<LiveCallView {...viewProps} audioLevel={audioLevel} onOpenSheet={setSheetName} />
 			)}
-			{areOptionsOpen && (
-				<CallOptionsSheet
-					callSession={callSession}
-					turnMode={snapshot.turnMode}
-					onClose={() => setAreOptionsOpen(false)}
-				/>
-			)}
+			{sheetName === 'options' && <CallOptionsSheet {...sheetProps} />}
+			{sheetName === 'notes' && <CallNotesSheet {...sheetProps} />}
+			<LookupSheet {...sheetProps} isOpen={sheetName === 'lookup'} />
 			{isConfirmingEnd && (
-				<EndCallDialog
-					isDebriefAvailable={isDebriefAvailable()}
+				<ConfirmDialog
+					{...(isDebriefAvailable() ? CONFIRMATION_WITH_DEBRIEF : CONFIRMATION_WITHOUT_DEBRIEF)}
+					palette={NAVY_SHEET_PALETTE}
+					cancelLabel="Continua la call"
 					onConfirm={callSession.endCall}
 					onCancel={continueCall}
 				/>

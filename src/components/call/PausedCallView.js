@@ -2,13 +2,10 @@ import { useSyncExternalStore } from 'react';
 import { MAX_PAUSE_DURATION_MS } from '../../domain/call/callRules.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { SECOND_MS } from '../../domain/time/units.js';
-import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
-import AppIcon from '../ui/AppIcon.js';
-import CountdownRing from '../ui/CountdownRing.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import CallMessage from './CallMessage.js';
@@ -58,18 +55,7 @@ export default function PausedCallView({
 	onConfirmEnd,
 }) {
 	const { pause, canResume } = snapshot;
-	const sizes = useCallSizes();
-	const ring = (
-		<CountdownRing
-			deadlineMs={pause.deadlineMs}
-			durationMs={MAX_PAUSE_DURATION_MS}
-			tone="warning"
-			size={sizes.ring}
-			strokeWidth={sizes.ringStroke}
-		>
-			<AppIcon name="pause" size={sizes.ring / 3} color="warning" />
-		</CountdownRing>
-	);
+	const ring = { deadlineMs: pause.deadlineMs, durationMs: MAX_PAUSE_DURATION_MS, tone: 'warning' };
 	const footer = (
 		<>
 			<AppButton label="Riprendi la call" isDisabled={!canResume} onPress={callSession.resumeCall} />
@@ -84,7 +70,7 @@ export default function PausedCallView({
 
 	return (
 		<ScrollScreen header={header} footer={footer}>
-			<CallMessage illustration={ring} title="Call in pausa">
+			<CallMessage scenario={scenario} ring={ring} icon="pause" title="Call in pausa">
 				{getCounterpartFirstName(scenario)} resta in linea ancora per{' '}
 				<RemainingTime deadlineMs={pause.deadlineMs} />.<StorageStatus snapshot={snapshot} />
 			</CallMessage>

@@ -42,7 +42,7 @@ export function startAnswerCapture({
 		}
 		isSettled = true;
 		clock.clearTimeout(watchdogTimerId);
-		// A stop is queued behind its start, so a start that never returns would block the result.
+		// A stop that never settles must not block the result.
 		const timeoutOptions = { clock, timeoutMs: MICROPHONE_OPEN_TIMEOUT_MS, operationName: 'stopCapture' };
 		const deliverResult = () => resolveResult(value);
 		applyTimeout(microphone.stopCapture(), timeoutOptions).then(deliverResult, deliverResult);

@@ -1,11 +1,13 @@
 import { createSerialQueue } from '../serialQueue.js';
+import { applyTimeout } from '../time/timeout.js';
+import { MICROPHONE_OPEN_TIMEOUT_MS } from './speechTiming.js';
 
 /**
  * Builds a microphone's `startCapture` and `stopCapture` over `openStream(onSamples)`, which resolves to
  * the function that closes the stream. The two run in order, because a stream ignores a stop while it is
  * still starting and would stay open.
  */
-export function createSerialCapture(openStream) {
+export function createSerialCapture({ openStream, clock }) {
 	const enqueueTask = createSerialQueue();
 	let closeStream = null;
 	let activeCaptureId = 0;
@@ -19,13 +21,28 @@ export function createSerialCapture(openStream) {
 		closeStream = null;
 	}
 
+	/** A start that never settles would block the queue, so it is abandoned. If it opens later, it is closed. */
+	async function openStreamWithTimeout(onSamples) {
+		const opening = openStream(onSamples);
+		try {
+			return await applyTimeout(opening, {
+				clock,
+				timeoutMs: MICROPHONE_OPEN_TIMEOUT_MS,
+				operationName: 'openStream',
+			});
+		} catch (error) {
+			Promise.allSettled([opening.then((closeLateStream) => closeLateStream())]);
+			throw error;
+		}
+	}
+
 	/** Replaces any previous capture. `onSamples` receives Int16Array buffers, mono, at SAMPLE_RATE. */
 	function startCapture(onSamples) {
 		activeCaptureId += 1;
 		const captureId = activeCaptureId;
 		return enqueueTask(async () => {
 			await closeOpenStream();
-			closeStream = await openStream((samples) => {
+			closeStream = await openStreamWithTimeout((samples) => {
 				if (captureId === activeCaptureId) {
 					onSamples(samples);
 				}

@@ -59,8 +59,9 @@ export function createCallEngine(options) {
 		state: 'idle',
 		caption: null,
 		isMuted: false,
-		// True while a sheet is open.
+		// True while a sheet is open. The sheet may then use the microphone and speech.
 		isHeld: false,
+		isTranslating: false,
 		turnMode: profile.turnMode ?? 'automatic',
 		endOfTurnExtensionMs: profile.endOfTurnExtensionMs ?? 0,
 		falseEndpointCount: 0,
@@ -218,11 +219,11 @@ export function createCallEngine(options) {
 				reopenUserTurn();
 			}
 		}
-		if (capture.getStatus() === 'closed') {
+		if (capture.getStatus() === 'closed' && !fields.isHeld) {
 			voice.playQueuedLine();
 		}
 		if (isInState('awaitingReply')) {
-			replyWindow.setCountdownRunning(!isSuspended && !fields.hint?.isLoading);
+			replyWindow.setCountdownRunning(!isSuspended && !fields.hint?.isLoading && !fields.isTranslating);
 		}
 	}
 
@@ -497,6 +498,10 @@ export function createCallEngine(options) {
 		replyWindow.setLatencyMs(0);
 		consecutivePromptCount = 0;
 		fields.hint = null;
+		startFalseEndpointTimer();
+	}
+
+	function startFalseEndpointTimer() {
 		callTimers.startTimer('falseEndpoint', FALSE_ENDPOINT_WINDOW_MS, createHandler(confirmEndOfTurn));
 	}
 
@@ -575,8 +580,39 @@ export function createCallEngine(options) {
 
 	function recordLookup({ italian, english, example }) {
 		const contextLine = conversation.getLastLine()?.text ?? null;
-		fields.lookups = [...fields.lookups, { italian, english, example, contextLine }];
+		const otherLookups = fields.lookups.filter((lookup) => lookup.english !== english);
+		fields.lookups = [...otherLookups, { italian, english, example, contextLine }];
 		countHint();
+	}
+
+	/** A line that needs an answer starts again on release. A silence prompt or a filler line is dropped. */
+	function holdCall() {
+		fields.isHeld = true;
+		consecutivePromptCount = 0;
+		callTimers.cancelTimer('falseEndpoint');
+		if (isInState('counterpartSpeaking') && lineType !== 'prompt') {
+			voice.requeueLine();
+		} else {
+			voice.stopLine();
+		}
+	}
+
+	/** The sheet's microphone may still be closing, and the end of a phrase that it played may still be audible. */
+	function releaseHold() {
+		fields.isHeld = false;
+		capture.closeMicrophone();
+		lineEndMs = getElapsedMs();
+		if (getCommandAvailability().canContinueTurn) {
+			startFalseEndpointTimer();
+		}
+	}
+
+	function setHeld(isHeld) {
+		if (isHeld && !fields.isHeld) {
+			holdCall();
+		} else if (!isHeld && fields.isHeld) {
+			releaseHold();
+		}
 	}
 
 	function setTurnMode(turnMode) {
@@ -619,7 +655,8 @@ export function createCallEngine(options) {
 		requestHint: createHandler(requestHint, ({ canRequestHint }) => canRequestHint && fields.hint === null),
 		recordLookup: createHandler(recordLookup, () => !isInState('ended')),
 		setMuted: createHandler((isMuted) => Object.assign(fields, { isMuted })),
-		setHeld: createHandler((isHeld) => Object.assign(fields, { isHeld })),
+		setHeld: createHandler(setHeld),
+		setTranslating: createHandler((isTranslating) => Object.assign(fields, { isTranslating })),
 		setTurnMode: createHandler(setTurnMode),
 	};
 }

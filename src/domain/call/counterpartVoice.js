@@ -59,8 +59,16 @@ export function createCounterpartVoice({ speech, clock, voiceId, speed, onStart,
 		}
 	}
 
+	/** Stops the current line and queues it again, to be played from its start. */
+	function requeueLine() {
+		const { text, speedFactor } = currentLine;
+		stopLine();
+		queueLine(text, speedFactor);
+	}
+
 	return {
 		queueLine,
+		requeueLine,
 		playQueuedLine,
 		stopLine,
 		hasLine: () => currentLine !== null,

@@ -119,13 +119,18 @@ export function createVoiceCapture(options) {
 		});
 	}
 
-	/** Ends the speech in progress. The status is 'closing' until speech output is audible again. */
+	/** The status is 'closing' until speech output is audible again, whoever opened the microphone. */
+	function closeMicrophone() {
+		revision += 1;
+		status = 'closing';
+		timers.cancelTimer('buffer');
+		microphone.stopCapture().then(deferStatus('closed'));
+	}
+
+	/** Closes the microphone and ends the speech in progress. */
 	function stopCapture() {
 		if (isCapturing()) {
-			revision += 1;
-			status = 'closing';
-			timers.cancelTimer('buffer');
-			microphone.stopCapture().then(deferStatus('closed'));
+			closeMicrophone();
 			detector.endSpeech().forEach(handleBoundary);
 		}
 	}
@@ -133,6 +138,7 @@ export function createVoiceCapture(options) {
 	return {
 		startCapture,
 		stopCapture,
+		closeMicrophone,
 		isCapturing,
 		getStatus: () => status,
 		isSpeechOpen: () => openSpeech !== null,

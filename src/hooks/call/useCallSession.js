@@ -32,11 +32,3 @@ export function useCallSession(scenario) {
 
 	return { callSession, snapshot, audioLevel };
 }
-
-/** Holds the reply window and the end of the turn, with the microphone closed, while the component is mounted. */
-export function useCallHold(callSession) {
-	useEffect(() => {
-		callSession.setHeld(true);
-		return () => callSession.setHeld(false);
-	}, [callSession]);
-}

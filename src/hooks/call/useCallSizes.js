@@ -1,18 +1,16 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsCompactLayout } from '../ui/useIsCompactLayout.js';
 
-// The height of everything else on the Call screen, with a caption of four lines.
-const RESERVED_HEIGHT = 600;
-const MIN_RING_SIZE = 112;
-const MAX_RING_SIZE = 212;
-const AVATAR_RATIO = 0.7;
+// By window height divided by the text scale. A line of up to `maxLargeLineLength` characters gets large type.
+const SIZES_BY_MIN_HEIGHT = [
+	{ minHeight: 780, ring: 128, largeRing: 200, control: 60, sectionMargin: 8, maxLargeLineLength: 190 },
+	{ minHeight: 700, ring: 104, largeRing: 152, control: 56, sectionMargin: 4, maxLargeLineLength: 110 },
+	{ minHeight: 640, ring: 84, largeRing: 128, control: 52, sectionMargin: 0, maxLargeLineLength: 90 },
+	{ minHeight: 0, ring: 72, largeRing: 104, control: 48, sectionMargin: 0, maxLargeLineLength: 0 },
+];
 
-/** The ring takes the height that the text and the controls leave, so that a caption fits on a short phone. */
+/** The portrait and the controls shrink with the window, so that a line of 45 words fits at 375 x 667. */
 export function useCallSizes() {
 	const { height, fontScale } = useWindowDimensions();
-	const isCompact = useIsCompactLayout();
-	const freeHeight = Math.round(height / fontScale) - RESERVED_HEIGHT;
-	const ring = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, freeHeight));
 
-	return { ring, avatar: ring * AVATAR_RATIO, ringStroke: isCompact ? 6 : 8, control: isCompact ? 54 : 68 };
+	return SIZES_BY_MIN_HEIGHT.find(({ minHeight }) => height / fontScale >= minHeight);
 }

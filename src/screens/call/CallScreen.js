@@ -1,12 +1,26 @@
 import { useCallback, useEffect } from 'react';
-import AbandonedCallView from '../../components/call/AbandonedCallView.js';
-import ClosingCallView from '../../components/call/ClosingCallView.js';
-import FailedCallView from '../../components/call/FailedCallView.js';
+import CallMessage from '../../components/call/CallMessage.js';
+import EndedCallView from '../../components/call/EndedCallView.js';
 import OngoingCall from '../../components/call/OngoingCall.js';
+import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { getCall } from '../../domain/records/selectors.js';
 import { useCallSession } from '../../hooks/call/useCallSession.js';
+import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { useRecords } from '../../hooks/useRecords.js';
+
+function ClosingCallView({ scenario, hasPendingSpeech }) {
+	// Going back would skip the call's result, which arrives within seconds.
+	useHardwareBack(() => {});
+
+	return (
+		<ScrollScreen>
+			<CallMessage scenario={scenario} mood="friendly" icon="call" isLoading title="Chiudiamo la call">
+				{hasPendingSpeech ? 'Trascriviamo la tua ultima risposta.' : 'Apriamo il tuo debrief.'}
+			</CallMessage>
+		</ScrollScreen>
+	);
+}
 
 export default function CallScreen({ navigation, route }) {
 	const { scenario } = route.params;
@@ -44,20 +58,14 @@ export default function CallScreen({ navigation, route }) {
 		);
 	}
 	if (result === null || isDebriefDue) {
-		return <ClosingCallView hasPendingSpeech={hasPendingSpeech} />;
-	}
-	if (result.outcome === 'failed') {
-		return (
-			<FailedCallView
-				scenario={scenario}
-				callRecord={callRecord}
-				error={result.error}
-				hasPendingSpeech={hasPendingSpeech}
-				onOpenCall={openFailedCall}
-			/>
-		);
+		return <ClosingCallView scenario={scenario} hasPendingSpeech={hasPendingSpeech} />;
 	}
 	return (
-		<AbandonedCallView scenario={scenario} callRecord={callRecord} result={result} onOpenCall={openDebrief} />
+		<EndedCallView
+			scenario={scenario}
+			callRecord={callRecord}
+			snapshot={snapshot}
+			onOpenCall={result.outcome === 'failed' ? openFailedCall : openDebrief}
+		/>
 	);
 }

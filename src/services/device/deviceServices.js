@@ -30,7 +30,7 @@ export function createDeviceServices({ clock }) {
 			},
 		},
 		linking: Linking,
-		microphone: createMicrophone(),
+		microphone: createMicrophone({ clock }),
 		recordings: createRecordings(),
 		reminders: createReminders(),
 		secureStorage: SecureStore,

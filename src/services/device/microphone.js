@@ -38,10 +38,10 @@ async function openStream(onSamples) {
 	return closeStream;
 }
 
-export function createMicrophone() {
+export function createMicrophone({ clock }) {
 	return {
 		getPermission: async () => getPermissionStatus(await getRecordingPermissionsAsync()),
 		requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
-		...createSerialCapture(openStream),
+		...createSerialCapture({ openStream, clock }),
 	};
 }

@@ -205,6 +205,34 @@ describe('setHeld', () => {
 		});
 	});
 
+	it('does not repeat a silence prompt that it interrupted', async () => {
+		const call = await connectCall();
+		await call.waitUntil(call.speech.isSpeaking);
+
+		await holdCall(call, 1000);
+
+		expect(call.getSnapshot()).toMatchObject({ state: 'awaitingReply', caption: GREETING });
+	});
+
+	it("delays the line until the sheet's microphone has closed", async () => {
+		const call = await startGreeting();
+		call.setHeld(true);
+		call.microphone.startCapture(jest.fn());
+
+		call.setHeld(false);
+
+		expect(await call.waitUntil(call.speech.isSpeaking)).toEqual(matchDuration(200));
+	});
+
+	it('does not take the end of a phrase that the sheet played for a turn', async () => {
+		const call = await connectCall();
+
+		await holdCall(call, 5000);
+		await call.speakLine('payment', { durationMs: 300, silenceMs: 3000 });
+
+		expect(call.api.transcribe).not.toHaveBeenCalled();
+	});
+
 	it('holds the reply to a finished turn until the release', async () => {
 		const call = await connectCall();
 		await call.speakLine();

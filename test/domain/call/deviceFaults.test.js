@@ -68,13 +68,25 @@ describe('the microphone', () => {
 		expect(call.getSnapshot()).toMatchObject({ pause: { reason: 'microphone' }, silencePromptCount: 0 });
 	});
 
-	it('pauses a resumed call again when its start never settles', async () => {
+	it('hears the user again when the call is resumed after a start that never settles', async () => {
 		const call = createCall();
 		call.microphone.hangNextStart();
 		call.startCall();
 		await call.waitForState('paused');
 
 		call.resumeCall();
+		await call.speakLine();
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.getTurnTexts()).toEqual([GREETING, USER_LINE]);
+	});
+
+	it('pauses the call when it does not close within 4 s', async () => {
+		const call = await connectCall();
+		const { stopCapture } = call.microphone;
+		call.microphone.stopCapture = () => stopCapture().then(createPendingPromise);
+
+		call.repeatLastLine();
 
 		expect(await call.waitForState('paused')).toBe(4000);
 		expect(call.getSnapshot().pause.reason).toBe('microphone');

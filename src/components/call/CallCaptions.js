@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { layouts } from '../../styles/layouts.js';
+import { CAPTION_GAP, useCallStyles, USER_CAPTION_PADDING } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../styles/tokens.js';
+import AppText from '../ui/AppText.js';
+import CaptionedText from '../ui/CaptionedText.js';
+import Card from '../ui/Card.js';
+import CounterpartLine from './CounterpartLine.js';
+
+/** Shows as many of the last lines of `text` as fit whole in `availableHeight`, and nothing when none does. */
+function UserCaption({ text, availableHeight }) {
+	const styles = useCallStyles();
+	const { fontScale } = useWindowDimensions();
+	const scrollViewRef = useRef(null);
+	const lineHeight = TYPOGRAPHY.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.regular);
+	const maxLineCount = Math.floor((availableHeight - 2 * USER_CAPTION_PADDING) / lineHeight);
+
+	if (maxLineCount < 1) {
+		return null;
+	}
+	return (
+		<View style={styles.userCaption}>
+			<ScrollView
+				ref={scrollViewRef}
+				nestedScrollEnabled
+				showsVerticalScrollIndicator={false}
+				onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+				onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+				style={{ maxHeight: maxLineCount * lineHeight }}
+			>
+				<AppText variant="secondary" isEnglish>
+					{text}
+				</AppText>
+			</ScrollView>
+		</View>
+	);
+}
+
+function GoalCard({ scenario }) {
+	return (
+		<Card>
+			<CaptionedText caption="Il tuo obiettivo" style={layouts.textStack}>
+				<AppText variant="label">{scenario.userGoal}</AppText>
+			</CaptionedText>
+			<AppText variant="secondary" color="textMuted">
+				Dopo il saluto, la call la guidi tu. Per il debrief servono almeno 2 minuti.
+			</AppText>
+		</Card>
+	);
+}
+
+/**
+ * The counterpart's line and what was heard from the user, in the order in which they were said. The user's line
+ * gets only the height that the counterpart's leaves.
+ */
+export default function CallCaptions({ scenario, callSession, snapshot, isCaptioned }) {
+	const styles = useCallStyles();
+	const { caption, userText, isUserTextAnswered } = snapshot;
+	const scrollViewRef = useRef(null);
+	const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
+	const [lineCardHeight, setLineCardHeight] = useState(0);
+	const userCaption = isCaptioned && userText !== '' && (
+		<UserCaption text={userText} availableHeight={viewportHeight - lineCardHeight - CAPTION_GAP} />
+	);
+
+	useEffect(() => {
+		scrollViewRef.current.scrollTo({ y: 0, animated: false });
+	}, [caption]);
+
+	return (
+		<ScrollView
+			ref={scrollViewRef}
+			alwaysBounceVertical={false}
+			persistentScrollbar
+			onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+			style={layouts.fill}
+			contentContainerStyle={styles.captions}
+		>
+			{isUserTextAnswered && userCaption}
+			{caption === null ? (
+				<GoalCard scenario={scenario} />
+			) : (
+				<CounterpartLine
+					scenario={scenario}
+					callSession={callSession}
+					snapshot={snapshot}
+					isCaptioned={isCaptioned}
+					onLayout={(event) => setLineCardHeight(event.nativeEvent.layout.height)}
+				/>
+			)}
+			{!isUserTextAnswered && userCaption}
+		</ScrollView>
+	);
+}

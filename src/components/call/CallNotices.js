@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.js';
+import { useCallStyles } from '../../styles/screens/call.js';
+import { MAX_FONT_SCALES } from '../../styles/tokens.js';
+import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
+import EqualColumns from '../ui/EqualColumns.js';
+import NoticeBanner from '../ui/NoticeBanner.js';
+import ScalePressable from '../ui/ScalePressable.js';
+
+const LATE_REPLY_MESSAGE = 'La risposta tarda ad arrivare. Resta in linea, ci riproviamo.';
+const HINT_HEADING_PROPS = { color: 'warning', maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
+
+/** The opening words of an answer. A tap expands them to the whole sentence, which a fallback hint lacks. */
+function HintCard({ hint }) {
+	const styles = useCallStyles();
+	const [isExpanded, setIsExpanded] = useState(false);
+	const canExpand = hint.sentence !== null && !isExpanded;
+
+	return (
+		<ScalePressable
+			role={canExpand ? 'button' : 'note'}
+			disabled={!canExpand}
+			onPress={() => setIsExpanded(true)}
+		>
+			<Card style={styles.hintCard}>
+				<View style={styles.hintHeading}>
+					<AppText variant="caption" {...HINT_HEADING_PROPS}>
+						{isExpanded ? 'Puoi dire così' : 'Puoi iniziare così'}
+					</AppText>
+					{canExpand && (
+						<AppText variant="captionStrong" {...HINT_HEADING_PROPS}>
+							Tutta la frase
+						</AppText>
+					)}
+				</View>
+				{hint.isLoading ? (
+					<AppText color="textMuted">Cerchiamo le parole…</AppText>
+				) : (
+					<AppText isEnglish>{isExpanded ? hint.sentence : hint.text}</AppText>
+				)}
+			</Card>
+		</ScalePressable>
+	);
+}
+
+function ManualTurnsOffer({ onAccept, onDecline }) {
+	const styles = useCallStyles();
+
+	return (
+		<Card style={styles.offerCard}>
+			<AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}>
+				Sentiamo altre voci. Con i turni manuali decidi tu quando parli.
+			</AppText>
+			<EqualColumns minWidth={70}>
+				<AppButton label="No, grazie" variant="text" onPress={onDecline} />
+				<AppButton label="Attivali" variant="text" onPress={onAccept} />
+			</EqualColumns>
+		</Card>
+	);
+}
+
+/** The cards pinned below the captions, where a change of caption does not move them. */
+export default function CallNotices({ callSession, snapshot }) {
+	const styles = useCallStyles();
+	const { hint, isReplyLate, hasBackgroundSpeech, turnMode } = snapshot;
+	// The call session sets `hasSeenManualTurnsOffer` as soon as it detects background speech.
+	const [isOfferDismissed, setIsOfferDismissed] = useState(useProfile().profile.hasSeenManualTurnsOffer);
+	const isOfferDue = hasBackgroundSpeech && turnMode === 'automatic' && !isOfferDismissed;
+
+	function acceptOffer() {
+		callSession.setTurnMode('manual');
+		setIsOfferDismissed(true);
+	}
+
+	if (!isOfferDue && !isReplyLate && hint === null) {
+		return null;
+	}
+	return (
+		<ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.captions}>
+			{isReplyLate && <NoticeBanner icon="hourglass" tone="warning" message={LATE_REPLY_MESSAGE} />}
+			{isOfferDue && <ManualTurnsOffer onAccept={acceptOffer} onDecline={() => setIsOfferDismissed(true)} />}
+			{hint && <HintCard hint={hint} />}
+		</ScrollView>
+	);
+}
