@@ -57,7 +57,7 @@ function SheetHandle() {
  * A modal sheet that is open while it is mounted. It calls `onClose` once a drag, a tap on the backdrop or the
  * back button has slid it out. `palette` defaults to the user's theme, also over an always-dark screen.
  */
-export default function BottomSheet({ title, palette, onClose, children }) {
+export default function BottomSheet({ title, titleButton, palette, onClose, children }) {
 	const appearance = useAppearance();
 	const insets = useSafeAreaInsets();
 	const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
@@ -112,9 +112,12 @@ export default function BottomSheet({ title, palette, onClose, children }) {
 						>
 							<SheetScrollView>
 								<View style={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}>
-									<AppText role="heading" variant="heading">
-										{title}
-									</AppText>
+									<View style={layouts.row}>
+										<AppText role="heading" variant="heading" style={layouts.fill}>
+											{title}
+										</AppText>
+										{titleButton}
+									</View>
 									{children}
 								</View>
 							</SheetScrollView>

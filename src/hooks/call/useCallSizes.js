@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const SIZES_BY_MIN_HEIGHT = [
 	{ minHeight: 780, ring: 128, largeRing: 200, control: 60, sectionMargin: 8, maxLargeLineLength: 190 },
 	{ minHeight: 700, ring: 104, largeRing: 152, control: 56, sectionMargin: 4, maxLargeLineLength: 110 },
-	{ minHeight: 640, ring: 84, largeRing: 128, control: 52, sectionMargin: 0, maxLargeLineLength: 90 },
+	{ minHeight: 640, ring: 80, largeRing: 120, control: 52, sectionMargin: 4, maxLargeLineLength: 90 },
 	{ minHeight: 0, ring: 72, largeRing: 104, control: 48, sectionMargin: 0, maxLargeLineLength: 0 },
 ];
 

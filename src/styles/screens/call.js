@@ -77,6 +77,7 @@ export const useCallStyles = createStyleHook((colors) => ({
 	disabledControl: { opacity: 0.45 },
 	endIcon: { transform: [{ rotate: '135deg' }] },
 
+	sheetCloseButton: { margin: -SPACING.sm },
 	emphasis: { fontFamily: FONTS.semibold, color: colors.text },
 
 	message: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm },
