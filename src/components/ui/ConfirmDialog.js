@@ -49,6 +49,8 @@ export function ConfirmForm({
 					onPress={needsLongPress ? requireLongPress : onConfirm}
 					onRepeatedTap={requireLongPress}
 					onLongPress={() => onConfirm()}
+					// Without it VoiceOver sends a touch at the button's centre, which can count as a repeated tap.
+					onAccessibilityTap={isConfirmDisabled ? undefined : () => onConfirm()}
 				/>
 				<AppButton label={cancelLabel} variant="text" onPress={onCancel} />
 			</View>
