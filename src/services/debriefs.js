@@ -18,7 +18,7 @@ import { transcribePendingTurns } from './call/callRecovery.js';
 /** Returns the stored records that scoring the call `callId` depends on. */
 export function readCallRecords(recordStore, callId) {
 	return {
-		call: getCall(recordStore, callId),
+		callRecord: getCall(recordStore, callId),
 		detail: getCallDetail(recordStore, callId),
 		records: {
 			profile: getProfile(recordStore),
@@ -67,6 +67,6 @@ export function dismissMistake({ recordStore, clock, mistake }) {
 	);
 }
 
-export function markDebriefRead({ recordStore, call }) {
-	return recordStore.saveRecord(CALLS, { ...call, isDebriefUnread: false });
+export function markDebriefRead({ recordStore, callRecord }) {
+	return recordStore.saveRecord(CALLS, { ...callRecord, isDebriefUnread: false });
 }

@@ -3,7 +3,7 @@ import { describeDeal } from '../../utils/termMessages.js';
 import { buildSave } from '../records/changes.js';
 import { CALLS, CALL_DETAILS, DIFFICULTIES } from '../records/collections.js';
 import { planMistakeDeletion, planMistakeSaves } from '../repairs/repairCards.js';
-import { getDifficulty, getNextLevel } from './difficulty.js';
+import { getDifficulty, getNextDifficulty } from './difficulty.js';
 import { calculateScore } from './score.js';
 import { listJudgedTerms } from './strategy.js';
 
@@ -24,25 +24,25 @@ function summarizeDebrief({ scenario, debrief, mistakes }) {
 }
 
 // The call's summary is last: its status 'done' marks the whole change list as stored.
-function planScoring({ call, detail, debrief, mistakes, records, now }) {
+function planScoring({ callRecord, detail, debrief, mistakes, records, now }) {
 	const mistakeCount = debrief.mistakeIds.length;
 	const { total: score, ...scoreParts } = calculateScore({
-		...call.metrics,
+		...callRecord.metrics,
 		goalProgress: debrief.goalProgress,
 		mistakeCount,
 	});
 	const summary = summarizeDebrief({ scenario: detail.scenario, debrief, mistakes });
-	const scoredCall = { ...call, ...summary, status: 'done', score, mistakeCount };
+	const scoredCall = { ...callRecord, ...summary, status: 'done', score, mistakeCount };
 
-	const difficulty = getDifficulty({ ...records, callType: call.callType });
-	const calls = records.calls.map((other) => (other.id === call.id ? scoredCall : other));
-	const level = getNextLevel({ difficulty, call: scoredCall, calls });
-	const hasLevelChanged = level !== difficulty.level;
-	const newDifficulty = hasLevelChanged ? level : (detail.debrief?.newDifficulty ?? null);
+	const difficulty = getDifficulty({ ...records, callType: callRecord.callType });
+	const calls = records.calls.map((other) => (other.id === callRecord.id ? scoredCall : other));
+	const level = getNextDifficulty({ difficulty, callRecord: scoredCall, calls });
+	const hasDifficultyChanged = level !== difficulty.level;
+	const newDifficulty = hasDifficultyChanged ? level : (detail.debrief?.newDifficulty ?? null);
 
 	return [
 		buildSave(CALL_DETAILS, { ...detail, debrief: { ...debrief, score, scoreParts, newDifficulty } }),
-		...(hasLevelChanged
+		...(hasDifficultyChanged
 			? [buildSave(DIFFICULTIES, { ...difficulty, level, lastChangedAt: now.toISOString() })]
 			: []),
 		buildSave(CALLS, scoredCall),
@@ -50,16 +50,16 @@ function planScoring({ call, detail, debrief, mistakes, records, now }) {
 }
 
 /** Stores `analysis`, the response of `buildDebrief`: its mistakes and their cards, the score and the difficulty. */
-export function planDebrief({ call, detail, analysis, records, now, createId }) {
+export function planDebrief({ callRecord, detail, analysis, records, now, createId }) {
 	const { mistakes: reportedMistakes, ...assessment } = analysis;
 	const mistakesToSave = reportedMistakes.map((mistake) => ({
 		...mistake,
-		callId: call.id,
-		createdAt: call.endedAt,
+		callId: callRecord.id,
+		createdAt: callRecord.endedAt,
 	}));
 	const debrief = {
-		callId: call.id,
-		...call.metrics,
+		callId: callRecord.id,
+		...callRecord.metrics,
 		...assessment,
 		mistakeIds: mistakesToSave.map((mistake) => mistake.id),
 	};
@@ -67,7 +67,7 @@ export function planDebrief({ call, detail, analysis, records, now, createId }) 
 	return [
 		...planMistakeSaves({ mistakesToSave, mistakes: records.mistakes, cards: records.cards, now, createId }),
 		...planScoring({
-			call: { ...call, isDebriefUnread: true },
+			callRecord: { ...callRecord, isDebriefUnread: true },
 			detail,
 			debrief,
 			mistakes: mistakesToSave,
@@ -78,7 +78,7 @@ export function planDebrief({ call, detail, analysis, records, now, createId }) 
 }
 
 /** Removes a misrecognized `mistake` and scores the call again. */
-export function planMistakeDismissal({ call, detail, mistake, records, now }) {
+export function planMistakeDismissal({ callRecord, detail, mistake, records, now }) {
 	const debrief = {
 		...detail.debrief,
 		mistakeIds: detail.debrief.mistakeIds.filter((id) => id !== mistake.id),
@@ -86,6 +86,6 @@ export function planMistakeDismissal({ call, detail, mistake, records, now }) {
 
 	return [
 		...planMistakeDeletion({ mistake, cards: records.cards }),
-		...planScoring({ call, detail, debrief, mistakes: records.mistakes, records, now }),
+		...planScoring({ callRecord, detail, debrief, mistakes: records.mistakes, records, now }),
 	];
 }

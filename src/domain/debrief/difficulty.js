@@ -21,16 +21,16 @@ export function getDifficulty({ difficulties, callType, profile }) {
 	);
 }
 
-/** Returns the level after `call`. `calls` holds every call, including `call` with its score. */
-export function getNextLevel({ difficulty, call, calls }) {
+/** Returns the `level` of `difficulty` after `callRecord`. `calls` must include `callRecord`, with its score. */
+export function getNextDifficulty({ difficulty, callRecord, calls }) {
 	const { callType, level, lastChangedAt } = difficulty;
 	const countedCalls = getScoredCalls(calls).filter(
 		(other) => other.callType === callType && other.difficulty === level && other.startedAt >= lastChangedAt
 	);
-	if (!countedCalls.includes(call)) {
+	if (!countedCalls.includes(callRecord)) {
 		return level;
 	}
-	if (call.score >= PROMOTION_MIN_SCORE && call.mistakeCount <= PROMOTION_MAX_MISTAKE_COUNT) {
+	if (callRecord.score >= PROMOTION_MIN_SCORE && callRecord.mistakeCount <= PROMOTION_MAX_MISTAKE_COUNT) {
 		return Math.min(MAX_DIFFICULTY, level + 1);
 	}
 	const lowScoringCalls = countedCalls

@@ -4,13 +4,13 @@ import { markDebriefRead } from '../../services/debriefs.js';
 import { useRecordStore } from '../useRecords.js';
 
 /** Clears `call.isDebriefUnread` while the screen is focused. */
-export function useDebriefReadMarker(call) {
+export function useDebriefReadMarker(callRecord) {
 	const recordStore = useRecordStore();
 	const isFocused = useIsFocused();
 
 	useEffect(() => {
-		if (isFocused && call?.isDebriefUnread) {
-			markDebriefRead({ recordStore, call });
+		if (isFocused && callRecord?.isDebriefUnread) {
+			markDebriefRead({ recordStore, callRecord });
 		}
-	}, [call, isFocused, recordStore]);
+	}, [callRecord, isFocused, recordStore]);
 }

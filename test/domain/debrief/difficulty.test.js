@@ -1,4 +1,4 @@
-import { getDifficulty, getNextLevel } from '../../../src/domain/debrief/difficulty.js';
+import { getDifficulty, getNextDifficulty } from '../../../src/domain/debrief/difficulty.js';
 import { buildCall, buildDifficulty, buildMetrics, buildProfile } from '../../support/recordBuilders.js';
 
 /** Returns the level after the last of `callFields`, which are played an hour apart from `level`. */
@@ -11,7 +11,7 @@ function getLevelAfterCalls(callFields, level = 3) {
 			...fields,
 		})
 	);
-	return getNextLevel({ difficulty: buildDifficulty({ level }), call: calls.at(-1), calls });
+	return getNextDifficulty({ difficulty: buildDifficulty({ level }), callRecord: calls.at(-1), calls });
 }
 
 describe('getDifficulty', () => {
@@ -33,7 +33,7 @@ describe('getDifficulty', () => {
 	});
 });
 
-describe('getNextLevel', () => {
+describe('getNextDifficulty', () => {
 	it('rises after a score of 75 with 3 mistakes', () => {
 		expect(getLevelAfterCalls([{ score: 75, mistakeCount: 3 }])).toBe(4);
 	});
