@@ -28,8 +28,8 @@ export const OBJECTION_OUTCOMES = {
 };
 
 const TALKING_POINT_RESULTS = {
-	findOut: { met: 'l’hai scoperto', missed: 'resta da scoprire', notDiscussed: 'non se n’è parlato' },
-	getAcross: { met: 'l’hai fatto capire', missed: 'resta da far capire', notDiscussed: 'non se n’è parlato' },
+	findOut: { met: 'ora lo sai', missed: 'resta da scoprire', notDiscussed: 'non se n’è parlato' },
+	getAcross: { met: 'messaggio arrivato', missed: 'resta da far capire', notDiscussed: 'non se n’è parlato' },
 };
 const AMOUNT_RESULTS = {
 	met: 'entro il limite',
@@ -38,7 +38,7 @@ const AMOUNT_RESULTS = {
 	notDiscussed: 'Non discusso',
 };
 
-/** Takes an element of `listJudgedTerms`, and returns "8%, entro il limite", "In sospeso" or "l’hai scoperto". */
+/** Takes an element of `listJudgedTerms`, and returns "8%, entro il limite", "In sospeso" or "ora lo sai". */
 export function describeTermResult({ kind, unit, status, agreedValue }) {
 	if (unit === null) {
 		return TALKING_POINT_RESULTS[kind][status];

@@ -47,9 +47,9 @@ describe('Strategia tab', () => {
 	});
 
 	it.each([
-		['findOut', 'settled', 'Budget: l’hai scoperto'],
+		['findOut', 'settled', 'Budget: ora lo sai'],
 		['findOut', 'open', 'Budget: resta da scoprire'],
-		['getAcross', 'settled', 'Budget: l’hai fatto capire'],
+		['getAcross', 'settled', 'Budget: messaggio arrivato'],
 		['getAcross', 'notDiscussed', 'Budget: non se n’è parlato'],
 	])('shows the result of a %s term that is %s', async (kind, state, expectedText) => {
 		await openStrategyWithTerm({ ...BUDGET_TERM, kind }, { state, agreedValue: 0 });

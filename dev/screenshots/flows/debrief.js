@@ -4,7 +4,13 @@ import { encodeWav } from '../../../src/domain/audio/wav.js';
 import { buildSave } from '../../../src/domain/records/changes.js';
 import { upgradeRecord } from '../../../src/domain/records/formatUpgrade.js';
 import { DAY_MS } from '../../../src/domain/time/units.js';
-import { buildCall, buildMetrics, buildProfile } from '../../../test/support/recordBuilders.js';
+import {
+	buildCall,
+	buildDifficulty,
+	buildMetrics,
+	buildMistake,
+	buildProfile,
+} from '../../../test/support/recordBuilders.js';
 import { planSampleEndedCall, SAMPLE_AUDIO_PATH } from '../../sampleData/sampleEndedCall.js';
 import { LONG_SCENARIO_FIELDS } from '../longText.js';
 
@@ -61,6 +67,11 @@ async function logInAfterCall(app, callOptions, extraChanges = []) {
 	const scenarioFields = { practicePhrases: PRACTICE_PHRASES, ...(app.hasLongText && LONG_SCENARIO_FIELDS) };
 	await app.logIn('newSubscriber', [
 		buildSave('calls', previousCall),
+		buildSave('difficulties', buildDifficulty({ level: 4, lastChangedAt: previousCall.startedAt })),
+		buildSave(
+			'mistakes',
+			buildMistake({ patternId: 'verbPreposition', saved: false, createdAt: previousCall.startedAt })
+		),
 		...planSampleEndedCall({ ...callOptions, scenarioFields, createId: randomUUID }),
 		...extraChanges,
 	]);

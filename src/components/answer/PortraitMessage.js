@@ -6,9 +6,9 @@ import StatusMessage from '../ui/StatusMessage.js';
 export const DEFAULT_PORTRAIT_NAME = 'Sam Whitfield';
 
 /** A StatusMessage with a portrait in place of its icon. */
-export default function PortraitMessage({ name = DEFAULT_PORTRAIT_NAME, gesture, title, description }) {
+export default function PortraitMessage({ gesture, title, description }) {
 	const portraitSize = useIsCompactLayout() ? 80 : 112;
-	const portrait = <Portrait name={name} size={portraitSize} gesture={gesture} />;
+	const portrait = <Portrait name={DEFAULT_PORTRAIT_NAME} size={portraitSize} gesture={gesture} />;
 
 	return <StatusMessage illustration={portrait} title={title} description={description} />;
 }

@@ -1,14 +1,12 @@
-import { View } from 'react-native';
 import { listJudgedTerms } from '../../domain/debrief/strategy.js';
-import { layouts } from '../../styles/layouts.js';
 import { describeTermResult, getCounterpartLimitCaption } from '../../utils/debriefMessages.js';
 import { formatAmount } from '../../utils/termMessages.js';
 import CheckRow from '../answer/CheckRow.js';
 import AppText from '../ui/AppText.js';
-import Card from '../ui/Card.js';
 import ComparisonTable from '../ui/ComparisonTable.js';
 import ListGroup from '../ui/ListGroup.js';
-import Portrait from '../ui/Portrait.js';
+import SectionTitle from '../ui/SectionTitle.js';
+import PortraitCard from './PortraitCard.js';
 
 const AGREED_VALUE_MARKS = {
 	met: { symbol: '✓', color: 'success' },
@@ -36,20 +34,6 @@ function buildAmountRow(term) {
 	};
 }
 
-function CounterpartLimitCard({ scenario, counterpartLimitIt }) {
-	return (
-		<Card accessible tone="warning" style={layouts.row}>
-			<Portrait name={scenario.counterpartName} size={52} />
-			<View style={layouts.fill}>
-				<AppText variant="caption" color="warning">
-					{getCounterpartLimitCaption(scenario)}
-				</AppText>
-				<AppText variant="bodyStrong">«{counterpartLimitIt}»</AppText>
-			</View>
-		</Card>
-	);
-}
-
 /** Each term of the scenario against its result, then what the counterpart would have accepted. */
 export default function DealSection({ detail }) {
 	const { counterpartLimitIt } = detail.debrief;
@@ -62,6 +46,7 @@ export default function DealSection({ detail }) {
 			{amountTerms.length > 0 && (
 				<ComparisonTable columnTitles={['Il tuo limite', 'Accordo']} rows={amountTerms.map(buildAmountRow)} />
 			)}
+			{talkingPoints.length > 0 && <SectionTitle title="Che cosa volevi ottenere" />}
 			{talkingPoints.length > 0 && (
 				<ListGroup>
 					{talkingPoints.map((term, index) => (
@@ -75,7 +60,12 @@ export default function DealSection({ detail }) {
 				</ListGroup>
 			)}
 			{counterpartLimitIt && (
-				<CounterpartLimitCard scenario={detail.scenario} counterpartLimitIt={counterpartLimitIt} />
+				<PortraitCard name={detail.scenario.counterpartName} tone="warning">
+					<AppText variant="caption" color="warning">
+						{getCounterpartLimitCaption(detail.scenario)}
+					</AppText>
+					<AppText variant="bodyStrong">«{counterpartLimitIt}»</AppText>
+				</PortraitCard>
 			)}
 		</>
 	);

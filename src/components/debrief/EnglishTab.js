@@ -3,23 +3,35 @@ import { checkPracticePhrases, listLookupPhrases, listUpgradePhrases } from '../
 import { hasEnoughWords } from '../../domain/debrief/score.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import CheckRow from '../answer/CheckRow.js';
-import PortraitMessage from '../answer/PortraitMessage.js';
 import AppText from '../ui/AppText.js';
-import Card from '../ui/Card.js';
 import ListGroup from '../ui/ListGroup.js';
 import SectionTitle from '../ui/SectionTitle.js';
 import MistakeCard from './MistakeCard.js';
+import PortraitCard from './PortraitCard.js';
 import SuggestedLine from './SuggestedLine.js';
 
 const NO_MISTAKES_MESSAGE = {
+	tone: 'success',
 	title: 'Nessun errore',
 	description: 'Il tuo inglese ha retto. In Strategia vedi come hai condotto la call.',
 };
 const FEW_WORDS_MESSAGE = {
-	gesture: 'handPhone',
 	title: 'Poco da correggere',
 	description: 'Rifai la call e parla di più. Se ti blocchi, tocca Spunto.',
 };
+
+function NoMistakesCard({ detail }) {
+	const { tone, title, description } = hasEnoughWords(detail.debrief)
+		? NO_MISTAKES_MESSAGE
+		: FEW_WORDS_MESSAGE;
+
+	return (
+		<PortraitCard name={detail.scenario.counterpartName} tone={tone}>
+			<AppText variant="label">{title}</AppText>
+			<AppText variant="secondary">{description}</AppText>
+		</PortraitCard>
+	);
+}
 
 /** Renders nothing when the array `children` is empty. */
 function ListSection({ title, children }) {
@@ -63,21 +75,12 @@ function UpgradeRow({ phrase }) {
 }
 
 export default function EnglishTab({ detail, mistakes }) {
-	const { debrief, scenario } = detail;
-
 	return (
 		<>
 			{mistakes.map((mistake) => (
-				<MistakeCard key={mistake.id} mistake={mistake} debriefMistakeIds={debrief.mistakeIds} />
+				<MistakeCard key={mistake.id} mistake={mistake} debriefMistakeIds={detail.debrief.mistakeIds} />
 			))}
-			{mistakes.length === 0 && (
-				<Card>
-					<PortraitMessage
-						name={scenario.counterpartName}
-						{...(hasEnoughWords(debrief) ? NO_MISTAKES_MESSAGE : FEW_WORDS_MESSAGE)}
-					/>
-				</Card>
-			)}
+			{mistakes.length === 0 && <NoMistakesCard detail={detail} />}
 			<ListSection title="Le parole che hai cercato">
 				{listLookupPhrases(detail).map((phrase) => (
 					<LookupRow key={phrase.native} phrase={phrase} />

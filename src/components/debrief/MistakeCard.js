@@ -56,7 +56,7 @@ function MistakeMenu({ mistake }) {
 	const dismissAction = {
 		icon: 'ear',
 		title: 'Non l’ho detto',
-		description: 'Se abbiamo sentito male, non conta',
+		description: 'Forse abbiamo sentito male',
 		renderForm: (closeMenu) => (
 			<ConfirmForm
 				message="Togliamo l’errore dal debrief, dai ripassi e dai punti deboli, e ricalcoliamo il punteggio."

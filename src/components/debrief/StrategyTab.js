@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { buildBetterLinePhrase } from '../../domain/debrief/phrases.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import {
@@ -22,6 +23,7 @@ import SuggestedLine from './SuggestedLine.js';
 
 function CheckSection({ detail }) {
 	const styles = useDebriefStyles();
+	const isNarrow = useIsNarrowLayout();
 	const { checks } = detail.debrief;
 	const passedCount = checks.filter((check) => check.isPassed).length;
 	const countText = (
@@ -47,7 +49,7 @@ function CheckSection({ detail }) {
 							)}
 						</CheckRow>
 						{check.betterLine && (
-							<View style={styles.checkLine}>
+							<View style={[styles.checkLine, !isNarrow && styles.checkLineIndent]}>
 								<SuggestedLine
 									caption={BETTER_LINE_CAPTION}
 									phrase={buildBetterLinePhrase(check, detail.id)}

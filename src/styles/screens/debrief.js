@@ -36,7 +36,9 @@ export const useDebriefStyles = createStyleHook((colors) => ({
 	suggestedLine: { ...layouts.wrappingRow, justifyContent: 'flex-end', gap: SPACING.xs },
 	suggestedText: { flexGrow: 1, flexShrink: 1 },
 	lineButtons: { flexDirection: 'row' },
-	checkLine: { paddingBottom: SPACING.md },
+	checkLine: { marginTop: -SPACING.sm, paddingBottom: SPACING.md },
+	// The width of a CheckRow's icon and its gap.
+	checkLineIndent: { paddingLeft: 38 },
 	statTiles: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.sm },
 
 	transcriptHeader: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },

@@ -20,10 +20,14 @@ const COUNTERPART_LIMITS = {
 	pitch: 'Mi bastava il risultato di un cliente come noi.',
 };
 
-const FREEZE_LINES = [
-	['Good question. Let me think for a second.', 'Bella domanda. Fammi pensare un attimo.'],
-	['Before I answer, what matters most to you?', 'Prima di rispondere: che cosa conta di più per voi?'],
-];
+const FREEZE_LINES = {
+	greeting: [
+		'Thanks for your time. Let me tell you why I’m calling.',
+		'Grazie del tuo tempo. Ti dico perché chiamo.',
+	],
+	question: ['Good question. Let me think for a second.', 'Bella domanda. Fammi pensare un attimo.'],
+	statement: ['I see. What matters most to you here?', 'Capisco. Che cosa conta di più per voi?'],
+};
 
 const UPGRADES = [
 	{
@@ -73,11 +77,19 @@ function reviewCheck(id, sentences) {
 	return { id, quote, isPassed: quote !== '', betterLine, betterLineIt };
 }
 
-function writeFreezeLine({ freezeIndex, contextLine }, { hiddenObjections }) {
-	const objectionLine = hiddenObjections.find((line) => contextLine.includes(line));
-	const [betterLine, betterLineIt] = objectionLine
-		? getObjection(objectionLine).answer
-		: FREEZE_LINES[freezeIndex];
+function selectFreezeLine(contextLine, { scenario, transcript }) {
+	const objectionLine = scenario.hiddenObjections.find((line) => contextLine.includes(line));
+	if (objectionLine) {
+		return getObjection(objectionLine).answer;
+	}
+	if (contextLine === transcript[0].text) {
+		return FREEZE_LINES.greeting;
+	}
+	return contextLine.endsWith('?') ? FREEZE_LINES.question : FREEZE_LINES.statement;
+}
+
+function writeFreezeLine({ freezeIndex, contextLine }, dialogue) {
+	const [betterLine, betterLineIt] = selectFreezeLine(contextLine, dialogue);
 	return { freezeIndex, betterLine, betterLineIt };
 }
 
@@ -141,7 +153,8 @@ function judgeCall({ offers, hasAgreed, learnerLines, objections }) {
 	const judgement = { goalAchieved: false, isOutsideLimit: false };
 	const excessiveOffer = offers.find(isExcessive);
 	if (excessiveOffer) {
-		const summaryIt = `Hai accettato di chiudere ${formatClosingFigure(excessiveOffer)}, oltre il tuo limite.`;
+		const limitText = formatFigures([{ ...excessiveOffer, value: excessiveOffer.term.limit }], 'italian');
+		const summaryIt = `Hai chiuso ${formatClosingFigure(excessiveOffer)}, oltre il tuo limite (${limitText}).`;
 		return { ...judgement, isOutsideLimit: true, goalProgress: 0.25, summaryIt };
 	}
 	if (hasAgreed) {
@@ -203,7 +216,7 @@ export function writeDebrief({ scenario, transcript, freezes, previousAdviceIt }
 		upgrades: findUpgrades(sentences),
 		objections,
 		checks,
-		freezeLines: freezes.map((freeze) => writeFreezeLine(freeze, scenario)),
+		freezeLines: freezes.map((freeze) => writeFreezeLine(freeze, { scenario, transcript })),
 		termResults: scenario.terms.map((term) => reviewTerm(term, evidence)),
 		counterpartLimitIt: writeCounterpartLimit(scenario),
 		previousAdviceVerdict: judgePreviousAdvice(previousAdviceIt, checks),
