@@ -13,10 +13,19 @@ import { AppearanceProvider } from './src/context/AppearanceContext.js';
 import { ServicesProvider } from './src/context/ServicesContext.js';
 import { ToastProvider } from './src/context/ToastContext.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
+import SingleScreenNavigator from './src/navigation/SingleScreenNavigator.js';
 import FatalErrorScreen from './src/screens/system/FatalErrorScreen.js';
 import { layouts } from './src/styles/layouts.js';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+function renderFatalError(resetError) {
+	return (
+		<SingleScreenNavigator>
+			<FatalErrorScreen onRetry={resetError} />
+		</SingleScreenNavigator>
+	);
+}
 
 export default function App({ services }) {
 	const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -31,10 +40,7 @@ export default function App({ services }) {
 				<KeyboardProvider>
 					<ServicesProvider services={services}>
 						<AppearanceProvider>
-							<ErrorBoundary
-								onError={services.errorReporter.reportError}
-								renderFallback={(resetError) => <FatalErrorScreen onRetry={resetError} />}
-							>
+							<ErrorBoundary onError={services.errorReporter.reportError} renderFallback={renderFatalError}>
 								<ToastProvider>
 									<AccountSessionProvider>
 										<RootNavigator />

@@ -1,5 +1,4 @@
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { useAsyncValue } from '../hooks/useAsyncValue.js';
 import { createSessionManager } from '../services/account/sessionManager.js';
 import { useServices } from './ServicesContext.js';
 
@@ -10,9 +9,15 @@ export function AccountSessionProvider({ children }) {
 	const services = useServices();
 	const [sessionManager] = useState(() => createSessionManager(services));
 	const snapshot = useSyncExternalStore(sessionManager.subscribe, sessionManager.getSnapshot);
-	const launch = useAsyncValue(sessionManager.resumeSession);
+	const [launch, setLaunch] = useState({ isLoading: true, error: null });
 
-	useEffect(() => sessionManager.stopSession, [sessionManager]);
+	useEffect(() => {
+		sessionManager.resumeSession().then(
+			() => setLaunch({ isLoading: false, error: null }),
+			(error) => setLaunch({ isLoading: false, error })
+		);
+		return sessionManager.stopSession;
+	}, [sessionManager]);
 
 	if (launch.error) {
 		throw launch.error;

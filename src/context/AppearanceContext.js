@@ -1,7 +1,6 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { useAsyncValue } from '../hooks/useAsyncValue.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../services/storage/storedFormat.js';
 import { PALETTES } from '../styles/palettes.js';
 import { PaletteProvider } from './PaletteContext.js';
@@ -9,25 +8,35 @@ import { useServices } from './ServicesContext.js';
 
 const AppearanceContext = createContext(null);
 
+async function loadThemeName({ errorReporter, storage }) {
+	try {
+		return parseValue(await storage.getItem(DEVICE_KEYS.theme)) ?? 'system';
+	} catch (error) {
+		errorReporter.reportError(error);
+		return 'system';
+	}
+}
+
 /** Provides `themeName` ('system', 'light', 'dark' or 'dimmed'), its `palette` and `selectTheme`. */
 export function AppearanceProvider({ children }) {
-	const { storage } = useServices();
+	const { errorReporter, storage } = useServices();
 	const systemPalette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-	const storedTheme = useAsyncValue(async () => parseValue(await storage.getItem(DEVICE_KEYS.theme)));
-	const [selectedThemeName, setSelectedThemeName] = useState(null);
-	const themeName = selectedThemeName ?? storedTheme.value ?? 'system';
+	const [themeName, setThemeName] = useState(null);
 	const palette = PALETTES[themeName] ?? systemPalette;
 
+	useEffect(() => {
+		loadThemeName({ errorReporter, storage }).then(setThemeName);
+	}, [errorReporter, storage]);
 	useEffect(() => {
 		setBackgroundColorAsync(palette.background);
 	}, [palette]);
 
 	function selectTheme(nextThemeName) {
-		setSelectedThemeName(nextThemeName);
+		setThemeName(nextThemeName);
 		return storage.setItem(DEVICE_KEYS.theme, serializeValue(nextThemeName));
 	}
 
-	if (storedTheme.isLoading) {
+	if (themeName === null) {
 		return null;
 	}
 	return (

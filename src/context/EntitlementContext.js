@@ -1,47 +1,7 @@
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { ACCESS_BY_SUBSCRIPTION_STATUS } from '../domain/access/entitlement.js';
-import { getEntitlement } from '../domain/records/selectors.js';
-import { MINUTE_MS } from '../domain/time/units.js';
-import { useForegroundListener } from '../hooks/useAppStateListener.js';
-import { useClockValue } from '../hooks/useClockValue.js';
-import { useIsOnline } from '../hooks/useIsOnline.js';
-import { useRecords } from '../hooks/useRecords.js';
-import { createEntitlementManager } from '../services/entitlementManager.js';
-import { useAccountSession } from './AccountSessionContext.js';
-import { useServices } from './ServicesContext.js';
+import { createContext, useContext } from 'react';
 
-const EntitlementContext = createContext(null);
-
-/** Verifies at launch, in the foreground, when the network returns and when the store reports a transaction. */
-export function EntitlementProvider({ children }) {
-	const { billing, clock } = useServices();
-	const { api, recordStore } = useAccountSession().account;
-	const [entitlementManager] = useState(() => createEntitlementManager({ api, billing, clock, recordStore }));
-	const snapshot = useSyncExternalStore(entitlementManager.subscribe, entitlementManager.getSnapshot);
-	const entitlement = useRecords(getEntitlement);
-	const status = useClockValue(entitlementManager.getStatus, MINUTE_MS);
-	const accessStatus = ACCESS_BY_SUBSCRIPTION_STATUS[status];
-	const isOnline = useIsOnline();
-
-	useEffect(() => entitlementManager.startMonitoring(), [entitlementManager]);
-	useEffect(() => {
-		if (isOnline) {
-			entitlementManager.restartVerification();
-		}
-	}, [entitlementManager, isOnline]);
-	useForegroundListener(entitlementManager.requestRefresh);
-
-	const subscription = {
-		status,
-		entitlement,
-		purchaseIntent: snapshot.purchaseIntent,
-		confirmation: accessStatus === 'granted' ? snapshot.confirmation : null,
-		isVerifying: snapshot.pendingVerificationCount > 0,
-		verificationError: snapshot.verificationError,
-	};
-	const value = { subscription, accessStatus, paidApi: entitlementManager.paidApi, entitlementManager };
-	return <EntitlementContext value={value}>{children}</EntitlementContext>;
-}
+// Its provider needs hooks, so it is in components/providers/.
+export const EntitlementContext = createContext(null);
 
 /** Every screen describes the subscription from `subscription`. `accessStatus` is 'granted', 'unverified' or 'inactive'. */
 export function useEntitlement() {

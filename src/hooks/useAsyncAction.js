@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { useServices } from '../context/ServicesContext.js';
 
-/** Tracks an action that the user starts. `runAction` ignores a call made while the action is pending. */
+/** Tracks an action that the user starts. `runAction` does nothing while the action is pending. */
 export function useAsyncAction(action) {
+	const { errorReporter } = useServices();
 	const [state, setState] = useState({ isPending: false, error: null });
 	const isPendingRef = useRef(false);
 
@@ -16,6 +18,7 @@ export function useAsyncAction(action) {
 			setState({ isPending: false, error: null });
 		} catch (error) {
 			setState({ isPending: false, error });
+			errorReporter.reportError(error);
 		} finally {
 			isPendingRef.current = false;
 		}

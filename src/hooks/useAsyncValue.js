@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '../context/ServicesContext.js';
 
 const LOADING_STATE = { isLoading: true, value: null, error: null };
 
 /** Calls `loadValue` on mount and after each `reloadValue()`. The result of a superseded attempt is discarded. */
 export function useAsyncValue(loadValue) {
+	const { errorReporter } = useServices();
 	const [state, setState] = useState(LOADING_STATE);
 	const [attemptCount, setAttemptCount] = useState(1);
 	const startAttempt = useEffectEvent(loadValue);
@@ -18,6 +20,12 @@ export function useAsyncValue(loadValue) {
 			isCurrent = false;
 		};
 	}, [attemptCount]);
+
+	useEffect(() => {
+		if (state.error) {
+			errorReporter.reportError(state.error);
+		}
+	}, [errorReporter, state.error]);
 
 	function reloadValue() {
 		setState(LOADING_STATE);

@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { useServices } from '../context/ServicesContext.js';
 
 const IDLE_STATE = { status: 'idle', response: null, error: null };
 
@@ -7,6 +8,7 @@ const IDLE_STATE = { status: 'idle', response: null, error: null };
  * A newer request or `clearRequest` discards a pending one.
  */
 export function useLatestRequest(sendRequest) {
+	const { errorReporter } = useServices();
 	const [state, setState] = useState(IDLE_STATE);
 	const revisionRef = useRef(0);
 
@@ -17,7 +19,10 @@ export function useLatestRequest(sendRequest) {
 		setState({ ...IDLE_STATE, status: 'pending' });
 		const nextState = await sendRequest(request).then(
 			(response) => ({ status: 'done', response, error: null }),
-			(error) => ({ status: 'failed', response: null, error })
+			(error) => {
+				errorReporter.reportError(error);
+				return { status: 'failed', response: null, error };
+			}
 		);
 		if (revision !== revisionRef.current) {
 			return null;

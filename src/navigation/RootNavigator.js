@@ -1,13 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import DebriefRequestsProvider from '../components/providers/DebriefRequestsProvider.js';
+import EntitlementProvider from '../components/providers/EntitlementProvider.js';
 import WriteFailureBanner from '../components/system/WriteFailureBanner.js';
 import { useAccountSession } from '../context/AccountSessionContext.js';
-import { DebriefRequestsProvider } from '../context/DebriefRequestsContext.js';
-import { EntitlementProvider } from '../context/EntitlementContext.js';
 import { usePalette } from '../context/PaletteContext.js';
 import AccountTaskScreen from '../screens/account/AccountTaskScreen.js';
 import AccountStack from './AccountStack.js';
 import SignedOutStack from './SignedOutStack.js';
+import SingleScreenNavigator from './SingleScreenNavigator.js';
 
 function buildNavigationTheme(colors) {
 	return {
@@ -29,7 +30,11 @@ export default function RootNavigator() {
 	const { account, task } = useAccountSession();
 
 	if (task) {
-		return <AccountTaskScreen task={task} />;
+		return (
+			<SingleScreenNavigator>
+				<AccountTaskScreen task={task} />
+			</SingleScreenNavigator>
+		);
 	}
 	return (
 		// The key discards the navigation state and every provider's state when the account changes.

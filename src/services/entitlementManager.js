@@ -40,7 +40,7 @@ const BOUND_ELSEWHERE_ENTITLEMENT = {
  * Holds the subscription state of one account, and caches its entitlement in `recordStore`.
  * Verifications run one at a time, so an older response cannot overwrite a newer one.
  */
-export function createEntitlementManager({ api, billing, clock, recordStore }) {
+export function createEntitlementManager({ api, billing, clock, errorReporter, recordStore }) {
 	const emitter = createEmitter();
 	const enqueueTask = createSerialQueue();
 	let snapshot = {
@@ -170,6 +170,7 @@ export function createEntitlementManager({ api, billing, clock, recordStore }) {
 			return getEntitlement(recordStore);
 		} catch (error) {
 			updateSnapshot({ verificationError: error });
+			errorReporter.reportError(error);
 			throw error;
 		} finally {
 			updateSnapshot({ pendingVerificationCount: snapshot.pendingVerificationCount - 1 });
@@ -190,9 +191,9 @@ export function createEntitlementManager({ api, billing, clock, recordStore }) {
 		await Promise.allSettled([refreshEntitlement()]);
 	}
 
-	/** A request that was sent before the connection changed would block the queue until its timeout. */
+	/** Ends the request in flight as a network failure: after a connection change it would block until its timeout. */
 	function restartVerification() {
-		rejectCurrentRequest?.(new CodedError('unavailable', 'The connection changed during verifyEntitlement'));
+		rejectCurrentRequest?.(new CodedError('internal', 'The connection changed during verifyEntitlement'));
 		return requestRefresh();
 	}
 

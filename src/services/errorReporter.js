@@ -1,7 +1,18 @@
+import { isNetworkFailure } from '../domain/errors/codedError.js';
+
 const MAX_REPORTS_PER_LAUNCH = 20;
 const MAX_FRAME_COUNT = 30;
 const IDENTIFIER_PATTERN = /^[\w./-]{1,80}$/;
 const FRAME_PATTERN = /^\s+at .+:\d+:\d+\)?$/;
+const EXPECTED_CODES = ['account-not-found', 'connection-closed', 'consent-required'];
+
+function isExpectedError(error) {
+	// Our server logs its own faults, but not an invalid request, which is the app's.
+	if (error.details?.reason) {
+		return error.details.reason !== 'invalidInput';
+	}
+	return isNetworkFailure(error) || EXPECTED_CODES.includes(error.code);
+}
 
 function parseIdentifier(value) {
 	const text = String(value ?? '');
@@ -18,14 +29,17 @@ function getStackFrames({ stack, message }) {
 		.join('\n');
 }
 
-/** Sends an error's name, code and stack frames to the server's log, once a launch. It never sends the message. */
+/** Sends an unexpected error's name, code and stack frames to the server's log, once a launch. It never sends the message. */
 export function createErrorReporter({ api, appVersion, platform }) {
 	const sentReports = new Set();
 
 	return {
-		/** Never rejects: a report that cannot be sent is dropped. */
+		/** Never rejects: a report that fails is sent again when its error recurs. */
 		async reportError(thrownValue) {
 			const error = Object(thrownValue);
+			if (isExpectedError(error)) {
+				return;
+			}
 			const report = {
 				name: parseIdentifier(error.name) ?? 'UnknownError',
 				code: parseIdentifier(error.code),
@@ -36,7 +50,7 @@ export function createErrorReporter({ api, appVersion, platform }) {
 			const reportKey = JSON.stringify(report);
 			if (!sentReports.has(reportKey) && sentReports.size < MAX_REPORTS_PER_LAUNCH) {
 				sentReports.add(reportKey);
-				await Promise.allSettled([api.reportError(report)]);
+				await api.reportError(report).catch(() => sentReports.delete(reportKey));
 			}
 		},
 	};

@@ -2,7 +2,15 @@ import { RECOVERY_CODE_LENGTH } from '../domain/account/recoveryCode.js';
 import { describeRequestError } from './errorMessages.js';
 import { formatCount } from './formatNumber.js';
 
-export const SESSION_WRITE_ERROR_MESSAGE = 'Operazione non riuscita. Libera spazio sul telefono e riprova.';
+// Firestore's codes do not tell a network failure from an outage, and do not mean what those of our callables do.
+function describeDownloadError(error, isOnline) {
+	if (error.code === 'storage-write-failed') {
+		return describeRequestError(error);
+	}
+	return isOnline
+		? 'Il backup non risponde in questo momento. Riprova tra poco.'
+		: 'Sei offline: riprova quando torna la rete.';
+}
 
 const TASK_PROGRESS_MESSAGES = {
 	restoreBackup: {
@@ -32,8 +40,7 @@ const TASK_FAILURE_MESSAGES = {
 		icon: 'cloud-offline',
 		tone: 'warning',
 		title: 'Recupero non completato',
-		describeError: () =>
-			'Non è andato perso nulla. Controlla la connessione e lo spazio sul telefono, poi riprova.',
+		describeError: (error, isOnline) => `Non è andato perso nulla. ${describeDownloadError(error, isOnline)}`,
 	},
 	deleteServerData: {
 		icon: 'cloud-offline',
@@ -70,19 +77,23 @@ const RECOVERY_CODE_ERROR_MESSAGES = {
 };
 
 /** Returns the props of a StatusMessage for the session manager's `task`. */
-export function describeTask({ name, recordCount, error }) {
+export function describeTask({ name, recordCount, error }, { isOnline }) {
 	if (error?.code === 'account-not-found') {
 		return ACCOUNT_NOT_FOUND_MESSAGE;
 	}
 	if (error) {
 		const { describeError, ...message } = TASK_FAILURE_MESSAGES[name];
-		return { ...message, description: describeError(error) };
+		return { ...message, description: describeError(error, isOnline) };
 	}
 	if (recordCount > 0) {
 		const description = formatCount(recordCount, 'elemento recuperato', 'elementi recuperati');
 		return { ...TASK_PROGRESS_MESSAGES[name], description };
 	}
 	return TASK_PROGRESS_MESSAGES[name];
+}
+
+export function describeActionError(error) {
+	return `Operazione non riuscita. ${describeRequestError(error)}`;
 }
 
 /** Says what erasing the account from this phone loses. `status` is that of its backup, if known. */

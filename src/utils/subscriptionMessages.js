@@ -42,6 +42,10 @@ export function describeVerificationError({ verificationError }) {
 	return verificationError ? describeRequestError(verificationError) : 'Basta un attimo di connessione.';
 }
 
+export function describeStoreOutage(isOnline) {
+	return `${STORE_NAME} non risponde. ${isOnline ? 'Riprova tra poco.' : 'Sei offline: riprova quando torna la rete.'}`;
+}
+
 export function describeActivationDelay({ verificationError }) {
 	const causeText = verificationError
 		? describeRequestError(verificationError)

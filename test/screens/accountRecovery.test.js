@@ -8,7 +8,7 @@ import {
 	readRecoveryCode,
 	submitRecoveryCode,
 } from '../support/accountSteps.js';
-import { advanceTime, pressText, setAppState } from '../support/interactions.js';
+import { advanceTime, pressText, setAppState, triggerEvent } from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { renderApp, renderSignedInApp } from '../support/renderApp.js';
 import { createTestServices } from '../support/testServices.js';
@@ -27,6 +27,15 @@ async function openSecondPhone() {
 }
 
 describe('Signing in with a recovery code', () => {
+	/** The first page is requested after 1 s. */
+	async function startSlowDownload() {
+		const { services, code } = await openSecondPhone();
+		services.backup.setFault('readRevision', { delayMs: 1000 });
+		await pressText('Ho già un account');
+		await submitRecoveryCode(code);
+		return services;
+	}
+
 	it('restores the account on another phone', async () => {
 		const { code } = await openSecondPhone();
 		await pressText('Ho già un account');
@@ -82,6 +91,38 @@ describe('Signing in with a recovery code', () => {
 		await advanceTime(1000);
 
 		expect(screen.getByText('1 elemento recuperato')).toBeOnTheScreen();
+	});
+
+	it.each([
+		[
+			'our server',
+			({ backup }) => backup.setFault('listDocuments', { code: 'permission-denied' }),
+			/Il backup non risponde/,
+		],
+		['the network', ({ network }) => network.setOnline(false), /Sei offline/],
+		['the storage', ({ storage }) => storage.setFull(true), /Libera spazio/],
+	])('names %s when it makes the download fail', async (description, injectFault, expectedMessage) => {
+		const services = await startSlowDownload();
+
+		await triggerEvent(() => injectFault(services));
+		await advanceTime(1000);
+
+		expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+	});
+
+	it('reports a failed download', async () => {
+		const { backend, backup } = await startSlowDownload();
+
+		backup.setFault('listDocuments', { code: 'permission-denied' });
+		await advanceTime(1000);
+
+		expect(JSON.stringify(backend.logEntries)).toContain('permission-denied');
+	});
+
+	it('sets the status bar for the theme during the download', async () => {
+		await startSlowDownload();
+
+		expect(screen.UNSAFE_queryAllByProps({ statusBarStyle: 'dark' })).not.toEqual([]);
 	});
 
 	it.each([

@@ -61,6 +61,15 @@ describe('Repeated taps at the position that opened a dialog', () => {
 		expect(screen.getByText(/Ancora nessuna call/)).toBeOnTheScreen();
 	});
 
+	it('leave a screen reader to confirm it with one activation', async () => {
+		await openDeletionDialog();
+		await pressText('Elimina per sempre', { position: TAP_POSITION });
+
+		await triggerEvent(() => fireEvent(screen.getByLabelText('Elimina per sempre'), 'accessibilityTap'));
+
+		expect(screen.getByText(/Ancora nessuna call/)).toBeOnTheScreen();
+	});
+
 	it('are told apart from a tap at another position', async () => {
 		await openDeletionDialog();
 

@@ -20,6 +20,12 @@ describe('Fatal error screen', () => {
 		expect(screen.getByText('Qualcosa è andato storto')).toBeOnTheScreen();
 	});
 
+	it('sets the status bar for the theme', async () => {
+		await renderAppWithRenderError();
+
+		expect(screen.UNSAFE_queryAllByProps({ statusBarStyle: 'dark' })).not.toEqual([]);
+	});
+
 	it('reports the error', async () => {
 		const { api } = await renderAppWithRenderError();
 

@@ -24,12 +24,20 @@ async function launchAppAt(launchTime, { verificationFault = null, ...accountOpt
 }
 
 describe('Entitlement gate', () => {
+	it('does not ask for a connection when our server fails the check', async () => {
+		await launchAppAt('2027-01-10T09:00:00.000Z', { verificationFault: { code: 'unavailable' } });
+
+		await pressText('Inizia una call');
+
+		expect(screen.getByText('Verifica non riuscita')).toBeOnTheScreen();
+	});
+
 	it.each([
 		['exactly 24 h old', PICKER_BUTTON, '2027-01-09T09:00:00.000Z'],
 		['older than 24 h', UNVERIFIED_TITLE, '2027-01-09T09:00:00.001Z'],
 		['dated in the future', UNVERIFIED_TITLE, '2027-01-08T08:00:00.000Z'],
 	])('after a failed check with a cache %s shows "%s"', async (description, expectedText, launchTime) => {
-		await launchAppAt(launchTime, { verificationFault: { code: 'unavailable' } });
+		await launchAppAt(launchTime, { verificationFault: { code: 'internal' } });
 
 		await pressText('Inizia una call');
 

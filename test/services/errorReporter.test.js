@@ -76,6 +76,35 @@ describe('reportError', () => {
 		expect(api.reportError).toHaveBeenCalledTimes(20);
 	});
 
+	it('sends an error again when its first report failed', async () => {
+		const error = new Error('Failed');
+		api.reportError.mockRejectedValueOnce(new Error('Offline'));
+
+		await errorReporter.reportError(error);
+		await errorReporter.reportError(error);
+
+		expect(api.reportError).toHaveBeenCalledTimes(2);
+	});
+
+	it.each([
+		['a decision of our server', { code: 'resource-exhausted', details: { reason: 'quotaExceeded' } }],
+		['a network failure', { code: 'internal' }],
+		['a missing consent', { code: 'consent-required' }],
+		['an unknown recovery code', { code: 'account-not-found' }],
+	])('does not report %s', async (_, fields) => {
+		await errorReporter.reportError(buildError(fields));
+
+		expect(api.reportError).not.toHaveBeenCalled();
+	});
+
+	it('reports a request that our server found invalid', async () => {
+		await errorReporter.reportError(
+			buildError({ code: 'invalid-argument', details: { reason: 'invalidInput' } })
+		);
+
+		expect(api.reportError.mock.lastCall).toMatchObject([{ code: 'invalid-argument' }]);
+	});
+
 	it('resolves when the request fails', async () => {
 		api.reportError.mockRejectedValue(new Error('Offline'));
 

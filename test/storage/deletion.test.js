@@ -1,13 +1,15 @@
 import { waitForDelay } from '../../src/domain/time/timeout.js';
-import { saveTurnRecording } from '../../src/services/call/callRecordings.js';
+import { exportData, exportPhrases } from '../../src/services/account/dataExport.js';
+import { createCallRecordings } from '../../src/services/call/callRecordings.js';
 import { fetchDebrief } from '../../src/services/debriefs.js';
-import { buildCall, buildCallDetail, buildProfile, buildTurn } from '../support/recordBuilders.js';
+import { buildCall, buildCallDetail, buildMistake, buildProfile } from '../support/recordBuilders.js';
 import { launchSignedInSession, relaunchSession } from './sessionHarness.js';
 
 const RECORDS = {
 	profiles: [buildProfile()],
 	calls: [buildCall({ status: 'processing' })],
 	callDetails: [buildCallDetail()],
+	mistakes: [buildMistake()],
 };
 const ONLY_THE_NEW_ACCOUNT = {
 	authUsers: ['new uid'],
@@ -60,9 +62,22 @@ describe('deleting all data', () => {
 		await phone.recordStore.saveRecord('calls', buildCall({ id: 'queued' }));
 		await phone.api.reportContent({ contentType: 'line', content: 'Hello.', reason: 'other' });
 		await services.storage.setItem(`sciolto/${phone.uid}/unreadable/calls/call-9`, '{"ver');
-		await services.recordings.saveRecording(`${phone.uid}/call-1/turn-1.wav`, new Uint8Array(44));
+		await services.storage.setItem(`sciolto/${phone.uid}/journal/current`, '{"ver');
+		for (const path of ['call-1/turn-1.wav', 'call-1/segments/segment-1.wav', 'answer/latest.wav']) {
+			await services.recordings.saveRecording(`${phone.uid}/${path}`, new Uint8Array(44));
+		}
+		await services.reminders.scheduleDatedReminder({ id: 'rehearsal-1' });
 		await services.reminders.scheduleDailyReminder({ id: 'daily', hour: 8, minute: 30 });
 		await services.sharing.shareFile({ fileName: 'export.json' });
+
+		await manager.deleteAllData();
+
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it('also erases an account whose replacement was interrupted', async () => {
+		await services.storage.setItem('sciolto/replaced-uid/calls/call-1', '{}');
+		await services.recordings.saveRecording('replaced-uid/call-1/turn-1.wav', new Uint8Array(44));
 
 		await manager.deleteAllData();
 
@@ -137,15 +152,23 @@ describe('work in flight during a deletion', () => {
 	});
 
 	it('leaves nothing of a recording', async () => {
-		const saveRecording = () =>
-			saveTurnRecording({
-				recordStore: phone.recordStore,
-				recordings: services.recordings,
-				turn: buildTurn(),
-				samples: new Int16Array(160),
-			});
+		const { saveTurnAudio } = createCallRecordings({ ...services, ...phone, callId: 'call-1' });
+		const saveRecording = () => saveTurnAudio('turn-1', new Int16Array(160));
 
 		await deleteDuring(waitForDelay(services.clock, 5000).then(saveRecording));
+
+		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
+	});
+
+	it.each([
+		['JSON', exportData],
+		['CSV', exportPhrases],
+	])('leaves nothing of a %s export', async (format, exportFile) => {
+		jest
+			.spyOn(services.storage, 'multiGet')
+			.mockReturnValueOnce(waitForDelay(services.clock, 5000).then(() => []));
+
+		await deleteDuring(exportFile({ ...services, ...phone }));
 
 		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);
 	});

@@ -1,6 +1,12 @@
 import { buildCall, buildMistake, buildProfile } from '../support/recordBuilders.js';
 import { createTestServices } from '../support/testServices.js';
-import { launchSession, launchSignedInSession, relaunchSession } from './sessionHarness.js';
+import {
+	launchSecondPhone,
+	launchSession,
+	launchSignedInSession,
+	recoverOnSecondPhone,
+	relaunchSession,
+} from './sessionHarness.js';
 
 async function backUpAccount(records = { calls: [buildCall()] }) {
 	const phone = await launchSignedInSession({ records });
@@ -8,18 +14,8 @@ async function backUpAccount(records = { calls: [buildCall()] }) {
 	return { ...phone, accountKey: await phone.manager.readAccountKey() };
 }
 
-function launchSecondPhone({ services }) {
-	return launchSession(createTestServices({ backend: services.backend }));
-}
-
 function getRecordStore(manager) {
 	return manager.getSnapshot().account.recordStore;
-}
-
-async function recoverOnSecondPhone(firstPhone) {
-	const { manager } = await launchSecondPhone(firstPhone);
-	await manager.recoverAccount(firstPhone.accountKey);
-	return getRecordStore(manager);
 }
 
 describe('signing in', () => {
@@ -58,18 +54,30 @@ describe('signing in', () => {
 	});
 });
 
+describe('signing out', () => {
+	it('keeps the account open while it has changes that could not be stored', async () => {
+		const { services, manager, recordStore } = await launchSignedInSession();
+		jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('The storage is full'));
+		await recordStore.saveRecord('calls', buildCall());
+
+		await expect(manager.signOut()).rejects.toMatchObject({ code: 'storage-write-failed' });
+
+		expect(getRecordStore(manager).getRecords('calls')).toEqual([buildCall()]);
+	});
+});
+
 describe('recovering an account', () => {
 	it.each([100, 101])('downloads all of %i records', async (length) => {
 		const mistakes = Array.from({ length }, (value, index) => buildMistake({ id: `mistake-${index}` }));
 
-		const recordStore = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
+		const { recordStore } = await recoverOnSecondPhone(await backUpAccount({ mistakes }));
 
 		await recordStore.loadCollection('mistakes');
 		expect(recordStore.getRecords('mistakes')).toHaveLength(length);
 	});
 
 	it('queues no upload of what it downloaded', async () => {
-		const recordStore = await recoverOnSecondPhone(await backUpAccount());
+		const { recordStore } = await recoverOnSecondPhone(await backUpAccount());
 
 		expect(recordStore.listSyncEntries()).toEqual([]);
 	});
@@ -77,7 +85,7 @@ describe('recovering an account', () => {
 	it('keeps only the newer of two profiles', async () => {
 		const newerProfile = buildProfile({ id: 'profile-2', createdAt: '2027-01-08T08:30:00.000Z' });
 
-		const recordStore = await recoverOnSecondPhone(
+		const { recordStore } = await recoverOnSecondPhone(
 			await backUpAccount({ profiles: [buildProfile(), newerProfile] })
 		);
 
@@ -92,7 +100,7 @@ describe('recovering an account', () => {
 			json: '{"id":"call-2"}',
 		});
 
-		const recordStore = await recoverOnSecondPhone(firstPhone);
+		const { recordStore } = await recoverOnSecondPhone(firstPhone);
 
 		expect(recordStore.isUnreadable('calls', 'call-2')).toBe(true);
 	});

@@ -23,3 +23,24 @@ export async function launchSignedInSession({ subscription = SUBSCRIPTION, recor
 	await installAccount(services, { subscription, changes: buildSaves(records) });
 	return launchSession(services);
 }
+
+export function launchSecondPhone({ services }) {
+	return launchSession(createTestServices({ backend: services.backend }));
+}
+
+/** Enters the recovery code of `firstPhone` on a fresh install. */
+export async function recoverOnSecondPhone(firstPhone) {
+	const phone = await launchSecondPhone(firstPhone);
+	await phone.manager.recoverAccount(await firstPhone.manager.readAccountKey());
+	return { ...phone, ...phone.manager.getSnapshot().account };
+}
+
+/** The next upload reaches the backup, and then rejects. */
+export function loseNextUploadResponse({ services: { backup } }) {
+	const { commitChanges } = backup;
+	backup.commitChanges = async (request) => {
+		backup.commitChanges = commitChanges;
+		await commitChanges(request);
+		throw new Error('The response was lost');
+	};
+}

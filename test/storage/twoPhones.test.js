@@ -1,7 +1,22 @@
+import { loadCallDetail } from '../../src/domain/records/selectors.js';
+import { recoverInterruptedCalls } from '../../src/services/call/callRecovery.js';
+import { createEntitlementManager } from '../../src/services/entitlementManager.js';
 import { buildSaves } from '../support/accountSetup.js';
-import { buildCall, buildMistake, buildProfile, buildRepairCard } from '../support/recordBuilders.js';
-import { createTestServices } from '../support/testServices.js';
-import { launchSession, launchSignedInSession, relaunchSession } from './sessionHarness.js';
+import {
+	buildCall,
+	buildCallDetail,
+	buildMistake,
+	buildProfile,
+	buildRepairCard,
+	buildTurn,
+} from '../support/recordBuilders.js';
+import {
+	launchSignedInSession,
+	loseNextUploadResponse,
+	recoverOnSecondPhone,
+	relaunchSession,
+	SUBSCRIPTION,
+} from './sessionHarness.js';
 
 const RECORDS = {
 	profiles: [buildProfile()],
@@ -16,9 +31,7 @@ let phoneB;
 beforeEach(async () => {
 	phoneA = await launchSignedInSession({ records: RECORDS });
 	await phoneA.sync.flushSyncQueue();
-	const newPhone = await launchSession(createTestServices({ backend: phoneA.services.backend }));
-	await newPhone.manager.recoverAccount(await phoneA.manager.readAccountKey());
-	phoneB = { ...newPhone, ...newPhone.manager.getSnapshot().account };
+	phoneB = await recoverOnSecondPhone(phoneA);
 });
 
 function saveRecords({ recordStore }, records) {
@@ -61,6 +74,27 @@ describe('phone A, after phone B has written the backup,', () => {
 
 		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
 		expect(phoneB.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
+	});
+
+	it('keeps its own withdrawal of the AI consent, and takes the rest of the profile from B', async () => {
+		await saveRecords(phoneA, { profiles: [buildProfile({ aiConsentVersion: null })] });
+		await saveRecords(phoneB, { profiles: [buildProfile({ speechRate: 1.1 })] });
+
+		await syncPhones();
+
+		expect(phoneB.recordStore.getRecords('profiles')).toMatchObject([
+			{ aiConsentVersion: null, speechRate: 1.1 },
+		]);
+	});
+
+	it('takes a consent that B gave after the withdrawal', async () => {
+		await saveRecords(phoneA, { profiles: [buildProfile({ aiConsentVersion: null })] });
+		await syncPhones();
+
+		await saveRecords(phoneB, { profiles: [buildProfile({ aiConsentVersion: 1 })] });
+		await syncPhones();
+
+		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: 1 }]);
 	});
 
 	it('uploads nothing, and reports a failure, while it cannot download', async () => {
@@ -153,16 +187,95 @@ describe('phone A, after phone B has written the backup,', () => {
 		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([{ aiConsentVersion: null }]);
 		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-a']);
 	});
+
+	it('uploads a call that it had queued in format 1', async () => {
+		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
+		await phoneB.sync.flushSyncQueue();
+		await phoneA.recordStore.deleteRecord('flags', 'syncMarker');
+		await phoneA.services.storage.multiSet([
+			[
+				`sciolto/${phoneA.uid}/calls/call-a`,
+				JSON.stringify({ version: 1, data: buildCall({ id: 'call-a' }) }),
+			],
+			[`sciolto/${phoneA.uid}/sync/calls/call-a`, '1'],
+		]);
+		phoneA = await relaunchSession(phoneA);
+
+		await syncPhones();
+
+		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-a', 'call-b']);
+	});
+});
+
+describe('a call that is live on phone A', () => {
+	function saveCall({ status, turnIds }) {
+		return saveRecords(phoneA, {
+			calls: [buildCall({ id: 'call-a', status })],
+			callDetails: [buildCallDetail({ id: 'call-a', turns: turnIds.map((id) => buildTurn({ id })) })],
+		});
+	}
+
+	it('keeps its later turns when phone B launches', async () => {
+		await saveCall({ status: 'live', turnIds: ['turn-1'] });
+		await syncPhones();
+		await recoverInterruptedCalls({ ...phoneB.services, ...phoneB, onDebriefDue: jest.fn() });
+		await saveCall({ status: 'live', turnIds: ['turn-1', 'turn-2'] });
+
+		await syncPhones();
+
+		expect((await loadCallDetail(phoneA.recordStore, 'call-a')).turns).toHaveLength(2);
+	});
+
+	it('reaches phone B once it has ended', async () => {
+		await saveCall({ status: 'live', turnIds: ['turn-1'] });
+		await syncPhones();
+		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a', status: 'processing' })] });
+
+		await syncPhones();
+
+		expect((await loadCallDetail(phoneB.recordStore, 'call-a')).turns).toHaveLength(1);
+	});
+});
+
+describe('two phones of an account that subscribes later', () => {
+	beforeEach(async () => {
+		phoneA = await launchSignedInSession({ records: RECORDS, subscription: null });
+		phoneB = await recoverOnSecondPhone(phoneA);
+	});
+
+	/** A subscribes. Each phone then verifies the subscription and stays open for the upload delay. */
+	async function startSubscription() {
+		await phoneA.services.billing.setSubscription(SUBSCRIPTION);
+		for (const { services, api, recordStore } of [phoneA, phoneB]) {
+			await createEntitlementManager({ ...services, api, recordStore }).refreshEntitlement();
+			await jest.advanceTimersByTimeAsync(60_000);
+		}
+	}
+
+	it('both get the earlier records, also the phone that has nothing to upload', async () => {
+		await startSubscription();
+
+		expect(listIds(phoneB, 'calls')).toEqual(['call-1']);
+	});
+
+	it('keep the newer profile without its consent when the older one has none', async () => {
+		await saveRecords(phoneA, { profiles: [buildProfile({ aiConsentVersion: null })] });
+		await saveRecords(phoneB, {
+			profiles: [buildProfile({ id: 'profile-b', createdAt: '2027-01-08T08:30:00.000Z' })],
+		});
+
+		await startSubscription();
+		await syncPhones();
+
+		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([
+			{ id: 'profile-b', aiConsentVersion: null },
+		]);
+	});
 });
 
 describe('a phone', () => {
 	it('does not take its own upload for another phone’s when the response was lost', async () => {
-		const { backup } = phoneA.services;
-		const { commitChanges } = backup;
-		jest.spyOn(backup, 'commitChanges').mockImplementationOnce(async (request) => {
-			await commitChanges(request);
-			throw new Error('The response was lost');
-		});
+		loseNextUploadResponse(phoneA);
 		await saveRecords(phoneA, { calls: [buildCall({ score: 80 })] });
 		await phoneA.sync.flushSyncQueue();
 

@@ -58,6 +58,6 @@ export async function captureAccessGates(app) {
 	await app.callService('transport', 'setFault', 'verifyEntitlement', { code: 'unavailable' });
 	await app.callService('microphone', 'setPermission', 'granted');
 	await app.advanceClock(2 * DAY_MS);
-	await app.waitForText('Collegati per verificare');
+	await app.waitForText('Verifica non riuscita');
 	await app.captureScreenshot('entitlement-unverified');
 }

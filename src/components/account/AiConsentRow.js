@@ -10,7 +10,7 @@ const TITLE = 'Consenso all’uso dell’AI';
 export default function AiConsentRow() {
 	const { config } = useServices();
 	const { profile, saveProfile } = useProfile();
-	const description = `Per risponderti e correggerti inviamo voce, trascrizioni e profilo ai servizi AI: ${formatList(config.aiProviderNames)}.`;
+	const description = `Per risponderti e correggerti inviamo voce, trascrizioni, profilo e i testi che scrivi ai servizi AI: ${formatList(config.aiProviderNames)}.`;
 
 	// Saving the consent alone would create a profile that has no industry or role.
 	if (!profile) {

@@ -2,7 +2,7 @@ import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
+import { describeActionError } from '../../utils/accountMessages.js';
 import { STORE_NAME } from '../../utils/subscriptionMessages.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
@@ -34,7 +34,7 @@ export default function DeletionDialog({ onClose }) {
 			/>
 			<OfflineBanner message="Sei offline. Per eliminare i dati serve la rete." />
 			{storeLink.error && <ErrorBanner message={`Non riusciamo ad aprire ${STORE_NAME}.`} />}
-			{deletion.error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />}
+			{deletion.error && <ErrorBanner message={describeActionError(deletion.error)} />}
 		</ConfirmDialog>
 	);
 }

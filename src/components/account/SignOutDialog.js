@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { describeErasure, SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
+import { describeActionError, describeErasure } from '../../utils/accountMessages.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import IconBadge from '../ui/IconBadge.js';
@@ -18,7 +18,7 @@ export default function SignOutDialog({ onClose }) {
 	const isUploading = backupStatus.status === 'uploading';
 	const [isErasing, setIsErasing] = useState(false);
 	const signOut = useAsyncAction(isErasing ? accountSession.signOutAndErase : accountSession.signOut);
-	const errorBanner = signOut.error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />;
+	const errorBanner = signOut.error && <ErrorBanner message={describeActionError(signOut.error)} />;
 
 	if (isErasing) {
 		return (

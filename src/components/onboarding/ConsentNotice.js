@@ -27,7 +27,7 @@ export default function ConsentNotice() {
 				<ListRow
 					leading={<IconBadge icon="sparkles" tone="violet" />}
 					title="Parli con un’AI"
-					description={`Voce, trascrizioni e profilo sono inviati ai servizi AI che ti rispondono e ti correggono: ${formatList(config.aiProviderNames)}.`}
+					description={`Voce, trascrizioni, profilo e i testi che scrivi sono inviati ai servizi AI che ti rispondono e ti correggono: ${formatList(config.aiProviderNames)}.`}
 				/>
 				<ListRow
 					leading={<IconBadge icon="lock-closed" tone="success" />}

@@ -1,13 +1,14 @@
 import { useManagementPage } from '../../hooks/paywall/useManagementPage.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
-import { STORE_NAME } from '../../utils/subscriptionMessages.js';
+import { describeStoreOutage, STORE_NAME } from '../../utils/subscriptionMessages.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 
 const INFO = { icon: 'information-circle', tone: 'neutral' };
 const FAILURE = { icon: 'alert-circle', tone: 'danger' };
 
-function buildNotice(outcome, openManagementPage) {
+function buildNotice(outcome, { isOnline, openManagementPage }) {
 	switch (outcome?.name) {
 		case 'cancelled':
 			return { ...INFO, message: 'Acquisto annullato. Nessun addebito.' };
@@ -18,7 +19,7 @@ function buildNotice(outcome, openManagementPage) {
 		case 'restoreFailed':
 			return { ...FAILURE, message: `Ripristino non riuscito. ${describeRequestError(outcome.error)}` };
 		case 'storeUnavailable':
-			return { ...FAILURE, message: `${STORE_NAME} non risponde. Controlla la connessione e riprova.` };
+			return { ...FAILURE, message: describeStoreOutage(isOnline) };
 		case 'suspended':
 			return {
 				icon: 'card',
@@ -33,7 +34,9 @@ function buildNotice(outcome, openManagementPage) {
 
 /** Shows an `outcome` of usePurchaseFlow that the subscription's status does not show by itself. */
 export default function PurchaseNotice({ outcome }) {
-	const notice = buildNotice(outcome, useManagementPage());
+	const isOnline = useIsOnline();
+	const openManagementPage = useManagementPage();
+	const notice = buildNotice(outcome, { isOnline, openManagementPage });
 	useAnnouncement(notice?.message);
 
 	return notice && <NoticeBanner {...notice} />;

@@ -1,14 +1,24 @@
 // Change lists for records that two phones created or changed independently.
+import { hasAiConsent } from '../profile/profile.js';
 import { buildDeletion, buildSave } from '../records/changes.js';
 import { PROFILES, REPAIR_CARDS } from '../records/collections.js';
 import { compareStrings } from '../text/stringOrder.js';
 
+/** When `profiles` disagree on the AI consent, nothing shows which choice came last, so `keptProfile` gets none. */
+export function planConsentMerge(keptProfile, profiles) {
+	const hasConflict = new Set(profiles.map(hasAiConsent)).size > 1;
+	return hasConflict ? [buildSave(PROFILES, { ...keptProfile, aiConsentVersion: null })] : [];
+}
+
 /** Keeps the newest profile. A backup has two when each of two phones finished onboarding before it started. */
-export function planDuplicateProfileDeletions(profiles) {
-	return [...profiles]
-		.sort((first, second) => compareStrings(second.createdAt, first.createdAt))
-		.slice(1)
-		.map((profile) => buildDeletion(PROFILES, profile.id));
+export function planProfileMerge(profiles) {
+	const [newestProfile, ...olderProfiles] = [...profiles].sort((first, second) =>
+		compareStrings(second.createdAt, first.createdAt)
+	);
+	return [
+		...planConsentMerge(newestProfile, profiles),
+		...olderProfiles.map((profile) => buildDeletion(PROFILES, profile.id)),
+	];
 }
 
 function groupCardsByPhrase(cards) {

@@ -7,3 +7,8 @@ export class CodedError extends Error {
 		this.code = code;
 	}
 }
+
+/** True for a request to our server that got no response. */
+export function isNetworkFailure({ code, details }) {
+	return code === 'internal' && !details;
+}

@@ -1,5 +1,4 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import AppButton from '../../components/ui/AppButton.js';
 import ConfirmDialog from '../../components/ui/ConfirmDialog.js';
 import ErrorBanner from '../../components/ui/ErrorBanner.js';
@@ -8,7 +7,8 @@ import StatusMessage from '../../components/ui/StatusMessage.js';
 import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { describeTask, SESSION_WRITE_ERROR_MESSAGE } from '../../utils/accountMessages.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { describeActionError, describeTask } from '../../utils/accountMessages.js';
 
 function FailureActions({ task }) {
 	const { deleteAllData, retryTask, signOut } = useAccountSession();
@@ -22,7 +22,7 @@ function FailureActions({ task }) {
 
 	return (
 		<>
-			{error && <ErrorBanner message={SESSION_WRITE_ERROR_MESSAGE} />}
+			{error && <ErrorBanner message={describeActionError(error)} />}
 			{task.error.code === 'account-not-found' ? (
 				<AppButton
 					label="Elimina e ricomincia"
@@ -51,12 +51,8 @@ function FailureActions({ task }) {
 
 /** The progress or the failure of a restore or a deletion. It replaces the navigator, so it cannot be left. */
 export default function AccountTaskScreen({ task }) {
-	const message = describeTask(task);
+	const message = describeTask(task, { isOnline: useIsOnline() });
 	useAnnouncement(message.title);
-
-	useEffect(() => {
-		hideSplashScreen();
-	}, []);
 
 	return (
 		<ScrollScreen footer={task.error && <FailureActions task={task} />}>

@@ -1,6 +1,7 @@
 import AppButton from '../../components/ui/AppButton.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
+import { isNetworkFailure } from '../../domain/errors/codedError.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
 import { describeVerificationError } from '../../utils/subscriptionMessages.js';
 
@@ -24,11 +25,14 @@ export default function EntitlementCheckScreen() {
 			/>
 		);
 	}
+	const { verificationError } = subscription;
+	const needsConnection = verificationError === null || isNetworkFailure(verificationError);
+
 	return (
 		<StatusScreen
-			icon="wifi"
+			icon={needsConnection ? 'wifi' : 'cloud-offline'}
 			tone="warning"
-			title="Collegati per verificare"
+			title={needsConnection ? 'Collegati per verificare' : 'Verifica non riuscita'}
 			description={`Non riusciamo a verificare il tuo abbonamento. ${describeVerificationError(subscription)}`}
 			action={<AppButton label="Riprova" icon="refresh" onPress={entitlementManager.requestRefresh} />}
 		/>

@@ -16,7 +16,12 @@ import { usePurchaseFlow } from '../../hooks/paywall/usePurchaseFlow.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
-import { describeActivationDelay, STORE_NAME } from '../../utils/subscriptionMessages.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import {
+	describeActivationDelay,
+	describeStoreOutage,
+	STORE_NAME,
+} from '../../utils/subscriptionMessages.js';
 import EntitlementCheckScreen from './EntitlementCheckScreen.js';
 
 const SLOW_ACTIVATION_MS = 30_000;
@@ -102,12 +107,14 @@ function OnHoldView({ onOpenHome }) {
 }
 
 function StoreUnavailableView({ purchaseFlow, onRetry }) {
+	const isOnline = useIsOnline();
+
 	return (
 		<MessageView
 			icon="storefront"
 			tone="warning"
 			title="Lo store non è disponibile"
-			description={`Non riusciamo a caricare i prezzi. Controlla la connessione e il tuo account ${STORE_NAME}, poi riprova.`}
+			description={`Non riusciamo a caricare i prezzi. ${describeStoreOutage(isOnline)}`}
 		>
 			<PurchaseNotice outcome={purchaseFlow.outcome} />
 			<AppButton label="Riprova" icon="refresh" onPress={onRetry} />

@@ -1,14 +1,8 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
 import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import StatusMessage from '../../components/ui/StatusMessage.js';
 
 export default function FatalErrorScreen({ onRetry }) {
-	useEffect(() => {
-		hideSplashScreen();
-	}, []);
-
 	return (
 		<ScrollScreen footer={<AppButton label="Riapri Sciolto" onPress={onRetry} />}>
 			<StatusMessage

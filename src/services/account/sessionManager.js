@@ -1,4 +1,5 @@
 import { EMPTY_ACCOUNT_SESSION, getPendingTaskName } from '../../domain/account/accountSession.js';
+import { CodedError } from '../../domain/errors/codedError.js';
 import { createEmitter } from '../../domain/events/emitter.js';
 import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
@@ -9,13 +10,13 @@ import { createAuthenticator } from './authenticator.js';
 import { SESSION_TASKS } from './sessionTasks.js';
 
 /**
- * Decides which account is open. The stored session decides this, not Firebase, whose first auth state can take
- * 60 s on a stalled network. Every action stores a new session and then runs its pending tasks, as a launch does.
+ * Opens the account that the stored `accountSession` names, without waiting for Firebase, whose first auth state can
+ * take 60 s on a stalled network. Every action stores a new `accountSession` and runs its pending tasks, as a launch does.
  *
  * The snapshot is `{ account, task }`, both null while signed out. `task` is `{ name, recordCount, error }`.
  */
 export function createSessionManager(services) {
-	const { auth, reminders, storage } = services;
+	const { auth, errorReporter, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
 	let accountSession = EMPTY_ACCOUNT_SESSION;
@@ -38,14 +39,22 @@ export function createSessionManager(services) {
 		}
 	}
 
+	async function writeAccountSession(value) {
+		try {
+			await storage.setItem(DEVICE_KEYS.session, serializeValue(value));
+		} catch (error) {
+			throw new CodedError('storage-write-failed', error.message, { cause: error });
+		}
+	}
+
 	async function saveAccountSession(nextAccountSession) {
 		assertRunning();
-		await storage.setItem(DEVICE_KEYS.session, serializeValue(nextAccountSession));
+		await writeAccountSession(nextAccountSession);
 		accountSession = nextAccountSession;
 	}
 
 	async function openAccount({ uid, isOnboardingDeferred, wasBackupEmpty }) {
-		const recordStore = createRecordStore({ storage, uid });
+		const recordStore = createRecordStore({ storage, uid, onWriteError: errorReporter.reportError });
 		await recordStore.loadLaunchRecords();
 		assertRunning();
 		const { api, backup } = authenticator.openConnection({
@@ -91,6 +100,7 @@ export function createSessionManager(services) {
 				throw error;
 			}
 			updateTask({ error });
+			errorReporter.reportError(error);
 		}
 	}
 
@@ -114,8 +124,8 @@ export function createSessionManager(services) {
 		await Promise.allSettled([lastSignIn]);
 		const { uid } = await authenticator.findAccount(accountKey);
 		const uidToErase = accountSession.uid === uid ? null : accountSession.uid;
-		// The session is cleared first, so that an interruption cannot pair the previous uid with the new key.
-		await storage.setItem(DEVICE_KEYS.session, serializeValue(EMPTY_ACCOUNT_SESSION));
+		// The account session is cleared first, so that an interruption cannot pair the previous uid with the new key.
+		await writeAccountSession(EMPTY_ACCOUNT_SESSION);
 		await authenticator.saveAccountKey(accountKey);
 		await changeAccountSession({ ...EMPTY_ACCOUNT_SESSION, uid, isSignedIn: true, uidToErase });
 	}
@@ -131,7 +141,7 @@ export function createSessionManager(services) {
 			};
 			await runPendingTasks();
 		},
-		/** Ends the sync and any task without changing the stored session, so the next launch resumes them. */
+		/** Ends the sync and any task without changing the account session, so the next launch resumes them. */
 		stopSession() {
 			isStopped = true;
 			return closeAccount(null);
@@ -145,6 +155,7 @@ export function createSessionManager(services) {
 		},
 		recoverAccount,
 		async signOut() {
+			await snapshot.account?.recordStore.assertChangesStored();
 			await saveAccountSession({ ...accountSession, isSignedIn: false });
 			await closeAccount(null);
 			await Promise.all([

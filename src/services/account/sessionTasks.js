@@ -1,9 +1,10 @@
-// The tasks that `getPendingTaskName` names. Each resolves with the next session and can safely run again.
+// The tasks that `getPendingTaskName` names. Each resolves with the next account session and can safely run again.
 import { EMPTY_ACCOUNT_SESSION } from '../../domain/account/accountSession.js';
 import { downloadBackup } from '../backup/backupDownload.js';
 import { hasBackup } from '../backup/backupState.js';
 import { removeAccountKeys } from '../storage/accountStorage.js';
 import { createRecordStore } from '../storage/recordStore.js';
+import { listKeyUids } from '../storage/storedFormat.js';
 
 async function deleteServerData({ uid }, { authenticator }) {
 	try {
@@ -22,8 +23,13 @@ async function eraseDeviceData(
 	{ auth, authenticator, recordings, reminders, sharing, storage }
 ) {
 	await auth.signOut();
-	await removeAccountKeys(storage, accountSession.uidToErase);
-	await recordings.deleteDirectory(accountSession.uidToErase);
+	// An interrupted `recoverAccount` leaves records whose uid is in no account session.
+	const storedUids = new Set([accountSession.uidToErase, ...listKeyUids(await storage.getAllKeys())]);
+	storedUids.delete(accountSession.uid);
+	for (const uid of storedUids) {
+		await recordings.deleteDirectory(uid);
+		await removeAccountKeys(storage, uid);
+	}
 	await sharing.deleteSharedFiles();
 	await reminders.cancelAllReminders();
 	// With a uid, the stored key is already that of the account which replaces the erased one.
@@ -44,10 +50,7 @@ async function restoreBackup(accountSession, { authenticator, clock, random, sto
 	const recordStore = createRecordStore({ storage, uid });
 	await recordStore.loadLaunchRecords();
 	await downloadBackup({ backup, clock, random, recordStore, onProgress });
-	await recordStore.closeStore();
-	if (recordStore.hasFailedWrite()) {
-		throw new Error(`The backup of uid ${uid} could not be written to storage`);
-	}
+	await recordStore.assertChangesStored();
 	return { ...accountSession, restoreComplete: true, wasBackupEmpty: !hasBackup(recordStore) };
 }
 

@@ -1,8 +1,8 @@
-import { planCardMerges, planDuplicateProfileDeletions } from '../../domain/account/recordMerge.js';
-import { BACKUP_COLLECTIONS, MISTAKES } from '../../domain/records/collections.js';
+import { planCardMerges, planConsentMerge, planProfileMerge } from '../../domain/account/recordMerge.js';
+import { BACKUP_COLLECTIONS, MISTAKES, PROFILES } from '../../domain/records/collections.js';
 import { listMistakes, listProfiles, listRepairCards, loadMistakes } from '../../domain/records/selectors.js';
 import { planMistakeSaves } from '../../domain/repairs/repairCards.js';
-import { serializeBackupDocument } from '../storage/storedFormat.js';
+import { parseRecord, serializeBackupDocument } from '../storage/storedFormat.js';
 import { getSyncMarker, saveSyncMarker } from './backupState.js';
 
 const PAGE_SIZE = 100;
@@ -11,7 +11,7 @@ const PAGE_SIZE = 100;
 async function mergeRecords({ clock, random, recordStore }) {
 	await loadMistakes(recordStore);
 	await recordStore.applyChanges([
-		...planDuplicateProfileDeletions(listProfiles(recordStore)),
+		...planProfileMerge(listProfiles(recordStore)),
 		...planCardMerges({
 			cards: listRepairCards(recordStore),
 			mistakes: listMistakes(recordStore),
@@ -46,16 +46,47 @@ export async function downloadBackup({ backup, clock, random, recordStore, onPro
 		return;
 	}
 	const { revision: syncedRevision, writerId } = syncMarker ?? { revision: 0, writerId: random.createId() };
+	// A document of format 1 has no revision, so the first download cannot tell whether it has changed.
+	const isFirstDownload = syncMarker === null;
 	let documentCount = 0;
 
+	// A newer document with this `writerId` is from an upload whose response was lost.
+	function isChangedElsewhere(document) {
+		return document.revision > syncedRevision && document.writerId !== writerId;
+	}
+
 	function shouldApplyDocument(collection, document, localIds) {
-		const isNewer = document.revision > syncedRevision;
-		if (recordStore.getSyncEntry(collection, document.id)) {
-			// A newer document with this `writerId` is from an upload whose response was lost.
-			return isNewer && document.writerId !== writerId;
+		return recordStore.getSyncEntry(collection, document.id)
+			? isChangedElsewhere(document)
+			: document.revision > syncedRevision || isFirstDownload || !localIds.has(document.id);
+	}
+
+	/** Returns no change unless the profile in `document` and a queued change of it disagree on the AI consent. */
+	function planQueuedProfileMerge(document) {
+		const { id } = document;
+		const queuedProfile = recordStore.getSyncEntry(PROFILES, id) && recordStore.getRecord(PROFILES, id);
+		const backupProfile = parseRecord({
+			collection: PROFILES,
+			id,
+			text: serializeBackupDocument(document),
+		}).record;
+		if (!queuedProfile || !backupProfile) {
+			return [];
 		}
-		// A document of format 1 has no revision, so the first download cannot tell whether it has changed.
-		return isNewer || syncMarker === null || !localIds.has(document.id);
+		const profiles = [queuedProfile, backupProfile];
+		if (isChangedElsewhere(document)) {
+			return planConsentMerge(backupProfile, profiles);
+		}
+		return isFirstDownload ? planConsentMerge(queuedProfile, profiles) : [];
+	}
+
+	async function applyDocuments(collection, documents, localIds) {
+		const merges = collection === PROFILES ? documents.flatMap(planQueuedProfileMerge) : [];
+		const values = documents
+			.filter((document) => shouldApplyDocument(collection, document, localIds))
+			.filter((document) => !merges.some(({ id }) => id === document.id))
+			.map((document) => ({ collection, id: document.id, text: serializeBackupDocument(document) }));
+		await Promise.all([recordStore.applyChanges(merges), recordStore.applyBackupValues(values)]);
 	}
 
 	/** Resolves with the ids that the phone has and the backup lacks. */
@@ -66,11 +97,7 @@ export async function downloadBackup({ backup, clock, random, recordStore, onPro
 		do {
 			const afterId = documents.at(-1)?.id ?? null;
 			documents = await backup.listDocuments({ collection, afterId, pageSize: PAGE_SIZE });
-			await recordStore.applyBackupValues(
-				documents
-					.filter((document) => shouldApplyDocument(collection, document, localIds))
-					.map((document) => ({ collection, id: document.id, text: serializeBackupDocument(document) }))
-			);
+			await applyDocuments(collection, documents, localIds);
 			documents.forEach((document) => backupIds.add(document.id));
 			documentCount += documents.length;
 			onProgress?.(documentCount);

@@ -1,7 +1,7 @@
 // What this phone knows about the account's backup. The records in `flags` are not backed up.
 import { buildSave } from '../../domain/records/changes.js';
 import { CALL_DETAILS, CALLS, FLAGS, MISTAKES } from '../../domain/records/collections.js';
-import { getEntitlement } from '../../domain/records/selectors.js';
+import { getCall, getEntitlement } from '../../domain/records/selectors.js';
 
 const BACKUP_STARTED_ID = 'backupStarted';
 const SYNC_MARKER_ID = 'syncMarker';
@@ -35,9 +35,18 @@ export function saveSyncMarker(recordStore, { revision, writerId, hasDocuments }
 	]);
 }
 
+function isCallEntry({ collection }) {
+	return collection === CALLS || collection === CALL_DETAILS;
+}
+
+/** A live call is not uploaded: another phone would end it as an interrupted one, and overwrite its later turns. */
+export function isLiveCallEntry(recordStore, syncEntry) {
+	return isCallEntry(syncEntry) && getCall(recordStore, syncEntry.id)?.status === 'live';
+}
+
 /** Counts what the backup lacks. A call counts once, although it has two records. */
 export function countQueuedChanges(syncEntries) {
-	const callEntries = syncEntries.filter(({ collection }) => [CALLS, CALL_DETAILS].includes(collection));
+	const callEntries = syncEntries.filter(isCallEntry);
 	const mistakeCount = syncEntries.filter(({ collection }) => collection === MISTAKES).length;
 	return {
 		callCount: new Set(callEntries.map(({ id }) => id)).size,

@@ -39,7 +39,7 @@ async function applyWrites(storage, writes) {
  * The keys and values of `uid`. A write is `[key, text]`, where a null `text` removes the key. Batches of writes
  * reach `storage` in order: one that fails stays first until the next flush. Reads include the unwritten batches.
  */
-export function createAccountStorage({ storage, uid, onStatusChange }) {
+export function createAccountStorage({ storage, uid, onStatusChange, onWriteError }) {
 	const journalKey = getJournalKey(uid);
 	const enqueueFlush = createSerialQueue();
 	const pendingBatches = [];
@@ -119,9 +119,10 @@ export function createAccountStorage({ storage, uid, onStatusChange }) {
 				pendingBatches.shift();
 			}
 			setFailedWrite(false);
-		} catch {
+		} catch (error) {
 			// AsyncStorage's errors have no code. The user sees every one as a full disk, and can retry.
 			setFailedWrite(true);
+			onWriteError?.(error);
 		}
 	}
 

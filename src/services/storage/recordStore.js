@@ -1,3 +1,4 @@
+import { CodedError } from '../../domain/errors/codedError.js';
 import { createEmitter } from '../../domain/events/emitter.js';
 import { buildDeletion, buildSave } from '../../domain/records/changes.js';
 import { BACKUP_COLLECTIONS, COLLECTIONS, LAUNCH_COLLECTIONS } from '../../domain/records/collections.js';
@@ -42,10 +43,10 @@ function createRecordCache() {
  * The records of one uid. Reads are synchronous. A change is visible at once and is then written to `storage`;
  * its promise never rejects, because a failed write stays queued and is reported through `hasFailedWrite`.
  */
-export function createRecordStore({ storage, uid }) {
+export function createRecordStore({ storage, uid, onWriteError }) {
 	const emitter = createEmitter();
 	const cache = createRecordCache();
-	const accountStorage = createAccountStorage({ storage, uid, onStatusChange: emitter.emit });
+	const accountStorage = createAccountStorage({ storage, uid, onStatusChange: emitter.emit, onWriteError });
 	const syncQueue = createSyncQueue(uid);
 	const enqueueLoad = createSerialQueue();
 	const loadedCollections = new Set();
@@ -190,6 +191,14 @@ export function createRecordStore({ storage, uid }) {
 		return commitUpdate(() => unchangedEntries.flatMap(syncQueue.removeEntry), { isAtomic: false });
 	}
 
+	/** Retries the failed writes, and rejects with code 'storage-write-failed' when one fails again. */
+	async function assertChangesStored() {
+		await accountStorage.flushWrites();
+		if (accountStorage.hasFailedWrite()) {
+			throw new CodedError('storage-write-failed', `Changes of uid ${uid} could not be written to storage`);
+		}
+	}
+
 	return {
 		uid,
 		loadLaunchRecords,
@@ -207,6 +216,7 @@ export function createRecordStore({ storage, uid }) {
 		deleteRecord: (collection, id) => applyChanges([buildDeletion(collection, id)]),
 		hasFailedWrite: accountStorage.hasFailedWrite,
 		flushWrites: accountStorage.flushWrites,
+		assertChangesStored,
 		isUnreadable: (collection, id) => unreadableValues.has(getRecordKey(uid, collection, id)),
 		countUnreadableRecords: () => unreadableValues.size,
 		applyBackupValues,

@@ -14,6 +14,14 @@ export function getAccountKeyPrefix(uid) {
 	return `${KEY_ROOT}/${uid}/`;
 }
 
+/** Returns the uids that have a key among `keys`. */
+export function listKeyUids(keys) {
+	const accountKeySegments = keys
+		.map((key) => key.split('/'))
+		.filter(([root, , collection]) => root === KEY_ROOT && collection !== undefined);
+	return [...new Set(accountKeySegments.map(([, uid]) => uid))];
+}
+
 export function getJournalKey(uid) {
 	return getRecordKey(uid, 'journal', 'current');
 }
