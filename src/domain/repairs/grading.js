@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
-import { getCanonicalTokens, getSpokenTokens } from '../text/normalizer.js';
+import { getCanonicalTokens, getSpokenTokens, normalizeText } from '../text/normalizer.js';
 import { findDifferences } from '../text/tokenDiff.js';
-import { joinTokens } from '../text/tokenizer.js';
-import { changesMeaning } from './meaningChange.js';
+import { hasWord, joinTokens } from '../text/tokenizer.js';
+import { addsOtherWords, changesMeaning } from './meaningChange.js';
 
 const MIN_GOOD_SIMILARITY = 0.85;
 const MIN_HARD_SIMILARITY = 0.6;
@@ -33,8 +33,18 @@ function keepsRemovedWord(deviation, correction) {
 	if (endsBefore(deviation, correction) || endsBefore(correction, deviation)) {
 		return false;
 	}
-	const removedWords = new Set(correction.extraTokens.map((token) => token.word));
-	return deviation.extraTokens.some((token) => removedWords.has(token.word));
+	return deviation.extraTokens.some(({ word }) => hasWord(correction.extraTokens, word));
+}
+
+// Beside a new word the removed words can be correct: "talk about" does not repeat "discuss about".
+function repeatsRemovedWords(deviation, correction) {
+	const newTokens = deviation.extraTokens.filter(({ word }) => !hasWord(correction.extraTokens, word));
+	const replacedTokens = deviation.missingTokens.filter((token) => !correction.missingTokens.includes(token));
+	return (
+		keepsRemovedWord(deviation, correction) &&
+		correction.extraTokens.every(({ word }) => hasWord(deviation.extraTokens, word)) &&
+		(newTokens.length === 0 || calculateSimilarity(newTokens, replacedTokens) >= MIN_HARD_SIMILARITY)
+	);
 }
 
 function lacksAddedWord(deviation, correction) {
@@ -58,7 +68,7 @@ function isCloserToSaid({ attempt, target, said }, getTokens) {
 	);
 }
 
-/** Returns 'repeated', 'corrected', or 'replaced' when the attempt has neither the mistake nor its correction. */
+/** Returns 'repeated', 'corrected', or 'replaced' when the attempt has neither the whole mistake nor its correction. */
 function classifyMistake(phrases, deviations) {
 	const corrections = findDifferences(phrases.said.tokens, phrases.target.tokens);
 	if (corrections.length === 0) {
@@ -71,11 +81,13 @@ function classifyMistake(phrases, deviations) {
 	const countCorrections = (isUndoneBy) =>
 		corrections.filter((correction) => deviations.some((deviation) => isUndoneBy(deviation, correction)))
 			.length;
-	if (countCorrections(keepsRemovedWord) > 0 || countCorrections(repeatsOmission) === corrections.length) {
+	if (countCorrections(repeatsRemovedWords) > 0 || countCorrections(repeatsOmission) === corrections.length) {
 		return 'repeated';
 	}
 	const lacksCorrection =
-		countCorrections(lacksAddedWord) > 0 || isCloserToSaid(phrases, ({ tokens }) => tokens);
+		countCorrections(keepsRemovedWord) > 0 ||
+		countCorrections(lacksAddedWord) > 0 ||
+		isCloserToSaid(phrases, ({ tokens }) => tokens);
 	return lacksCorrection ? 'replaced' : 'corrected';
 }
 
@@ -96,16 +108,16 @@ function compareWithTarget({ attempt, target, saidPhrases }) {
 	}
 	const deviations = findDifferences(attemptTokens, target.tokens);
 	const similarity = deviations.length === 0 ? 1 : calculateSimilarity(attemptTokens, target.tokens);
-	const isMeaningChanged = deviations.some((deviation) => changesMeaning(deviation, target.tokens));
+	const meaningChanges = deviations.filter((deviation) => changesMeaning(deviation, target.tokens));
+	const contradictsTarget = similarity >= MIN_HARD_SIMILARITY && !meaningChanges.every(addsOtherWords);
 	const mistakeStates = saidPhrases.map((said) => classifyMistake({ attempt, target, said }, deviations));
 	const isCorrected = mistakeStates.every((state) => state === 'corrected');
 
 	return {
 		target: target.text,
-		grade: isCorrected && !isMeaningChanged ? gradeSimilarity(similarity) : 'again',
+		grade: isCorrected && meaningChanges.length === 0 ? gradeSimilarity(similarity) : 'again',
 		similarity,
-		isIncorrect:
-			mistakeStates.includes('repeated') || (isMeaningChanged && similarity >= MIN_HARD_SIMILARITY),
+		isIncorrect: mistakeStates.includes('repeated') || contradictsTarget,
 	};
 }
 
@@ -138,7 +150,12 @@ export function gradeRepair(transcript, mistakes) {
 	const { native } = mistakes.at(-1);
 	const attempt = parsePhrase(transcript);
 	const saidPhrases = mistakes.filter(({ said }) => said !== null).map(({ said }) => parsePhrase(said));
-	const targetTexts = new Set([native, ...mistakes.flatMap((mistake) => mistake.acceptedAlternatives)]);
+	const normalizedSaidTexts = saidPhrases.map(({ tokens }) => joinTokens(tokens));
+	// An alternative of one mistake can be the `said` of another.
+	const alternatives = mistakes
+		.flatMap((mistake) => mistake.acceptedAlternatives)
+		.filter((text) => !normalizedSaidTexts.includes(normalizeText(text)));
+	const targetTexts = new Set([native, ...alternatives]);
 	const comparisons = Array.from(targetTexts, (text) =>
 		compareWithTarget({ attempt, target: parsePhrase(text), saidPhrases })
 	);

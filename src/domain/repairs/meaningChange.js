@@ -1,7 +1,8 @@
 import { CARDINAL, CURRENCY, hasMixedReadings, MEASURE, MONTH, ORDINAL } from '../text/numberWords.js';
-import { joinTokens } from '../text/tokenizer.js';
+import { hasWord, joinTokens } from '../text/tokenizer.js';
 
 const NUMBER_PATTERN = new RegExp(`^(?:${CARDINAL}|${ORDINAL}|minus|half)$`);
+const AMOUNT_PATTERN = new RegExp(`^(?:${CARDINAL}|point)$`);
 const UNIT_PATTERN = new RegExp(
 	`^(?:${CURRENCY}|${MEASURE}|cent|percent|am|pm|minute|hour|week|month|quarter|year|today|tomorrow|yesterday|${MONTH}|(?:mon|tues|wednes|thurs|fri|satur|sun)?day)s?$`
 );
@@ -9,6 +10,8 @@ const NEGATION_PATTERN = /^(?:not|no|never|none|nothing|nobody|nowhere|neither|n
 const NEGATIVE_PREFIXES = ['un', 'in', 'im', 'il', 'ir', 'dis', 'non'];
 const OPPOSITE_WORDS = [
 	['next', 'last'],
+	['this', 'next'],
+	['this', 'last'],
 	['before', 'after'],
 	['earlier', 'later'],
 	['more', 'less'],
@@ -65,10 +68,6 @@ function changesUnit({ extraTokens, missingTokens }) {
 	return missingUnits.length > 0 && listUnits(extraTokens).some((unit) => !missingUnits.includes(unit));
 }
 
-function hasWord(tokens, word) {
-	return tokens.some((token) => token.word === word);
-}
-
 // "Impossible" counts as a negation when `otherTokens` has "possible".
 function countNegations(tokens, otherTokens) {
 	const negatedTokens = otherTokens.filter(({ word }) =>
@@ -101,4 +100,17 @@ export function changesMeaning(difference, nativeTokens) {
 		changesNegation(difference) ||
 		swapsOpposites(difference)
 	);
+}
+
+function countOtherWords(tokens) {
+	const patterns = [AMOUNT_PATTERN, UNIT_PATTERN, NEGATION_PATTERN];
+	return tokens.filter(({ word }) => !patterns.some((pattern) => pattern.test(word))).length;
+}
+
+/**
+ * Returns whether `difference` adds words other than amounts, units and negations. With them a number or a negation
+ * can leave the meaning as it is: "no problem", "one more time", "unable to" for "can't".
+ */
+export function addsOtherWords({ extraTokens, missingTokens }) {
+	return countOtherWords(extraTokens) > countOtherWords(missingTokens);
 }

@@ -67,3 +67,7 @@ export function tokenizeText(source, rules) {
 export function joinTokens(tokens, separator = ' ') {
 	return tokens.map((token) => token.word).join(separator);
 }
+
+export function hasWord(tokens, word) {
+	return tokens.some((token) => token.word === word);
+}

@@ -152,6 +152,7 @@ describe('gradeAttempt', () => {
 			['Can we speak tomorrow at three hundred and five', 'Can we speak tomorrow at 3:05?'],
 			['The minimum order is half past three units', 'The minimum order is 330 units.'],
 			['I will send you the updated proposal last week', 'I will send you the updated proposal next week.'],
+			['I will send you the updated proposal this week', 'I will send you the updated proposal next week.'],
 			['We need the payment after the delivery date', 'We need the payment before the delivery date.'],
 			['The tolerance of this part is 5 cm', 'The tolerance of this part is 5 mm.'],
 			['We can sell these units at 4.05', 'We can sell these units at €4.50.'],
@@ -239,6 +240,20 @@ describe('gradeRepair', () => {
 		});
 	});
 
+	it('rejects a mistake that a merged mistake lists as an alternative', () => {
+		const native = 'Could you send me the offer?';
+		const mistakes = [
+			buildMistake({ said: 'Send me the offer.', native }),
+			buildMistake({
+				said: 'Could you to send me the offer?',
+				native,
+				acceptedAlternatives: ['Send me the offer!'],
+			}),
+		];
+
+		expect(gradeRepair('Send me the offer', mistakes).grade).toBe('again');
+	});
+
 	it('does not call a good attempt with a different word a match', () => {
 		expect(gradeRepair('It depend on the volume', [buildMistake()])).toMatchObject({
 			grade: 'good',
@@ -255,6 +270,9 @@ describe('gradeRepair', () => {
 		['I am account manager in Milan', 'I am account manager.', 'I am an account manager.'],
 		['We wanna sign', 'We wanna sign.', 'We want to sign.'],
 		['We can offer fifty percent', 'We can to offer 15%.', 'We can offer 15%.'],
+		['It depend of the volume', 'It depends of the volume.', 'It depends on the volume.'],
+		['We can go lower', 'We no can go lower.', 'We can’t go lower.'],
+		['I disagree with you', 'I am agree with you.', 'I agree with you.'],
 	])('finds %j incorrect without the model', (transcript, said, native) => {
 		expect(gradeRepair(transcript, [buildMistake({ said, native })]).outcome).toBe('incorrect');
 	});
@@ -265,6 +283,14 @@ describe('gradeRepair', () => {
 		['Can you explain that?', 'Can you explain me that?', 'Can you explain that to me?'],
 		['That is our final price', 'We no can go lower.', 'We can’t go lower.'],
 		['That deadline is not possible', 'That deadline is unpossible.', 'That deadline is impossible.'],
+		['We have to pay', 'We must to pay.', 'We must pay.'],
+		['Let’s talk about the price', 'Let’s discuss about the price.', 'Let’s discuss the price.'],
+		['Can you tell me the plan?', 'Can you explain me the plan?', 'Can you explain the plan to me?'],
+		['I must check', 'I must control.', 'I need to check.'],
+		['No problem, I’ll send you the offer', 'I send you the offer.', 'I’ll send you the offer.'],
+		['We are unable to go any lower', 'We can’t go more low.', 'We can’t go any lower.'],
+		['I need to check first', 'I must control.', 'I need to check.'],
+		['Could you repeat that one more time, please?', null, 'Could you repeat that, please?'],
 	])('leaves the other wording %j to the model', (transcript, said, native) => {
 		expect(gradeRepair(transcript, [buildMistake({ said, native })]).outcome).toBe('reworded');
 	});
