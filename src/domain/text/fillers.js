@@ -5,15 +5,22 @@ const ITALIAN_FILLER = String.raw`allora|cio(?:[èé]|e\u0300?)|bo+h|come\s+si\s
 const LITERAL_SOUND = String.raw`uh[- ](?:huh|oh)|m+-h+m+|(?<=m-)h+m+|(?<=\d\s)mm|err\son`;
 
 // After these words "you" is a subject, whatever follows: "as you know", "what you know".
-const WORD_BEFORE_SUBJECT = String.raw`(?:do|did|would)(?:n['’]?t)?|as|if|once|until|unless|lets?|letting|hope|sure|just\sso|what|than|people|(?:any|every|some)(?:one|thing)`;
+const WORD_BEFORE_SUBJECT = String.raw`(?:do|did|would)(?:n['’]?t)?|as|if|once|until|unless|lets?|letting|hope|think|sure|just\sso|what|than|people|(?:any|every|some)(?:one|thing)|(?:all|any|both|many|most|some)\sof`;
 // No clause starts after these words: "it is you know a bit expensive".
 const WORD_BEFORE_ASIDE = 'is|are|was|were|be|an?|the|our|your|of|to|for|with|very|quite';
-// No object starts with these words: "we can ship you know next week".
-const WORD_AFTER_ASIDE = `${HESITATION_SOUND}|maybe|like|just|next|at|in|on|for|with|and|but`;
-const YOU_KNOW_ASIDE = [
-	String.raw`you(?<!\b(?:${WORD_BEFORE_SUBJECT})\s+you)\s+know(?=\s*(?:[,.;:!?…—–-]|$)|\s+(?:${WORD_AFTER_ASIDE})\b)`,
-	String.raw`you(?<=\b(?:${WORD_BEFORE_ASIDE})\s+you)\s+know`,
+// No object starts with these words: "you know maybe we can".
+const WORD_AFTER_ASIDE = `${HESITATION_SOUND}|maybe|like|and|but`;
+// These continue a sentence ("we can ship you know next week"), but at its start they belong to "know".
+const WORD_AFTER_INNER_ASIDE = 'just|next|at|in|on|for|with';
+const ASIDE_END = [
+	String.raw`\s*(?:[,.;:!?…—–]|-(?!how)|$)`,
+	String.raw`\s+(?:${WORD_AFTER_ASIDE})\b`,
+	String.raw`(?<=[^.!?\s]\s+you\s+know)\s+(?:${WORD_AFTER_INNER_ASIDE})\b`,
 ].join('|');
+const YOU_KNOW_ASIDE = [
+	String.raw`you(?<!\b(?:${WORD_BEFORE_SUBJECT})\s+you)`,
+	String.raw`(?:(?<=\b(?:${WORD_BEFORE_ASIDE})\s+you)\s+know|\s+know(?=${ASIDE_END}))`,
+].join('');
 
 // \b alone also matches next to an accented letter, and would find "hm" in "Böhm".
 const WORD_START = String.raw`\b(?<![À-ž])`;

@@ -56,6 +56,11 @@ describe('countFillers', () => {
 		'You know that’s too much.',
 		'You know we can’t go lower.',
 		'Tell me what you know.',
+		'I think you know.',
+		'As many of you know, prices rose.',
+		'We give you know-how.',
+		'You know next year’s budget.',
+		'Thanks. You know at least three suppliers.',
 	])('treats "you know" as literal in %j', (text) => {
 		expect(countFillers(text)).toBe(0);
 	});
