@@ -10,11 +10,25 @@ function findMistakeCard(cards, mistake) {
 	return cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
 }
 
-// A stored `normalizedNative` can predate a normalization rule, so the identical `native` text also matches.
+function stripPunctuation(text) {
+	return text.toLowerCase().replace(/\W/g, '');
+}
+
+// A stored `normalizedNative` can predate a normalization rule, and normalizing every phrase again is slow. So it
+// only selects candidates, as does the written text, and the current normalization decides.
 function findPhraseCard({ native, mistakes, cards }) {
 	const normalizedNative = normalizeText(native);
-	const identicalIds = new Set(mistakes.filter((other) => other.native === native).map(({ id }) => id));
-	return cards.find((card) => card.normalizedNative === normalizedNative || identicalIds.has(card.mistakeId));
+	const strippedNative = stripPunctuation(native);
+	const nativesByMistakeId = new Map(mistakes.map((mistake) => [mistake.id, mistake.native]));
+	return cards.find((card) => {
+		const cardNative = nativesByMistakeId.get(card.mistakeId);
+		const hasSameKey = card.normalizedNative === normalizedNative;
+		if (cardNative === undefined) {
+			return hasSameKey;
+		}
+		const isCandidate = hasSameKey || stripPunctuation(cardNative) === strippedNative;
+		return isCandidate && normalizeText(cardNative) === normalizedNative;
+	});
 }
 
 function createCard({ native, now, createId }) {

@@ -91,6 +91,25 @@ describe('planMistakeSaves', () => {
 		]);
 	});
 
+	describe('with a normalizedNative that predates a normalization rule', () => {
+		const records = {
+			mistakes: [{ ...OLD_MISTAKE, native: 'You know it’s late.' }],
+			cards: [buildCardWithMistakes(['old'], { normalizedNative: 'it is late' })],
+		};
+
+		it.each(['You know it’s late.', "you know it's late"])('merges %j', (native) => {
+			const changes = planSaves([{ ...NEW_MISTAKE, native }], records);
+
+			expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['old', 'new'] }]);
+		});
+
+		it('does not merge the phrase that now has that normalized form', () => {
+			const changes = planSaves([{ ...NEW_MISTAKE, native: 'It is late.' }], records);
+
+			expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['new'] }]);
+		});
+	});
+
 	it('restarts the schedule of a merged card and keeps its ease', () => {
 		const card = buildCardWithMistakes(['old'], {
 			ease: 2.1,
@@ -133,14 +152,6 @@ describe('planMistakeSaves', () => {
 		const changes = planSaves(mistakes, { mistakes, cards });
 
 		expect(listRecords(changes, 'repairCards')).toEqual([]);
-	});
-
-	it('merges into a card whose normalizedNative predates a normalization rule', () => {
-		const cards = [buildCardWithMistakes(['old'], { normalizedNative: 'an earlier form' })];
-
-		const changes = planSaves([{ ...OLD_MISTAKE, id: 'new' }], { mistakes: [OLD_MISTAKE], cards });
-
-		expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['old', 'new'] }]);
 	});
 });
 
