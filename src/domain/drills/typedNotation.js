@@ -40,6 +40,7 @@ function getSoundKey(word) {
 
 function rewritePairWords(text, pairTexts) {
 	return text
+		.replace(/ ?' ?(?=(?:[dmst]|ll|re|ve)\b)/g, "'")
 		.replace(/\b(could|should) of\b/g, "$1've")
 		.replace(
 			/[a-z']+/g,

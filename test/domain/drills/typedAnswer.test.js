@@ -25,6 +25,8 @@ describe('isTypedAnswerCorrect', () => {
 		['a missing space', H_QUESTION, 'They make hairdryers'],
 		['a straight apostrophe', CANT_QUESTION, "We can't sign this week"],
 		['a missing apostrophe', CANT_QUESTION, 'We cant sign this week'],
+		['a space after the apostrophe', CANT_QUESTION, 'We can’ t sign this week'],
+		['a space before the apostrophe', FUTURE_QUESTION, "We 'll send the invoice on Friday"],
 		['an expanded contraction', CANT_QUESTION, 'We cannot sign this week'],
 		['digits for a number word', NUMBER_QUESTION, 'We need 13 new licences'],
 		['a price in words', PRICE_QUESTION, 'Our budget is fifteen thousand euros'],
