@@ -32,7 +32,7 @@ function selectFace(name) {
 	return FACES[hash % FACES.length];
 }
 
-/** `mood` is a key of EXPRESSIONS_BY_MOOD. `gesture` is one of the Notionists style, such as 'handPhone' or 'ok'. */
+/** `mood` is a key of EXPRESSIONS_BY_MOOD. `gesture` is 'handPhone' or null: the circle of Portrait clips 'ok' and 'point'. */
 export function buildPortraitSvg({ name, mood = 'friendly', isSpeaking = false, gesture = null }) {
 	const { hair, body, glasses, backgroundColor } = selectFace(name);
 	const { lips, brows } = EXPRESSIONS_BY_MOOD[mood];

@@ -134,6 +134,16 @@ describe('Chunk machine', () => {
 		expect(screen.getByText('Ben detto')).toBeOnTheScreen();
 	});
 
+	it('plays the answer that the user is asked to compare', async () => {
+		const services = await openDrill(DRILL_LABEL, { isOnline: false });
+		const chunk = await buildChunk();
+		await speakAnswer(services, joinTiles(chunk.tiles));
+
+		await pressText('Riascolta la tua risposta');
+
+		expect(services.recordings.playedPaths).toHaveLength(1);
+	});
+
 	it('reports a failed microphone', async () => {
 		const { microphone } = await openDrill(DRILL_LABEL);
 		await buildChunk();

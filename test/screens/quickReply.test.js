@@ -244,6 +244,17 @@ describe('An interrupted quick reply', () => {
 		expect(screen.getByText('In tempo')).toBeOnTheScreen();
 	});
 
+	it('keeps a reply that is being transcribed', async () => {
+		const services = await startDrill();
+		services.transport.setFault('transcribe', { delayMs: 2000 });
+		await speakReply(services);
+
+		await setAppState(services.appState, 'inactive');
+		await advanceTime(2000);
+
+		expect(screen.getByText('In tempo')).toBeOnTheScreen();
+	});
+
 	it('accepts a reply to the written prompt after the voice fails', async () => {
 		const services = await openDrill('Risposta lampo');
 		services.speech.failNextUtterance();

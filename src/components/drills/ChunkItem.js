@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { gradeChunkAttempt, joinTiles } from '../../domain/drills/chunks.js';
 import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { layouts } from '../../styles/layouts.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
+import AnswerPlayButton from '../answer/AnswerPlayButton.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppButton from '../ui/AppButton.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import ChunkBuildStep from './ChunkBuildStep.js';
 import ChunkComparison from './ChunkComparison.js';
@@ -49,7 +53,7 @@ function ChunkResult({ chunk, result, onRetry, onContinue }) {
 	);
 }
 
-function ChunkSelfCheck({ chunk, phrase, selfCheckReason, onGrade }) {
+function ChunkSelfCheck({ chunk, phrase, answer: { samples, selfCheckReason }, onGrade }) {
 	const title = 'Com’è andata?';
 	useVerdictFeedback(title);
 
@@ -57,6 +61,12 @@ function ChunkSelfCheck({ chunk, phrase, selfCheckReason, onGrade }) {
 		<ScrollScreen footer={<SelfCheckButtons question="L’hai detta così?" onGrade={onGrade} />}>
 			<DrillHero tone="violet" title={title} subtitle="Ascolta la frase e confrontala con la tua." />
 			<ChunkComparison chunk={chunk} attempt={gradeChunkAttempt(chunk, phrase)} />
+			{samples && (
+				<Card style={layouts.row}>
+					<AppText style={layouts.fill}>La tua risposta</AppText>
+					<AnswerPlayButton samples={samples} />
+				</Card>
+			)}
 			{selfCheckReason && <SelfCheckBanner reason={selfCheckReason} />}
 		</ScrollScreen>
 	);
@@ -103,12 +113,7 @@ export default function ChunkItem({ drill }) {
 	}
 	if (answer.transcript === null) {
 		return (
-			<ChunkSelfCheck
-				chunk={chunk}
-				phrase={builtAttempt.phrase}
-				selfCheckReason={answer.selfCheckReason}
-				onGrade={submitSelfCheck}
-			/>
+			<ChunkSelfCheck chunk={chunk} phrase={builtAttempt.phrase} answer={answer} onGrade={submitSelfCheck} />
 		);
 	}
 	return (

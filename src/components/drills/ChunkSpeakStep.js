@@ -10,7 +10,13 @@ import ScrollScreen from '../ui/ScrollScreen.js';
 import ChunkComparison from './ChunkComparison.js';
 import DrillHero from './DrillHero.js';
 
-const UNCAPTURED_ANSWER = { transcript: null, selfCheckReason: null, latencyMs: null, speakingMs: null };
+const UNCAPTURED_ANSWER = {
+	transcript: null,
+	selfCheckReason: null,
+	samples: null,
+	latencyMs: null,
+	speakingMs: null,
+};
 const HIDDEN_LETTER_WIDTH = 11;
 const HEADINGS = {
 	match: { tone: 'success', title: 'Esatto' },

@@ -58,7 +58,7 @@ export function useQuickReplyAttempt({ prompt, onReply, onNoReply }) {
 
 	// The window would also expire under iOS Control Centre or an incoming call, which report 'inactive'.
 	useAppStateListener((appState) => {
-		if (appState !== 'active') {
+		if (appState !== 'active' && answerCapture.status !== 'transcribing') {
 			stopUtterance();
 			answerCapture.cancelCapture();
 		}
