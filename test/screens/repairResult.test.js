@@ -41,6 +41,19 @@ describe('Repair result', () => {
 		expect(screen.getByText('depends')).toHaveStyle({ textDecorationLine: 'underline' });
 	});
 
+	it('does not mark the opening "yes" of an exact attempt', async () => {
+		await answerCard('Yes, it depends on the volume.');
+
+		expect(screen.getByText('Esatto')).toBeOnTheScreen();
+		expect(screen.queryByText('Yes')).toBeNull();
+	});
+
+	it('marks a repeated mistake whose correction has the same normalized form', async () => {
+		await answerCard('We wanna sign.', { mistake: { said: 'We wanna sign.', native: 'We want to sign.' } });
+
+		expect(screen.getByText('wanna')).toHaveStyle({ textDecorationLine: 'line-through' });
+	});
+
 	it('stores the grade before the user continues', async () => {
 		const services = await answerCard(SAID);
 

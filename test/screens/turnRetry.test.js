@@ -115,6 +115,15 @@ describe('Turn retry verdict', () => {
 		expect(screen.getByText('OF')).toHaveStyle({ textDecorationLine: 'line-through' });
 	});
 
+	it('finds the mistake of the call when a filler interrupts it', async () => {
+		const services = await startRetry();
+		services.transport.setFault('evaluateAnswer', { code: 'unavailable' });
+
+		await completeAnswer(services, 'It depends, ehm, of the volume.');
+
+		expect(screen.getByText('Lo stesso errore')).toBeOnTheScreen();
+	});
+
 	it('shows the timing before the verdict arrives', async () => {
 		const services = await startRetry();
 		services.transport.setFault('evaluateAnswer', { delayMs: 5000 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { diffCorrection } from '../../domain/text/wordDiff.js';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import AnswerPlayButton from '../answer/AnswerPlayButton.js';
@@ -13,11 +13,11 @@ import PhraseRow from '../ui/PhraseRow.js';
 import TipText from '../ui/TipText.js';
 
 // The differences of another wording are not errors, unless the model finds it incorrect.
-function markDifferences({ transcript, isReworded }, target) {
-	if (transcript === null || isReworded) {
+function markDifferences({ transcript, isMatch, isReworded }, target) {
+	if (transcript === null || isMatch || isReworded) {
 		return { saidParts: [{ text: transcript }], nativeParts: [{ text: target }] };
 	}
-	return diffPhrases(transcript, target);
+	return diffCorrection(transcript, target);
 }
 
 function AnswerRow({ attempt, parts, variant }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
 import { isCardDue } from '../../domain/repairs/dueQueue.js';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { diffCorrection } from '../../domain/text/wordDiff.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { deleteCard, setCardSuspended } from '../../services/repairs.js';
 import { layouts } from '../../styles/layouts.js';
@@ -37,7 +37,7 @@ function PhraseCard({ mistake, isInitiallyHidden }) {
 	return (
 		<PhraseComparison
 			text={native}
-			{...diffPhrases(said ?? native, native)}
+			{...diffCorrection(said ?? native, native)}
 			saidCaption={said && 'Avevi detto'}
 			tip={explanationIt}
 		/>

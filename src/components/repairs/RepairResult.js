@@ -1,6 +1,6 @@
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { containsPhrase } from '../../domain/text/phraseSearch.js';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { diffCorrection } from '../../domain/text/wordDiff.js';
 import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
@@ -51,7 +51,7 @@ function OriginalMistake({ mistake: { said, native, explanationIt }, transcript 
 		<Card>
 			{isSaidShown && (
 				<CaptionedText caption="L’errore da evitare">
-					<MarkedPhrase parts={diffPhrases(said, native).saidParts} mark="removed" />
+					<MarkedPhrase parts={diffCorrection(said, native).saidParts} mark="removed" />
 				</CaptionedText>
 			)}
 			{explanationIt !== null && <TipText text={explanationIt} />}

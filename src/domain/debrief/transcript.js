@@ -1,6 +1,6 @@
 import { findFillers } from '../text/fillers.js';
 import { findPhraseRange } from '../text/phraseSearch.js';
-import { diffPhrases } from '../text/wordDiff.js';
+import { diffCorrection } from '../text/wordDiff.js';
 
 // A correction that only adds words leaves no wrong word to mark, so its whole phrase is an 'omission'.
 function findMistakeRanges(text, { said, native }) {
@@ -8,7 +8,7 @@ function findMistakeRanges(text, { said, native }) {
 	if (phraseRange === null) {
 		return [];
 	}
-	const { saidParts } = diffPhrases(text.slice(phraseRange.startIndex, phraseRange.endIndex), native);
+	const { saidParts } = diffCorrection(text.slice(phraseRange.startIndex, phraseRange.endIndex), native);
 	const ranges = [];
 	let { startIndex } = phraseRange;
 	for (const part of saidParts) {

@@ -1,4 +1,4 @@
-import { diffPhrases } from '../text/wordDiff.js';
+import { diffPhrases, hasChangedParts } from '../text/wordDiff.js';
 import { buildVoiceRotation } from './earVoices.js';
 import { generatePair } from './generatedPairs.js';
 import { pickRandomValue, shuffleValues } from './sampling.js';
@@ -62,12 +62,12 @@ export function isEarAnswerCorrect(question, answerText) {
  * unmarked, because a notation such as "12/01" differs from the sentence only in writing.
  */
 export function markEarAnswer({ sentence, pair }, { answerText, isCorrect }) {
-	const { saidParts, nativeParts } = diffPhrases(rewriteTypedNotation(answerText, pair), sentence);
+	const diff = diffPhrases(rewriteTypedNotation(answerText, pair), sentence);
 	return {
-		isMatch: ![...saidParts, ...nativeParts].some((part) => part.isChanged),
+		isMatch: !hasChangedParts(diff),
 		answerParts: isCorrect
 			? [{ text: answerText, isChanged: false }]
 			: diffPhrases(answerText, sentence).saidParts,
-		sentenceParts: nativeParts,
+		sentenceParts: diff.nativeParts,
 	};
 }

@@ -1,5 +1,5 @@
 import { findPhraseRange } from '../text/phraseSearch.js';
-import { diffPhrases } from '../text/wordDiff.js';
+import { diffCorrection } from '../text/wordDiff.js';
 import { SECOND_MS } from '../time/units.js';
 
 export const ANSWER_WINDOW_MS = 5000;
@@ -16,7 +16,7 @@ export function gradeReplyTiming(latencyMs) {
 	return latencyMs <= ANSWER_WINDOW_MS ? 'inTime' : 'tooLate';
 }
 
-/** Splits `transcript` into `diffPhrases` parts that mark the words changed by `correction`, which may be null. */
+/** Splits `transcript` into `diffCorrection` parts that mark the words changed by `correction`, which may be null. */
 export function markCorrectedWords(transcript, correction) {
 	const range = correction && findPhraseRange(transcript, correction.said);
 	if (!range) {
@@ -24,7 +24,7 @@ export function markCorrectedWords(transcript, correction) {
 	}
 	return [
 		{ text: transcript.slice(0, range.startIndex), isChanged: false },
-		...diffPhrases(transcript.slice(range.startIndex, range.endIndex), correction.native).saidParts,
+		...diffCorrection(transcript.slice(range.startIndex, range.endIndex), correction.native).saidParts,
 		{ text: transcript.slice(range.endIndex), isChanged: false },
 	];
 }

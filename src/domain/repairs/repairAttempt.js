@@ -1,6 +1,6 @@
 // An attempt is one answer to a repair item. Its `outcome` is one of gradeRepair, 'skipped', 'selfCheck' or
 // 'chosen' (the user chose the grade). Its `grade` is null while it waits for the model or for the user.
-// `isReworded` is true for a wording other than the native phrase that has not been found incorrect.
+// `isMatch` is true for the native phrase, and `isReworded` for another wording that has not been found incorrect.
 import { gradeRepair } from './grading.js';
 
 function gradeAnswer({ transcript, selfCheckReason }, mistakes) {
@@ -14,7 +14,7 @@ function gradeAnswer({ transcript, selfCheckReason }, mistakes) {
 	if (outcome === 'reworded') {
 		return { outcome, grade: null, gradeIfIncorrect: grade, isReworded: true };
 	}
-	return { outcome, grade, target, isReworded: outcome === 'alternative' };
+	return { outcome, grade, target, isMatch: outcome === 'match', isReworded: outcome === 'alternative' };
 }
 
 /** `transcript`, `selfCheckReason` and `samples` are all null when the user gave no answer. */
@@ -24,6 +24,7 @@ export function createAttempt({ transcript, selfCheckReason, samples }, mistakes
 		selfCheckReason,
 		samples,
 		target: mistakes.at(-1).native,
+		isMatch: false,
 		isReworded: false,
 		feedbackIt: null,
 		...gradeAnswer({ transcript, selfCheckReason }, mistakes),

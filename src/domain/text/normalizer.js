@@ -13,17 +13,12 @@ import { SPOKEN_DATE_RULES, SPOKEN_TIME_RULES } from './rules/spokenDateTimes.js
 import { SPOKEN_NUMBER_RULES } from './rules/spokenNumbers.js';
 import { joinTokens, tokenizeText } from './tokenizer.js';
 
-const LITERAL_FORM_RULES = [...PUNCTUATION_RULES, ...APOSTROPHE_RULES];
+const FILLER_RULES = [...WHITESPACE_RULES, [FILLER_PATTERN, ' '], ...WHITESPACE_RULES];
+
+const LITERAL_FORM_RULES = [...FILLER_RULES, ...PUNCTUATION_RULES, ...APOSTROPHE_RULES];
 
 // The filler and numeral rules read punctuation, so they run before it is removed.
-const SPOKEN_FORM_RULES = [
-	...WHITESPACE_RULES,
-	[FILLER_PATTERN, ' '],
-	...WHITESPACE_RULES,
-	...INITIALISM_RULES,
-	...NUMERAL_RULES,
-	...PUNCTUATION_RULES,
-];
+const SPOKEN_FORM_RULES = [...FILLER_RULES, ...INITIALISM_RULES, ...NUMERAL_RULES, ...PUNCTUATION_RULES];
 
 const CANONICAL_FORM_RULES = [
 	...SPOKEN_FORM_RULES,
@@ -35,7 +30,7 @@ const CANONICAL_FORM_RULES = [
 	...SPOKEN_DATE_RULES,
 ];
 
-/** Returns the words of `text` as they are written, without case, accents or punctuation. */
+/** Returns the words of `text` as they are written, without case, accents, punctuation or fillers. */
 export function getLiteralTokens(text) {
 	return tokenizeText(text, LITERAL_FORM_RULES);
 }

@@ -31,7 +31,7 @@ export function containsPhrase(text, phrase) {
 
 /**
  * Returns `{ startIndex, endIndex }` of the first occurrence of `phrase` in `text`, or null.
- * Matches whole words, ignoring case and punctuation. `endIndex` is exclusive.
+ * Matches whole words, ignoring case, punctuation and fillers. `endIndex` is exclusive.
  */
 export function findPhraseRange(text, phrase) {
 	return findTokenRange(getLiteralTokens(text), getLiteralTokens(phrase));

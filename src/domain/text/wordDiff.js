@@ -1,4 +1,4 @@
-import { getCanonicalTokens } from './normalizer.js';
+import { getCanonicalTokens, getSpokenTokens } from './normalizer.js';
 import { findDifferences } from './tokenDiff.js';
 
 function splitIntoParts(text, changedTokenRuns) {
@@ -18,16 +18,30 @@ function splitIntoParts(text, changedTokenRuns) {
 	return parts.filter((part) => part.text !== '');
 }
 
-/**
- * Splits each phrase into `[{ text, isChanged }]`, which concatenate to the original phrase.
- * Case, punctuation and equivalent forms, such as "15%" and "fifteen percent", are not changes.
- */
-export function diffPhrases(said, native) {
-	const differences = findDifferences(getCanonicalTokens(said), getCanonicalTokens(native));
+function diffTokens(said, native, getTokens) {
+	const differences = findDifferences(getTokens(said), getTokens(native));
 	const saidTokenRuns = differences.map((difference) => difference.extraTokens);
 	const nativeTokenRuns = differences.map((difference) => difference.missingTokens);
 	return {
 		saidParts: splitIntoParts(said, saidTokenRuns),
 		nativeParts: splitIntoParts(native, nativeTokenRuns),
 	};
+}
+
+/**
+ * Splits each phrase into `[{ text, isChanged }]`, which concatenate to the original phrase.
+ * Case, punctuation and equivalent forms, such as "15%" and "fifteen percent", are not changes.
+ */
+export function diffPhrases(said, native) {
+	return diffTokens(said, native, getCanonicalTokens);
+}
+
+export function hasChangedParts({ saidParts, nativeParts }) {
+	return [...saidParts, ...nativeParts].some((part) => part.isChanged);
+}
+
+/** diffPhrases for a `said` that is a mistake. When nothing else differs, it marks a form such as "wanna" for "want to". */
+export function diffCorrection(said, native) {
+	const diff = diffPhrases(said, native);
+	return hasChangedParts(diff) ? diff : diffTokens(said, native, getSpokenTokens);
 }
