@@ -60,9 +60,12 @@ export function getCounterpartLimitCaption(scenario) {
 	return `Quello che ${getCounterpartFirstName(scenario)} non ti ha detto`;
 }
 
-export function getCheckTitle({ id, isPassed }, { callType }) {
-	const { passedTitle, missedTitle } = CALL_CHECKS[callType].find((check) => check.id === id);
-	return isPassed ? passedTitle : missedTitle;
+/** Returns the checks of `debrief` with their `title`. A newer server can send an `id` that has none. */
+export function listTitledChecks({ scenario, debrief }) {
+	return debrief.checks.flatMap((check) => {
+		const titles = CALL_CHECKS[scenario.callType].find(({ id }) => id === check.id);
+		return titles ? [{ ...check, title: check.isPassed ? titles.passedTitle : titles.missedTitle }] : [];
+	});
 }
 
 export function describeFreeze({ kind, durationMs }) {

@@ -8,8 +8,8 @@ import {
 	BETTER_LINE_CAPTION,
 	describeFreeze,
 	describeTermResult,
-	getCheckTitle,
 	getCounterpartLimitCaption,
+	listTitledChecks,
 	OBJECTION_OUTCOMES,
 	SCORE_PARTS,
 } from './debriefMessages.js';
@@ -72,9 +72,9 @@ function formatDeal({ scenario, debrief }) {
 	]);
 }
 
-function formatCheck(check, scenario) {
+function formatCheck(check) {
 	return joinLines([
-		`${check.isPassed ? '✓' : '✗'} ${getCheckTitle(check, scenario)}`,
+		`${check.isPassed ? '✓' : '✗'} ${check.title}`,
 		check.quote && `“${check.quote}”`,
 		check.betterLine && `${BETTER_LINE_CAPTION}: ${check.betterLine}`,
 	]);
@@ -95,15 +95,12 @@ function formatFreeze(freeze) {
 
 /** Returns the parts of the debrief in `detail` that the model wrote. */
 export function formatAnalysis({ detail, mistakes }) {
-	const { summaryIt, adviceIt, upgrades, checks, objections, freezes } = detail.debrief;
+	const { summaryIt, adviceIt, upgrades, objections, freezes } = detail.debrief;
 
 	return joinParagraphs([
 		joinLines([summaryIt, adviceIt && `${ADVICE_PREFIX} ${adviceIt}`]),
 		formatSection('Il risultato', formatDeal(detail)),
-		formatSection(
-			'Come l’hai condotta',
-			joinLines(checks.map((check) => formatCheck(check, detail.scenario)))
-		),
+		formatSection('Come l’hai condotta', joinLines(listTitledChecks(detail).map(formatCheck))),
 		formatSection('Obiezioni nascoste', joinParagraphs(objections.map(formatObjection))),
 		formatSection('Silenzi più lunghi', joinParagraphs(freezes.map(formatFreeze))),
 		formatSection('Errori', joinParagraphs(mistakes.map(formatMistake))),

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { COUNTERPART_LINE, openDebrief } from '../support/debriefSteps.js';
+import fixture from '../fixtures/format1.json';
+import {
+	COUNTERPART_LINE,
+	openDebrief,
+	pressDebriefBanner,
+	renderEndedCall,
+} from '../support/debriefSteps.js';
 import { pressText, selectSegment } from '../support/interactions.js';
 import { buildScenario } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
@@ -32,6 +38,14 @@ function openStrategyWithTerm(term, termResult) {
 		detail: { scenario: buildScenario({ terms: [term] }) },
 		analysis: { termResults: [{ termIndex: 0, noteIt: '', ...termResult }] },
 	});
+}
+
+async function openStrategyWithResponse(mapResponse) {
+	const { api } = await renderEndedCall();
+	const { buildDebrief } = api;
+	api.buildDebrief = async (request) => mapResponse(await buildDebrief(request));
+	await pressDebriefBanner();
+	await selectSegment('Strategia');
 }
 
 describe('Strategia tab', () => {
@@ -98,6 +112,23 @@ describe('Strategia tab', () => {
 		await openStrategy({ analysis: { objections: [], freezeLines: [], counterpartLimitIt: '' } });
 
 		expect(screen.queryByText(/nascost|silenzi|non ti ha detto/)).toBeNull();
+	});
+
+	it('has only the sections that a debrief of format 1 can fill', async () => {
+		const [, storedDebrief] = Object.entries(fixture.firestore).find(([path]) => path.includes('/debriefs/'));
+
+		await openStrategyWithResponse(() => storedDebrief);
+
+		expect(screen.getByText(/nascost/)).toBeOnTheScreen();
+		expect(screen.queryByText(/Come l’hai condotta|silenzi|non ti ha detto|La prossima volta:/)).toBeNull();
+	});
+
+	it('omits a check that only a newer server knows', async () => {
+		const newerCheck = { ...NEXT_STEP_CHECK, id: 'newerCheck' };
+
+		await openStrategyWithResponse((response) => ({ ...response, checks: [...response.checks, newerCheck] }));
+
+		expect(screen.getByText('0 su 4')).toBeOnTheScreen();
 	});
 
 	it('shows the talking time, questions, longest turn and hints', async () => {

@@ -1,5 +1,6 @@
 import { SectionList, View } from 'react-native';
 import { useCollapsingHeader } from '../../hooks/debrief/useCollapsingHeader.js';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatAnalysis } from '../../utils/debriefText.js';
@@ -45,8 +46,10 @@ export default function DebriefTabs({
 	const styles = useDebriefStyles();
 	const { listRef, minContentHeight, measureList, measureHeader, collapseHeader } = useCollapsingHeader();
 	const isTranscriptSelected = tabName === 'transcript';
+	// With large text the tabs scroll, and the count would push the third one out of view.
+	const isCountShown = !useHasLargeText() && phraseCount > 0;
 	const tabOptions = [
-		{ value: 'english', label: phraseCount > 0 ? `Inglese (${phraseCount})` : 'Inglese' },
+		{ value: 'english', label: isCountShown ? `Inglese (${phraseCount})` : 'Inglese' },
 		{ value: 'strategy', label: 'Strategia' },
 		{ value: 'transcript', label: 'Trascrizione' },
 	];

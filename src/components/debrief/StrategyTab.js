@@ -6,7 +6,7 @@ import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import {
 	BETTER_LINE_CAPTION,
 	describeFreeze,
-	getCheckTitle,
+	listTitledChecks,
 	OBJECTION_OUTCOMES,
 } from '../../utils/debriefMessages.js';
 import CheckRow from '../answer/CheckRow.js';
@@ -21,10 +21,9 @@ import ConversationCard from './ConversationCard.js';
 import DealSection from './DealSection.js';
 import SuggestedLine from './SuggestedLine.js';
 
-function CheckSection({ detail }) {
+function CheckSection({ checks, callId }) {
 	const styles = useDebriefStyles();
 	const isNarrow = useIsNarrowLayout();
-	const { checks } = detail.debrief;
 	const passedCount = checks.filter((check) => check.isPassed).length;
 	const countText = (
 		<AppText variant="secondaryStrong" color="accent">
@@ -38,10 +37,7 @@ function CheckSection({ detail }) {
 			<ListGroup>
 				{checks.map((check) => (
 					<View key={check.id}>
-						<CheckRow
-							status={check.isPassed ? 'passed' : 'failed'}
-							title={getCheckTitle(check, detail.scenario)}
-						>
+						<CheckRow status={check.isPassed ? 'passed' : 'failed'} title={check.title}>
 							{check.quote && (
 								<AppText variant="secondary" color="textMuted" isEnglish>
 									“{check.quote}”
@@ -50,10 +46,7 @@ function CheckSection({ detail }) {
 						</CheckRow>
 						{check.betterLine && (
 							<View style={[styles.checkLine, !isNarrow && styles.checkLineIndent]}>
-								<SuggestedLine
-									caption={BETTER_LINE_CAPTION}
-									phrase={buildBetterLinePhrase(check, detail.id)}
-								/>
+								<SuggestedLine caption={BETTER_LINE_CAPTION} phrase={buildBetterLinePhrase(check, callId)} />
 							</View>
 						)}
 					</View>
@@ -104,12 +97,13 @@ function FreezeCard({ freeze, detail }) {
 }
 
 export default function StrategyTab({ detail }) {
-	const { checks, objections, freezes } = detail.debrief;
+	const { objections, freezes } = detail.debrief;
+	const checks = listTitledChecks(detail);
 
 	return (
 		<>
 			<DealSection detail={detail} />
-			{checks.length > 0 && <CheckSection detail={detail} />}
+			{checks.length > 0 && <CheckSection checks={checks} callId={detail.id} />}
 			{objections.length > 0 && (
 				<SectionTitle title={objections.length === 1 ? 'L’obiezione nascosta' : 'Le obiezioni nascoste'} />
 			)}

@@ -16,7 +16,7 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
 
-const LOADING_RING_SIZE = 100;
+const LOADING_PORTRAIT_SIZE = 58;
 
 function StoredCallView({ callRecord, detail, footer, mood, ...heroProps }) {
 	return (
@@ -105,8 +105,8 @@ export default function PendingDebriefView({ callRecord, detail }) {
 			<DebriefHero
 				tone="accent"
 				illustration={
-					<LoadingRing size={LOADING_RING_SIZE}>
-						<Portrait name={detail.scenario.counterpartName} size={HERO_ILLUSTRATION_SIZE} />
+					<LoadingRing size={HERO_ILLUSTRATION_SIZE}>
+						<Portrait name={detail.scenario.counterpartName} size={LOADING_PORTRAIT_SIZE} />
 					</LoadingRing>
 				}
 				title="Analizziamo la tua call"
