@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useEntitlement } from '../context/EntitlementContext.js';
 import { cleanFieldText, validateMaxLength } from '../domain/text/lengthValidation.js';
 import { describeRequestError } from '../utils/errorMessages.js';
@@ -10,7 +10,7 @@ const MAX_CONTEXT_LENGTH = 1500;
 
 /**
  * Translates to `targetLanguage`, 'en' or 'it'. `result` is null or `{ text, translation, example }`, where
- * `example` can be null. A newer request or `clearTranslation` discards a pending one.
+ * `example` can be null. A newer request, `clearTranslation` or unmounting discards a pending one.
  */
 export function useTranslation(targetLanguage) {
 	const { paidApi } = useEntitlement();
@@ -19,6 +19,8 @@ export function useTranslation(targetLanguage) {
 		text: request.text,
 		...(await paidApi.translateText(request)),
 	}));
+
+	useEffect(() => clearRequest, [clearRequest]);
 
 	function clearTranslation() {
 		setLengthErrorMessage(null);

@@ -6,12 +6,12 @@ export function getRehearsalReminderId(rehearsalId) {
 }
 
 // The text appears on the lock screen, so it names nothing of the deal.
-function buildReminder({ id, date }) {
+function buildReminder({ id, date, scenario }) {
 	return {
 		id: getRehearsalReminderId(id),
 		date: new Date(`${date}T${REMINDER_TIME}`),
 		title: 'La call vera è oggi',
-		body: 'Riscaldati per 2 minuti e rileggi la tua scheda.',
+		body: scenario ? 'Riscaldati per 2 minuti e rileggi la tua scheda.' : 'Preparati con una simulazione.',
 	};
 }
 

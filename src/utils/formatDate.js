@@ -32,9 +32,27 @@ export function formatWeekdayDate(localDate) {
 	return capitalizeText(WEEKDAY_DATE_FORMAT.format(new Date(localDate)));
 }
 
-/** "Ieri", "Oggi", "Domani" or "Venerdì 8 gennaio" */
+function formatFromToday(localDate, today, formatDate) {
+	const [year] = localDate.split('-');
+	const dateText = today.startsWith(year) ? formatDate(localDate) : `${formatDate(localDate)} ${year}`;
+	return RELATIVE_DAY_LABELS[countDaysBetween(today, localDate)] ?? dateText;
+}
+
+/** "Ieri", "Oggi", "Domani" or "Venerdì 8 gennaio", with the year when it is not that of `today` */
 export function formatRelativeDate(localDate, today) {
-	return RELATIVE_DAY_LABELS[countDaysBetween(today, localDate)] ?? formatWeekdayDate(localDate);
+	return formatFromToday(localDate, today, formatWeekdayDate);
+}
+
+/** "Ieri", "Oggi", "Domani" or "5 gen", with the year when it is not that of `today` */
+export function formatShortRelativeDate(localDate, today) {
+	return formatFromToday(localDate, today, formatShortDate);
+}
+
+/** "3 giorni fa", "ieri", "oggi", "domani" or "fra 3 giorni" */
+export function formatDayOffset(localDate, today) {
+	const dayCount = countDaysBetween(today, localDate);
+	const countText = dayCount > 0 ? `fra ${dayCount} giorni` : `${-dayCount} giorni fa`;
+	return RELATIVE_DAY_LABELS[dayCount]?.toLowerCase() ?? countText;
 }
 
 /** ('il', '10 gennaio') -> "il 10 gennaio", ('al', '8 gen') -> "all’8 gen" */

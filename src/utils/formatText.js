@@ -6,3 +6,9 @@ export function capitalizeText(text) {
 export function formatList(items) {
 	return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} e ${items.at(-1)}`;
 }
+
+/** Returns `text` without line breaks, cut after `maxLength` code points with an ellipsis. */
+export function truncateToLine(text, maxLength) {
+	const characters = Array.from(text.replace(/\s+/g, ' '));
+	return characters.slice(0, maxLength).join('') + (characters.length > maxLength ? '…' : '');
+}

@@ -1,7 +1,8 @@
+import { MIN_SCORED_WORD_COUNT } from '../domain/debrief/score.js';
 import { COMPARED_CALL_COUNT, MIN_COMPARISON_CALL_COUNT } from '../domain/progress/trends.js';
 import { countDaysBetween } from '../domain/time/localDate.js';
 import { SECOND_MS } from '../domain/time/units.js';
-import { formatLongDate, formatShortDate, prefixArticle } from './formatDate.js';
+import { formatLongDate, formatShortRelativeDate, prefixArticle } from './formatDate.js';
 import { formatCount } from './formatNumber.js';
 import { formatList } from './formatText.js';
 
@@ -14,17 +15,10 @@ const METRIC_NOUNS = {
 	avgLatencyMs: 'il tempo di risposta',
 };
 
-/** "Oggi", "Ieri", "5 gen", or "10 dic 2026" in another year */
-export function formatPastDate(localDate, today) {
-	const [year] = localDate.split('-');
-	const dateText = today.startsWith(year)
-		? formatShortDate(localDate)
-		: `${formatShortDate(localDate)} ${year}`;
-	return ['Oggi', 'Ieri'][countDaysBetween(localDate, today)] ?? dateText;
-}
-
-function formatTimeAgo(dayCount) {
-	if (dayCount < 2) {
+// The text presents the last calls as the present, so it gives an age only when they are at most half as old.
+function formatTimeAgo({ firstCallsDate, lastCallsDate }, today) {
+	const dayCount = countDaysBetween(firstCallsDate, today);
+	if (dayCount < 2 || countDaysBetween(lastCallsDate, today) > dayCount / 2) {
 		return 'qualche call fa';
 	}
 	if (dayCount < 14) {
@@ -57,9 +51,12 @@ function describeMainChange({ metricName, difference }, timeAgo) {
 }
 
 /** Returns `{ title, description }`: the largest change in either direction, and every metric that got worse. */
-export function describeComparison({ changes, baselineDate, hasDifficultyRisen }, today) {
-	const timeAgo = formatTimeAgo(countDaysBetween(baselineDate, today));
-	const mainChange = changes.find(({ trend }) => trend !== 'equal');
+export function describeComparison(comparison, today) {
+	const { changes, hasDifficultyRisen } = comparison;
+	const timeAgo = formatTimeAgo(comparison, today);
+	// A change of `wpm` within its target range is neither better, worse nor stable.
+	const mainChange =
+		changes.find(({ trend }) => trend !== 'equal') ?? changes.find(({ isStable }) => !isStable);
 	const worseNouns = changes
 		.filter(({ trend }) => trend === 'worse')
 		.map(({ metricName }) => METRIC_NOUNS[metricName]);
@@ -73,20 +70,24 @@ export function describeComparison({ changes, baselineDate, hasDifficultyRisen }
 }
 
 /** Returns the `{ title, description }` that open Progress, from the result of `summarizePeriod`. */
-export function describePeriod({ scoredCalls, comparison }, period) {
+export function describePeriod({ callCount, scoredCalls, comparison }, period) {
 	if (comparison) {
 		return describeComparison(comparison, period.endDate);
 	}
+	const unscoredNote =
+		callCount > scoredCalls.length
+			? ` Contano quelle con il debrief e almeno ${MIN_SCORED_WORD_COUNT} parole.`
+			: '';
 	if (scoredCalls.length === 0) {
 		return {
 			title: `Nessuna call valutata negli ultimi ${period.dayCount} giorni.`,
-			description: 'Fai una call: i grafici ripartono dal tuo prossimo debrief.',
+			description: `I grafici ripartono dalla tua prossima call.${unscoredNote}`,
 		};
 	}
 	const missingCallCount = MIN_COMPARISON_CALL_COUNT - scoredCalls.length;
 	return {
 		title: `Ancora ${missingCallCount === 1 ? 'una' : missingCallCount} call per sapere se stai migliorando.`,
-		description: `Confrontiamo le prime ${COMPARED_CALL_COUNT} call del periodo con le ultime ${COMPARED_CALL_COUNT}.`,
+		description: `Confrontiamo le prime ${COMPARED_CALL_COUNT} call del periodo con le ultime ${COMPARED_CALL_COUNT}.${unscoredNote}`,
 	};
 }
 
@@ -101,7 +102,7 @@ export function describeChange(metric, { difference }) {
 
 /** "5 gen · 1 call", "Oggi · media di 2 call" */
 export function describePoint({ date, callCount }, today) {
-	return `${formatPastDate(date, today)} · ${callCount === 1 ? '1 call' : `media di ${callCount} call`}`;
+	return `${formatShortRelativeDate(date, today)} · ${callCount === 1 ? '1 call' : `media di ${callCount} call`}`;
 }
 
 function describeValue(metric, point) {

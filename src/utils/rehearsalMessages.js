@@ -1,10 +1,11 @@
 import { PLACEHOLDER_PORTRAIT_NAME } from '../../constants/rehearsals.js';
 import { countDaysBetween } from '../domain/time/localDate.js';
-import { formatWeekdayDate } from './formatDate.js';
+import { formatDayOffset, formatRelativeDate, formatWeekdayDate } from './formatDate.js';
 import { formatCount } from './formatNumber.js';
+import { truncateToLine } from './formatText.js';
 import { formatAmount } from './termMessages.js';
 
-const RELATIVE_DAY_NAMES = { '-1': 'ieri', 0: 'oggi', 1: 'domani' };
+const MAX_GOAL_TITLE_LENGTH = 60;
 
 export const NOTES_AI_DISCLOSURE =
 	'Questa scheda contiene testi generati dall’AI: controlla le cifre prima di usarle.';
@@ -18,23 +19,20 @@ export const NOTES_SECTION_TITLES = {
 };
 
 export function getRehearsalTitle({ scenario, goal }) {
-	return scenario?.title ?? goal;
+	return scenario?.title ?? truncateToLine(goal, MAX_GOAL_TITLE_LENGTH);
 }
 
 export function getRehearsalPortraitName({ scenario }) {
 	return scenario?.counterpartName ?? PLACEHOLDER_PORTRAIT_NAME;
 }
 
-/** "3 giorni fa", "ieri", "oggi", "domani" or "fra 3 giorni" */
-export function describeDayOffset(date, today) {
-	const dayCount = countDaysBetween(today, date);
-	return RELATIVE_DAY_NAMES[dayCount] ?? (dayCount > 0 ? `fra ${dayCount} giorni` : `${-dayCount} giorni fa`);
-}
-
-/** "Giovedì 14 · fra 2 giorni" */
+/** "Giovedì 14 · fra 2 giorni", or "Giovedì 14 gennaio" once `date` has passed */
 export function describeRehearsalDate(date, today) {
+	if (date < today) {
+		return formatRelativeDate(date, today);
+	}
 	const [weekday, dayOfMonth] = formatWeekdayDate(date).split(' ');
-	return `${weekday} ${dayOfMonth} · ${describeDayOffset(date, today)}`;
+	return `${weekday} ${dayOfMonth} · ${formatDayOffset(date, today)}`;
 }
 
 /** "3 simulazioni · ultima 78". `attempts` is the result of `getAttempts`. */

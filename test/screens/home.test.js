@@ -78,6 +78,14 @@ describe('Home', () => {
 		);
 	});
 
+	it('does not title an earlier call as the last one when a later call had too few words', async () => {
+		const calls = buildCallHistory([{ daysAgo: 1 }, { daysAgo: 0, wordCount: 19 }]);
+
+		await renderSignedInApp({ records: { calls } });
+
+		expect(screen.getByText('Ultima call valutata')).toBeOnTheScreen();
+	});
+
 	it('moves to the next day at midnight without a restart', async () => {
 		const services = await createSignedInServices({
 			records: {
@@ -137,6 +145,28 @@ describe('The debrief banner on Home', () => {
 		await renderSignedInApp({ records: { calls } });
 
 		expect(screen.queryByText('Una call aspetta il suo debrief')).toBeNull();
+	});
+
+	it('shows the debrief of a call older than 7 days once the user has requested it', async () => {
+		const calls = [buildCall({ status: 'processing', startedAt: '2026-12-31T08:00:00.000Z' })];
+		const { transport } = await renderSignedInApp({ records: { ...WAITING_CALL_RECORDS, calls } });
+		transport.setFault('buildDebrief', { delayMs: 5000 });
+		await pressText('Tutte le call');
+		await pressText('Rinnovo con Norvale');
+		await pressText('Prepara il debrief');
+		await pressText('Chiudi');
+
+		await pressText('Indietro');
+
+		expect(screen.getByText('Stiamo preparando il tuo debrief')).toBeOnTheScreen();
+	});
+
+	it('shows the unread debrief of a call older than 7 days', async () => {
+		const calls = [buildCall({ isDebriefUnread: true, startedAt: '2026-12-31T08:00:00.000Z' })];
+
+		await renderSignedInApp({ records: { calls } });
+
+		expect(screen.getByText('Il tuo debrief è pronto')).toBeOnTheScreen();
 	});
 
 	it('is removed once the debrief has been read', async () => {

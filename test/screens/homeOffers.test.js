@@ -33,6 +33,18 @@ describe('The weekly summary on Home', () => {
 		expect(screen.getByLabelText('5 call')).toBeOnTheScreen();
 	});
 
+	it('counts every call of at least 2 minutes, also without a score', async () => {
+		await openHomeOnMonday({
+			calls: buildCallHistory([
+				{ daysAgo: 2, wordCount: 19 },
+				{ daysAgo: 1, status: 'processing', score: null },
+				{ daysAgo: 0, status: 'abandoned', durationSec: 60, score: null },
+			]),
+		});
+
+		expect(screen.getByLabelText('2 call')).toBeOnTheScreen();
+	});
+
 	it('is hidden after a week without practice', async () => {
 		await openHomeOnMonday({ calls: calls.slice(0, 1) });
 

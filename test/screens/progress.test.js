@@ -145,6 +145,28 @@ describe('Progress', () => {
 		expect(screen.getByText('Risultati stabili rispetto a 5 giorni fa.')).toBeOnTheScreen();
 	});
 
+	it('does not call a change of speed within the target range stable', async () => {
+		const results = [115, 115, 115, 145, 145, 145].map((wpm, index) => ({ daysAgo: 6 - index, wpm }));
+
+		await openProgress({ calls: buildCallHistory(results) });
+
+		expect(screen.getByText('Dici 30 parole al minuto in più rispetto a 5 giorni fa.')).toBeOnTheScreen();
+	});
+
+	it('names no time span when the last calls are about as old as the first', async () => {
+		const results = [50, 50, 50, 70, 70, 70].map((score, index) => ({ daysAgo: 29 - index, score }));
+
+		await openProgress({ calls: buildCallHistory(results) });
+
+		expect(screen.getByText('Fai 20 punti in più rispetto a qualche call fa.')).toBeOnTheScreen();
+	});
+
+	it('says which calls count when some of the period do not', async () => {
+		await openProgress({ calls: buildCallHistory([{ daysAgo: 1 }, { daysAgo: 0, wordCount: 19 }]) });
+
+		expect(screen.getByText(/Contano quelle con il debrief e almeno 20 parole\.$/)).toBeOnTheScreen();
+	});
+
 	it('includes older calls when the period is 90 days', async () => {
 		await openProgress({ calls: [OLD_CALL, ...CALLS] });
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressText, waitUntil } from '../support/interactions.js';
+import { advanceTime, fillField, pressText, waitUntil } from '../support/interactions.js';
 import { SITUATION } from '../support/rehearsalBuilder.js';
 import { MISSING_PHRASE_LABEL, renderHomeWithRehearsal } from '../support/rehearsalSteps.js';
 import { readStoredRecords, relaunchApp } from '../support/renderApp.js';
@@ -58,6 +58,19 @@ describe('The follow-up of a real call', () => {
 		expect(screen.getByText('Martedì 12 · fra 4 giorni')).toBeOnTheScreen();
 	});
 
+	it('keeps the phrases of a postponed call', async () => {
+		const services = await openFollowUp();
+		await submitPhrase('acconto');
+		await pressText('È stata rinviata? Cambia la data');
+		await pressText('Avanti');
+
+		await pressText('Salva le modifiche');
+
+		expect(await readStoredRecords(services, 'rehearsals')).toMatchObject([
+			{ followUp: { phrases: [{ native: 'down payment' }] } },
+		]);
+	});
+
 	it('makes one card of a phrase that is entered twice', async () => {
 		const services = await openFollowUp();
 		await submitPhrase('acconto');
@@ -68,11 +81,47 @@ describe('The follow-up of a real call', () => {
 		expect(await readStoredRecords(services, 'repairCards')).toHaveLength(1);
 	});
 
+	it.each([
+		['Fatto', 'Inizia una call'],
+		['Prepara la prossima call', 'Che call ti aspetta?'],
+	])('makes a card of the phrase that is still in the field at "%s"', async (label, nextScreenText) => {
+		const services = await openFollowUp();
+		fillField(MISSING_PHRASE_LABEL, 'acconto');
+
+		await pressText(label);
+
+		expect(await readStoredRecords(services, 'mistakes')).toMatchObject([{ native: 'down payment' }]);
+		expect(screen.getByText(nextScreenText)).toBeOnTheScreen();
+	});
+
+	it('stays open and incomplete when that phrase cannot be translated', async () => {
+		const services = await openFollowUp();
+		services.transport.setFault('translateText', { code: 'unavailable' });
+		fillField(MISSING_PHRASE_LABEL, 'acconto');
+
+		await pressText('Fatto');
+
+		expect(screen.getByText(/^Il servizio non risponde/)).toBeOnTheScreen();
+		expect(await readStoredRecords(services, 'rehearsals')).toMatchObject([{ followUp: null }]);
+	});
+
+	it('saves no phrase that the user discarded during its translation', async () => {
+		const services = await openFollowUp();
+		services.transport.setFault('translateText', { delayMs: 2000 });
+		await submitPhrase('acconto');
+		await pressText('Chiudi');
+
+		await pressText('Esci senza salvare');
+		await advanceTime(2000);
+
+		expect(await readStoredRecords(services, 'repairCards')).toEqual([]);
+	});
+
 	it('asks before discarding a phrase that was not translated', async () => {
 		await openFollowUp();
 		fillField(MISSING_PHRASE_LABEL, 'acconto');
 
-		await pressText('Fatto');
+		await pressText('Chiudi');
 
 		expect(screen.getByText('Uscire senza salvare?')).toBeOnTheScreen();
 	});

@@ -47,6 +47,12 @@ describe('The page of a real call', () => {
 		expect(backend.languageModel.requests).toEqual([]);
 	});
 
+	it('takes its title from the first 60 characters of the goal until it has a scenario', async () => {
+		await openRehearsalPage({ scenario: null, scenarioIds: [], goal: `Sconto:\n${'😀'.repeat(90)}` });
+
+		expect(screen.getByRole('heading', { name: `Sconto: ${'😀'.repeat(52)}…` })).toBeOnTheScreen();
+	});
+
 	it('generates a missing scenario on request', async () => {
 		await openRehearsalPage({ scenario: null, scenarioIds: [] });
 

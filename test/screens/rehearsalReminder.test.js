@@ -25,6 +25,20 @@ describe('The notification of a real call', () => {
 		expect(reminders.listReminders()).toMatchObject([{ date: new Date('2027-01-12T08:00') }]);
 	});
 
+	it('promises no notes and no warm-up while the call has no scenario', async () => {
+		const { reminders } = await renderHomeWithRehearsal({ scenario: null, scenarioIds: [] });
+
+		expect(reminders.listReminders()).toMatchObject([{ body: 'Preparati con una simulazione.' }]);
+	});
+
+	it('names the notes once the scenario is generated', async () => {
+		const { reminders } = await openRehearsalPage({ scenario: null, scenarioIds: [] });
+
+		await pressText('Crea la simulazione');
+
+		expect(reminders.listReminders()).toMatchObject([{ body: expect.stringContaining('la tua scheda') }]);
+	});
+
 	it('asks for no permission once its time has passed', async () => {
 		const { reminders } = await renderHomeWithRehearsal({ date: '2027-01-08' });
 

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
-import { isAwaitingDebrief, sortCalls } from '../../domain/debrief/callRecords.js';
-import { countDaysBetween, getLocalDate } from '../../domain/time/localDate.js';
+import { findLatestCall, isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
+import { addDays } from '../../domain/time/localDate.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 
-// An older call is offered only in the history, so a debrief that cannot be built does not stay on Home.
+// An older call appears only once its debrief is requested, so that one that cannot be built does not stay on Home.
 const MAX_CALL_AGE_DAYS = 7;
 
-function getBannerProps(call, request) {
-	if (call.status === 'done') {
+function getBannerProps(callRecord, request) {
+	if (callRecord.status === 'done') {
 		return { icon: 'checkmark-circle', tone: 'success', message: 'Il tuo debrief è pronto' };
 	}
 	if (request?.isPending) {
@@ -23,16 +23,20 @@ function getBannerProps(call, request) {
 export default function DebriefBanner({ calls, today }) {
 	const navigation = useNavigation();
 	const { requestsByCallId, requestDebrief } = useDebriefRequests();
-	const latestCall = sortCalls(calls.filter((call) => isAwaitingDebrief(call) || call.isDebriefUnread)).at(
-		-1
-	);
+	const earliestDate = addDays(today, -MAX_CALL_AGE_DAYS);
+	const latestCall = findLatestCall(calls, needsBanner);
+
+	function needsBanner(callRecord) {
+		const isCurrent = callRecord.localDate >= earliestDate || callRecord.id in requestsByCallId;
+		return callRecord.isDebriefUnread || (isAwaitingDebrief(callRecord) && isCurrent);
+	}
 
 	function openDebrief() {
 		requestDebrief(latestCall.id);
 		navigation.navigate('Debrief', { callId: latestCall.id });
 	}
 
-	if (!latestCall || countDaysBetween(getLocalDate(latestCall.startedAt), today) > MAX_CALL_AGE_DAYS) {
+	if (latestCall === null) {
 		return null;
 	}
 	return (

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CALL_OUTCOMES } from '../../../constants/callOutcomes.js';
-import { getScoredCalls } from '../../domain/debrief/callRecords.js';
+import { findLatestCall, isScoredCall } from '../../domain/debrief/callRecords.js';
 import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
 import { layouts } from '../../styles/layouts.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
+import { formatShortRelativeDate } from '../../utils/formatDate.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
-import { formatPastDate } from '../../utils/progressMessages.js';
 import CallAvatar from '../progress/CallAvatar.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
@@ -18,7 +18,7 @@ import SectionTitle from '../ui/SectionTitle.js';
 
 /** "Ieri · obiettivo raggiunto" */
 function describeCall({ localDate, outcome }, today) {
-	const dateText = formatPastDate(localDate, today);
+	const dateText = formatShortRelativeDate(localDate, today);
 	return outcome === null ? dateText : `${dateText} · ${CALL_OUTCOMES[outcome].label.toLowerCase()}`;
 }
 
@@ -65,7 +65,8 @@ function LatestCallCard({ callRecord, today }) {
 export default function LatestCallSection({ calls, today }) {
 	const styles = useHomeStyles();
 	const navigation = useNavigation();
-	const latestCall = getScoredCalls(calls).at(-1);
+	const latestCall = findLatestCall(calls, isScoredCall);
+	const hasLaterCall = latestCall !== null && calls.some(({ startedAt }) => startedAt > latestCall.startedAt);
 	const historyLink = (
 		<AppButton
 			label="Tutte le call"
@@ -77,7 +78,7 @@ export default function LatestCallSection({ calls, today }) {
 
 	return (
 		<>
-			<SectionTitle title="Ultima call" trailing={historyLink} />
+			<SectionTitle title={hasLaterCall ? 'Ultima call valutata' : 'Ultima call'} trailing={historyLink} />
 			{latestCall ? (
 				<LatestCallCard callRecord={latestCall} today={today} />
 			) : (

@@ -1,6 +1,6 @@
 import { CALL_TYPES } from '../../../constants/callTypes.js';
-import { getSuggestedCall } from '../../domain/progress/suggestedCall.js';
 import { listDifficulties } from '../../domain/records/selectors.js';
+import { getSuggestedCall } from '../../domain/scenario/suggestedCall.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { describeGoalProgress } from '../../utils/progressMessages.js';

@@ -3,8 +3,8 @@ import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import { usePalette } from '../../context/PaletteContext.js';
 import { RADIUS } from '../../styles/tokens.js';
 
-/** Decorative: the caller shows `level` as text. */
-export default function DifficultyMeter({ level, tone }) {
+/** Decorative: the caller shows `difficulty` as text. */
+export default function DifficultyMeter({ difficulty, tone }) {
 	const colors = usePalette();
 
 	return (
@@ -12,7 +12,11 @@ export default function DifficultyMeter({ level, tone }) {
 			{Array.from({ length: MAX_DIFFICULTY }, (_, index) => (
 				<View
 					key={index}
-					style={[styles.segment, { backgroundColor: colors[tone] }, index >= level && styles.emptySegment]}
+					style={[
+						styles.segment,
+						{ backgroundColor: colors[tone] },
+						index >= difficulty && styles.emptySegment,
+					]}
 				/>
 			))}
 		</View>

@@ -28,7 +28,7 @@ export default function DifficultySection({ profile }) {
 							valueText={`${difficulty} su ${MAX_DIFFICULTY}`}
 							shortValue={difficulty}
 						>
-							<DifficultyMeter level={difficulty} tone={tone} />
+							<DifficultyMeter difficulty={difficulty} tone={tone} />
 						</InlineMeterRow>
 					);
 				})}

@@ -25,7 +25,7 @@ export default function TotalsRow({ summary, phraseTotal, color }) {
 
 	return (
 		<View style={styles.totals}>
-			<Total count={summary.scoredCalls.length} singular="call" plural="call" color={color} />
+			<Total count={summary.callCount} singular="call" plural="call" color={color} />
 			<Total count={summary.practiceMinutes} singular="minuto" plural="minuti" color={color} />
 			<Total {...phraseTotal} color={color} />
 		</View>

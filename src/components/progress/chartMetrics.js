@@ -12,7 +12,7 @@ export const CHART_METRICS = [
 	{
 		name: 'score',
 		label: 'Punteggio',
-		description: 'Obiettivo, errori e scioltezza, su 100',
+		description: 'Obiettivo, precisione e fluidità, su 100',
 		icon: 'trophy',
 		tone: 'accent',
 		buildAxis: buildScoreAxis,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CALL_OUTCOMES } from '../../../constants/callOutcomes.js';
-import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
 import { listCalls } from '../../domain/records/selectors.js';
 import { getAttempts } from '../../domain/scenario/rehearsal.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { formatPastDate } from '../../utils/progressMessages.js';
+import { formatShortRelativeDate } from '../../utils/formatDate.js';
 import IconBadge from '../ui/IconBadge.js';
 import ListGroup from '../ui/ListGroup.js';
 import ListRow from '../ui/ListRow.js';
@@ -18,13 +17,11 @@ function getResultProps(callRecord) {
 			title: CALL_OUTCOMES[callRecord.outcome]?.label ?? 'Simulazione completata',
 		};
 	}
-	return isAwaitingDebrief(callRecord)
-		? { leading: <IconBadge icon="hourglass" tone="warning" />, title: 'In attesa del debrief' }
-		: { leading: <IconBadge icon="call" tone="neutral" />, title: 'Simulazione interrotta' };
+	return { leading: <IconBadge icon="hourglass" tone="warning" />, title: 'In attesa del debrief' };
 }
 
 function describeAttempt({ localDate, dealSummaryIt, difficulty }, today) {
-	return `${formatPastDate(localDate, today)} · ${dealSummaryIt ?? `livello ${difficulty}`}`;
+	return `${formatShortRelativeDate(localDate, today)} · ${dealSummaryIt ?? `livello ${difficulty}`}`;
 }
 
 /** The attempts of `rehearsal`, latest first. Each opens its debrief. */

@@ -4,7 +4,7 @@ import { REAL_CALL_OUTCOMES } from '../../../constants/rehearsals.js';
 import { listRehearsals } from '../../domain/records/selectors.js';
 import { getFollowUp, getPastRehearsals } from '../../domain/scenario/rehearsal.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { formatPastDate } from '../../utils/progressMessages.js';
+import { formatShortRelativeDate } from '../../utils/formatDate.js';
 import { getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 import AppButton from '../ui/AppButton.js';
 import IconBadge from '../ui/IconBadge.js';
@@ -23,7 +23,7 @@ function PastRehearsalRow({ rehearsal, today }) {
 		<ListRow
 			leading={<IconBadge icon={icon} tone={tone} />}
 			title={getRehearsalTitle(rehearsal)}
-			description={`${formatPastDate(rehearsal.date, today)} · ${label}`}
+			description={`${formatShortRelativeDate(rehearsal.date, today)} · ${label}`}
 			onPress={() => navigation.navigate('Rehearsal', { rehearsalId: rehearsal.id })}
 		/>
 	);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { listRehearsals } from '../../domain/records/selectors.js';
 import { getRehearsalsAwaitingFollowUp, getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { formatDayOffset } from '../../utils/formatDate.js';
 import {
-	describeDayOffset,
 	getFollowUpQuestion,
 	getRehearsalPortraitName,
 	getRehearsalTitle,
@@ -49,7 +49,7 @@ export default function RehearsalRows({ today }) {
 					<RehearsalRow
 						key={rehearsal.id}
 						rehearsal={rehearsal}
-						title={`La call vera è ${describeDayOffset(rehearsal.date, today)}`}
+						title={`La call vera è ${formatDayOffset(rehearsal.date, today)}`}
 						routeName="Rehearsal"
 					/>
 				))}

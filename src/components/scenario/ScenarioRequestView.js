@@ -29,13 +29,13 @@ const REHEARSAL_TEXTS = {
 };
 
 // The names only select faces, and are never shown.
-function CounterpartCast({ mood }) {
+function PortraitGroup({ mood }) {
 	const styles = useScenarioStyles();
 
 	return (
-		<View style={styles.cast}>
+		<View style={styles.portraitGroup}>
 			<Portrait name="Robin Ash" size={76} mood={mood} />
-			<View style={styles.castLead}>
+			<View style={styles.centerPortrait}>
 				<Portrait name="Sam Whitfield" size={108} mood={mood} />
 			</View>
 			<Portrait name="Jordan Lee" size={76} mood={mood} />
@@ -65,7 +65,7 @@ export default function ScenarioRequestView({ request, callType, isRehearsal = f
 	return (
 		<ScrollScreen header={<TopBar exitType="close" onExit={clearRequest} />} footer={footer}>
 			<View style={[styles.centeredMessage, error && layouts.grow]}>
-				<CounterpartCast mood={error ? 'neutral' : 'friendly'} />
+				<PortraitGroup mood={error ? 'neutral' : 'friendly'} />
 				<AppText role="heading" variant="heading" align="center">
 					{title}
 				</AppText>

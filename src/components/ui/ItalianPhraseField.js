@@ -127,7 +127,7 @@ export default function ItalianPhraseField({
 			readOnly={isDictating || isPending}
 			autoCapitalize="none"
 			enterKeyHint="go"
-			errorMessage={DICTATION_FAILURE_MESSAGES[dictationFailure] ?? (isSubmitted ? errorMessage : null)}
+			errorMessage={DICTATION_FAILURE_MESSAGES[dictationFailure] ?? errorMessage}
 			trailing={renderButton()}
 			onChangeText={changeText}
 			onSubmitEditing={() => canSubmit && submitText(value)}

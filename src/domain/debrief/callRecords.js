@@ -26,25 +26,40 @@ export function isAwaitingDebrief(call) {
 	);
 }
 
+/** False for a call that is live, or that ended or failed too early for a debrief. */
+export function isFullLengthCall(callRecord) {
+	return callRecord.status === 'done' || isAwaitingDebrief(callRecord);
+}
+
+/** Only a scored call counts for comparisons, charts and difficulty. */
+export function isScoredCall({ status, metrics }) {
+	return status === 'done' && hasEnoughWords(metrics);
+}
+
 /** Returns a copy of `calls`, oldest first. */
 export function sortCalls(calls) {
 	return [...calls].sort((first, second) => compareStrings(first.startedAt, second.startedAt));
 }
 
-/** Returns the calls that count for comparisons, charts and difficulty, oldest first. */
-export function getScoredCalls(calls) {
-	return sortCalls(calls.filter((call) => call.status === 'done' && hasEnoughWords(call.metrics)));
+/** Returns the call that started last among those for which `isMatch(callRecord)` is true, or null. */
+export function findLatestCall(calls, isMatch) {
+	return calls
+		.filter(isMatch)
+		.reduce((latest, callRecord) => (latest?.startedAt > callRecord.startedAt ? latest : callRecord), null);
 }
 
-export function findPreviousScoredCall(calls, call) {
-	return getScoredCalls(calls).findLast((other) => other.startedAt < call.startedAt) ?? null;
+export function findPreviousScoredCall(calls, { startedAt }) {
+	return findLatestCall(calls, (other) => other.startedAt < startedAt && isScoredCall(other));
 }
 
 /** Returns the `adviceIt` of the latest earlier call that has one, or null. */
 export function findPreviousAdvice(calls, { startedAt }) {
-	return (
-		sortCalls(calls).findLast((other) => other.startedAt < startedAt && other.adviceIt)?.adviceIt ?? null
-	);
+	return findLatestCall(calls, (other) => other.startedAt < startedAt && other.adviceIt)?.adviceIt ?? null;
+}
+
+/** Returns the scored calls, oldest first. */
+export function getScoredCalls(calls) {
+	return sortCalls(calls.filter(isScoredCall));
 }
 
 export function planCallStart({ callId, scenario, now }) {

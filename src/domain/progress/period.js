@@ -1,5 +1,4 @@
 // A period is `{ endDate, dayCount }`: the `dayCount` local days that end with `endDate`.
-import { getScoredCalls } from '../debrief/callRecords.js';
 import { addDays } from '../time/localDate.js';
 
 export function getPeriodStartDate({ endDate, dayCount }) {
@@ -10,11 +9,6 @@ export function getPeriodStartDate({ endDate, dayCount }) {
 export function filterByPeriod(activities, period) {
 	const startDate = getPeriodStartDate(period);
 	return activities.filter(({ localDate }) => localDate >= startDate && localDate <= period.endDate);
-}
-
-/** Returns the scored calls of `period`, oldest first. */
-export function getPeriodCalls(calls, period) {
-	return getScoredCalls(filterByPeriod(calls, period));
 }
 
 /** Returns `[{ date, calls }]` by `localDate`. Groups and calls keep the order of `calls`. */

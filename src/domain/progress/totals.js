@@ -1,7 +1,8 @@
+import { getScoredCalls, isFullLengthCall } from '../debrief/callRecords.js';
 import { sumContrastResults } from '../drills/drillSession.js';
 import { calculateSum } from '../math/statistics.js';
 import { countPracticeMinutes } from './activity.js';
-import { filterByPeriod, getPeriodCalls } from './period.js';
+import { filterByPeriod } from './period.js';
 import { compareFirstAndLastCalls } from './trends.js';
 
 export const MIN_CONTRAST_ITEM_COUNT = 3;
@@ -10,10 +11,12 @@ const MIN_LEARNED_REPETITIONS = 3;
 
 /** Returns the scored calls of `period`, their comparison (null when they are too few) and the period's totals. */
 export function summarizePeriod(activityRecords, period) {
-	const scoredCalls = getPeriodCalls(activityRecords.calls, period);
+	const periodCalls = filterByPeriod(activityRecords.calls, period);
+	const scoredCalls = getScoredCalls(periodCalls);
 	const repairSessions = filterByPeriod(activityRecords.repairSessions, period);
 
 	return {
+		callCount: periodCalls.filter(isFullLengthCall).length,
 		scoredCalls,
 		comparison: compareFirstAndLastCalls(scoredCalls),
 		practiceMinutes: countPracticeMinutes(activityRecords, period.endDate, period.dayCount),

@@ -23,11 +23,16 @@ function calculateMeanDifficulty(calls) {
 	return calculateMean(calls.map((callRecord) => callRecord.difficulty));
 }
 
+function getMedianDate(calls) {
+	return calls[Math.floor(calls.length / 2)].localDate;
+}
+
 function buildChange(metricName, lastMean, firstMean) {
 	const comparison = compareMetric(metricName, lastMean, firstMean);
 	const difference = removeFloatingPointError(comparison.difference);
 	const magnitude = Math.abs(difference) / MIN_DIFFERENCES[metricName];
-	return { metricName, difference, magnitude, trend: magnitude < 1 ? 'equal' : comparison.trend };
+	const isStable = magnitude < 1;
+	return { metricName, difference, magnitude, isStable, trend: isStable ? 'equal' : comparison.trend };
 }
 
 /** Returns one point for each day with calls, with that day's means. `dayIndex` is 0 on the first of those days. */
@@ -51,7 +56,7 @@ export function calculateRecentMeans(calls) {
 
 /**
  * Compares the means of the last and the first three calls, or returns null with fewer than six.
- * `changes` has one `{ metricName, difference, trend }` for each metric, largest first.
+ * `changes` has one `{ metricName, difference, isStable, trend }` for each metric, largest first.
  */
 export function compareFirstAndLastCalls(calls) {
 	if (calls.length < MIN_COMPARISON_CALL_COUNT) {
@@ -65,7 +70,8 @@ export function compareFirstAndLastCalls(calls) {
 
 	return {
 		changes: changes.sort((first, second) => second.magnitude - first.magnitude),
-		baselineDate: firstCalls[Math.floor(COMPARED_CALL_COUNT / 2)].localDate,
+		firstCallsDate: getMedianDate(firstCalls),
+		lastCallsDate: getMedianDate(lastCalls),
 		hasDifficultyRisen: calculateMeanDifficulty(lastCalls) > calculateMeanDifficulty(firstCalls),
 	};
 }

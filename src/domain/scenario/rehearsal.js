@@ -1,5 +1,5 @@
 // A rehearsal is the record of a real call: its description, its generated scenario and how it went.
-import { sortCalls } from '../debrief/callRecords.js';
+import { isFullLengthCall, sortCalls } from '../debrief/callRecords.js';
 import { compareStrings } from '../text/stringOrder.js';
 import { addDays } from '../time/localDate.js';
 
@@ -36,13 +36,10 @@ export function getRehearsalsAwaitingFollowUp(rehearsals, today) {
 	);
 }
 
-/** Returns the calls that were played for `rehearsal`, oldest first. An abandoned call is not an attempt. */
-export function getAttempts(rehearsal, calls) {
+/** Returns the full-length calls that were played for `rehearsal`, oldest first. */
+export function getAttempts({ scenarioIds }, calls) {
 	return sortCalls(
-		calls.filter(
-			({ scenarioId, status }) =>
-				rehearsal.scenarioIds.includes(scenarioId) && status !== 'live' && status !== 'abandoned'
-		)
+		calls.filter((callRecord) => scenarioIds.includes(callRecord.scenarioId) && isFullLengthCall(callRecord))
 	);
 }
 

@@ -45,7 +45,7 @@ export function createRehearsal(fields) {
 
 /**
  * Returns `rehearsal` with the date and the description of `form`. A new description discards the scenario.
- * The form's date is never in the past, so the call has not taken place and has no follow-up.
+ * The form's date is never in the past, so the call has not taken place: of a follow-up, only its phrases stay.
  */
 export function applyRehearsalForm(rehearsal, form) {
 	return {
@@ -53,7 +53,7 @@ export function applyRehearsalForm(rehearsal, form) {
 		...getDescription(form),
 		date: form.date,
 		scenario: hasSameDescription(rehearsal, form) ? rehearsal.scenario : null,
-		followUp: null,
+		followUp: rehearsal.followUp && { ...rehearsal.followUp, outcome: null, isComplete: false },
 	};
 }
 

@@ -1,4 +1,3 @@
-import { compareStrings } from '../text/stringOrder.js';
 import { listKnownObjections } from './objections.js';
 import { spellAmount } from './spokenAmount.js';
 import { getTopPatternIds, isSpokenMistake } from './weakPoints.js';
@@ -6,26 +5,27 @@ import { getTopPatternIds, isSpokenMistake } from './weakPoints.js';
 const USUAL_MISTAKE_COUNT = 3;
 const WARM_UP_PHRASE_COUNT = 5;
 
-/** Returns the first `count` of `phrases` that differ in `native`. */
-function takeDistinctPhrases(phrases, count) {
-	const distinctPhrases = [];
-	for (const phrase of phrases) {
-		if (distinctPhrases.length < count && !distinctPhrases.some(({ native }) => native === phrase.native)) {
-			distinctPhrases.push(phrase);
-		}
-	}
-	return distinctPhrases;
+function findLatestMistake(mistakes) {
+	return mistakes.reduce(
+		(latest, mistake) => (latest?.createdAt >= mistake.createdAt ? latest : mistake),
+		null
+	);
 }
 
-/** Returns the latest mistake of each of the most frequent patterns, then the latest other mistakes. */
+/** Returns the latest mistake of each of the most frequent patterns, then the latest others, each `native` once. */
 function selectUsualMistakes(mistakes, now) {
-	const latestMistakes = mistakes
-		.filter(isSpokenMistake)
-		.sort((first, second) => compareStrings(second.createdAt, first.createdAt));
-	const patternExamples = getTopPatternIds(mistakes, now).map((patternId) =>
-		latestMistakes.find((mistake) => mistake.patternId === patternId)
-	);
-	return takeDistinctPhrases([...patternExamples, ...latestMistakes], USUAL_MISTAKE_COUNT);
+	const patternIds = getTopPatternIds(mistakes, now);
+	const usualMistakes = [];
+	let candidates = mistakes.filter(isSpokenMistake);
+	while (usualMistakes.length < USUAL_MISTAKE_COUNT && candidates.length > 0) {
+		const patternMistakes = candidates.filter(
+			({ patternId }) => patternId === patternIds[usualMistakes.length]
+		);
+		const mistake = findLatestMistake(patternMistakes) ?? findLatestMistake(candidates);
+		usualMistakes.push(mistake);
+		candidates = candidates.filter(({ native }) => native !== mistake.native);
+	}
+	return usualMistakes;
 }
 
 /** Returns the contents of "La tua scheda", from stored records alone. */
@@ -51,8 +51,9 @@ export function listWarmUpPhrases({ keyPhrases, likelyObjections }) {
 		contextLine: objection,
 	}));
 	const phrases = keyPhrases.map(({ english, italian }) => ({ native: english, intentIt: italian }));
-	return takeDistinctPhrases(
-		[...phrases.slice(0, WARM_UP_PHRASE_COUNT - 1), ...answers, ...phrases],
-		WARM_UP_PHRASE_COUNT
-	);
+	return [...phrases.slice(0, WARM_UP_PHRASE_COUNT - 1), ...answers, ...phrases]
+		.filter(
+			(phrase, index, candidates) => candidates.findIndex(({ native }) => native === phrase.native) === index
+		)
+		.slice(0, WARM_UP_PHRASE_COUNT);
 }

@@ -1,7 +1,13 @@
 import { toCardinal } from 'n2words/en-GB';
 import { spellDigits } from '../text/numberWords.js';
 
-const PLAIN_NUMBER_FORMAT = new Intl.NumberFormat('en', { useGrouping: false });
+// Intl's default of 3 would round a unit price such as 0.0125 euros.
+export const MAX_AMOUNT_FRACTION_DIGITS = 6;
+
+const PLAIN_NUMBER_FORMAT = new Intl.NumberFormat('en', {
+	useGrouping: false,
+	maximumFractionDigits: MAX_AMOUNT_FRACTION_DIGITS,
+});
 
 // Each noun is [singular, plural].
 const UNIT_NOUNS = {

@@ -22,7 +22,7 @@ export function useRehearsalReminders() {
 	const showErrorToast = useErrorToast();
 	const rehearsals = useRecords(listRehearsals);
 	const [enqueueTask] = useState(createSerialQueue);
-	const scheduleKey = rehearsals.map(({ id, date }) => `${id}/${date}`).join();
+	const scheduleKey = rehearsals.map(({ id, date, scenario }) => `${id}/${date}/${scenario?.id}`).join();
 
 	function syncReminders({ canRequestPermission }) {
 		enqueueTask(() => syncRehearsalReminders({ reminders, clock, rehearsals, canRequestPermission })).catch(

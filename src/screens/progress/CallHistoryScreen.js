@@ -12,7 +12,7 @@ import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProgressStyles } from '../../styles/screens/progress.js';
 import { SPACING } from '../../styles/tokens.js';
-import { formatRelativeDate, formatWeekdayDate } from '../../utils/formatDate.js';
+import { formatRelativeDate } from '../../utils/formatDate.js';
 
 // SectionList counts each section's header and footer as items, so its default of 10 fills half a screen.
 const INITIAL_ITEM_COUNT = 24;
@@ -24,11 +24,6 @@ function buildSections(calls) {
 		key: group.date,
 		data: group.calls,
 	}));
-}
-
-function formatSectionDate(date, today) {
-	const [year] = date.split('-');
-	return today.startsWith(year) ? formatRelativeDate(date, today) : `${formatWeekdayDate(date)} ${year}`;
 }
 
 function renderCall({ item, index, section }) {
@@ -48,7 +43,7 @@ export default function CallHistoryScreen() {
 				sections={sections}
 				renderItem={renderCall}
 				renderSectionHeader={({ section }) => (
-					<GroupTitle title={formatSectionDate(section.key, today)} style={styles.historyDate} />
+					<GroupTitle title={formatRelativeDate(section.key, today)} style={styles.historyDate} />
 				)}
 				initialNumToRender={INITIAL_ITEM_COUNT}
 				windowSize={LIST_WINDOW_SIZE}

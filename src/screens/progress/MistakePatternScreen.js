@@ -23,11 +23,8 @@ import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { layouts } from '../../styles/layouts.js';
 import { useProgressStyles } from '../../styles/screens/progress.js';
-import {
-	describePatternFrequency,
-	describePatternRecency,
-	formatPastDate,
-} from '../../utils/progressMessages.js';
+import { formatShortRelativeDate } from '../../utils/formatDate.js';
+import { describePatternFrequency, describePatternRecency } from '../../utils/progressMessages.js';
 
 function PatternPhrase({ mistake, today }) {
 	const styles = useProgressStyles();
@@ -51,7 +48,8 @@ function PatternPhrase({ mistake, today }) {
 					accessibilityHint="La frase corretta"
 				/>
 				<AppText variant="caption" color="textMuted">
-					{callRecord?.title ?? 'Allenamento'} · {formatPastDate(getLocalDate(mistake.createdAt), today)}
+					{callRecord?.title ?? 'Allenamento'} ·{' '}
+					{formatShortRelativeDate(getLocalDate(mistake.createdAt), today)}
 				</AppText>
 			</View>
 			<PlayButton text={mistake.native} />

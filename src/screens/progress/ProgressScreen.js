@@ -20,7 +20,7 @@ import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
-import { getScoredCalls } from '../../domain/debrief/callRecords.js';
+import { isScoredCall } from '../../domain/debrief/callRecords.js';
 import { countLearnedPhrases, summarizePeriod } from '../../domain/progress/totals.js';
 import { buildDailySeries, calculateRecentMeans } from '../../domain/progress/trends.js';
 import { listRepairCards } from '../../domain/records/selectors.js';
@@ -109,7 +109,7 @@ export default function ProgressScreen({ navigation }) {
 	const { calls, drillSessions } = activityRecords;
 	const period = { endDate: today, dayCount };
 	const summary = summarizePeriod(activityRecords, period);
-	const hasScoredCalls = getScoredCalls(calls).length > 0;
+	const hasScoredCalls = calls.some(isScoredCall);
 
 	return (
 		<ScrollScreen>

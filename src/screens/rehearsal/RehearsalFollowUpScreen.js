@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { REAL_CALL_OUTCOMES } from '../../../constants/rehearsals.js';
 import ChoiceTiles from '../../components/rehearsal/ChoiceTiles.js';
@@ -85,37 +86,60 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 	const { clock, random } = useServices();
 	const recordStore = useRecordStore();
 	const rehearsal = useRecords(getRehearsal, rehearsalId);
-	const { isPending, errorMessage, requestTranslation } = useTranslation('en');
+	const { isPending, errorMessage, requestTranslation, clearTranslation } = useTranslation('en');
 	const [typedText, setTypedText] = useState('');
+	const [exitAction, setExitAction] = useState(null);
 	const { outcome, phrases } = getFollowUp(rehearsal);
+	const hasTypedText = cleanFieldText(typedText) !== '';
 
+	// DiscardGuard blocks the navigation until it has rendered without `typedText`.
+	useEffect(() => {
+		if (exitAction !== null) {
+			navigation.dispatch(exitAction);
+		}
+	}, [exitAction, navigation]);
+
+	function changeText(text) {
+		setTypedText(text);
+		clearTranslation();
+	}
+
+	/** Resolves with whether `text` was translated and saved. */
 	async function addPhrase(text) {
 		const result = await requestTranslation(text, rehearsal.situation);
-		if (result) {
-			const phrase = { native: result.translation, intentIt: result.text };
-			setTypedText('');
-			await saveFollowUpPhrase({ recordStore, clock, random, rehearsalId, phrase });
+		if (result === null) {
+			return false;
 		}
+		const phrase = { native: result.translation, intentIt: result.text };
+		setTypedText('');
+		await saveFollowUpPhrase({ recordStore, clock, random, rehearsalId, phrase });
+		return true;
 	}
 
 	function updateFollowUp(changedFields) {
 		saveFollowUp({ recordStore, rehearsalId, changedFields });
 	}
 
-	function prepareNextCall() {
-		updateFollowUp({ isComplete: true });
-		navigation.replace('RehearsalForm', { description: getDescription(rehearsal) });
+	async function completeFollowUp(navigationAction) {
+		if (!hasTypedText || (await addPhrase(typedText))) {
+			updateFollowUp({ isComplete: true });
+			setExitAction(navigationAction);
+		}
 	}
 
-	function finishFollowUp() {
-		updateFollowUp({ isComplete: true });
-		navigation.goBack();
+	function prepareNextCall() {
+		completeFollowUp(StackActions.replace('RehearsalForm', { description: getDescription(rehearsal) }));
 	}
 
 	const footer = (
 		<>
-			<AppButton label="Prepara la prossima call" onPress={prepareNextCall} />
-			<AppButton label="Fatto" variant="text" onPress={finishFollowUp} />
+			<AppButton label="Prepara la prossima call" isDisabled={isPending} onPress={prepareNextCall} />
+			<AppButton
+				label="Fatto"
+				variant="text"
+				isDisabled={isPending}
+				onPress={() => completeFollowUp(StackActions.pop())}
+			/>
 		</>
 	);
 
@@ -135,7 +159,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 					value={typedText}
 					isPending={isPending}
 					errorMessage={errorMessage}
-					onChangeText={setTypedText}
+					onChangeText={changeText}
 					onSubmit={addPhrase}
 				/>
 			</View>
@@ -147,7 +171,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 					onPress={() => navigation.replace('RehearsalEditor', { rehearsalId })}
 				/>
 			)}
-			<DiscardGuard hasUnsavedChanges={cleanFieldText(typedText) !== ''} />
+			<DiscardGuard hasUnsavedChanges={hasTypedText} />
 		</ScrollScreen>
 	);
 }

@@ -17,7 +17,7 @@ import SelectableCard from '../../components/ui/SelectableCard.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
 import { listCalls, listDifficulties } from '../../domain/records/selectors.js';
-import { getSuggestedCallType } from '../../domain/scenario/suggestedCallType.js';
+import { getSuggestedCallType } from '../../domain/scenario/suggestedCall.js';
 import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
@@ -42,7 +42,7 @@ function CallTypeTile({ callType, difficulty, isSelected, onPress }) {
 				<AppText variant="caption" color="textMuted">
 					Livello {difficulty} su {MAX_DIFFICULTY}
 				</AppText>
-				<DifficultyMeter level={difficulty} tone={tone} />
+				<DifficultyMeter difficulty={difficulty} tone={tone} />
 			</View>
 		</SelectableCard>
 	);

@@ -2,7 +2,7 @@ import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
 import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
-const CAST_BORDER_WIDTH = 4;
+const PORTRAIT_BORDER_WIDTH = 4;
 
 export const useScenarioStyles = createStyleHook((colors) => ({
 	callTypeTile: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
@@ -11,11 +11,11 @@ export const useScenarioStyles = createStyleHook((colors) => ({
 	portraitHeaderText: { ...layouts.textStack, flex: 1 },
 	centeredMessage: { ...layouts.centered, gap: SPACING.sm },
 	centeredTags: { ...layouts.wrappingRow, justifyContent: 'center', marginVertical: SPACING.sm },
-	cast: { flexDirection: 'row', alignItems: 'center' },
-	castLead: {
+	portraitGroup: { flexDirection: 'row', alignItems: 'center' },
+	centerPortrait: {
 		zIndex: 1,
 		marginHorizontal: -SPACING.lg,
-		borderWidth: CAST_BORDER_WIDTH,
+		borderWidth: PORTRAIT_BORDER_WIDTH,
 		borderColor: colors.background,
 		borderRadius: RADIUS.pill,
 	},

@@ -1,7 +1,16 @@
 import { getContrastAccuracies, summarizePeriod } from '../../../src/domain/progress/totals.js';
-import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
+import {
+	buildCall,
+	buildDrillSession,
+	buildMetrics,
+	buildRepairSession,
+} from '../../support/recordBuilders.js';
 
 const WEEK = { endDate: '2027-01-08', dayCount: 7 };
+
+function listScoredCalls(calls) {
+	return summarizePeriod({ calls, repairSessions: [], drillSessions: [] }, WEEK).scoredCalls;
+}
 
 describe('summarizePeriod', () => {
 	it('sums the minutes and the reviews of the period only', () => {
@@ -15,6 +24,17 @@ describe('summarizePeriod', () => {
 		};
 
 		expect(summarizePeriod(activityRecords, WEEK)).toMatchObject({ practiceMinutes: 9, reviewCount: 5 });
+	});
+
+	it.each(['live', 'processing', 'failed', 'abandoned'])('scores no call with status %s', (status) => {
+		expect(listScoredCalls([buildCall({ status })])).toEqual([]);
+	});
+
+	it.each([
+		{ wordCount: 19, callCount: 0 },
+		{ wordCount: 20, callCount: 1 },
+	])('has $callCount scored calls for a call of $wordCount words', ({ wordCount, callCount }) => {
+		expect(listScoredCalls([buildCall({ metrics: buildMetrics({ wordCount }) })])).toHaveLength(callCount);
 	});
 });
 

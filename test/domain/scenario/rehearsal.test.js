@@ -51,6 +51,10 @@ describe('getRehearsalsAwaitingFollowUp', () => {
 });
 
 describe('getAttempts', () => {
+	it('omits a call that failed before 2 minutes', () => {
+		expect(getAttempts(buildRehearsal(), [buildCall({ status: 'failed', durationSec: 5 })])).toEqual([]);
+	});
+
 	it('omits abandoned calls and those of other scenarios', () => {
 		const attempt = buildCall();
 		const calls = [attempt, buildCall({ status: 'abandoned' }), buildCall({ scenarioId: 'other' })];

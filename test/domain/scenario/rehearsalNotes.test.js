@@ -11,6 +11,7 @@ describe('spellAmount', () => {
 		[1.15, 'GBP', 'one pound and fifteen pence'],
 		[0.07, 'USD', 'seven cents'],
 		[0.045, 'EUR', 'zero point zero four five euros'],
+		[0.0125, 'EUR', 'zero point zero one two five euros'],
 		[7.25, 'percent', 'seven point two five percent'],
 		[0, 'percent', 'zero percent'],
 		[1, 'years', 'one year'],
