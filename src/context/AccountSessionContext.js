@@ -1,23 +1,23 @@
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
-import { createSessionManager } from '../services/account/sessionManager.js';
+import { createAccountManager } from '../services/account/accountManager.js';
 import { useServices } from './ServicesContext.js';
 
 const AccountSessionContext = createContext(null);
 
-/** Provides the session manager's snapshot and its actions. A failed launch goes to the error boundary. */
+/** Provides the account manager's snapshot and its actions. A failed launch goes to the error boundary. */
 export function AccountSessionProvider({ children }) {
 	const services = useServices();
-	const [sessionManager] = useState(() => createSessionManager(services));
-	const snapshot = useSyncExternalStore(sessionManager.subscribe, sessionManager.getSnapshot);
+	const [accountManager] = useState(() => createAccountManager(services));
+	const snapshot = useSyncExternalStore(accountManager.subscribe, accountManager.getSnapshot);
 	const [launch, setLaunch] = useState({ isLoading: true, error: null });
 
 	useEffect(() => {
-		sessionManager.resumeSession().then(
+		accountManager.resumeAccountSession().then(
 			() => setLaunch({ isLoading: false, error: null }),
 			(error) => setLaunch({ isLoading: false, error })
 		);
-		return sessionManager.stopSession;
-	}, [sessionManager]);
+		return accountManager.stopAccountSession;
+	}, [accountManager]);
 
 	if (launch.error) {
 		throw launch.error;
@@ -25,7 +25,7 @@ export function AccountSessionProvider({ children }) {
 	if (launch.isLoading && !snapshot.task) {
 		return null;
 	}
-	return <AccountSessionContext value={{ ...sessionManager, ...snapshot }}>{children}</AccountSessionContext>;
+	return <AccountSessionContext value={{ ...accountManager, ...snapshot }}>{children}</AccountSessionContext>;
 }
 
 export function useAccountSession() {

@@ -76,7 +76,7 @@ const RECOVERY_CODE_ERROR_MESSAGES = {
 	'already-signed-in': 'È il codice dell’account che stai già usando.',
 };
 
-/** Returns the props of a StatusMessage for the session manager's `task`. */
+/** Returns the props of a StatusMessage for the account manager's `task`. */
 export function describeTask({ name, recordCount, error }, { isOnline }) {
 	if (error?.code === 'account-not-found') {
 		return ACCOUNT_NOT_FOUND_MESSAGE;

@@ -4,8 +4,8 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../dev/emulatorConfig.js';
+import { createAccountManager } from '../../src/services/account/accountManager.js';
 import { createAuth } from '../../src/services/account/auth.js';
-import { createSessionManager } from '../../src/services/account/sessionManager.js';
 import { createApi } from '../../src/services/api.js';
 import { createFirestoreBackup } from '../../src/services/backup/firestoreBackup.js';
 import { createCallableTransport } from '../../src/services/callableTransport.js';
@@ -67,10 +67,10 @@ function connectClientServices(clock) {
 	};
 }
 
-/** Returns the session manager of a phone with empty storage and a Firebase client of its own. */
+/** Returns the account manager of a phone with empty storage and a Firebase client of its own. */
 function createPhone() {
 	const clock = createVirtualClock();
-	return createSessionManager({
+	return createAccountManager({
 		...connectClientServices(clock),
 		appState: createFakeAppState(),
 		clock,

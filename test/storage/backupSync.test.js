@@ -1,6 +1,6 @@
 import { createEntitlementManager } from '../../src/services/entitlementManager.js';
 import { buildCall, buildCallDetail, buildMistake, buildRepairCard } from '../support/recordBuilders.js';
-import { launchSignedInSession, relaunchSession, SUBSCRIPTION } from './sessionHarness.js';
+import { launchSignedInPhone, relaunchPhone, SUBSCRIPTION } from './phoneHarness.js';
 
 const ONE_CALL = { records: { calls: [buildCall()] } };
 const OVERSIZED_CALL = buildCall({ title: 'a'.repeat(30_000) });
@@ -20,7 +20,7 @@ describe('the time of an upload', () => {
 		[59_999, []],
 		[60_000, ['card-1']],
 	])('has uploaded, %i ms after a change, %j', async (elapsedMs, expectedIds) => {
-		const phone = await launchSignedInSession();
+		const phone = await launchSignedInPhone();
 		await phone.recordStore.saveRecord('repairCards', buildRepairCard());
 
 		await jest.advanceTimersByTimeAsync(elapsedMs);
@@ -29,7 +29,7 @@ describe('the time of an upload', () => {
 	});
 
 	it('coalesces the saves of one record into one upload of the last', async () => {
-		const phone = await launchSignedInSession();
+		const phone = await launchSignedInPhone();
 
 		for (const hintCount of [1, 2, 3, 4, 5, 6]) {
 			await phone.recordStore.saveRecord('callDetails', buildCallDetail({ hintCount }));
@@ -41,7 +41,7 @@ describe('the time of an upload', () => {
 	});
 
 	it('uploads at once when the app enters the background', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 
 		phone.services.appState.setState('background');
 		await jest.advanceTimersByTimeAsync(0);
@@ -50,7 +50,7 @@ describe('the time of an upload', () => {
 	});
 
 	it('attempts nothing offline', async () => {
-		const { services, sync } = await launchSignedInSession(ONE_CALL);
+		const { services, sync } = await launchSignedInPhone(ONE_CALL);
 		const commitChanges = jest.spyOn(services.backup, 'commitChanges');
 
 		services.network.setOnline(false);
@@ -61,10 +61,10 @@ describe('the time of an upload', () => {
 	});
 
 	it('uploads an offline grade after a relaunch, when the network returns', async () => {
-		const phone = await launchSignedInSession();
+		const phone = await launchSignedInPhone();
 		phone.services.network.setOnline(false);
 		await phone.recordStore.saveRecord('repairCards', buildRepairCard({ lastGrade: 'good' }));
-		await relaunchSession(phone);
+		await relaunchPhone(phone);
 
 		phone.services.network.setOnline(true);
 		await jest.advanceTimersByTimeAsync(0);
@@ -72,10 +72,10 @@ describe('the time of an upload', () => {
 		expect(await readBackupRecord(phone, 'repairCards/card-1')).toMatchObject({ lastGrade: 'good' });
 	});
 
-	it('leaves no timer and uploads nothing after the session stops', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+	it('leaves no timer and uploads nothing after the account session stops', async () => {
+		const phone = await launchSignedInPhone(ONE_CALL);
 
-		await phone.manager.stopSession();
+		await phone.manager.stopAccountSession();
 		phone.services.appState.setState('background');
 		await jest.advanceTimersByTimeAsync(0);
 
@@ -86,7 +86,7 @@ describe('the time of an upload', () => {
 
 describe('the subscription', () => {
 	it('is needed before any attempt', async () => {
-		const phone = await launchSignedInSession({ ...ONE_CALL, subscription: null });
+		const phone = await launchSignedInPhone({ ...ONE_CALL, subscription: null });
 
 		await phone.sync.flushSyncQueue();
 
@@ -95,7 +95,7 @@ describe('the subscription', () => {
 	});
 
 	it('starts the upload of the records that preceded it', async () => {
-		const phone = await launchSignedInSession({ ...ONE_CALL, subscription: null });
+		const phone = await launchSignedInPhone({ ...ONE_CALL, subscription: null });
 		const { services, api, recordStore } = phone;
 
 		await services.billing.setSubscription(SUBSCRIPTION);
@@ -107,7 +107,7 @@ describe('the subscription', () => {
 
 	it('may have expired', async () => {
 		const subscription = { plan: 'monthly', expiresAt: '2026-12-01T09:00:00.000Z' };
-		const { sync } = await launchSignedInSession({ ...ONE_CALL, subscription });
+		const { sync } = await launchSignedInPhone({ ...ONE_CALL, subscription });
 
 		await sync.flushSyncQueue();
 
@@ -115,7 +115,7 @@ describe('the subscription', () => {
 	});
 
 	it('stops the uploads when it moves to another account', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 		await phone.sync.flushSyncQueue();
 		await phone.recordStore.saveRecord('calls', buildCall({ id: 'call-2' }));
 
@@ -129,7 +129,7 @@ describe('the subscription', () => {
 
 describe('a flush', () => {
 	it('uploads the summary of a call after its mistakes, cards and detail', async () => {
-		const { services, sync } = await launchSignedInSession({
+		const { services, sync } = await launchSignedInPhone({
 			records: {
 				calls: [buildCall()],
 				callDetails: [buildCallDetail()],
@@ -145,16 +145,16 @@ describe('a flush', () => {
 	});
 
 	it('leaves nothing to upload after a relaunch', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 		await phone.sync.flushSyncQueue();
 
-		const { recordStore } = await relaunchSession(phone);
+		const { recordStore } = await relaunchPhone(phone);
 
 		expect(recordStore.listSyncEntries()).toEqual([]);
 	});
 
 	it('deletes the document of a deleted record', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 		await phone.sync.flushSyncQueue();
 
 		await phone.recordStore.deleteRecord('calls', 'call-1');
@@ -164,18 +164,18 @@ describe('a flush', () => {
 	});
 
 	it('keeps the document of a queued record that became unreadable', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 		await phone.sync.flushSyncQueue();
 		await phone.recordStore.saveRecord('calls', buildCall({ score: 90 }));
 		await phone.services.storage.setItem(`sciolto/${phone.uid}/calls/call-1`, '{"ver');
 
-		await (await relaunchSession(phone)).sync.flushSyncQueue();
+		await (await relaunchPhone(phone)).sync.flushSyncQueue();
 
 		expect(await readBackupRecord(phone, 'calls/call-1')).toEqual(buildCall());
 	});
 
 	it('is followed by another for a record that changed during its upload', async () => {
-		const phone = await launchSignedInSession(ONE_CALL);
+		const phone = await launchSignedInPhone(ONE_CALL);
 		phone.services.backup.setFault('commitChanges', { delayMs: 1000 });
 		await jest.advanceTimersByTimeAsync(60_500);
 
@@ -186,7 +186,7 @@ describe('a flush', () => {
 	});
 
 	it('continues past an oversized record, which stays queued', async () => {
-		const { recordStore, sync } = await launchSignedInSession({
+		const { recordStore, sync } = await launchSignedInPhone({
 			records: { calls: [OVERSIZED_CALL, buildCall({ id: 'call-2' })] },
 		});
 
@@ -197,7 +197,7 @@ describe('a flush', () => {
 	});
 
 	it('is not repeated for an oversized record alone', async () => {
-		const phone = await launchSignedInSession({ records: { calls: [OVERSIZED_CALL] } });
+		const phone = await launchSignedInPhone({ records: { calls: [OVERSIZED_CALL] } });
 
 		await phone.sync.flushSyncQueue();
 
@@ -206,7 +206,7 @@ describe('a flush', () => {
 
 	it('ends at the first request of an outage', async () => {
 		const calls = Array.from({ length: 40 }, (_, index) => buildCall({ id: `call-${index}` }));
-		const { services, sync } = await launchSignedInSession({ records: { calls } });
+		const { services, sync } = await launchSignedInPhone({ records: { calls } });
 		const commitChanges = jest.spyOn(services.backup, 'commitChanges');
 		services.backup.setFault('commitChanges', { code: 'unavailable' });
 
@@ -216,7 +216,7 @@ describe('a flush', () => {
 	});
 
 	it('is retried after an outage', async () => {
-		const { services, sync } = await launchSignedInSession(TWO_CALLS);
+		const { services, sync } = await launchSignedInPhone(TWO_CALLS);
 		services.backup.setFault('commitChanges', { code: 'unavailable' });
 		await sync.flushSyncQueue();
 

@@ -3,7 +3,7 @@ import { exportData, exportPhrases } from '../../src/services/account/dataExport
 import { createCallRecordings } from '../../src/services/call/callRecordings.js';
 import { fetchDebrief } from '../../src/services/debriefs.js';
 import { buildCall, buildCallDetail, buildMistake, buildProfile } from '../support/recordBuilders.js';
-import { launchSignedInSession, relaunchSession } from './sessionHarness.js';
+import { launchSignedInPhone, relaunchPhone } from './phoneHarness.js';
 
 const RECORDS = {
 	profiles: [buildProfile()],
@@ -51,7 +51,7 @@ let services;
 let manager;
 
 beforeEach(async () => {
-	phone = await launchSignedInSession({ records: RECORDS });
+	phone = await launchSignedInPhone({ records: RECORDS });
 	({ services, manager } = phone);
 });
 
@@ -107,7 +107,7 @@ describe('deleting all data', () => {
 		await manager.deleteAllData();
 		const failedTask = manager.getSnapshot().task;
 
-		await relaunchSession(phone);
+		await relaunchPhone(phone);
 
 		expect(failedTask.error).toBe(error);
 		expect(await listRemainingData(phone)).toEqual(ONLY_THE_NEW_ACCOUNT);

@@ -2,14 +2,14 @@ import { buildCall, buildMistake, buildProfile } from '../support/recordBuilders
 import { createTestServices } from '../support/testServices.js';
 import {
 	launchSecondPhone,
-	launchSession,
-	launchSignedInSession,
+	launchPhone,
+	launchSignedInPhone,
 	recoverOnSecondPhone,
-	relaunchSession,
-} from './sessionHarness.js';
+	relaunchPhone,
+} from './phoneHarness.js';
 
 async function backUpAccount(records = { calls: [buildCall()] }) {
-	const phone = await launchSignedInSession({ records });
+	const phone = await launchSignedInPhone({ records });
 	await phone.sync.flushSyncQueue();
 	return { ...phone, accountKey: await phone.manager.readAccountKey() };
 }
@@ -20,7 +20,7 @@ function getRecordStore(manager) {
 
 describe('signing in', () => {
 	it('downloads nothing for a new key, also after a failed first attempt', async () => {
-		const { services, manager } = await launchSession(createTestServices());
+		const { services, manager } = await launchPhone(createTestServices());
 		const listDocuments = jest.spyOn(services.backup, 'listDocuments');
 		services.network.setOnline(false);
 		await expect(manager.signIn()).rejects.toMatchObject({ code: 'internal' });
@@ -34,19 +34,19 @@ describe('signing in', () => {
 	it('restores the backup after a reinstall that kept the key', async () => {
 		const phone = await backUpAccount();
 		await phone.services.storage.multiRemove(await phone.services.storage.getAllKeys());
-		const { manager } = await relaunchSession(phone);
+		const { manager } = await relaunchPhone(phone);
 
 		await manager.signIn();
 
 		expect(getRecordStore(manager).getRecords('calls')).toEqual([buildCall()]);
 	});
 
-	it('keeps local saves and deletions when the session value is unreadable', async () => {
+	it('keeps local saves and deletions when the account session is unreadable', async () => {
 		const phone = await backUpAccount({ calls: [buildCall(), buildCall({ id: 'call-2' })] });
 		await phone.recordStore.saveRecord('calls', buildCall({ score: 90 }));
 		await phone.recordStore.deleteRecord('calls', 'call-2');
 		await phone.services.storage.setItem('sciolto/session', '{"ver');
-		const { manager } = await relaunchSession(phone);
+		const { manager } = await relaunchPhone(phone);
 
 		await manager.signIn();
 
@@ -56,7 +56,7 @@ describe('signing in', () => {
 
 describe('signing out', () => {
 	it('keeps the account open while it has changes that could not be stored', async () => {
-		const { services, manager, recordStore } = await launchSignedInSession();
+		const { services, manager, recordStore } = await launchSignedInPhone();
 		jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('The storage is full'));
 		await recordStore.saveRecord('calls', buildCall());
 
@@ -113,7 +113,7 @@ describe('recovering an account', () => {
 		const interruptedSnapshot = secondPhone.manager.getSnapshot();
 		secondPhone.services.backup.setFault('listDocuments', null);
 
-		const { recordStore } = await relaunchSession(secondPhone);
+		const { recordStore } = await relaunchPhone(secondPhone);
 
 		expect(interruptedSnapshot.account).toBeNull();
 		expect(recordStore.getRecords('calls')).toEqual([buildCall()]);
@@ -129,7 +129,7 @@ describe('recovering an account', () => {
 		expect(manager.getSnapshot()).toMatchObject({ account: null, task: { error: expect.any(Error) } });
 	});
 
-	it('requests no further page after the session stops', async () => {
+	it('requests no further page after the account session stops', async () => {
 		const firstPhone = await backUpAccount();
 		const { services, manager } = await launchSecondPhone(firstPhone);
 		const listDocuments = jest.spyOn(services.backup, 'listDocuments');
@@ -137,7 +137,7 @@ describe('recovering an account', () => {
 		Promise.allSettled([manager.recoverAccount(firstPhone.accountKey)]);
 		await jest.advanceTimersByTimeAsync(500);
 
-		await manager.stopSession();
+		await manager.stopAccountSession();
 		await jest.advanceTimersByTimeAsync(60_000);
 
 		expect(listDocuments).toHaveBeenCalledTimes(1);

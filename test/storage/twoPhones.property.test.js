@@ -7,11 +7,11 @@ import { setPhraseSaved } from '../../src/services/repairs.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { buildRehearsal } from '../support/rehearsalBuilder.js';
 import {
-	launchSignedInSession,
+	launchSignedInPhone,
 	loseNextUploadResponse,
 	recoverOnSecondPhone,
-	relaunchSession,
-} from './sessionHarness.js';
+	relaunchPhone,
+} from './phoneHarness.js';
 
 const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 60 };
 const REQUEST_DELAY_MS = 100;
@@ -56,7 +56,7 @@ const ACTIONS = {
 	disconnectNetwork: ({ services }) => services.network.setOnline(false),
 	connectNetwork: ({ services }) => services.network.setOnline(true),
 	loseNextUploadResponse,
-	relaunchApp: async (phone) => Object.assign(phone, await relaunchSession(phone)),
+	relaunchApp: async (phone) => Object.assign(phone, await relaunchPhone(phone)),
 };
 
 const stepsArbitrary = fc.array(
@@ -76,7 +76,7 @@ async function readSortedRecords({ recordStore }) {
 
 /** Runs `steps`, then opens each phone twice with a working network. */
 async function runSteps(steps) {
-	const firstPhone = await launchSignedInSession({ records: { profiles: [buildProfile()] } });
+	const firstPhone = await launchSignedInPhone({ records: { profiles: [buildProfile()] } });
 	await firstPhone.sync.flushSyncQueue();
 	const phones = [firstPhone, await recoverOnSecondPhone(firstPhone)];
 	const history = { createdIds: [], deletedIds: [], savedPhrases: [], hasWithdrawnConsent: false };

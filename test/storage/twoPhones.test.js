@@ -11,12 +11,12 @@ import {
 	buildTurn,
 } from '../support/recordBuilders.js';
 import {
-	launchSignedInSession,
+	launchSignedInPhone,
 	loseNextUploadResponse,
 	recoverOnSecondPhone,
-	relaunchSession,
+	relaunchPhone,
 	SUBSCRIPTION,
-} from './sessionHarness.js';
+} from './phoneHarness.js';
 
 const RECORDS = {
 	profiles: [buildProfile()],
@@ -29,7 +29,7 @@ let phoneA;
 let phoneB;
 
 beforeEach(async () => {
-	phoneA = await launchSignedInSession({ records: RECORDS });
+	phoneA = await launchSignedInPhone({ records: RECORDS });
 	await phoneA.sync.flushSyncQueue();
 	phoneB = await recoverOnSecondPhone(phoneA);
 });
@@ -54,7 +54,7 @@ function listIds({ recordStore }, collection) {
 
 describe('phone A, after phone B has written the backup,', () => {
 	it.each([
-		['at launch', async () => (phoneA = await relaunchSession(phoneA))],
+		['at launch', async () => (phoneA = await relaunchPhone(phoneA))],
 		['in the foreground', () => phoneA.services.appState.setState('active')],
 	])('downloads its call %s', async (description, openApp) => {
 		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
@@ -112,7 +112,7 @@ describe('phone A, after phone B has written the backup,', () => {
 		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
 		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a' })] });
 		await saveRecords(phoneA, { calls: [buildCall({ id: 'call-a', score: 90 })] });
-		phoneA = await relaunchSession(phoneA);
+		phoneA = await relaunchPhone(phoneA);
 
 		await syncPhones();
 
@@ -199,7 +199,7 @@ describe('phone A, after phone B has written the backup,', () => {
 			],
 			[`sciolto/${phoneA.uid}/sync/calls/call-a`, '1'],
 		]);
-		phoneA = await relaunchSession(phoneA);
+		phoneA = await relaunchPhone(phoneA);
 
 		await syncPhones();
 
@@ -239,7 +239,7 @@ describe('a call that is live on phone A', () => {
 
 describe('two phones of an account that subscribes later', () => {
 	beforeEach(async () => {
-		phoneA = await launchSignedInSession({ records: RECORDS, subscription: null });
+		phoneA = await launchSignedInPhone({ records: RECORDS, subscription: null });
 		phoneB = await recoverOnSecondPhone(phoneA);
 	});
 

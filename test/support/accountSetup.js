@@ -1,5 +1,5 @@
 import { buildSave } from '../../src/domain/records/changes.js';
-import { createSessionManager } from '../../src/services/account/sessionManager.js';
+import { createAccountManager } from '../../src/services/account/accountManager.js';
 import { createEntitlementManager } from '../../src/services/entitlementManager.js';
 
 /** `records` maps collection names to arrays. Returns a change list. */
@@ -14,13 +14,13 @@ export function buildSaves(records) {
  * (`{ plan, expiresAt }` or null) verified. Resolves with the uid.
  */
 export async function installAccount(services, { subscription, changes }) {
-	const sessionManager = createSessionManager(services);
-	await sessionManager.signIn();
-	const { uid, api, recordStore } = sessionManager.getSnapshot().account;
+	const accountManager = createAccountManager(services);
+	await accountManager.signIn();
+	const { uid, api, recordStore } = accountManager.getSnapshot().account;
 
 	await services.billing.setSubscription(subscription);
 	await createEntitlementManager({ ...services, api, recordStore }).refreshEntitlement();
 	await recordStore.applyChanges(changes);
-	await sessionManager.stopSession();
+	await accountManager.stopAccountSession();
 	return uid;
 }

@@ -1,17 +1,25 @@
 import { useSyncExternalStore } from 'react';
-import AiConsentRow from '../../components/account/AiConsentRow.js';
 import BackupStatusRow from '../../components/account/BackupStatusRow.js';
-import ExportGroup from '../../components/account/ExportGroup.js';
 import SettingsRow from '../../components/settings/SettingsRow.js';
 import AppText from '../../components/ui/AppText.js';
 import GroupTitle from '../../components/ui/GroupTitle.js';
 import ListGroup from '../../components/ui/ListGroup.js';
+import ListRow from '../../components/ui/ListRow.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
+import ToggleRow from '../../components/ui/ToggleRow.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useErrorToast } from '../../context/ToastContext.js';
+import { AI_CONSENT_VERSION, hasAiConsent } from '../../domain/profile/profile.js';
+import { listRepairCards } from '../../domain/records/selectors.js';
 import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
-import { useRecordStore } from '../../hooks/useRecords.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useProfile } from '../../hooks/useProfile.js';
+import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
+import { exportData, exportPhrases } from '../../services/account/dataExport.js';
 import { formatCount } from '../../utils/formatNumber.js';
+import { formatList } from '../../utils/formatText.js';
 
 function UnreadableRecordsBanner() {
 	const recordStore = useRecordStore();
@@ -26,6 +34,69 @@ function UnreadableRecordsBanner() {
 			tone="warning"
 			message={`Non riusciamo a leggere ${formatCount(recordCount, 'elemento salvato', 'elementi salvati')}. Il contenuto resta sul telefono e nell’esportazione di tutti i dati.`}
 		/>
+	);
+}
+
+const TITLE = 'Consenso all’uso dell’AI';
+
+function AiConsentRow() {
+	const { config } = useServices();
+	const { profile, saveProfile } = useProfile();
+	const description = `Per risponderti e correggerti inviamo voce, trascrizioni, profilo e i testi che scrivi ai servizi AI: ${formatList(config.aiProviderNames)}.`;
+
+	// Saving the consent alone would create a profile that has no industry or role.
+	if (!profile) {
+		return (
+			<ListRow title={TITLE} description={`Te lo chiediamo prima della prossima call. ${description}`} />
+		);
+	}
+	const isOn = hasAiConsent(profile);
+
+	return (
+		<ToggleRow
+			title={TITLE}
+			description={isOn ? description : `${description} Senza consenso, call e debrief sono in pausa.`}
+			isOn={isOn}
+			onChange={(hasConsented) => saveProfile({ aiConsentVersion: hasConsented ? AI_CONSENT_VERSION : null })}
+		/>
+	);
+}
+
+function ExportRow({ exportFile, formatLabel, ...rowProps }) {
+	const { clock, sharing } = useServices();
+	const recordStore = useRecordStore();
+	const showErrorToast = useErrorToast();
+	const { isPending, runAction } = useAsyncAction(() =>
+		exportFile({ clock, sharing, recordStore }).catch((error) =>
+			showErrorToast('Esportazione non riuscita. Libera spazio sul telefono e riprova.', error)
+		)
+	);
+
+	return (
+		<SettingsRow
+			{...rowProps}
+			tone="success"
+			value={isPending ? 'In corso…' : formatLabel}
+			onPress={runAction}
+		/>
+	);
+}
+
+function ExportGroup() {
+	const hasPhrases = useRecords(listRepairCards).length > 0;
+
+	return (
+		<ListGroup>
+			<ExportRow icon="archive" title="Tutti i dati" formatLabel="JSON" exportFile={exportData} />
+			{hasPhrases && (
+				<ExportRow
+					icon="grid"
+					title="Le tue frasi"
+					formatLabel="CSV per Anki o Excel"
+					exportFile={exportPhrases}
+				/>
+			)}
+		</ListGroup>
 	);
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ConsentNotice from '../../components/onboarding/ConsentNotice.js';
+import ConsentNotice from '../../components/profile/ConsentNotice.js';
 import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';

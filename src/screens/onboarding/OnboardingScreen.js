@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import ConsentNotice from '../../components/onboarding/ConsentNotice.js';
+import ConsentNotice from '../../components/profile/ConsentNotice.js';
 import DailyGoalField from '../../components/profile/DailyGoalField.js';
 import FocusTypesField from '../../components/profile/FocusTypesField.js';
 import JobFields from '../../components/profile/JobFields.js';

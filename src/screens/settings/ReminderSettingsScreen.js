@@ -1,6 +1,9 @@
-import ReminderPreview from '../../components/settings/ReminderPreview.js';
+import { View } from 'react-native';
 import TimeWheel from '../../components/settings/TimeWheel.js';
 import AppButton from '../../components/ui/AppButton.js';
+import AppText from '../../components/ui/AppText.js';
+import BrandMark from '../../components/ui/BrandMark.js';
+import Card from '../../components/ui/Card.js';
 import ErrorBanner from '../../components/ui/ErrorBanner.js';
 import GroupTitle from '../../components/ui/GroupTitle.js';
 import IconBadge from '../../components/ui/IconBadge.js';
@@ -10,6 +13,27 @@ import ToggleRow from '../../components/ui/ToggleRow.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useReminderSettings } from '../../hooks/settings/useReminderSettings.js';
+import { DAILY_REMINDER } from '../../services/dailyReminder.js';
+import { layouts } from '../../styles/layouts.js';
+
+function ReminderPreview({ time }) {
+	return (
+		<Card accessible style={layouts.row}>
+			<BrandMark />
+			<View style={layouts.fill}>
+				<View style={layouts.spreadRow}>
+					<AppText variant="secondaryStrong" style={layouts.shrink}>
+						{DAILY_REMINDER.title}
+					</AppText>
+					<AppText variant="caption" color="textMuted">
+						{time}
+					</AppText>
+				</View>
+				<AppText variant="secondary">{DAILY_REMINDER.body}</AppText>
+			</View>
+		</Card>
+	);
+}
 
 export default function ReminderSettingsScreen() {
 	const { linking } = useServices();

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { THEME_LABELS } from '../../../constants/themes.js';
-import AccountActions from '../../components/account/AccountActions.js';
-import ProfileCard from '../../components/settings/ProfileCard.js';
+import DeletionDialog from '../../components/account/DeletionDialog.js';
+import SignOutDialog from '../../components/account/SignOutDialog.js';
 import SettingsRow from '../../components/settings/SettingsRow.js';
 import ThemeSheet from '../../components/settings/ThemeSheet.js';
+import AppText from '../../components/ui/AppText.js';
 import GroupTitle from '../../components/ui/GroupTitle.js';
+import IconBadge from '../../components/ui/IconBadge.js';
 import ListGroup from '../../components/ui/ListGroup.js';
+import ListRow from '../../components/ui/ListRow.js';
+import ScalePressable from '../../components/ui/ScalePressable.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import { useAppearance } from '../../context/AppearanceContext.js';
@@ -14,12 +18,56 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
 import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useProfile } from '../../hooks/useProfile.js';
+import { useAccountStyles } from '../../styles/screens/account.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 import { describeSubscriptionStatus } from '../../utils/subscriptionMessages.js';
 
 function describeVoice({ voiceId, speechRate }, voices) {
 	const voice = voices.find(({ id }) => id === voiceId);
 	return voice ? `${voice.name} · ${formatDecimal(speechRate)}×` : 'Da scegliere';
+}
+
+function ProfileCard({ profile, onPress }) {
+	return (
+		<ListGroup>
+			{profile ? (
+				<ListRow
+					leading={<IconBadge text={profile.level} isFilled />}
+					title={profile.role}
+					description={`${profile.industry} · ${profile.dailyGoalMin} minuti al giorno`}
+					onPress={onPress}
+				/>
+			) : (
+				<ListRow
+					leading={<IconBadge icon="person" isFilled />}
+					title="Crea il tuo profilo"
+					description="Settore, ruolo e livello di inglese"
+					onPress={onPress}
+				/>
+			)}
+		</ListGroup>
+	);
+}
+
+function AccountActions() {
+	const styles = useAccountStyles();
+	const [openDialogName, setOpenDialogName] = useState(null);
+	const closeDialog = () => setOpenDialogName(null);
+
+	return (
+		<>
+			<ListGroup>
+				<ScalePressable onPress={() => setOpenDialogName('signOut')} style={styles.actionRow}>
+					<AppText color="accent">Esci</AppText>
+				</ScalePressable>
+				<ScalePressable onPress={() => setOpenDialogName('deletion')} style={styles.actionRow}>
+					<AppText color="danger">Elimina tutti i dati</AppText>
+				</ScalePressable>
+			</ListGroup>
+			{openDialogName === 'signOut' && <SignOutDialog onClose={closeDialog} />}
+			{openDialogName === 'deletion' && <DeletionDialog onClose={closeDialog} />}
+		</>
+	);
 }
 
 export default function SettingsMenuScreen({ navigation }) {

@@ -2,7 +2,7 @@ import { Duration } from 'luxon';
 import { createAppStoreAdapter } from './appStoreAdapter.js';
 import { BillingError } from './billingError.js';
 import { createGooglePlayAdapter } from './googlePlayAdapter.js';
-import { createUnavailableAdapter } from './unavailableAdapter.js';
+import { MANAGEMENT_URLS } from './managementUrls.js';
 
 const PLAN_IDS = ['annual', 'monthly'];
 const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePlayAdapter };
@@ -12,13 +12,13 @@ const ADAPTER_FACTORIES = { ios: createAppStoreAdapter, android: createGooglePla
  * `productIds` maps each plan id to its store product id. Every failure rejects with a BillingError.
  */
 export function createBilling({ nativeModule, platform, productIds, packageName }) {
-	const storeAdapter = nativeModule
+	const billingAdapter = nativeModule
 		? ADAPTER_FACTORIES[platform]({ nativeModule, productIds: Object.values(productIds), packageName })
 		: createUnavailableAdapter(platform);
 	let isPurchasing = false;
 
 	async function getOffers() {
-		const products = await storeAdapter.fetchProducts();
+		const products = await billingAdapter.fetchProducts();
 		const offers = PLAN_IDS.flatMap((planId) => {
 			const product = products.find(({ productId }) => productId === productIds[planId]);
 			return product ? [buildOffer(planId, product)] : [];
@@ -38,7 +38,7 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 		}
 		isPurchasing = true;
 		try {
-			return await storeAdapter.purchaseProduct(productIds[planId]);
+			return await billingAdapter.purchaseProduct(productIds[planId]);
 		} finally {
 			isPurchasing = false;
 		}
@@ -48,13 +48,13 @@ export function createBilling({ nativeModule, platform, productIds, packageName 
 		getOffers: applyErrorCode('store-unavailable', getOffers),
 		/** Resolves with `{ status: 'purchased', receipt }`, or status 'pending', 'cancelled' or 'suspended'. */
 		purchase: applyErrorCode('purchase-failed', purchase),
-		restore: applyErrorCode('store-unavailable', storeAdapter.restoreReceipt),
-		currentReceipt: applyErrorCode('store-unavailable', storeAdapter.findReceipt),
+		restore: applyErrorCode('store-unavailable', billingAdapter.restoreReceipt),
+		currentReceipt: applyErrorCode('store-unavailable', billingAdapter.findReceipt),
 		/** Call it after the server has verified the receipt. */
-		finishPurchase: applyErrorCode('store-unavailable', storeAdapter.finishPurchase),
+		finishPurchase: applyErrorCode('store-unavailable', billingAdapter.finishPurchase),
 		/** Reports receipts that arrive outside `purchase`, such as that of a completed pending payment. */
-		subscribeToPurchases: storeAdapter.subscribeToPurchases,
-		getManagementUrl: storeAdapter.getManagementUrl,
+		subscribeToPurchases: billingAdapter.subscribeToPurchases,
+		getManagementUrl: billingAdapter.getManagementUrl,
 	};
 }
 
@@ -73,4 +73,21 @@ function applyErrorCode(code, operation) {
 			throw error instanceof BillingError ? error : new BillingError(code, error.message, { cause: error });
 		}
 	};
+}
+
+/** The adapter of a build that does not link the native module, such as Expo Go. */
+function createUnavailableAdapter(platform) {
+	return {
+		fetchProducts: rejectAsUnavailable,
+		purchaseProduct: rejectAsUnavailable,
+		restoreReceipt: rejectAsUnavailable,
+		finishPurchase: rejectAsUnavailable,
+		findReceipt: async () => null,
+		subscribeToPurchases: () => () => {},
+		getManagementUrl: () => MANAGEMENT_URLS[platform],
+	};
+}
+
+async function rejectAsUnavailable() {
+	throw new BillingError('store-unavailable', 'This build does not link the StoreBilling native module');
 }

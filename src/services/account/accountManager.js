@@ -6,8 +6,8 @@ import { DAILY_REMINDER } from '../dailyReminder.js';
 import { cancelRehearsalReminders } from '../rehearsalReminders.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { DEVICE_KEYS, parseValue, serializeValue } from '../storage/storedFormat.js';
+import { ACCOUNT_TASKS } from './accountTasks.js';
 import { createAuthenticator } from './authenticator.js';
-import { SESSION_TASKS } from './sessionTasks.js';
 
 /**
  * Opens the account that the stored `accountSession` names, without waiting for Firebase, whose first auth state can
@@ -15,7 +15,7 @@ import { SESSION_TASKS } from './sessionTasks.js';
  *
  * The snapshot is `{ account, task }`, both null while signed out. `task` is `{ name, recordCount, error }`.
  */
-export function createSessionManager(services) {
+export function createAccountManager(services) {
 	const { auth, errorReporter, reminders, storage } = services;
 	const authenticator = createAuthenticator(services);
 	const emitter = createEmitter();
@@ -35,7 +35,7 @@ export function createSessionManager(services) {
 
 	function assertRunning() {
 		if (isStopped) {
-			throw new Error('The session manager is stopped');
+			throw new Error('The account manager is stopped');
 		}
 	}
 
@@ -84,7 +84,7 @@ export function createSessionManager(services) {
 		assertRunning();
 		const onProgress = (recordCount) => updateTask({ recordCount });
 		await saveAccountSession(
-			await SESSION_TASKS[name](accountSession, { ...services, authenticator, onProgress })
+			await ACCOUNT_TASKS[name](accountSession, { ...services, authenticator, onProgress })
 		);
 	}
 
@@ -133,7 +133,7 @@ export function createSessionManager(services) {
 	return {
 		getSnapshot: () => snapshot,
 		subscribe: emitter.subscribe,
-		async resumeSession() {
+		async resumeAccountSession() {
 			isStopped = false;
 			accountSession = {
 				...EMPTY_ACCOUNT_SESSION,
@@ -142,7 +142,7 @@ export function createSessionManager(services) {
 			await runPendingTasks();
 		},
 		/** Ends the sync and any task without changing the account session, so the next launch resumes them. */
-		stopSession() {
+		stopAccountSession() {
 			isStopped = true;
 			return closeAccount(null);
 		},

@@ -6,6 +6,19 @@ import { removeAccountKeys } from '../storage/accountStorage.js';
 import { createRecordStore } from '../storage/recordStore.js';
 import { listKeyUids } from '../storage/storedFormat.js';
 
+async function eraseAccount(uid, { recordings, storage }) {
+	await recordings.deleteDirectory(uid);
+	await removeAccountKeys(storage, uid);
+}
+
+/** An interrupted `recoverAccount` leaves records whose key is gone and whose uid is in no account session. */
+async function eraseOtherAccounts(keptUid, { recordings, storage }) {
+	const storedUids = listKeyUids(await storage.getAllKeys());
+	for (const uid of storedUids.filter((storedUid) => storedUid !== keptUid)) {
+		await eraseAccount(uid, { recordings, storage });
+	}
+}
+
 async function deleteServerData({ uid }, { authenticator }) {
 	try {
 		await authenticator.openConnection({ uid }).api.deleteAllData();
@@ -23,13 +36,8 @@ async function eraseDeviceData(
 	{ auth, authenticator, recordings, reminders, sharing, storage }
 ) {
 	await auth.signOut();
-	// An interrupted `recoverAccount` leaves records whose uid is in no account session.
-	const storedUids = new Set([accountSession.uidToErase, ...listKeyUids(await storage.getAllKeys())]);
-	storedUids.delete(accountSession.uid);
-	for (const uid of storedUids) {
-		await recordings.deleteDirectory(uid);
-		await removeAccountKeys(storage, uid);
-	}
+	await eraseAccount(accountSession.uidToErase, { recordings, storage });
+	await eraseOtherAccounts(accountSession.uid, { recordings, storage });
 	await sharing.deleteSharedFiles();
 	await reminders.cancelAllReminders();
 	// With a uid, the stored key is already that of the account which replaces the erased one.
@@ -44,8 +52,12 @@ async function createAccount(accountSession, { authenticator }) {
 	return { ...accountSession, uid: await authenticator.signIn(), restoreComplete: true };
 }
 
-async function restoreBackup(accountSession, { authenticator, clock, random, storage, onProgress }) {
+async function restoreBackup(
+	accountSession,
+	{ authenticator, clock, random, recordings, storage, onProgress }
+) {
 	const { uid } = accountSession;
+	await eraseOtherAccounts(uid, { recordings, storage });
 	const { backup } = authenticator.openConnection({ uid });
 	const recordStore = createRecordStore({ storage, uid });
 	await recordStore.loadLaunchRecords();
@@ -54,4 +66,4 @@ async function restoreBackup(accountSession, { authenticator, clock, random, sto
 	return { ...accountSession, restoreComplete: true, wasBackupEmpty: !hasBackup(recordStore) };
 }
 
-export const SESSION_TASKS = { deleteServerData, eraseDeviceData, createAccount, restoreBackup };
+export const ACCOUNT_TASKS = { deleteServerData, eraseDeviceData, createAccount, restoreBackup };
