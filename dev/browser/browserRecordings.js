@@ -37,7 +37,7 @@ export function createBrowserRecordings() {
 			}
 			const url = URL.createObjectURL(new Blob([wavBytes], { type: 'audio/wav' }));
 			const audioElement = new Audio(url);
-			audioElement.onended = playback.finish;
+			audioElement.onended = playback.markFinished;
 			playback.addCleanup(() => {
 				audioElement.pause();
 				URL.revokeObjectURL(url);

@@ -25,7 +25,7 @@ export function createFakeRecordings({ clock }) {
 	function playRecording(path) {
 		return startPlayback(async (playback) => {
 			const sampleCount = getWavBytes(path).length / Int16Array.BYTES_PER_ELEMENT;
-			const timerId = clock.setTimeout(playback.finish, convertSamplesToMs(sampleCount));
+			const timerId = clock.setTimeout(playback.markFinished, convertSamplesToMs(sampleCount));
 			playback.addCleanup(() => clock.clearTimeout(timerId));
 			playedPaths.push(path);
 		});

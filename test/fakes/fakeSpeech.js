@@ -28,7 +28,7 @@ export function createFakeSpeech({ clock, voices = DEFAULT_VOICES }) {
 		const durationMs = estimateSpeechMs(text, WORDS_PER_MINUTE * speed);
 		const timerIds = [
 			clock.setTimeout(() => onStart?.(), START_DELAY_MS),
-			clock.setTimeout(playback.finish, START_DELAY_MS + durationMs),
+			clock.setTimeout(playback.markFinished, START_DELAY_MS + durationMs),
 		];
 		playback.addCleanup(() => timerIds.forEach((timerId) => clock.clearTimeout(timerId)));
 	}

@@ -22,28 +22,28 @@ export function createExclusivePlayback() {
 			isActive: () => activePlayback === playback,
 			/** `cleanUp` receives 'finished', 'stopped' or 'failed'. */
 			addCleanup: (cleanUp) => cleanups.push(cleanUp),
-			finish: () => settlePlayback('finished'),
-			stop: () => settlePlayback('stopped'),
-			fail: (error) => settlePlayback('failed', error),
+			markFinished: () => settlePlayback('finished'),
+			markStopped: () => settlePlayback('stopped'),
+			markFailed: (error) => settlePlayback('failed', error),
 		};
 		return playback;
 	}
 
 	/**
 	 * Stops the previous playback and calls the async function `startEngine(playback)`.
-	 * Resolves to 'finished' or 'stopped'; rejects when `startEngine` rejects or calls `playback.fail`.
+	 * Resolves to 'finished' or 'stopped'; rejects when `startEngine` rejects or calls `playback.markFailed`.
 	 */
 	function startPlayback(startEngine) {
-		activePlayback?.stop();
+		activePlayback?.markStopped();
 		return new Promise((resolve, reject) => {
 			const playback = createPlayback(resolve, reject);
 			activePlayback = playback;
-			startEngine(playback).catch(playback.fail);
+			startEngine(playback).catch(playback.markFailed);
 		});
 	}
 
 	async function stopPlayback() {
-		activePlayback?.stop();
+		activePlayback?.markStopped();
 	}
 
 	return { startPlayback, stopPlayback };

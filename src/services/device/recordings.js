@@ -35,9 +35,9 @@ async function startPlayer(playback, path) {
 	const player = createAudioPlayer({ uri: file.uri }, { keepAudioSessionActive: true });
 	const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
 		if (error) {
-			playback.fail(new Error(`Playback failed (path: ${path}): ${error}`));
+			playback.markFailed(new Error(`Playback failed (path: ${path}): ${error}`));
 		} else if (didJustFinish) {
-			playback.finish();
+			playback.markFinished();
 		}
 	});
 	playback.addCleanup(() => {

@@ -50,7 +50,7 @@ export function createSpeech({ clock }) {
 		function setStageTimeout(stage, timeoutMs) {
 			const message = `Speech did not ${stage} within ${timeoutMs} ms (voiceId: ${voiceId})`;
 			clock.clearTimeout(timerId);
-			timerId = clock.setTimeout(() => playback.fail(new Error(message)), timeoutMs);
+			timerId = clock.setTimeout(() => playback.markFailed(new Error(message)), timeoutMs);
 		}
 
 		function handleStart() {
@@ -67,7 +67,7 @@ export function createSpeech({ clock }) {
 				setStageTimeout('start', START_TIMEOUT_MS);
 				speakText({ ...voiceOptions, voice: undefined });
 			} else {
-				playback.fail(new Error(`The speech engine failed (voiceId: ${voiceId})`));
+				playback.markFailed(new Error(`The speech engine failed (voiceId: ${voiceId})`));
 			}
 		}
 
@@ -75,8 +75,8 @@ export function createSpeech({ clock }) {
 			Speech.speak(text, {
 				...voiceOptions,
 				onStart: handleStart,
-				onDone: playback.finish,
-				onStopped: playback.stop,
+				onDone: playback.markFinished,
+				onStopped: playback.markStopped,
 				onError: () => handleError(voiceOptions),
 			});
 		}
