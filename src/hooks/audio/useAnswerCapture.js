@@ -32,7 +32,8 @@ function useSelfCheckReason() {
 }
 
 /**
- * Captures and transcribes one spoken answer. It is cancelled when the screen is left or the app is backgrounded.
+ * Captures and transcribes one spoken answer. It is cancelled when the screen is left, or when the app is
+ * backgrounded before the answer has ended.
  * `language` is 'en' or 'it'. `status` is 'idle', 'opening', 'awaitingSpeech', 'speaking' or 'transcribing'.
  * `lastOutcome` is the outcome of the latest capture, until the next one starts or `cancelCapture` is called.
  */
@@ -60,7 +61,7 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 	useFocusEffect(useCallback(() => cancelCapture, [cancelCapture]));
 	useAppStateListener((state) => {
 		isBackgroundedRef.current = state === 'background';
-		if (isBackgroundedRef.current) {
+		if (isBackgroundedRef.current && status !== 'transcribing') {
 			cancelCapture();
 		}
 	});
