@@ -204,6 +204,14 @@ describe('a voice 10 dB softer than the user', () => {
 		expect(detectEvents(surroundWithNoise(...secondVoiceTurn))).toEqual(buildEvents([2000, 15_000]));
 	});
 
+	it('is the user when the louder sound was a cough of 400 ms', () => {
+		const cough = synthesizeSpeech(400, { pitchHz: 300 });
+
+		const events = detectEvents(surroundWithNoise(cough, synthesizeNoise(600), synthesizeSoftSpeech(10_000)));
+
+		expect(events).toEqual(buildEvents([2000, 2400], [3000, 13_000]));
+	});
+
 	it('is the user when it is the only voice of the next capture', () => {
 		const detector = createDetectorAfter(userSpeech);
 		detector.endSpeech();

@@ -11,6 +11,10 @@ const INITIAL_FRAME_COUNT = 10;
 // A sound that is further below the user is the room, not a voice.
 const INITIAL_DB_BELOW_USER = { min: 3, max: 20 };
 const MAX_INITIAL_SILENCE_MS = 1000;
+// Nobody answers this soon after capture starts.
+const MIN_REACTION_MS = 200;
+// A cough or an echo can be louder than the user, but for no longer than this.
+const MAX_LOUD_NOISE_MS = 500;
 const MIN_PITCH_DIFFERENCE_OCTAVES = 0.3;
 // Just under the shortest end-of-turn timeout: a voice that stops for this long cannot keep a turn open.
 const RESET_SILENCE_MS = 1900;
@@ -27,7 +31,7 @@ function measureLevelDbfs(frames) {
 
 /** Compares the voices between two long silences. The loudest one is the user's. */
 function createVoiceComparator({ initialSilenceMs }) {
-	const initialEnergiesDbfs = [];
+	const energiesDbfs = [];
 	const userPitchesHz = [];
 	let softPitchesHz = [];
 	let recentFrames = [];
@@ -39,10 +43,10 @@ function createVoiceComparator({ initialSilenceMs }) {
 		return durationMs > MAX_SOFT_SPEECH_MS && softPitchesHz.length * FRAME_MS > MIN_VOICED_SHARE * durationMs;
 	}
 
-	function didSofterVoiceSpeakFirst() {
-		const dbBelowUser = userLevelDbfs - Math.max(...initialEnergiesDbfs);
+	function didSofterVoiceStartWithin(durationMs) {
+		const dbBelowUser = userLevelDbfs - Math.max(...energiesDbfs.slice(0, INITIAL_FRAME_COUNT));
 		return (
-			initialSilenceMs < MAX_INITIAL_SILENCE_MS &&
+			initialSilenceMs < durationMs &&
 			dbBelowUser > INITIAL_DB_BELOW_USER.min &&
 			dbBelowUser < INITIAL_DB_BELOW_USER.max
 		);
@@ -51,6 +55,15 @@ function createVoiceComparator({ initialSilenceMs }) {
 	function hasDifferentPitch() {
 		const octaves = Math.log2(calculateMedian(softPitchesHz) / calculateMedian(userPitchesHz));
 		return Math.abs(octaves) > MIN_PITCH_DIFFERENCE_OCTAVES;
+	}
+
+	function isSofterVoiceAnotherSpeaker() {
+		const softPeakDbfs = Math.max(...energiesDbfs.slice(-softPitchesHz.length));
+		const loudEnergiesDbfs = energiesDbfs.filter((energyDbfs) => energyDbfs > softPeakDbfs);
+		if (loudEnergiesDbfs.length * FRAME_MS <= MAX_LOUD_NOISE_MS) {
+			return didSofterVoiceStartWithin(MIN_REACTION_MS);
+		}
+		return didSofterVoiceStartWithin(MAX_INITIAL_SILENCE_MS) || hasDifferentPitch();
 	}
 
 	function pushVoicedFrame(frame, frameEndMs) {
@@ -65,15 +78,13 @@ function createVoiceComparator({ initialSilenceMs }) {
 			return;
 		}
 		userLevelDbfs = Math.max(userLevelDbfs, levelDbfs);
-		if (initialEnergiesDbfs.length < INITIAL_FRAME_COUNT) {
-			initialEnergiesDbfs.push(frame.energyDbfs);
-		}
+		energiesDbfs.push(frame.energyDbfs);
 		softPitchesHz.push(frame.pitchHz);
 		if (isLoud) {
 			userPitchesHz.push(...softPitchesHz);
 			softPitchesHz = [];
 		} else if (hasSoftSpeechPersisted(frameEndMs - lastLoudMs)) {
-			hasSecondVoice = didSofterVoiceSpeakFirst() || hasDifferentPitch();
+			hasSecondVoice = isSofterVoiceAnotherSpeaker();
 		}
 	}
 
@@ -87,7 +98,7 @@ function createVoiceComparator({ initialSilenceMs }) {
 /**
  * Removes a second voice that would keep a turn open. Speech well below the user's level is taken for one
  * when it lasts MAX_SOFT_SPEECH_MS and either preceded the user or has another pitch. Otherwise it is the
- * user, speaking more softly.
+ * user, speaking more softly or after a loud noise.
  */
 export function createBackgroundSpeechFilter() {
 	let comparator = null;
