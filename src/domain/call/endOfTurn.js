@@ -32,19 +32,32 @@ const COMPLETE_ENDING_PATTERNS = [
 	/\?$/,
 ];
 
-// A sentence that has only begun: "Well,"
-const OPENER_PATTERN = /(^|[.!?] )(well|actually|basically|however)[.,]?$/;
+// A sentence that has only begun: "I see. Well,"
+const OPENER_PATTERN = /[.!?] (well|actually|basically|however)[.,]?$/;
+
+// One or two words are the start of a turn ("Our price"), unless they are a stock answer or a figure.
+const FRAGMENT_PATTERN = /^\S+( \S+)?$/;
+const SHORT_ANSWER_PATTERNS = [
+	/^(yes|yeah|no|not|ok|okay|sure|right|exactly|absolutely|certainly|of course|agreed|deal|i (see|agree))\b/,
+	/^((sounds|that's|very) )?(good|fine|great|perfect)\b/,
+	/^(hello|hi|thanks|thank you|sorry|bye|goodbye)\b/,
+	/\d|percent/,
+];
 
 // Transcribers write an ellipsis or a dash after a truncated sentence or word.
 const TRUNCATION_PATTERN = /(\.{3}|[…–—-])$/;
 
-/** Returns true when `transcript` is truncated, or ends in a filler or a function word that needs a continuation. */
+function isOpeningFragment(sentence) {
+	return FRAGMENT_PATTERN.test(sentence) && !SHORT_ANSWER_PATTERNS.some((pattern) => pattern.test(sentence));
+}
+
+/** Returns true when `transcript` has only begun, is truncated, or ends in a filler or a function word. */
 export function isSentenceUnfinished(transcript) {
 	const sentence = transcript.toLowerCase().replaceAll('’', "'");
 	if (COMPLETE_ENDING_PATTERNS.some((pattern) => pattern.test(sentence))) {
 		return false;
 	}
-	if (TRUNCATION_PATTERN.test(sentence) || OPENER_PATTERN.test(sentence)) {
+	if (TRUNCATION_PATTERN.test(sentence) || OPENER_PATTERN.test(sentence) || isOpeningFragment(sentence)) {
 		return true;
 	}
 	const text = sentence.replace(/[\s.,;:!]+$/, '');

@@ -13,6 +13,8 @@ describe('isSentenceUnfinished', () => {
 		'I see. Well,',
 		'The price is.',
 		'I think we can',
+		'Unfortunately.',
+		'Our price',
 	])('returns true for "%s"', (transcript) => {
 		expect(isSentenceUnfinished(transcript)).toBe(true);
 	});
@@ -21,6 +23,11 @@ describe('isSentenceUnfinished', () => {
 		'It depends on the volume.',
 		'Ehm, we can do it',
 		'Thank you.',
+		'No.',
+		'Okay, Sam.',
+		'Ten percent.',
+		'About 50.',
+		'Why not?',
 		'Yes, we can.',
 		'yes it is',
 		'I think so.',
