@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { loadCallDetail } from '../../src/domain/records/selectors.js';
 import { transcribePendingTurns } from '../../src/services/call/callRecovery.js';
+import { decodeUpload } from '../domain/call/callHarness.js';
 import { extractTranscripts } from '../fakes/embeddedTranscript.js';
 import { createApiError, createPendingPromise } from '../support/faults.js';
 import { createStoredCall } from './callSessionHarness.js';
@@ -14,7 +15,17 @@ const WORD_DURATION_MS = 400;
 const WORD_TEXT_END_MS = 200;
 const FINAL_SILENCE_MS = 400;
 
+const REQUEST_FAULTS = {
+	refuseNextTurn: (call) => call.api.nextTurn.mockRejectedValueOnce(createApiError('resource-exhausted')),
+	failNextTurn: (call) => call.api.nextTurn.mockRejectedValueOnce(createApiError('unavailable')),
+	stallNextTurn: (call) => call.api.nextTurn.mockImplementationOnce(createPendingPromise),
+	failTranscribe: (call) => call.api.transcribe.mockRejectedValueOnce(createApiError('unavailable')),
+	refuseTranscribe: (call) => call.api.transcribe.mockRejectedValueOnce(createApiError('resource-exhausted')),
+	stallTranscribe: (call) => call.api.transcribe.mockImplementationOnce(createPendingPromise),
+};
+
 const ACTIONS = {
+	...REQUEST_FAULTS,
 	pauseCall: (call) => call.pauseCall(),
 	resumeCall: (call) => call.resumeCall(),
 	endCall: (call) => call.endCall(),
@@ -37,12 +48,9 @@ const ACTIONS = {
 	failMicrophone: (call) => call.microphone.failNextStart(),
 	stallMicrophone: (call) => call.microphone.stallBuffers(),
 	failSpeech: (call) => call.speech.failNextUtterance(),
-	refuseNextTurn: (call) => call.api.nextTurn.mockRejectedValueOnce(createApiError('resource-exhausted')),
-	failNextTurn: (call) => call.api.nextTurn.mockRejectedValueOnce(createApiError('unavailable')),
-	stallNextTurn: (call) => call.api.nextTurn.mockImplementationOnce(createPendingPromise),
-	failTranscribe: (call) => call.api.transcribe.mockRejectedValueOnce(createApiError('unavailable')),
-	refuseTranscribe: (call) => call.api.transcribe.mockRejectedValueOnce(createApiError('resource-exhausted')),
-	stallTranscribe: (call) => call.api.transcribe.mockImplementationOnce(createPendingPromise),
+	playCough: (call) => call.microphone.speakLine('', { durationMs: WORD_DURATION_MS, leadingSilenceMs: 200 }),
+	delayTranscribe: (call) =>
+		call.api.transcribe.mockImplementationOnce((request) => call.respondAfter(7000, decodeUpload(request))),
 	speakWord: (call, index) =>
 		call.microphone.speakLine(`word${index}`, { durationMs: WORD_DURATION_MS, leadingSilenceMs: 200 }),
 };
@@ -51,7 +59,7 @@ const ACTIONS = {
 const actionNameArbitrary = fc.oneof(
 	fc.constantFrom(...Object.keys(ACTIONS)),
 	fc.constantFrom('resumeCall', 'resumeCall', 'unmuteCall', 'releaseCall', 'connectNetwork', 'startTurn'),
-	fc.constantFrom('speakWord', 'speakWord', 'speakWord', 'continueTurn')
+	fc.constantFrom('speakWord', 'speakWord', 'speakWord', 'playCough', 'continueTurn')
 );
 const stepsArbitrary = fc.array(
 	fc.record({
@@ -166,12 +174,22 @@ describe('a call with events in any order', () => {
 			await runActions(call, steps);
 
 			const storedWords = await recoverWords(call);
-			expect(storedWords).toEqual(expect.arrayContaining(finishedWords));
+			expect(storedWords).toEqual(expect.arrayContaining(finishedWords.filter((word) => word !== '')));
 			expect(storedWords).toEqual(
 				[...new Set(storedWords)].sort(new Intl.Collator('en', { numeric: true }).compare)
 			);
 		})
 	);
+
+	it('does not fail unless a request fails online', () =>
+		assertProperty(async (call, steps) => {
+			await runCall(
+				call,
+				steps.filter(({ actionName }) => !(actionName in REQUEST_FAULTS))
+			);
+
+			expect(call.getSnapshot().result.outcome).toBe('completed');
+		}));
 
 	it('saves turns that do not overlap in call time', () =>
 		assertProperty(async (call, steps) => {

@@ -118,7 +118,7 @@ export function createCallEngine(options) {
 		journal,
 		createId,
 		getCallTimeMs: getElapsedMs,
-		isReplyAwaited: () => isInState(...WAITING_STATES) && network.isOnline(),
+		isReplyAwaited,
 		onTurn,
 		onChange: advanceCall,
 	});
@@ -142,6 +142,10 @@ export function createCallEngine(options) {
 
 	function isAutomatic() {
 		return fields.turnMode === 'automatic';
+	}
+
+	function isReplyAwaited() {
+		return isInState(...WAITING_STATES) && network.isOnline();
 	}
 
 	// The snapshot
@@ -214,7 +218,7 @@ export function createCallEngine(options) {
 		} else if (!isListening || isSuspended) {
 			capture.stopCapture();
 		} else if (!capture.isCapturing()) {
-			capture.startCapture(getElapsedMs() - lineEndMs);
+			capture.startCapture(lineEndMs);
 			if (isInState('userSpeaking', 'awaitingCounterpart')) {
 				reopenUserTurn();
 			}
@@ -426,6 +430,7 @@ export function createCallEngine(options) {
 		// Sound without words is not an answer, so its duration counts as latency.
 		replyWindow.setLatencyMs(conversation.getUserTurn().latencyMs + getTurnDurationMs());
 		conversation.removeLastTurn();
+		confirmEndOfTurn();
 		awaitReply();
 	}
 
@@ -453,6 +458,13 @@ export function createCallEngine(options) {
 			createHandler(speakFillerLine, () => !fields.isHeld)
 		);
 		stateTimers.startTimer('lateReply', LATE_REPLY_NOTICE_MS - waitedMs, createHandler(markReplyLate));
+	}
+
+	/** A request that failed offline has not had its attempts. A sheet or a filler line can outlast the outage. */
+	function handleNetworkChange() {
+		if (isReplyAwaited()) {
+			conversation.retryFailedRequests();
+		}
 	}
 
 	function speakFillerLine() {
@@ -640,7 +652,7 @@ export function createCallEngine(options) {
 		),
 		resumeCall: createHandler(resumeCall, ({ canResume }) => canResume),
 		checkPauseExpiry: createHandler(() => endCall(), isPauseOverdue),
-		checkNetwork: advanceCall,
+		checkNetwork: createHandler(handleNetworkChange),
 		startTurn: createHandler(startListening, ({ canStartTurn }) => canStartTurn),
 		finishTurn: createHandler(
 			() => finishUserTurn('command'),

@@ -2,14 +2,7 @@ import { encodeWavBase64 } from '../audio/wav.js';
 import { isRetryable } from './callRequests.js';
 import { WRAP_UP_START_MS } from './callRules.js';
 import { buildCounterpartTurnRecord, buildUserTurnRecord } from './turnRecords.js';
-import {
-	createUserTurn,
-	getRecordingRange,
-	getUploadRange,
-	isTranscribed,
-	joinSegmentTexts,
-	updateSegment,
-} from './userTurn.js';
+import { createUserTurn, isTranscribed, joinSegmentTexts, updateSegment } from './userTurn.js';
 
 function getTurnText(turn) {
 	return turn.speaker === 'ai' ? turn.text : joinSegmentTexts(turn.segments);
@@ -69,9 +62,10 @@ export function createConversation(options) {
 
 	function saveUserTurn(userTurn) {
 		updateTurn(userTurn, (turn) => ({ ...turn, status: 'saved' }));
-		writeUserTurn(userTurn, (turnRecord) =>
-			onTurn(turnRecord, capture.readSamples(getRecordingRange(userTurn)))
-		);
+		writeUserTurn(userTurn, (turnRecord) => {
+			const range = { startMs: userTurn.segments[0].startMs, endMs: userTurn.segments.at(-1).endMs };
+			onTurn(turnRecord, capture.readPaddedSamples(range));
+		});
 	}
 
 	function listUnsavedTurns() {
@@ -98,7 +92,8 @@ export function createConversation(options) {
 	}
 
 	async function transcribeSegment(userTurn, segment) {
-		const samples = capture.readSamples(getUploadRange(userTurn, segment));
+		const otherSegments = userTurn.segments.filter(({ id }) => id !== segment.id);
+		const samples = capture.readPaddedSamples(segment, otherSegments);
 		journal.saveSegmentAudio(segment.id, samples);
 		updateTurn(userTurn, (turn) => updateSegment(turn, segment, { status: 'sent' }));
 		resetReply();

@@ -1,6 +1,6 @@
 // Builds the stored form of a turn, with its metrics.
 import { HESITATION_PAUSE_MS, sumDurationsMs } from '../audio/speechTiming.js';
-import { isTranscribed, joinSegmentTexts, mayHaveWords } from './userTurn.js';
+import { isTranscribed, joinSegmentTexts, listSpokenIntervals, mayHaveWords } from './userTurn.js';
 
 const EMPTY_TURN_FIELDS = {
 	audioPath: null,
@@ -13,9 +13,9 @@ const EMPTY_TURN_FIELDS = {
 	retry: null,
 };
 
-/** Returns the length of the text spoken by `timeMs`, which is between two segments. */
+/** Returns the length of the text spoken by `timeMs`, which is between the words of two segments. */
 function getTextOffset(segments, timeMs) {
-	return joinSegmentTexts(segments.filter((segment) => segment.endMs <= timeMs)).length;
+	return joinSegmentTexts(segments.filter((segment) => segment.startMs < timeMs)).length;
 }
 
 function findSilences(intervals) {
@@ -36,7 +36,7 @@ export function buildUserTurnRecord(userTurn, callId) {
 	if (segments.length === 0) {
 		return null;
 	}
-	const intervals = segments.flatMap((segment) => segment.intervals);
+	const intervals = segments.flatMap(listSpokenIntervals);
 	const [firstInterval] = intervals;
 	const lastInterval = intervals.at(-1);
 	const silences = findSilences(intervals).filter((silence) => !silence.isAppDelay);
@@ -57,7 +57,7 @@ export function buildUserTurnRecord(userTurn, callId) {
 			textOffset: getTextOffset(segments, startMs),
 			durationMs: Math.round(endMs - startMs),
 		})),
-		isTruncated: intervals.some((interval) => interval.isTruncated),
+		isTruncated: segments.some((segment) => segment.intervals.some((interval) => interval.isTruncated)),
 		// The transcript of a pending segment replaces `textLength` characters of `text` after `textOffset`.
 		pendingSegments: segments
 			.filter((segment) => !isTranscribed(segment))

@@ -1,16 +1,13 @@
 // A user turn is plain data, and these functions are its pure updates. Its times are audio time (voiceCapture.js).
-import {
-	HESITATION_PAUSE_MS,
-	MIN_SPEECH_MS,
-	SPEECH_PADDING_MS,
-	sumDurationsMs,
-} from '../audio/speechTiming.js';
+import { HESITATION_PAUSE_MS, MIN_SPEECH_MS, sumDurationsMs } from '../audio/speechTiming.js';
 
 /** A shorter silence is a gap between words. It is also the least trailing padding that an upload has. */
 export const MIN_SILENCE_MS = 250;
 export const MAX_SEGMENT_MS = 30_000;
 
 const TARGET_SEGMENT_MS = 5000;
+// A longer sound that adds no text is more probably speech that the transcriber omitted, such as a repetition.
+const MAX_COUGH_MS = 700;
 
 export function createUserTurn({ id, onsetMs, latencyMs, hintCount }) {
 	return {
@@ -19,7 +16,7 @@ export function createUserTurn({ id, onsetMs, latencyMs, hintCount }) {
 		onsetMs,
 		latencyMs,
 		hintCount,
-		// [{ id, startMs, endMs, intervals, status: 'unsent' | 'sent' | 'failed' | 'done', text, error }]
+		// [{ id, startMs, endMs, intervals, status: 'unsent' | 'sent' | 'failed' | 'done', text, textsByEndMs, error }]
 		segments: [],
 		silenceStartMs: onsetMs,
 		// Counts the app's delays. The silence between two parts is left out of the metrics.
@@ -40,10 +37,10 @@ function canExtendSegment(segment, interval) {
 }
 
 /** The segment keeps its earlier `text` until the text of the whole arrives. */
-function extendSegment({ id, intervals: earlierIntervals, text }, interval) {
-	const intervals = [...earlierIntervals, interval];
+function extendSegment(segment, interval) {
+	const intervals = [...segment.intervals, interval];
 	const status = sumDurationsMs(intervals) >= MIN_SPEECH_MS ? 'unsent' : 'done';
-	return { id, startMs: intervals[0].startMs, endMs: interval.endMs, intervals, status, text, error: null };
+	return { ...segment, startMs: intervals[0].startMs, endMs: interval.endMs, intervals, status, error: null };
 }
 
 export function addSpeechInterval(userTurn, speechInterval) {
@@ -51,7 +48,7 @@ export function addSpeechInterval(userTurn, speechInterval) {
 	const interval = { ...speechInterval, partIndex };
 	const isExtension = segments.length > 0 && canExtendSegment(segments.at(-1), interval);
 	const index = isExtension ? segments.length - 1 : segments.length;
-	const segment = segments[index] ?? { id: `${id}-${index}`, intervals: [], text: '' };
+	const segment = segments[index] ?? { id: `${id}-${index}`, intervals: [], text: '', textsByEndMs: {} };
 	return {
 		...userTurn,
 		segments: [...segments.slice(0, index), extendSegment(segment, interval)],
@@ -60,12 +57,20 @@ export function addSpeechInterval(userTurn, speechInterval) {
 	};
 }
 
-/** `endMs` is a segment's revision: `changes` for a segment that has grown since are ignored. */
-export function updateSegment(userTurn, { id, endMs }, changes) {
+function replaceSegment(userTurn, segmentId, applyUpdate) {
 	const segments = userTurn.segments.map((segment) =>
-		segment.id === id && segment.endMs === endMs ? { ...segment, ...changes } : segment
+		segment.id === segmentId ? applyUpdate(segment) : segment
 	);
 	return { ...userTurn, segments };
+}
+
+/** `endMs` is a segment's revision: for a segment that has grown since, only `textsByEndMs` changes. */
+export function updateSegment(userTurn, { id, endMs }, changes) {
+	return replaceSegment(userTurn, id, (segment) => ({
+		...segment,
+		...(segment.endMs === endMs && changes),
+		textsByEndMs: { ...segment.textsByEndMs, [endMs]: changes.text },
+	}));
 }
 
 /** Marks the current silence as the app's delay. */
@@ -83,22 +88,6 @@ export function reopenTurn(userTurn, audioTimeMs) {
 	};
 }
 
-/** The padding stops at the adjacent segments, so that no word is uploaded twice. */
-export function getUploadRange({ segments }, segment) {
-	const index = segments.findIndex(({ id }) => id === segment.id);
-	return {
-		startMs: Math.max(segment.startMs - SPEECH_PADDING_MS, segments[index - 1]?.endMs ?? -Infinity),
-		endMs: Math.min(segment.endMs + SPEECH_PADDING_MS, segments[index + 1]?.startMs ?? Infinity),
-	};
-}
-
-export function getRecordingRange({ segments }) {
-	return {
-		startMs: segments[0].startMs - SPEECH_PADDING_MS,
-		endMs: segments.at(-1).endMs + SPEECH_PADDING_MS,
-	};
-}
-
 export function isTranscribed(segment) {
 	return segment.status === 'done';
 }
@@ -106,6 +95,19 @@ export function isTranscribed(segment) {
 /** False once the segment is known to be a sound without words. */
 export function mayHaveWords(segment) {
 	return !isTranscribed(segment) || segment.text !== '';
+}
+
+/** Omits the sounds at either end of `segment` that added nothing to its transcript, such as a cough. */
+export function listSpokenIntervals(segment) {
+	const { intervals, text, textsByEndMs } = segment;
+	if (!isTranscribed(segment)) {
+		return intervals;
+	}
+	const texts = intervals.map(({ endMs }) => textsByEndMs[endMs]);
+	const firstIndex = texts.lastIndexOf('') + 1;
+	const endIndex = texts.indexOf(text, firstIndex) + 1;
+	const endsWithCough = sumDurationsMs(intervals.slice(endIndex)) <= MAX_COUGH_MS;
+	return intervals.slice(firstIndex, endsWithCough ? endIndex : intervals.length);
 }
 
 export function joinSegmentTexts(segments) {

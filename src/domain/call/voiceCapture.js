@@ -10,6 +10,7 @@ const CAPTURE_EDGE_MS = 60;
 const MAX_SPEAKER_DELAY_MS = 400;
 const DETECTOR_HANGOVER_MS = 250;
 const MAX_ECHO_MS = MAX_SPEAKER_DELAY_MS + DETECTOR_HANGOVER_MS;
+const MIN_ECHO_DB_ABOVE_ROOM = 6;
 // The detector reports the end of speech this late.
 const DETECTION_DELAY_MS = 200;
 const CUT_SEARCH_MS = 3000;
@@ -28,19 +29,38 @@ export function createVoiceCapture(options) {
 	// 'closed', 'opening', 'open', 'lost' or 'closing'
 	let status = 'closed';
 	let revision = 0;
-	let captureStartMs = 0;
-	let isEchoPossible = false;
+	const captureStartsMs = [];
+	// In call time.
+	let lineEndMs = 0;
 	let callTimeOffsetMs = 0;
 	// { startMs, isReported }, or null during silence.
 	let openSpeech = null;
 
-	function mayBeEcho(endMs) {
-		const wasUnderWay = openSpeech.startMs - captureStartMs <= CAPTURE_EDGE_MS;
-		return isEchoPossible && wasUnderWay && endMs - captureStartMs <= MAX_ECHO_MS;
+	function measureEnergyBefore(endMs, durationMs) {
+		return measureEnergyDbfs(buffer.readSamples(endMs - durationMs, endMs));
 	}
 
-	function reportSpeechStart(knownEndMs) {
-		if (openSpeech && !openSpeech.isReported && !mayBeEcho(knownEndMs)) {
+	function isInEchoWindow(endMs) {
+		const captureStartMs = captureStartsMs.at(-1);
+		return (
+			captureStartMs + callTimeOffsetMs - lineEndMs <= MAX_ECHO_MS &&
+			openSpeech.startMs - captureStartMs < MAX_SPEAKER_DELAY_MS &&
+			endMs - captureStartMs <= MAX_ECHO_MS
+		);
+	}
+
+	/** The detector misses an initial consonant, so the start of capture is also compared with the present silence. */
+	function wasSoundUnderWay() {
+		const edgeMs = captureStartsMs.at(-1) + CAPTURE_EDGE_MS;
+		const roomDbfs = measureEnergyBefore(buffer.getEndMs(), CAPTURE_EDGE_MS);
+		return (
+			openSpeech.startMs <= edgeMs ||
+			measureEnergyBefore(edgeMs, CAPTURE_EDGE_MS) > roomDbfs + MIN_ECHO_DB_ABOVE_ROOM
+		);
+	}
+
+	function reportSpeechStart() {
+		if (!openSpeech.isReported) {
 			openSpeech.isReported = true;
 			onSpeechStart(openSpeech.startMs);
 		}
@@ -50,7 +70,7 @@ export function createVoiceCapture(options) {
 	function findCutTimeMs(limitMs) {
 		const frames = Array.from({ length: CUT_SEARCH_MS / CUT_FRAME_MS }, (_, index) => {
 			const endMs = limitMs - index * CUT_FRAME_MS;
-			return { endMs, energyDbfs: measureEnergyDbfs(buffer.readSamples(endMs - CUT_FRAME_MS, endMs)) };
+			return { endMs, energyDbfs: measureEnergyBefore(endMs, CUT_FRAME_MS) };
 		});
 		const minEnergyDbfs = Math.min(...frames.map((frame) => frame.energyDbfs));
 		return frames.find((frame) => frame.energyDbfs === minEnergyDbfs).endMs - CUT_FRAME_MS / 2;
@@ -69,12 +89,16 @@ export function createVoiceCapture(options) {
 			openSpeech = { startMs: timeMs, isReported: false };
 			return;
 		}
-		reportSpeechStart(timeMs);
+		const isEcho = isInEchoWindow(timeMs) && wasSoundUnderWay();
+		if (!isEcho) {
+			reportSpeechStart();
+		}
 		const { startMs, isReported } = openSpeech;
 		openSpeech = null;
 		// The detector retracts the onset of a hum with an empty interval.
 		if (isReported && timeMs > startMs) {
-			const isTruncated = Math.min(startMs - captureStartMs, buffer.getEndMs() - timeMs) <= CAPTURE_EDGE_MS;
+			const isTruncated =
+				Math.min(startMs - captureStartsMs.at(-1), buffer.getEndMs() - timeMs) <= CAPTURE_EDGE_MS;
 			splitLongInterval({ startMs, endMs: timeMs, isTruncated, callTimeOffsetMs }).forEach(onSpeechEnd);
 		}
 	}
@@ -96,7 +120,9 @@ export function createVoiceCapture(options) {
 		buffer.appendSamples(samples);
 		callTimeOffsetMs = getCallTimeMs() - buffer.getEndMs();
 		detector.pushSamples(samples).forEach(handleBoundary);
-		reportSpeechStart(buffer.getEndMs() - DETECTION_DELAY_MS);
+		if (openSpeech && !isInEchoWindow(buffer.getEndMs() - DETECTION_DELAY_MS)) {
+			reportSpeechStart();
+		}
 		onLevel(measureLevel(samples));
 		onChange();
 	}
@@ -105,12 +131,12 @@ export function createVoiceCapture(options) {
 		return status !== 'closed' && status !== 'closing';
 	}
 
-	/** `sinceLineEndMs` is the time since the counterpart stopped speaking. */
-	function startCapture(sinceLineEndMs) {
+	/** `lastLineEndMs` is the call time at which the counterpart stopped speaking. */
+	function startCapture(lastLineEndMs) {
 		revision += 1;
 		status = 'opening';
-		captureStartMs = buffer.getEndMs();
-		isEchoPossible = sinceLineEndMs < MAX_SPEAKER_DELAY_MS;
+		captureStartsMs.push(buffer.getEndMs());
+		lineEndMs = lastLineEndMs;
 		const markLost = deferStatus('lost');
 		timers.startTimer('buffer', MICROPHONE_OPEN_TIMEOUT_MS, markLost);
 		microphone.startCapture(processSamples).catch((error) => {
@@ -135,6 +161,15 @@ export function createVoiceCapture(options) {
 		}
 	}
 
+	/** The padding stops at `otherRanges` and at the adjacent captures, so that no word is read twice. */
+	function readPaddedSamples({ startMs, endMs }, otherRanges = []) {
+		const limitsMs = [...captureStartsMs, ...otherRanges.flatMap((range) => [range.startMs, range.endMs])];
+		return buffer.readSamples(
+			Math.max(startMs - SPEECH_PADDING_MS, ...limitsMs.filter((limitMs) => limitMs <= startMs)),
+			Math.min(endMs + SPEECH_PADDING_MS, ...limitsMs.filter((limitMs) => limitMs >= endMs))
+		);
+	}
+
 	return {
 		startCapture,
 		stopCapture,
@@ -143,7 +178,7 @@ export function createVoiceCapture(options) {
 		getStatus: () => status,
 		isSpeechOpen: () => openSpeech !== null,
 		getAudioTimeMs: buffer.getEndMs,
-		readSamples: ({ startMs, endMs }) => buffer.readSamples(startMs, endMs),
+		readPaddedSamples,
 		discardAudioBefore: (onsetMs) => buffer.discardSamplesBefore(onsetMs - SPEECH_PADDING_MS),
 	};
 }

@@ -100,6 +100,15 @@ describe('canContinueTurn', () => {
 		expect(call.getSnapshot().canContinueTurn).toBe(false);
 	});
 
+	it('is false after a sound whose empty transcript arrives after the timeout', async () => {
+		const call = await connectCall();
+		call.api.transcribe.mockImplementationOnce(() => call.respondAfter(3000, ''));
+
+		await call.speakLine('', { durationMs: 300, silenceMs: 4000 });
+
+		expect(call.getSnapshot()).toMatchObject({ state: 'awaitingReply', canContinueTurn: false });
+	});
+
 	it('is false after finishTurn', async () => {
 		const call = await connectCall();
 		await call.speakLine();

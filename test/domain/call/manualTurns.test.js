@@ -71,6 +71,20 @@ describe('manual turns', () => {
 		expect(call.getState()).toBe('counterpartSpeaking');
 	});
 
+	it('do not pad an upload with the last word of the previous turn', async () => {
+		const call = await connectCall({ turnMode: 'manual' });
+
+		for (const word of ['Yes.', 'No.']) {
+			await call.advanceTime(1000);
+			call.startTurn();
+			await call.speakLine(word, { durationMs: 300 });
+			call.finishTurn();
+			await call.waitForState('awaitingReply');
+		}
+
+		expect(call.getUploadedTexts()).toEqual(['Yes.', 'No.']);
+	});
+
 	it('keep a short answer that starts as the microphone opens', async () => {
 		const call = await connectCall({ turnMode: 'manual' });
 

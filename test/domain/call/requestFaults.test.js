@@ -163,6 +163,36 @@ describe('a lost network', () => {
 
 		expect(call.getSnapshot().pause.reason).toBe('offline');
 	});
+
+	it('does not fail the call when it returns before a sheet is closed', async () => {
+		const call = await connectCall();
+		await call.speakLine();
+		call.finishTurn();
+		call.setHeld(true);
+		call.network.setOnline(false);
+		await call.advanceTime(1000);
+
+		call.network.setOnline(true);
+		call.setHeld(false);
+		await call.advanceTime(1000);
+
+		expect(call.getSpokenTexts()).toEqual([GREETING, REPLY]);
+	});
+
+	it('does not fail the call when it returns before the filler line ends', async () => {
+		const call = await connectCall();
+		call.api.transcribe.mockImplementationOnce(() => call.respondAfter(6100, USER_LINE));
+		await call.speakLine();
+		call.finishTurn();
+		await call.advanceTime(6050);
+		call.network.setOnline(false);
+		await call.advanceTime(200);
+
+		call.network.setOnline(true);
+		await call.advanceTime(4000);
+
+		expect(call.getSpokenTexts()).toEqual([GREETING, FILLER_LINES[0], REPLY]);
+	});
 });
 
 describe('a reply that arrives during the filler line', () => {

@@ -1,4 +1,4 @@
-import { connectCall, GREETING, matchDuration, REPLY, USER_LINE } from './callHarness.js';
+import { connectCall, createCall, GREETING, matchDuration, REPLY, USER_LINE } from './callHarness.js';
 
 describe('a short sound', () => {
 	it.each([180, 280])('is answered when it is a word of %i ms', async (durationMs) => {
@@ -21,7 +21,71 @@ describe('a short sound', () => {
 	});
 });
 
+describe('a cough, whose transcript is empty', () => {
+	it('counts as latency when the answer follows before that transcript arrives', async () => {
+		const call = await connectCall();
+
+		await call.speakLine('', { durationMs: 300, silenceMs: 400 });
+		await call.speakLine();
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.getUserTurn()).toMatchObject({
+			latencyMs: matchDuration(1700),
+			speakingMs: matchDuration(2000),
+		});
+	});
+
+	it('is not speaking time when it follows the answer', async () => {
+		const call = await connectCall();
+
+		await call.speakLine(USER_LINE, { silenceMs: 900 });
+		await call.speakLine('', { durationMs: 300 });
+		await call.waitForState('counterpartSpeaking');
+
+		expect(call.getUserTurn().speakingMs).toEqual(matchDuration(2000));
+	});
+});
+
+describe('a quick "No."', () => {
+	it('is a turn when it starts 100 ms after the microphone opened', async () => {
+		const call = await connectCall({ silenceMs: 0 });
+
+		call.microphone.speakLine('No.', { durationMs: 200, leadingSilenceMs: 100 });
+		await call.waitUntil(call.speech.isSpeaking);
+
+		expect(call.getTurnTexts()).toEqual([GREETING, 'No.']);
+	});
+
+	it('is a turn when it is under way as a microphone opens 1 s after the line', async () => {
+		const call = createCall();
+		const { startCapture } = call.microphone;
+		call.microphone.startCapture = (onSamples) => call.respondAfter(800).then(() => startCapture(onSamples));
+		call.startCall();
+		await call.waitForState('awaitingReply');
+
+		call.microphone.speakLine('No.', { durationMs: 200 });
+		await call.waitUntil(call.speech.isSpeaking);
+
+		expect(call.getTurnTexts()).toEqual([GREETING, 'No.']);
+	});
+});
+
 describe("the echo of the counterpart's last 400 ms", () => {
+	it('is not uploaded when it starts with a consonant that the detector misses', async () => {
+		const call = createCall();
+		const { startCapture } = call.microphone;
+		// A hiss of 8 kHz, like an s, replaces the first buffer.
+		const hisses = [Int16Array.from({ length: 1600 }, (_, index) => (index % 2 === 0 ? 500 : -500))];
+		call.microphone.startCapture = (onSamples) =>
+			startCapture((samples) => onSamples(hisses.shift() ?? samples));
+		call.microphone.speakLine('speaking.', { durationMs: 300, leadingSilenceMs: 100 });
+
+		call.startCall();
+		await call.advanceTime(6000);
+
+		expect(call.getUploadedTexts()).toEqual([]);
+	});
+
 	it('neither starts a turn nor stops the reply window', async () => {
 		const call = await connectCall({ silenceMs: 0 });
 
