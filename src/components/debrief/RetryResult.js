@@ -18,7 +18,7 @@ import PhraseSection from '../ui/PhraseSection.js';
 import AnnotatedText from './AnnotatedText.js';
 import RetryTiming from './RetryTiming.js';
 
-function LanguageChecks({ outcome, evaluation, correction }) {
+function LanguageChecks({ evaluation, correction }) {
 	return (
 		<ListGroup>
 			{evaluation && (
@@ -29,8 +29,8 @@ function LanguageChecks({ outcome, evaluation, correction }) {
 				/>
 			)}
 			{evaluation?.isCorrect && <CheckRow status="passed" title="Nessun errore trovato" />}
-			{(correction || outcome === 'incorrect') && (
-				<CheckRow status="failed" title="Una cosa da correggere" description={correction?.explanationIt} />
+			{correction && (
+				<CheckRow status="failed" title="Una cosa da correggere" description={correction.explanationIt} />
 			)}
 		</ListGroup>
 	);
@@ -84,7 +84,7 @@ export default function RetryResult({ scenario, line, turn, mistakes, answer, is
 					isEvaluating={isEvaluating}
 				/>
 			) : (
-				<LanguageChecks outcome={outcome} evaluation={turn.retry.evaluation} correction={correction} />
+				<LanguageChecks evaluation={turn.retry.evaluation} correction={correction} />
 			)}
 			{correction && (
 				<CorrectionCard phrase={{ ...correction, contextLine: line, callId: turn.callId }}>
