@@ -4,8 +4,7 @@ import { formatAmount } from '../../utils/termMessages.js';
 import CheckRow from '../answer/CheckRow.js';
 import AppText from '../ui/AppText.js';
 import ComparisonTable from '../ui/ComparisonTable.js';
-import ListGroup from '../ui/ListGroup.js';
-import SectionTitle from '../ui/SectionTitle.js';
+import ListSection from '../ui/ListSection.js';
 import PortraitCard from './PortraitCard.js';
 
 const AGREED_VALUE_MARKS = {
@@ -46,19 +45,16 @@ export default function DealSection({ detail }) {
 			{amountTerms.length > 0 && (
 				<ComparisonTable columnTitles={['Il tuo limite', 'Accordo']} rows={amountTerms.map(buildAmountRow)} />
 			)}
-			{talkingPoints.length > 0 && <SectionTitle title="Che cosa volevi ottenere" />}
-			{talkingPoints.length > 0 && (
-				<ListGroup>
-					{talkingPoints.map((term, index) => (
-						<CheckRow
-							key={index}
-							status={CHECK_STATUSES[term.status]}
-							title={`${term.labelIt}: ${describeTermResult(term)}`}
-							description={term.noteIt ?? term.detailIt}
-						/>
-					))}
-				</ListGroup>
-			)}
+			<ListSection title="Che cosa volevi ottenere">
+				{talkingPoints.map((term, index) => (
+					<CheckRow
+						key={index}
+						status={CHECK_STATUSES[term.status]}
+						title={`${term.labelIt}: ${describeTermResult(term)}`}
+						description={term.noteIt ?? term.detailIt}
+					/>
+				))}
+			</ListSection>
 			{counterpartLimitIt && (
 				<PortraitCard name={detail.scenario.counterpartName} tone="warning">
 					<AppText variant="caption" color="warning">

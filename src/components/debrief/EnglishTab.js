@@ -4,8 +4,7 @@ import { hasEnoughWords } from '../../domain/debrief/score.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import CheckRow from '../answer/CheckRow.js';
 import AppText from '../ui/AppText.js';
-import ListGroup from '../ui/ListGroup.js';
-import SectionTitle from '../ui/SectionTitle.js';
+import ListSection from '../ui/ListSection.js';
 import MistakeCard from './MistakeCard.js';
 import PortraitCard from './PortraitCard.js';
 import SuggestedLine from './SuggestedLine.js';
@@ -30,19 +29,6 @@ function NoMistakesCard({ detail }) {
 			<AppText variant="label">{title}</AppText>
 			<AppText variant="secondary">{description}</AppText>
 		</PortraitCard>
-	);
-}
-
-/** Renders nothing when the array `children` is empty. */
-function ListSection({ title, children }) {
-	if (children.length === 0) {
-		return null;
-	}
-	return (
-		<>
-			<SectionTitle title={title} />
-			<ListGroup>{children}</ListGroup>
-		</>
 	);
 }
 

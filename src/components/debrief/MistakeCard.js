@@ -5,7 +5,6 @@ import { MISTAKE_PATTERNS } from '../../../constants/mistakePatterns.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { listMistakes } from '../../domain/records/selectors.js';
 import { getPatternOccurrenceNumber } from '../../domain/scenario/weakPoints.js';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { dismissMistake } from '../../services/debriefs.js';
 import { layouts } from '../../styles/layouts.js';
@@ -17,10 +16,10 @@ import AppText from '../ui/AppText.js';
 import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import { ConfirmForm } from '../ui/ConfirmDialog.js';
-import MarkedPhrase from '../ui/MarkedPhrase.js';
 import MenuButton from '../ui/MenuButton.js';
 import PlayButton from '../ui/PlayButton.js';
 import ScalePressable from '../ui/ScalePressable.js';
+import StackedCorrection from '../ui/StackedCorrection.js';
 import Tag from '../ui/Tag.js';
 
 function PatternTags({ mistake, debriefMistakeIds }) {
@@ -89,7 +88,6 @@ function MistakeMenu({ mistake }) {
 
 export default function MistakeCard({ mistake, debriefMistakeIds }) {
 	const styles = useDebriefStyles();
-	const { saidParts, nativeParts } = diffPhrases(mistake.said, mistake.native);
 
 	return (
 		<Card style={styles.mistakeCard}>
@@ -105,19 +103,7 @@ export default function MistakeCard({ mistake, debriefMistakeIds }) {
 			</View>
 			<View style={layouts.row}>
 				<View style={layouts.fill}>
-					<MarkedPhrase
-						parts={saidParts}
-						mark="removed"
-						variant="secondary"
-						color="textMuted"
-						accessibilityHint="Quello che hai detto"
-					/>
-					<MarkedPhrase
-						parts={nativeParts}
-						mark="added"
-						variant="label"
-						accessibilityHint="La frase corretta"
-					/>
+					<StackedCorrection said={mistake.said} native={mistake.native} variant="label" />
 				</View>
 				<PlayButton text={mistake.native} />
 			</View>

@@ -13,7 +13,7 @@ import CheckRow from '../answer/CheckRow.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';
-import ListGroup from '../ui/ListGroup.js';
+import ListSection from '../ui/ListSection.js';
 import Portrait from '../ui/Portrait.js';
 import SectionTitle from '../ui/SectionTitle.js';
 import Tag from '../ui/Tag.js';
@@ -21,9 +21,10 @@ import ConversationCard from './ConversationCard.js';
 import DealSection from './DealSection.js';
 import SuggestedLine from './SuggestedLine.js';
 
-function CheckSection({ checks, callId }) {
+function CheckSection({ detail }) {
 	const styles = useDebriefStyles();
 	const isNarrow = useIsNarrowLayout();
+	const checks = listTitledChecks(detail);
 	const passedCount = checks.filter((check) => check.isPassed).length;
 	const countText = (
 		<AppText variant="secondaryStrong" color="accent">
@@ -32,27 +33,24 @@ function CheckSection({ checks, callId }) {
 	);
 
 	return (
-		<>
-			<SectionTitle title="Come l’hai condotta" trailing={countText} />
-			<ListGroup>
-				{checks.map((check) => (
-					<View key={check.id}>
-						<CheckRow status={check.isPassed ? 'passed' : 'failed'} title={check.title}>
-							{check.quote && (
-								<AppText variant="secondary" color="textMuted" isEnglish>
-									“{check.quote}”
-								</AppText>
-							)}
-						</CheckRow>
-						{check.betterLine && (
-							<View style={[styles.checkLine, !isNarrow && styles.checkLineIndent]}>
-								<SuggestedLine caption={BETTER_LINE_CAPTION} phrase={buildBetterLinePhrase(check, callId)} />
-							</View>
+		<ListSection title="Come l’hai condotta" trailing={countText}>
+			{checks.map((check) => (
+				<View key={check.id}>
+					<CheckRow status={check.isPassed ? 'passed' : 'failed'} title={check.title}>
+						{check.quote && (
+							<AppText variant="secondary" color="textMuted" isEnglish>
+								“{check.quote}”
+							</AppText>
 						)}
-					</View>
-				))}
-			</ListGroup>
-		</>
+					</CheckRow>
+					{check.betterLine && (
+						<View style={[styles.checkLine, !isNarrow && styles.checkLineIndent]}>
+							<SuggestedLine caption={BETTER_LINE_CAPTION} phrase={buildBetterLinePhrase(check, detail.id)} />
+						</View>
+					)}
+				</View>
+			))}
+		</ListSection>
 	);
 }
 
@@ -98,12 +96,11 @@ function FreezeCard({ freeze, detail }) {
 
 export default function StrategyTab({ detail }) {
 	const { objections, freezes } = detail.debrief;
-	const checks = listTitledChecks(detail);
 
 	return (
 		<>
 			<DealSection detail={detail} />
-			{checks.length > 0 && <CheckSection checks={checks} callId={detail.id} />}
+			<CheckSection detail={detail} />
 			{objections.length > 0 && (
 				<SectionTitle title={objections.length === 1 ? 'L’obiezione nascosta' : 'Le obiezioni nascoste'} />
 			)}
