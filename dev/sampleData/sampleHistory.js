@@ -153,10 +153,10 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 
 	const delivery = simulateDelivery({ scenario, daysAgo, random });
 	const turns = buildSampleTurns({ callId, scenario, ...delivery, createId });
-	const { call, detail } = readCallRecords(recordStore, callId);
+	const { callRecord, detail } = readCallRecords(recordStore, callId);
 	recordStore.applyChanges(
 		planCallEnd({
-			call,
+			call: callRecord,
 			detail: { ...detail, turns },
 			durationMs,
 			hasFailed: false,
