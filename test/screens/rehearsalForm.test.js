@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressText, setAppState, triggerEvent } from '../support/interactions.js';
-import { buildCall } from '../support/recordBuilders.js';
+import { advanceTime, fillField, pressText, setAppState, triggerEvent } from '../support/interactions.js';
+import { buildCall, buildProfile } from '../support/recordBuilders.js';
 import { GOAL, SITUATION } from '../support/rehearsalBuilder.js';
 import {
 	describeRealCall,
@@ -183,6 +183,31 @@ describe('Editing a real call', () => {
 		await submitEditor();
 
 		expect(screen.getByText('Obiettivo raggiunto')).toBeOnTheScreen();
+	});
+
+	it('keeps the typed text while the user opens the consent setting', async () => {
+		await openEditor({ records: { profiles: [buildProfile({ aiConsentVersion: null })] } });
+		await pressText('Avanti');
+		fillField(FEARED_OBJECTION_LABEL, 'Che non hanno budget');
+		await pressText('Salva le modifiche');
+
+		await pressText('Apri Privacy e dati');
+		await pressText('Indietro');
+
+		expect(screen.getByDisplayValue('Che non hanno budget')).toBeOnTheScreen();
+	});
+
+	it('returns to the typed text, not to Home, after the purchase that it needs', async () => {
+		await openEditor({ subscription: null });
+		await pressText('Avanti');
+		fillField(FEARED_OBJECTION_LABEL, 'Che non hanno budget');
+		await pressText('Salva le modifiche');
+		await pressText('Vedi gli abbonamenti');
+
+		await pressText('Inizia la prova gratuita');
+		await advanceTime(5000);
+
+		expect(screen.getByDisplayValue('Che non hanno budget')).toBeOnTheScreen();
 	});
 
 	it('loses neither the stored scenario nor the typed text when the request fails', async () => {

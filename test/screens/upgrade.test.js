@@ -1,6 +1,7 @@
 // The fixture was written by the release that stored format 1. These tests assert the user's content, not labels.
 import { screen } from '@testing-library/react-native';
 import { formatRecoveryCode } from '../../src/domain/account/recoveryCode.js';
+import { addDays, getStartOfDay } from '../../src/domain/time/localDate.js';
 import { ACCOUNT_KEY_NAME } from '../../src/services/account/authenticator.js';
 import fixture from '../fixtures/format1.json';
 import { openSettingsItem, submitRecoveryCode } from '../support/accountSteps.js';
@@ -215,6 +216,30 @@ describe.each([
 		await waitUntil(() => speech.utterances.length > 0);
 
 		expect(speech.utterances[0].text).toContain(scenario.counterpartName);
+	});
+
+	it('starts the warm-up of the rehearsal with its first key phrase', async () => {
+		const [{ scenario }] = listRecords('rehearsals');
+		await openAccount();
+		await pressText(/^La call vera è/);
+
+		await pressText('Riscaldamento');
+
+		expect(listMissingTexts([scenario.keyPhrases[0].italian])).toEqual([]);
+	});
+
+	it('stores the outcome of the rehearsal 3 days after its date', async () => {
+		const [{ date }] = listRecords('rehearsals');
+		const services = await openAccount();
+		jest.setSystemTime(getStartOfDay(addDays(date, 3)));
+		await setAppState(services.appState, 'active');
+		await pressText('Com’è andata la call?');
+
+		await pressText('Bene');
+
+		expect(await readStoredRecords(services, 'rehearsals')).toMatchObject([
+			{ followUp: { outcome: 'good' } },
+		]);
 	});
 
 	it('starts the drill that it has played before', async () => {

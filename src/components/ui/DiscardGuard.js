@@ -1,12 +1,22 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import ConfirmDialog from './ConfirmDialog.js';
 
-/** Asks before the user leaves a screen that has unsaved changes, by a button or by a gesture. */
+/**
+ * Asks before the user leaves a screen that has unsaved changes, by a button or by a gesture. A covered screen cannot
+ * show a dialog, so a navigation that would remove it, such as the Paywall's return to Home, stops at it.
+ */
 export default function DiscardGuard({ hasUnsavedChanges }) {
 	const navigation = useNavigation();
+	const route = useRoute();
 	const [blockedAction, setBlockedAction] = useState(null);
-	usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+	usePreventRemove(hasUnsavedChanges, ({ data }) => {
+		if (navigation.isFocused()) {
+			setBlockedAction(data.action);
+		} else {
+			navigation.popTo(route.name, route.params);
+		}
+	});
 
 	function discardChanges() {
 		setBlockedAction(null);
