@@ -133,9 +133,8 @@ describe('"Come si dice?"', () => {
 
 		await endCall();
 
-		expect((await readCallDetail(services)).lookups).toMatchObject([
-			{ italian: 'acconto', english: 'down payment' },
-		]);
+		expect(screen.getByText('Le parole che hai cercato')).toBeOnTheScreen();
+		expect(screen.getAllByText('down payment')).toHaveLength(1);
 	});
 
 	it('shows that the request is pending', async () => {

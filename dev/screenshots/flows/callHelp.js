@@ -4,6 +4,11 @@ import { lengthenScenarios } from '../longText.js';
 const USER_LINE = 'Ehm, I understand, but our price is very good for this service.';
 const LINE_OF_45_WORDS =
 	'I’ll be honest with you: we have another quote that is twenty percent lower, and my finance director wants an answer by Friday afternoon. Unless you can improve the payment terms and include the training, I really don’t see why we should renew with you.';
+const LONG_TERMS = [
+	{ labelIt: 'Prezzo annuo', kind: 'min', target: 135_000, limit: 120_000, unit: 'EUR', detailIt: null },
+	{ labelIt: 'Consegna', kind: 'min', target: 14, limit: 12, unit: 'weeks', detailIt: null },
+	{ labelIt: 'Pagamento', kind: 'max', target: 60, limit: 120, unit: 'days', detailIt: null },
+];
 
 /** Adds `fields` to every later response of the callable `name`. */
 function overrideResponse(app, name, fields) {
@@ -18,6 +23,9 @@ function overrideResponse(app, name, fields) {
 }
 
 export async function captureCallHelp(app) {
+	if (app.hasLongText) {
+		await overrideResponse(app, 'generateScenario', { terms: LONG_TERMS });
+	}
 	await lengthenScenarios(app);
 	await app.logIn('subscriber');
 	await startCall(app);
@@ -62,7 +70,7 @@ export async function captureCallHelp(app) {
 export async function captureCaptions(app) {
 	await lengthenScenarios(app);
 	await app.logIn('subscriber');
-	await startCall(app, 'Discovery');
+	await startCall(app, 'Pitch');
 	await overrideResponse(app, 'nextTurn', { text: LINE_OF_45_WORDS, mood: 'sceptical' });
 	await app.callService('microphone', 'speakLine', USER_LINE, { durationMs: 1500 });
 	await app.waitForText(LINE_OF_45_WORDS);

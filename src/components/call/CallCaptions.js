@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { CAPTION_GAP, useCallStyles, USER_CAPTION_PADDING } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../styles/tokens.js';
@@ -56,10 +57,14 @@ function GoalCard({ scenario }) {
  */
 export default function CallCaptions({ scenario, callSession, snapshot, isCaptioned }) {
 	const styles = useCallStyles();
-	const { caption, userText, isUserTextAnswered } = snapshot;
+	const { caption, userText, isUserTextAnswered, hint } = snapshot;
 	const scrollViewRef = useRef(null);
 	const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
 	const [lineCardHeight, setLineCardHeight] = useState(0);
+	const isCompactLayout = useIsCompactLayout();
+	// Where there is room, the goal stays below the greeting until the user's first words.
+	const isGoalShown =
+		caption === null || (isCaptioned && userText === '' && hint === null && !isCompactLayout);
 	const userCaption = isCaptioned && userText !== '' && (
 		<UserCaption text={userText} availableHeight={viewportHeight - lineCardHeight - CAPTION_GAP} />
 	);
@@ -78,9 +83,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 			contentContainerStyle={styles.captions}
 		>
 			{isUserTextAnswered && userCaption}
-			{caption === null ? (
-				<GoalCard scenario={scenario} />
-			) : (
+			{caption !== null && (
 				<CounterpartLine
 					scenario={scenario}
 					callSession={callSession}
@@ -90,6 +93,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 				/>
 			)}
 			{!isUserTextAnswered && userCaption}
+			{isGoalShown && <GoalCard scenario={scenario} />}
 		</ScrollView>
 	);
 }

@@ -47,7 +47,10 @@ function TurnAction({ callSession, snapshot }) {
 	if (snapshot.isMuted) {
 		return <Instruction text="Tocca Muto per rispondere" />;
 	}
-	return snapshot.canInterrupt && <Instruction text="Tocca il ritratto per interrompere" />;
+	if (snapshot.canInterrupt) {
+		return <Instruction text="Tocca il ritratto per interrompere" />;
+	}
+	return snapshot.isMicrophoneOpen && <Instruction text="Rispondi a voce, come al telefono" />;
 }
 
 /**
