@@ -20,8 +20,8 @@ describe('Terms', () => {
 	it.each([
 		[{ labelIt: 'Sconto', kind: 'max', target: 5, limit: 10, unit: 'percent' }, 'Sconto: max 10%'],
 		[{ labelIt: 'Durata', kind: 'min', target: 36, limit: 24, unit: 'months' }, 'Durata: min 24 mesi'],
-		[{ labelIt: 'Chi decide', kind: 'findOut', detailIt: 'Chi firma.' }, 'Da scoprire: Chi decide'],
-		[{ labelIt: 'Vantaggio', kind: 'getAcross', detailIt: 'Il risparmio.' }, 'Da far capire: Vantaggio'],
+		[{ labelIt: 'Chi decide', kind: 'findOut', detailIt: 'Chi firma.' }, 'Scopri: Chi decide'],
+		[{ labelIt: 'Vantaggio', kind: 'getAcross', detailIt: 'Il risparmio.' }, 'Fai capire: Vantaggio'],
 	])('show %j as "%s"', async (termFields, expectedLabel) => {
 		await dialScenario({ terms: [{ target: null, limit: null, unit: null, detailIt: null, ...termFields }] });
 

@@ -218,6 +218,7 @@ describe('"Come si dice?"', () => {
 describe('Call notes', () => {
 	it('have the goal and the phrases of the brief', async () => {
 		const services = await renderCall();
+		await speakLine(services, 'Good morning to you.');
 		const { scenario } = await readCallDetail(services);
 
 		await pressText('Appunti');

@@ -45,6 +45,8 @@ export async function captureCallHelp(app) {
 	await app.callService('microphone', 'speakLine', 'Before we talk about price, we usually ask for a', {
 		durationMs: 1500,
 	});
+	// Further speech keeps the turn open, however long the screenshot takes.
+	await app.callService('microphone', 'speakLine', 'ehm', { leadingSilenceMs: 1400, durationMs: 20_000 });
 	await app.waitForText(/^Before we talk about price, we/);
 	await app.captureScreenshot('call-user-caption', { delayMs: 0 });
 
@@ -62,7 +64,7 @@ export async function captureCallHelp(app) {
 	await app.waitForText('La ritrovi nel debrief.');
 	await app.captureScreenshot('call-lookup');
 
-	await app.pressText(/^(Continua a parlare|Torna alla call)$/);
+	await app.pressText('Continua a parlare');
 	await app.pressText('Appunti');
 	await app.captureScreenshot('call-notes');
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
 import { layouts } from '../../styles/layouts.js';
@@ -69,9 +69,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 		<UserCaption text={userText} availableHeight={viewportHeight - lineCardHeight - CAPTION_GAP} />
 	);
 
-	useEffect(() => {
-		scrollViewRef.current.scrollTo({ y: 0, animated: false });
-	}, [caption]);
+	const scrollToTop = useCallback(() => scrollViewRef.current.scrollTo({ y: 0, animated: false }), []);
 
 	return (
 		<ScrollView
@@ -89,6 +87,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 					callSession={callSession}
 					snapshot={snapshot}
 					isCaptioned={isCaptioned}
+					onTextChange={scrollToTop}
 					onLayout={(event) => setLineCardHeight(event.nativeEvent.layout.height)}
 				/>
 			)}

@@ -19,31 +19,27 @@ function HintCard({ hint }) {
 	const [isExpanded, setIsExpanded] = useState(false);
 	const canExpand = hint.sentence !== null && !isExpanded;
 
-	return (
-		<ScalePressable
-			role={canExpand ? 'button' : 'note'}
-			disabled={!canExpand}
-			onPress={() => setIsExpanded(true)}
-		>
-			<Card style={styles.hintCard}>
-				<View style={styles.hintHeading}>
-					<AppText variant="caption" {...HINT_HEADING_PROPS}>
-						{isExpanded ? 'Puoi dire così' : 'Puoi iniziare così'}
+	const card = (
+		<Card style={styles.hintCard}>
+			<View style={styles.hintHeading}>
+				<AppText variant="caption" {...HINT_HEADING_PROPS}>
+					{isExpanded ? 'Puoi dire così' : 'Puoi iniziare così'}
+				</AppText>
+				{canExpand && (
+					<AppText variant="captionStrong" {...HINT_HEADING_PROPS}>
+						Tutta la frase
 					</AppText>
-					{canExpand && (
-						<AppText variant="captionStrong" {...HINT_HEADING_PROPS}>
-							Tutta la frase
-						</AppText>
-					)}
-				</View>
-				{hint.isLoading ? (
-					<AppText color="textMuted">Cerchiamo le parole…</AppText>
-				) : (
-					<AppText isEnglish>{isExpanded ? hint.sentence : hint.text}</AppText>
 				)}
-			</Card>
-		</ScalePressable>
+			</View>
+			{hint.isLoading ? (
+				<AppText color="textMuted">Cerchiamo le parole…</AppText>
+			) : (
+				<AppText isEnglish>{isExpanded ? hint.sentence : hint.text}</AppText>
+			)}
+		</Card>
 	);
+
+	return canExpand ? <ScalePressable onPress={() => setIsExpanded(true)}>{card}</ScalePressable> : card;
 }
 
 function ManualTurnsOffer({ onAccept, onDecline }) {

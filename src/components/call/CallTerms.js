@@ -3,10 +3,11 @@ import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import { capitalizeText } from '../../utils/formatText.js';
-import { formatAmount, TERM_KIND_LABELS } from '../../utils/termMessages.js';
+import { formatAmount } from '../../utils/termMessages.js';
 import AppText from '../ui/AppText.js';
 import ScalePressable from '../ui/ScalePressable.js';
 
+const CAPTIONS_BY_TERM_KIND = { findOut: 'Scopri', getAcross: 'Fai capire' };
 const UNIT_ABBREVIATIONS = { giorni: 'gg', settimane: 'sett.' };
 
 function abbreviateUnits(text) {
@@ -15,7 +16,7 @@ function abbreviateUnits(text) {
 
 function describeTerm({ labelIt, kind, limit, unit }) {
 	if (unit === null) {
-		return { caption: TERM_KIND_LABELS[kind], text: labelIt };
+		return { caption: CAPTIONS_BY_TERM_KIND[kind], text: labelIt };
 	}
 	const text = `${kind} ${formatAmount(limit, unit)}`;
 	return { caption: labelIt, text, shortText: abbreviateUnits(text) };

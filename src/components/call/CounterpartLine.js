@@ -77,13 +77,24 @@ function getTranslationLabel({ italian, isLoading }, isCaptioned) {
  * The counterpart's line, with "Ripeti" and "Traduci". Without `isCaptioned` it has no English text. The Italian
  * replaces the English, because a long line fits on a short phone only once.
  */
-export default function CounterpartLine({ scenario, callSession, snapshot, isCaptioned, onLayout }) {
+export default function CounterpartLine({
+	scenario,
+	callSession,
+	snapshot,
+	isCaptioned,
+	onTextChange,
+	onLayout,
+}) {
 	const styles = useCallStyles();
 	const { maxLargeLineLength } = useCallSizes();
 	const { caption, hasSpeechFailed, canRepeatLine } = snapshot;
 	const translation = useLineTranslation({ line: caption, scenario, callSession });
 	const { italian, errorMessage } = translation;
 	const text = italian ?? (isCaptioned ? caption : null);
+
+	useEffect(() => {
+		onTextChange();
+	}, [onTextChange, text]);
 
 	return (
 		<Card onLayout={onLayout} style={[styles.lineCard, !text && !errorMessage && styles.actionsOnlyCard]}>
