@@ -136,10 +136,12 @@ export function describePatternFrequency({ recentOccurrences, recentCallCount })
 
 /** "Non lo fai da 3 call" */
 export function describePatternRecency({ callsSinceLastCount }) {
-	return (
-		['C’era nell’ultima call', 'Non c’era nell’ultima call'][callsSinceLastCount] ??
-		`Non lo fai da ${callsSinceLastCount} call`
-	);
+	if (callsSinceLastCount === 0) {
+		return 'C’era nell’ultima call valutata';
+	}
+	return callsSinceLastCount === 1
+		? 'Non c’era nell’ultima call valutata'
+		: `Non lo fai da ${callsSinceLastCount} call`;
 }
 
 /** "3 minuti su 10", "12 minuti: obiettivo raggiunto" */

@@ -1,10 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { pressText, triggerEvent } from '../support/interactions.js';
 import { buildCall, buildMistake, buildScenario } from '../support/recordBuilders.js';
-import { openRehearsalPage } from '../support/rehearsalSteps.js';
+import { openRehearsalPage, renderHomeWithRehearsal } from '../support/rehearsalSteps.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 describe('The page of a real call', () => {
+	it('opens from the picker', async () => {
+		await renderHomeWithRehearsal();
+		await pressText('Inizia una call');
+
+		await pressText('La call vera è fra 3 giorni');
+
+		expect(screen.getByText('Fai una simulazione')).toBeOnTheScreen();
+	});
+
 	it('lists each attempt with its outcome and its deal', async () => {
 		const calls = [
 			buildCall({

@@ -44,6 +44,7 @@ export async function captureShortHistories(app) {
 	const resultsByName = {
 		'one-call': FIVE_CALL_RESULTS.slice(-1),
 		'five-calls': FIVE_CALL_RESULTS,
+		'few-words': [{ daysAgo: 1 }, { daysAgo: 0, wordCount: 12 }],
 		declining: DECLINING_CALL_RESULTS,
 	};
 	for (const [name, results] of Object.entries(resultsByName)) {

@@ -75,9 +75,27 @@ export async function captureRehearsalWeek(app) {
 	await app.captureScreenshot('rehearsal-page');
 
 	await app.pressText('Indietro');
+	await app.pressText('Inizia una call');
+	await app.captureScreenshot('picker-rehearsal');
+
+	await app.pressText('Indietro');
 	await app.advanceClock(2 * DAY_MS);
 	await app.waitForText('Riscaldati');
 	await app.captureScreenshot('home-rehearsal-day');
+}
+
+export async function captureTwoRehearsals(app) {
+	const date = getLocalDate(Date.now());
+	const goal = 'Ottenere un acconto del 30% e spostare la consegna a fine marzo senza pagare la penale.';
+	await app.logIn('newSubscriber', [
+		buildSave('rehearsals', buildRehearsal({ date })),
+		buildSave(
+			'rehearsals',
+			buildRehearsal({ id: 'rehearsal-2', date, goal, scenario: null, scenarioIds: [] })
+		),
+	]);
+	await app.waitForText('Preparati');
+	await app.captureScreenshot('home-two-rehearsals');
 }
 
 export async function captureRehearsalWarmUp(app) {

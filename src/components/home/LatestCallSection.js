@@ -8,7 +8,7 @@ import { useHomeStyles } from '../../styles/screens/home.js';
 import { formatShortRelativeDate } from '../../utils/formatDate.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import CallAvatar from '../progress/CallAvatar.js';
-import AppButton from '../ui/AppButton.js';
+import CallHistoryLink from '../progress/CallHistoryLink.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import RowText from '../ui/RowText.js';
@@ -63,22 +63,15 @@ function LatestCallCard({ callRecord, today }) {
 }
 
 export default function LatestCallSection({ calls, today }) {
-	const styles = useHomeStyles();
-	const navigation = useNavigation();
 	const latestCall = findLatestCall(calls, isScoredCall);
 	const hasLaterCall = latestCall !== null && calls.some(({ startedAt }) => startedAt > latestCall.startedAt);
-	const historyLink = (
-		<AppButton
-			label="Tutte le call"
-			variant="text"
-			onPress={() => navigation.navigate('CallHistory')}
-			style={styles.sectionLink}
-		/>
-	);
 
 	return (
 		<>
-			<SectionTitle title={hasLaterCall ? 'Ultima call valutata' : 'Ultima call'} trailing={historyLink} />
+			<SectionTitle
+				title={hasLaterCall ? 'Ultima call valutata' : 'Ultima call'}
+				trailing={<CallHistoryLink />}
+			/>
 			{latestCall ? (
 				<LatestCallCard callRecord={latestCall} today={today} />
 			) : (

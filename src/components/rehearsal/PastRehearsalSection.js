@@ -8,9 +8,8 @@ import { formatShortRelativeDate } from '../../utils/formatDate.js';
 import { getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 import AppButton from '../ui/AppButton.js';
 import IconBadge from '../ui/IconBadge.js';
-import ListGroup from '../ui/ListGroup.js';
 import ListRow from '../ui/ListRow.js';
-import SectionTitle from '../ui/SectionTitle.js';
+import ListSection from '../ui/ListSection.js';
 
 const PAGE_SIZE = 5;
 const UNKNOWN_OUTCOME = { label: 'Senza esito', icon: 'calendar', tone: 'violet' };
@@ -34,17 +33,13 @@ export default function PastRehearsalSection({ today }) {
 	const rehearsals = getPastRehearsals(useRecords(listRehearsals), today);
 	const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
-	if (rehearsals.length === 0) {
-		return null;
-	}
 	return (
 		<>
-			<SectionTitle title="Le tue call vere" />
-			<ListGroup>
+			<ListSection title="Le tue call vere">
 				{rehearsals.slice(0, visibleCount).map((rehearsal) => (
 					<PastRehearsalRow key={rehearsal.id} rehearsal={rehearsal} today={today} />
 				))}
-			</ListGroup>
+			</ListSection>
 			{rehearsals.length > visibleCount && (
 				<AppButton
 					label="Mostra le precedenti"

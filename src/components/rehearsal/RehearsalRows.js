@@ -1,58 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { listRehearsals } from '../../domain/records/selectors.js';
-import { getRehearsalsAwaitingFollowUp, getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { PLACEHOLDER_PORTRAIT_NAME } from '../../../constants/rehearsals.js';
+import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { formatDayOffset } from '../../utils/formatDate.js';
 import {
 	getFollowUpQuestion,
 	getRehearsalPortraitName,
 	getRehearsalTitle,
 } from '../../utils/rehearsalMessages.js';
-import RealCallRow from './RealCallRow.js';
-import RehearsalOffer from './RehearsalOffer.js';
+import Card from '../ui/Card.js';
+import ListRow from '../ui/ListRow.js';
+import Portrait from '../ui/Portrait.js';
 
-function RehearsalRow({ rehearsal, title, routeName }) {
-	const navigation = useNavigation();
+function PortraitRow({ portraitName, ...rowProps }) {
+	const styles = useScenarioStyles();
+	const hasLargeText = useHasLargeText();
 
 	return (
-		<RealCallRow
+		<Card style={styles.rehearsalCard}>
+			<ListRow leading={!hasLargeText && <Portrait name={portraitName} size={48} />} {...rowProps} />
+		</Card>
+	);
+}
+
+function RehearsalRow({ rehearsal, today }) {
+	const navigation = useNavigation();
+	const { id: rehearsalId, date } = rehearsal;
+	const isPast = date < today;
+
+	return (
+		<PortraitRow
 			portraitName={getRehearsalPortraitName(rehearsal)}
-			title={title}
+			title={isPast ? getFollowUpQuestion(date, today) : `La call vera è ${formatDayOffset(date, today)}`}
 			description={getRehearsalTitle(rehearsal)}
-			onPress={() => navigation.navigate(routeName, { rehearsalId: rehearsal.id })}
+			onPress={() => navigation.navigate(isPast ? 'RehearsalFollowUp' : 'Rehearsal', { rehearsalId })}
 		/>
 	);
 }
 
-/** Home's rows of the real calls before and after `today`, or the offer when there is none. RehearsalDayHero has today's. */
-export default function RehearsalRows({ today }) {
-	const rehearsals = useRecords(listRehearsals);
-	const pastRehearsals = getRehearsalsAwaitingFollowUp(rehearsals, today);
-	const upcomingRehearsals = getUpcomingRehearsals(rehearsals, today);
+/** One row for each of `rehearsals`, where a past one opens its follow-up. `hasOffer` adds a row for a new one. */
+export default function RehearsalRows({ rehearsals, hasOffer, today }) {
+	const navigation = useNavigation();
 
-	if (pastRehearsals.length === 0 && upcomingRehearsals.length === 0) {
-		return <RehearsalOffer />;
-	}
 	return (
 		<>
-			{pastRehearsals.map((rehearsal) => (
-				<RehearsalRow
-					key={rehearsal.id}
-					rehearsal={rehearsal}
-					title={getFollowUpQuestion(rehearsal.date, today)}
-					routeName="RehearsalFollowUp"
-				/>
+			{rehearsals.map((rehearsal) => (
+				<RehearsalRow key={rehearsal.id} rehearsal={rehearsal} today={today} />
 			))}
-			{upcomingRehearsals
-				.filter(({ date }) => date > today)
-				.map((rehearsal) => (
-					<RehearsalRow
-						key={rehearsal.id}
-						rehearsal={rehearsal}
-						title={`La call vera è ${formatDayOffset(rehearsal.date, today)}`}
-						routeName="Rehearsal"
-					/>
-				))}
+			{hasOffer && (
+				<PortraitRow
+					portraitName={PLACEHOLDER_PORTRAIT_NAME}
+					title={rehearsals.length > 0 ? 'Hai un’altra call vera?' : 'Hai una call vera in arrivo?'}
+					description="Descrivila e fai una simulazione"
+					onPress={() => navigation.navigate('RehearsalForm')}
+				/>
+			)}
 		</>
 	);
 }

@@ -17,9 +17,29 @@ import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import { countPracticeMinutes, countStreakDays } from '../../domain/progress/activity.js';
 import { buildWeekDays } from '../../domain/progress/week.js';
+import { listRehearsals } from '../../domain/records/selectors.js';
+import { getRehearsalsAwaitingFollowUp, getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
 import { useActivityRecords } from '../../hooks/useActivityRecords.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useProfile } from '../../hooks/useProfile.js';
+import { useRecords } from '../../hooks/useRecords.js';
+
+/** The real calls before and after `today`, or the offer when there is none. RehearsalDayHero has those of `today`. */
+function RehearsalSection({ today }) {
+	const storedRehearsals = useRecords(listRehearsals);
+	const rehearsals = [
+		...getRehearsalsAwaitingFollowUp(storedRehearsals, today),
+		...getUpcomingRehearsals(storedRehearsals, today),
+	];
+
+	return (
+		<RehearsalRows
+			rehearsals={rehearsals.filter(({ date }) => date !== today)}
+			hasOffer={rehearsals.length === 0}
+			today={today}
+		/>
+	);
+}
 
 export default function HomeScreen() {
 	const today = useToday();
@@ -51,7 +71,7 @@ export default function HomeScreen() {
 			<RecoveryPrompt />
 			{profile && <ReminderOffer profile={profile} calls={calls} />}
 			{profile && <WeeklySummaryCard activityRecords={activityRecords} today={today} />}
-			<RehearsalRows today={today} />
+			<RehearsalSection today={today} />
 			<DueRepairsRow />
 			<SectionTitle title="Allenamenti rapidi" />
 			<DrillTiles drillSessions={drillSessions} today={today} />

@@ -4,12 +4,11 @@ import { MISTAKE_PATTERNS } from '../../../constants/mistakePatterns.js';
 import PatternRow from '../../components/progress/PatternRow.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
-import ListGroup from '../../components/ui/ListGroup.js';
-import MarkedPhrase from '../../components/ui/MarkedPhrase.js';
+import ListSection from '../../components/ui/ListSection.js';
 import PlayButton from '../../components/ui/PlayButton.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
-import SectionTitle from '../../components/ui/SectionTitle.js';
+import StackedCorrection from '../../components/ui/StackedCorrection.js';
 import TopBar from '../../components/ui/TopBar.js';
 import {
 	buildPatternHistories,
@@ -17,7 +16,6 @@ import {
 	MAX_PATTERN_PHRASE_COUNT,
 } from '../../domain/progress/patternHistory.js';
 import { getCall, listCalls, listMistakes } from '../../domain/records/selectors.js';
-import { diffPhrases } from '../../domain/text/wordDiff.js';
 import { getLocalDate } from '../../domain/time/localDate.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -29,24 +27,11 @@ import { describePatternFrequency, describePatternRecency } from '../../utils/pr
 function PatternPhrase({ mistake, today }) {
 	const styles = useProgressStyles();
 	const callRecord = useRecords(getCall, mistake.callId);
-	const { saidParts, nativeParts } = diffPhrases(mistake.said, mistake.native);
 
 	return (
 		<View style={styles.patternPhrase}>
 			<View style={[layouts.fill, layouts.textStack]}>
-				<MarkedPhrase
-					parts={saidParts}
-					mark="removed"
-					variant="secondary"
-					color="textMuted"
-					accessibilityHint="Quello che hai detto"
-				/>
-				<MarkedPhrase
-					parts={nativeParts}
-					mark="added"
-					variant="bodyStrong"
-					accessibilityHint="La frase corretta"
-				/>
+				<StackedCorrection said={mistake.said} native={mistake.native} variant="bodyStrong" />
 				<AppText variant="caption" color="textMuted">
 					{callRecord?.title ?? 'Allenamento'} ·{' '}
 					{formatShortRelativeDate(getLocalDate(mistake.createdAt), today)}
@@ -86,26 +71,19 @@ export default function MistakePatternScreen({ navigation, route }) {
 		>
 			<ScreenTitle title={title} subtitle={lesson} />
 			{history && (
-				<ListGroup>
+				<ListSection>
 					<PatternRow
 						history={history}
 						title={describePatternFrequency(history)}
 						description={describePatternRecency(history)}
 					/>
-				</ListGroup>
+				</ListSection>
 			)}
-			{phraseCount > 0 && (
-				<>
-					<SectionTitle
-						title={phraseCount === MAX_PATTERN_PHRASE_COUNT ? 'Le tue ultime frasi' : 'Le tue frasi'}
-					/>
-					<ListGroup>
-						{patternMistakes.map((mistake) => (
-							<PatternPhrase key={mistake.id} mistake={mistake} today={today} />
-						))}
-					</ListGroup>
-				</>
-			)}
+			<ListSection title={phraseCount === MAX_PATTERN_PHRASE_COUNT ? 'Le tue ultime frasi' : 'Le tue frasi'}>
+				{patternMistakes.map((mistake) => (
+					<PatternPhrase key={mistake.id} mistake={mistake} today={today} />
+				))}
+			</ListSection>
 		</ScrollScreen>
 	);
 }

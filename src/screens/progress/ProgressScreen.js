@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DEFAULT_PORTRAIT_NAME } from '../../components/answer/PortraitMessage.js';
+import CallHistoryLink from '../../components/progress/CallHistoryLink.js';
 import { CHART_METRICS } from '../../components/progress/chartMetrics.js';
 import DifficultySection from '../../components/progress/DifficultySection.js';
 import EarAccuracySection from '../../components/progress/EarAccuracySection.js';
@@ -10,7 +11,6 @@ import PatternSection from '../../components/progress/PatternSection.js';
 import TotalsRow from '../../components/progress/TotalsRow.js';
 import PastRehearsalSection from '../../components/rehearsal/PastRehearsalSection.js';
 import StartCallButton from '../../components/scenario/StartCallButton.js';
-import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import HeroCard from '../../components/ui/HeroCard.js';
 import IconBadge from '../../components/ui/IconBadge.js';
@@ -100,7 +100,7 @@ function MetricCharts({ summary: { scoredCalls, comparison }, today }) {
 	));
 }
 
-export default function ProgressScreen({ navigation }) {
+export default function ProgressScreen() {
 	const styles = useProgressStyles();
 	const today = useToday();
 	const { profile } = useProfile();
@@ -117,14 +117,7 @@ export default function ProgressScreen({ navigation }) {
 				<AppText role="heading" variant="title">
 					Progressi
 				</AppText>
-				{calls.length > 0 && (
-					<AppButton
-						label="Tutte le call"
-						variant="text"
-						onPress={() => navigation.navigate('CallHistory')}
-						style={styles.historyLink}
-					/>
-				)}
+				{calls.length > 0 && <CallHistoryLink />}
 			</View>
 			{hasScoredCalls ? (
 				<>

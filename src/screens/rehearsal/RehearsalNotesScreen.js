@@ -4,12 +4,11 @@ import ReportButton from '../../components/report/ReportButton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import InlineCorrection from '../../components/ui/InlineCorrection.js';
-import ListGroup from '../../components/ui/ListGroup.js';
+import ListSection from '../../components/ui/ListSection.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import PhraseSection from '../../components/ui/PhraseSection.js';
 import PlayButton from '../../components/ui/PlayButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
-import SectionTitle from '../../components/ui/SectionTitle.js';
 import ShareTextButton from '../../components/ui/ShareTextButton.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -26,19 +25,6 @@ import {
 	NOTES_AI_DISCLOSURE,
 	NOTES_SECTION_TITLES,
 } from '../../utils/rehearsalMessages.js';
-
-/** `children` is an array of NoteRow. Renders nothing when it is empty. */
-function NoteSection({ title, children }) {
-	if (children.length === 0) {
-		return null;
-	}
-	return (
-		<>
-			<SectionTitle title={title} />
-			<ListGroup>{children}</ListGroup>
-		</>
-	);
-}
 
 function NoteRow({ spokenText, children }) {
 	const styles = useScenarioStyles();
@@ -107,23 +93,23 @@ export default function RehearsalNotesScreen({ route }) {
 			footer={<AppButton label="Riscaldati · 2 minuti" icon="flame" onPress={openWarmUp} />}
 		>
 			<NoticeBanner icon="flag" tone="violet" message={notes.goal} />
-			<NoteSection title={NOTES_SECTION_TITLES.figures}>
+			<ListSection title={NOTES_SECTION_TITLES.figures}>
 				{notes.figures.map((figure, index) => (
 					<FigureRow key={index} figure={figure} />
 				))}
-			</NoteSection>
-			<NoteSection title={getObjectionsTitle(notes.objections)}>
+			</ListSection>
+			<ListSection title={getObjectionsTitle(notes.objections)}>
 				{notes.objections.map(({ objection, answer }, index) => (
 					<ObjectionRow key={index} objection={objection} answer={answer} />
 				))}
-			</NoteSection>
-			<NoteSection title={NOTES_SECTION_TITLES.usualMistakes}>
+			</ListSection>
+			<ListSection title={NOTES_SECTION_TITLES.usualMistakes}>
 				{notes.usualMistakes.map(({ id, said, native }) => (
 					<NoteRow key={id} spokenText={native}>
 						<InlineCorrection said={said} native={native} />
 					</NoteRow>
 				))}
-			</NoteSection>
+			</ListSection>
 			<PhraseSection title={NOTES_SECTION_TITLES.keyPhrases} phrases={notes.keyPhrases} />
 			<View style={layouts.row}>
 				<AppText variant="caption" color="textMuted" style={layouts.fill}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CALL_TYPE_IDS, CALL_TYPES } from '../../../constants/callTypes.js';
 import { MAX_DIFFICULTY } from '../../../constants/difficulty.js';
 import DifficultyMeter from '../../components/metrics/DifficultyMeter.js';
-import RehearsalOffer from '../../components/rehearsal/RehearsalOffer.js';
+import RehearsalRows from '../../components/rehearsal/RehearsalRows.js';
 import ScenarioRequestView from '../../components/scenario/ScenarioRequestView.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
@@ -16,9 +16,11 @@ import SectionTitle from '../../components/ui/SectionTitle.js';
 import SelectableCard from '../../components/ui/SelectableCard.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { getDifficulty } from '../../domain/debrief/difficulty.js';
-import { listCalls, listDifficulties } from '../../domain/records/selectors.js';
+import { listCalls, listDifficulties, listRehearsals } from '../../domain/records/selectors.js';
+import { getUpcomingRehearsals } from '../../domain/scenario/rehearsal.js';
 import { getSuggestedCallType } from '../../domain/scenario/suggestedCall.js';
 import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
+import { useToday } from '../../hooks/useClockValue.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -52,6 +54,8 @@ export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();
 	const calls = useRecords(listCalls);
 	const difficulties = useRecords(listDifficulties);
+	const rehearsals = useRecords(listRehearsals);
+	const today = useToday();
 	const isOnline = useIsOnline();
 	const request = useScenarioRequest(fetchScenario);
 	const [selectedType, setSelectedType] = useState(() => getSuggestedCallType(profile.focusTypes, calls));
@@ -75,7 +79,7 @@ export default function ScenarioPickerScreen({ navigation }) {
 		>
 			<ScreenTitle title="Che call vuoi fare?" />
 			<OfflineBanner />
-			<RehearsalOffer />
+			<RehearsalRows rehearsals={getUpcomingRehearsals(rehearsals, today)} hasOffer today={today} />
 			<SectionTitle title="Oppure scegli che cosa allenare" />
 			<EqualColumns role="radiogroup">
 				{CALL_TYPE_IDS.map((callType) => (

@@ -42,5 +42,4 @@ export const useHomeStyles = createStyleHook((colors) => ({
 	callCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
 	callMetrics: { ...layouts.wrappingRow, justifyContent: 'space-between', rowGap: 0 },
 	callMetric: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-	sectionLink: { marginVertical: -SPACING.md, paddingHorizontal: 0 },
 }));

@@ -9,7 +9,7 @@ export const CHART_INSETS = { top: 10, right: 10, bottom: 24, left: 32 };
 
 export const useProgressStyles = createStyleHook((colors) => ({
 	header: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0 },
-	historyLink: { marginVertical: -SPACING.xs, paddingHorizontal: 0 },
+	historyLink: { marginVertical: -SPACING.md, paddingHorizontal: 0 },
 	chartCard: { gap: SPACING.xs, paddingBottom: SPACING.md },
 	chartValueRow: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, gap: SPACING.sm },
 	chart: { height: CHART_HEIGHT },

@@ -24,7 +24,7 @@ export const useScenarioStyles = createStyleHook((colors) => ({
 	choiceTile: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 0 },
 	fields: { gap: SPACING.lg },
 	shortMultilineField: { minHeight: 74 },
-	realCallCard: { paddingVertical: 0, backgroundColor: colors.violetTint },
+	rehearsalCard: { paddingVertical: 0, backgroundColor: colors.violetTint },
 	translucentButton: { backgroundColor: 'rgba(255, 255, 255, 0.18)' },
 	heroLink: {
 		...layouts.tightRow,
