@@ -8,7 +8,8 @@ import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS } from './speechTiming.js
  * `result` never rejects. It resolves, after closing the microphone, to
  * `{ outcome: 'answered', samples, latencyMs, speakingMs, pauseCount }` or
  * `{ outcome: 'noSpeech' | 'cancelled' | 'microphoneFailed' }`.
- * `latencyMs` and `startTimeoutMs` count from this call. `finish()` keeps the speech so far; `cancel()` discards it.
+ * `latencyMs` and `startTimeoutMs` count from this call.
+ * `finishCapture()` keeps the speech so far; `cancelCapture()` discards it.
  */
 export function startAnswerCapture({
 	microphone,
@@ -84,5 +85,5 @@ export function startAnswerCapture({
 	watchdogTimerId = clock.setTimeout(failCapture, MICROPHONE_OPEN_TIMEOUT_MS);
 	microphone.startCapture(handleSamples).catch(failCapture);
 
-	return { result, finish: finishCapture, cancel: () => settleCapture({ outcome: 'cancelled' }) };
+	return { result, finishCapture, cancelCapture: () => settleCapture({ outcome: 'cancelled' }) };
 }

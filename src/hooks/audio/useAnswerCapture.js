@@ -52,7 +52,7 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 	const cancelCapture = useCallback(() => {
 		const capture = activeCaptureRef.current;
 		activeCaptureRef.current = null;
-		capture?.cancel();
+		capture?.cancelCapture();
 		setStatus('idle');
 		setLastOutcome(null);
 		return capture?.result;
@@ -128,6 +128,6 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 		selfCheckReason,
 		captureAnswer,
 		cancelCapture,
-		finishCapture: () => activeCaptureRef.current?.finish(),
+		finishCapture: () => activeCaptureRef.current?.finishCapture(),
 	};
 }

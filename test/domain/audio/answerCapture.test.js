@@ -105,7 +105,7 @@ describe('startAnswerCapture', () => {
 		microphone.speakLine(LINE);
 		await clock.advanceTime(700);
 
-		capture.finish();
+		capture.finishCapture();
 
 		expect(await capture.result).toMatchObject({ outcome: 'answered', speakingMs: 700 });
 	});
@@ -113,7 +113,7 @@ describe('startAnswerCapture', () => {
 	it('gives noSpeech on finish before any speech', async () => {
 		const capture = startCapture();
 
-		capture.finish();
+		capture.finishCapture();
 
 		expect(await waitForResult(capture)).toEqual({ outcome: 'noSpeech' });
 	});
@@ -121,7 +121,7 @@ describe('startAnswerCapture', () => {
 	it('leaves the microphone closed when cancelled while it opens', async () => {
 		const capture = startCapture();
 
-		capture.cancel();
+		capture.cancelCapture();
 
 		expect(await waitForResult(capture)).toEqual({ outcome: 'cancelled' });
 		expect(microphone.isCapturing()).toBe(false);
@@ -132,7 +132,7 @@ describe('startAnswerCapture', () => {
 		await waitForResult(firstCapture);
 		startCapture();
 
-		firstCapture.cancel();
+		firstCapture.cancelCapture();
 
 		expect(microphone.isCapturing()).toBe(true);
 	});
