@@ -1,7 +1,9 @@
+import { convertSamplesToMs } from '../../src/domain/audio/pcm.js';
+import { decodeWav } from '../../src/domain/audio/wav.js';
 import { buildSave } from '../../src/domain/records/changes.js';
 import { getCall, loadCallDetail } from '../../src/domain/records/selectors.js';
 import { transcribePendingTurns } from '../../src/services/call/callRecovery.js';
-import { GREETING, USER_LINE } from '../domain/call/callHarness.js';
+import { GREETING, matchDuration, USER_LINE } from '../domain/call/callHarness.js';
 import { createApiError, createPendingPromise } from '../support/faults.js';
 import { buildCall, buildCallDetail, buildTurn } from '../support/recordBuilders.js';
 import { connectStoredCall, createStoredCall, UID } from './callSessionHarness.js';
@@ -25,6 +27,10 @@ async function terminateWhileWaiting(operationName) {
 	await call.speakLine(USER_LINE, { durationMs: 10_000 });
 	await call.advanceTime(132_000 - call.getElapsedMs());
 	return call.relaunchApp();
+}
+
+function listSegmentPaths({ recordings }) {
+	return recordings.listPaths().filter((path) => path.includes('/segments/'));
 }
 
 async function loadTurns({ recordStore, callId }) {
@@ -64,6 +70,15 @@ describe('recoverInterruptedCalls', () => {
 		expect(launch.onDebriefDue.mock.calls).toEqual([[launch.callId]]);
 	});
 
+	it('gives that answer a recording, with 300 ms on each side', async () => {
+		const launch = await terminateWhileWaiting('nextTurn');
+
+		const [, { audioPath }] = await loadTurns(launch);
+
+		const samples = decodeWav(await launch.recordings.readRecording(audioPath));
+		expect(convertSamplesToMs(samples.length)).toEqual(matchDuration(10_600));
+	});
+
 	it('keeps the call time of a pause during which the app was terminated', async () => {
 		const call = await connectStoredCall();
 		call.setMuted(true);
@@ -84,7 +99,21 @@ describe('transcribePendingTurns', () => {
 
 		expect((await loadTurns(launch))[1]).toMatchObject({ text: USER_LINE, pendingSegments: [] });
 		expect(getCall(launch.recordStore, launch.callId).metrics.wordCount).toBe(5);
-		expect(launch.recordings.listPaths()).toEqual([]);
+		expect(listSegmentPaths(launch)).toEqual([]);
+	});
+
+	it('transcribes a segment that did not fit on a full disk', async () => {
+		const call = await connectStoredCall();
+		jest.spyOn(call.recordings, 'saveRecording').mockRejectedValue(new Error('The disk is full'));
+		call.network.setOnline(false);
+		await call.speakLine();
+		call.endCall();
+		await call.waitForResult();
+		call.network.setOnline(true);
+
+		await Promise.all([transcribePendingTurns(call), call.advanceTime(1000)]);
+
+		expect(call.getStoredDetail().turns[1]).toMatchObject({ text: USER_LINE, pendingSegments: [] });
 	});
 
 	it('removes a turn that has no words', async () => {
@@ -111,7 +140,7 @@ describe('transcribePendingTurns', () => {
 		await transcribePendingTurns(launch);
 
 		expect((await loadTurns(launch))[1].pendingSegments).toHaveLength(1);
-		expect(launch.recordings.listPaths()).toHaveLength(1);
+		expect(listSegmentPaths(launch)).toHaveLength(1);
 		expect(getCall(launch.recordStore, launch.callId).metrics.avgLatencyMs).toBe(0);
 	});
 

@@ -37,6 +37,11 @@ export function encodeWav(samples) {
 	return bytes;
 }
 
+/** `wavBytes` is a result of `encodeWav`. */
+export function decodeWav(wavBytes) {
+	return new Int16Array(wavBytes.slice(HEADER_BYTE_COUNT).buffer);
+}
+
 export function encodeWavBase64(samples) {
 	return fromByteArray(encodeWav(samples));
 }

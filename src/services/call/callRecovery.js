@@ -6,10 +6,21 @@ import { planCallRecovery, planTurnUpdate } from '../../domain/debrief/callRecor
 import { getCall, getCallDetail, listCalls, loadCallDetail } from '../../domain/records/selectors.js';
 import { createCallRecordings, pruneRecordings } from './callRecordings.js';
 
+async function restoreRecordings(detail, services) {
+	const { restoreTurnAudio } = createCallRecordings({ ...services, callId: detail.id });
+	const restoreTurn = async (turn) =>
+		turn.speaker === 'user' && turn.audioPath === null
+			? { ...turn, audioPath: await restoreTurnAudio(turn.id) }
+			: turn;
+	return { ...detail, turns: await Promise.all(detail.turns.map(restoreTurn)) };
+}
+
 /** Ends every call whose stored status is 'live', with `onDebriefDue(callId)` from 2 minutes. No call may be running. */
 export async function recoverInterruptedCalls({ recordStore, recordings, errorReporter, onDebriefDue }) {
 	for (const callRecord of listCalls(recordStore).filter(({ status }) => status === 'live')) {
-		const detail = await loadCallDetail(recordStore, callRecord.id);
+		const storedDetail = await loadCallDetail(recordStore, callRecord.id);
+		const detail =
+			storedDetail && (await restoreRecordings(storedDetail, { recordStore, recordings, errorReporter }));
 		await recordStore.applyChanges(planCallRecovery({ call: callRecord, detail }));
 		if (getCall(recordStore, callRecord.id)?.status === 'processing') {
 			onDebriefDue(callRecord.id);
