@@ -38,7 +38,7 @@ const OPENER_PATTERN = /[.!?] (well|actually|basically|however)[.,]?$/;
 // One or two words are the start of a turn ("Our price"), unless they are a stock answer or a figure.
 const FRAGMENT_PATTERN = /^\S+( \S+)?$/;
 const SHORT_ANSWER_PATTERNS = [
-	/^(yes|yeah|no|not|ok|okay|sure|right|exactly|absolutely|certainly|of course|agreed|deal|i (see|agree))\b/,
+	/^(yes|yeah|no|not|ok|okay|sure|right|exactly|absolutely|certainly|of course|agreed|deal|i see|(i|we) agree)\b/,
 	/^((sounds|that's|very) )?(good|fine|great|perfect)\b/,
 	/^(hello|hi|thanks|thank you|sorry|bye|goodbye)\b/,
 	/\d|percent/,
