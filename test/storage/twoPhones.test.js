@@ -188,6 +188,23 @@ describe('phone A, after phone B has written the backup,', () => {
 		expect(listIds(phoneB, 'calls')).toEqual(['call-1', 'call-a']);
 	});
 
+	it('does not turn on an AI consent that B withdrew in format 1', async () => {
+		const profile = buildProfile({ aiConsentVersion: null });
+		const { database } = phoneA.services.backend;
+		await database.setDocument(`users/${phoneA.uid}/profiles/${profile.id}`, {
+			version: 1,
+			json: JSON.stringify(profile),
+		});
+		await phoneA.recordStore.deleteRecord('flags', 'syncMarker');
+		await saveRecords(phoneA, { profiles: [buildProfile({ speechRate: 1.1 })] });
+
+		await phoneA.sync.flushSyncQueue();
+
+		expect(phoneA.recordStore.getRecords('profiles')).toMatchObject([
+			{ aiConsentVersion: null, speechRate: 1.1 },
+		]);
+	});
+
 	it('uploads a call that it had queued in format 1', async () => {
 		await saveRecords(phoneB, { calls: [buildCall({ id: 'call-b' })] });
 		await phoneB.sync.flushSyncQueue();
