@@ -85,7 +85,7 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 	}
 
 	/** A timeout rejects with code 'store-unavailable', like any other outage of the store. */
-	async function callBilling(operationName, argument) {
+	async function runBillingOperation(operationName, argument) {
 		const timeoutMs = BILLING_TIMEOUTS_MS[operationName];
 		try {
 			return await applyTimeout(billing[operationName](argument), { clock, timeoutMs, operationName });
@@ -134,14 +134,14 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 		await completePurchaseIntent(entitlement);
 		if (receipt && !entitlement.isBoundElsewhere) {
 			// After an outage the next verification finishes the transaction.
-			await callBilling('finishPurchase', receipt).catch(ignoreStoreUnavailableError);
+			await runBillingOperation('finishPurchase', receipt).catch(ignoreStoreUnavailableError);
 		}
 	}
 
 	async function listReceiptsToVerify() {
 		return snapshot.unsettledReceipts.length > 0
 			? snapshot.unsettledReceipts
-			: [await callBilling('currentReceipt').catch(ignoreStoreUnavailableError)];
+			: [await runBillingOperation('currentReceipt').catch(ignoreStoreUnavailableError)];
 	}
 
 	function isRetryNeeded() {
@@ -180,8 +180,15 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 
 	function refreshEntitlement() {
 		return enqueueVerification(async () => {
+			// A receipt whose verification keeps failing must not block the later ones.
+			const errors = [];
 			for (const receipt of await listReceiptsToVerify()) {
-				await verifyReceipt(receipt, { allowTransfer: hasPurchaseInProgress() });
+				await verifyReceipt(receipt, { allowTransfer: hasPurchaseInProgress() }).catch((error) =>
+					errors.push(error)
+				);
+			}
+			if (errors.length > 0) {
+				throw errors[0];
 			}
 		});
 	}
@@ -237,20 +244,24 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 	}
 
 	async function restoreSubscription({ allowTransfer }) {
-		const receipt = await callBilling('restore');
+		const receipt = await runBillingOperation('restore');
 		const entitlement = await enqueueVerification(() => verifyReceipt(receipt, { allowTransfer }));
 		if (entitlement.active) {
 			updateSnapshot({ confirmation: 'restore' });
 		}
 	}
 
-	async function sendPaidRequest(sendRequest) {
+	function assertAiConsent() {
 		if (!hasAiConsent(getProfile(recordStore))) {
 			throw new CodedError(
 				'consent-required',
 				'An AI request needs the current aiConsentVersion in the profile'
 			);
 		}
+	}
+
+	async function sendPaidRequest(sendRequest) {
+		assertAiConsent();
 		try {
 			return await sendRequest();
 		} catch (error) {
@@ -258,6 +269,7 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 				throw error;
 			}
 			await refreshEntitlement();
+			assertAiConsent();
 			return sendRequest();
 		}
 	}
@@ -270,7 +282,7 @@ export function createEntitlementManager({ api, billing, clock, errorReporter, r
 		refreshEntitlement,
 		requestRefresh,
 		restartVerification,
-		loadOffers: () => callBilling('getOffers'),
+		loadOffers: () => runBillingOperation('getOffers'),
 		purchasePlan,
 		restoreSubscription,
 		dismissConfirmation: () => updateSnapshot({ confirmation: null }),

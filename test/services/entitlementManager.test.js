@@ -242,6 +242,7 @@ describe('a pending payment', () => {
 describe('a transaction that the store reports', () => {
 	it('is verified after the slow verification of an earlier one', async () => {
 		const { billing, manager, transport } = await createFixture();
+		billing.setStoreAvailable(false);
 		transport.setFault('verifyEntitlement', { delayMs: 10_000 });
 		await billing.emitTransaction(EXPIRED_SUBSCRIPTION);
 		await jest.advanceTimersByTimeAsync(1000);
@@ -249,6 +250,21 @@ describe('a transaction that the store reports', () => {
 
 		await billing.emitTransaction(MONTHLY_SUBSCRIPTION);
 		await jest.advanceTimersByTimeAsync(9000);
+
+		expect(manager.getStatus()).toBe('active');
+	});
+
+	it('is verified although the verification of an earlier one keeps failing', async () => {
+		const { api, billing, manager, transport } = await createFixture();
+		api.verifyEntitlement.mockImplementation((request) =>
+			request.receipt.token.includes(EXPIRED_SUBSCRIPTION.expiresAt)
+				? Promise.reject(createApiError('unavailable'))
+				: transport.callFunction('verifyEntitlement', request)
+		);
+		await billing.emitTransaction(EXPIRED_SUBSCRIPTION);
+
+		await billing.emitTransaction(MONTHLY_SUBSCRIPTION);
+		await jest.advanceTimersByTimeAsync(0);
 
 		expect(manager.getStatus()).toBe('active');
 	});
@@ -299,6 +315,17 @@ describe('paidApi', () => {
 		api.nextTurn.mockRejectedValue(createApiError('unavailable'));
 
 		await expect(manager.paidApi.nextTurn({})).rejects.toMatchObject({ code: 'unavailable' });
+
+		expect(api.nextTurn).toHaveBeenCalledTimes(1);
+	});
+
+	it('does not retry when the AI consent was withdrawn during the verification', async () => {
+		const { api, manager, recordStore, transport } = await createFixture();
+		transport.setFault('verifyEntitlement', { delayMs: 10_000 });
+		Promise.allSettled([manager.paidApi.nextTurn({})]);
+
+		await recordStore.saveRecord('profiles', buildProfile({ aiConsentVersion: null }));
+		await jest.advanceTimersByTimeAsync(10_000);
 
 		expect(api.nextTurn).toHaveBeenCalledTimes(1);
 	});
