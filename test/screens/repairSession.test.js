@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import RepairsScreen from '../../src/screens/repairs/RepairsScreen.js';
-import { openDebrief } from '../support/debriefSteps.js';
+import { openDebrief, pressDebriefBanner, renderEndedCall } from '../support/debriefSteps.js';
 import { advanceTime, pressText, setAppState, setSwitch, triggerEvent } from '../support/interactions.js';
 import { buildCall } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
@@ -87,6 +87,48 @@ describe('Repair session', () => {
 		await pressText('Chiudi');
 
 		expect(screen.getByText('1 ripasso per oggi')).toBeOnTheScreen();
+	});
+
+	it('continues as a self-check when the subscription expires', async () => {
+		const subscription = { plan: 'monthly', expiresAt: '2027-01-08T12:00:00.000Z' };
+		const services = await openRepairSession({ subscription });
+		jest.setSystemTime(new Date('2027-01-08T15:00:00.000Z'));
+
+		await speakAnswer(services, NATIVE);
+
+		expect(screen.getByText(/^La trascrizione fa parte dell’abbonamento/)).toBeOnTheScreen();
+	});
+
+	it('counts each review for its own day across midnight', async () => {
+		const services = await openRepairSession({ records: TWO_CARDS });
+		await pressText('Non me lo ricordo');
+		await pressText('Avanti');
+
+		jest.setSystemTime(new Date('2027-01-09T00:01'));
+		await pressText('Non me lo ricordo');
+
+		expect(await readStoredRecords(services, 'repairSessions')).toMatchObject([
+			{ localDate: '2027-01-08', reviewCount: 1 },
+			{ localDate: '2027-01-09', reviewCount: 1 },
+		]);
+	});
+
+	it('restarts the intervals of a card whose mistake arrives again in a debrief', async () => {
+		const records = buildRepairRecords([
+			{ mistake: { callId: 'call-0' }, card: { repetitions: 3, intervalDays: 10 } },
+		]);
+		const services = await renderEndedCall({ records });
+		services.transport.setFault('buildDebrief', { delayMs: 10_000 });
+		await pressDebriefBanner();
+		await pressText('Chiudi');
+		await pressText('Ripassi');
+		await pressText('Inizia il ripasso');
+		await advanceTime(10_000);
+
+		await speakAnswer(services, NATIVE);
+
+		expect(screen.getByText('Torna domani')).toBeOnTheScreen();
+		expect(await readStoredRecords(services, 'repairCards')).toMatchObject([{ dueAt: '2027-01-09' }]);
 	});
 
 	it('stores no record without a review', async () => {

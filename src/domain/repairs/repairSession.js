@@ -8,7 +8,7 @@ export function isCorrectGrade(grade) {
 
 /** Schedules from `cardBeforeReview`, so that a changed grade replaces the previous one. */
 export function applyReview({ cardBeforeReview, storedCard, grade, now }) {
-	// A debrief that arrives during the session can merge another mistake into the card.
+	// A debrief can merge another mistake into the card before the grade is changed.
 	const { mistakeId, mistakeIds } = storedCard;
 	return { ...scheduleReview(cardBeforeReview, grade, now), mistakeId, mistakeIds };
 }

@@ -19,9 +19,17 @@ function buildPracticeItems(recordStore, { mistakeIds = [], phrases = [] }) {
 		.map((mistake) => ({ card: null, mistake, mistakes: [mistake] }));
 }
 
+// A debrief that arrives during the repair session can merge a mistake into a card and restart its intervals.
+function refreshUngradedReview(review, storedItems) {
+	if (!review?.card || review.grade !== null) {
+		return review;
+	}
+	return { ...review, ...storedItems.find(({ card }) => card.id === review.card.id) };
+}
+
 /**
  * Reviews today's due cards or, when `practice` is `{ mistakeIds?, phrases? }`, practises those without a card.
- * A review is a repair item, with `card` as it was when the session started, plus its latest `attempt` and its
+ * A review is a repair item, with `card` as it was before its first grade, plus its latest `attempt` and its
  * `grade`, which are null until they are given.
  */
 export function useRepairSession(practice) {
@@ -29,7 +37,7 @@ export function useRepairSession(practice) {
 	const recordStore = useRecordStore();
 	const { profile } = useProfile();
 	const timer = useActivityTimer();
-	const { dueItems } = useRepairQueue();
+	const { items: storedItems, dueItems } = useRepairQueue();
 	const { status: evaluationStatus, requestEvaluation, clearEvaluation } = useAnswerEvaluation();
 	const repairSessionRef = useRef(null);
 	const [reviewIndex, setReviewIndex] = useState(0);
@@ -37,7 +45,7 @@ export function useRepairSession(practice) {
 		const items = practice ? buildPracticeItems(recordStore, practice) : dueItems;
 		return items.map((item) => ({ ...item, attempt: null, grade: null }));
 	});
-	const review = reviews[reviewIndex] ?? null;
+	const review = refreshUngradedReview(reviews[reviewIndex] ?? null, storedItems);
 
 	// A verdict that the user never saw must not grade a card.
 	useEffect(() => clearEvaluation, [clearEvaluation]);
@@ -64,7 +72,7 @@ export function useRepairSession(practice) {
 			saveReview({ recordStore, clock, cardBeforeReview: review.card, grade });
 		}
 		saveActivity(review.grade === null ? [review] : []);
-		updateReview({ grade });
+		updateReview({ card: review.card, grade });
 	}
 
 	function recordAttempt(attempt) {

@@ -6,7 +6,7 @@ const AFTER_MIDNIGHT = new Date('2027-01-08T23:01:00.000Z');
 const ACTIVITY = { reviewCount: 1, reviewedCardIds: ['card-2'], durationMs: 9600, createId: () => 'new-id' };
 
 describe('applyReview', () => {
-	it('keeps a mistake that was merged into the card during the repairSession', () => {
+	it('keeps a mistake that was merged into the card during the repair session', () => {
 		const storedCard = buildRepairCard({ mistakeId: 'mistake-2', mistakeIds: ['mistake-1', 'mistake-2'] });
 
 		const card = applyReview({
