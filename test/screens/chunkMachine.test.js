@@ -111,6 +111,15 @@ describe('Chunk machine', () => {
 		});
 	});
 
+	it('accepts an opening "okay" before the spoken phrase', async () => {
+		const services = await openDrill(DRILL_LABEL, buildFirstItemOptions('chunk', 'closing-talk-next-week'));
+		await buildChunk();
+
+		await speakAnswer(services, 'Okay, talk to you next week.');
+
+		expect(screen.getByText('Ben detto')).toBeOnTheScreen();
+	});
+
 	it('hides the phrase and its note during capture', async () => {
 		await openDrill(DRILL_LABEL);
 		const chunk = await buildChunk();

@@ -1,3 +1,4 @@
+import { removeAcknowledgment } from '../text/fillers.js';
 import { getCanonicalTokens } from '../text/normalizer.js';
 import { findDifferences } from '../text/tokenDiff.js';
 import { shuffleValues } from './sampling.js';
@@ -20,7 +21,7 @@ export function shuffleTiles(chunk, random) {
 
 function compareWithPhrase(attemptTokens, phrase) {
 	const phraseTokens = getCanonicalTokens(phrase);
-	const differences = findDifferences(attemptTokens, phraseTokens);
+	const differences = findDifferences(removeAcknowledgment(attemptTokens, [phraseTokens]), phraseTokens);
 	const missingTokenCount = differences.flatMap((difference) => difference.missingTokens).length;
 	return {
 		phrase,

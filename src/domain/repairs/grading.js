@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { removeAcknowledgment } from '../text/fillers.js';
 import { getCanonicalTokens, getSpokenTokens, normalizeText } from '../text/normalizer.js';
 import { findDifferences } from '../text/tokenDiff.js';
 import { hasWord, joinTokens } from '../text/tokenizer.js';
@@ -6,7 +7,6 @@ import { addsOtherWords, changesMeaning } from './meaningChange.js';
 
 const MIN_GOOD_SIMILARITY = 0.85;
 const MIN_HARD_SIMILARITY = 0.6;
-const ACKNOWLEDGMENT_PATTERN = /^(?:yes|yeah|okay|well|so|sure|right|oh|absolutely)$/;
 
 // `attempt`, `said` and `target` are results of parsePhrase in the private functions.
 // A target is a phrase that counts as correct. A correction is a difference between `said` and the target, and a
@@ -91,18 +91,10 @@ function classifyMistake(phrases, deviations) {
 	return lacksCorrection ? 'replaced' : 'corrected';
 }
 
-// In "Yes, I agree", "yes" answers the context line. It is kept when the target or a mistake starts with it.
-function dropAcknowledgment(attemptTokens, firstTokens) {
-	const startIndex = attemptTokens.findIndex(
-		({ word }) => !ACKNOWLEDGMENT_PATTERN.test(word) || firstTokens.some((token) => token.word === word)
-	);
-	return attemptTokens.slice(Math.max(0, startIndex));
-}
-
 /** `isIncorrect` is true when no other wording could explain the difference from `target`. */
 function compareWithTarget({ attempt, target, saidPhrases }) {
-	const firstTokens = [target, ...saidPhrases].flatMap(({ tokens }) => tokens.slice(0, 1));
-	const attemptTokens = dropAcknowledgment(attempt.tokens, firstTokens);
+	const phraseTokenLists = [target, ...saidPhrases].map(({ tokens }) => tokens);
+	const attemptTokens = removeAcknowledgment(attempt.tokens, phraseTokenLists);
 	if (attemptTokens.length === 0) {
 		return { target: target.text, grade: 'again', similarity: 0, isIncorrect: true };
 	}

@@ -31,6 +31,8 @@ export const FILLER_PATTERN = new RegExp(
 	'gi'
 );
 
+const ACKNOWLEDGMENT_PATTERN = /^(?:yes|yeah|okay|well|so|sure|right|oh|absolutely)$/;
+
 /** Returns the range of each filler in `text`. `endIndex` is exclusive. */
 export function findFillers(text) {
 	return Array.from(text.matchAll(FILLER_PATTERN), (match) => ({
@@ -41,4 +43,13 @@ export function findFillers(text) {
 
 export function countFillers(text) {
 	return findFillers(text).length;
+}
+
+/** Removes the opening "yes" of "Yes, I agree" from the canonical `tokens`, unless one of `phraseTokenLists` starts with it. */
+export function removeAcknowledgment(tokens, phraseTokenLists) {
+	const firstWords = phraseTokenLists.map(([firstToken]) => firstToken?.word);
+	const startIndex = tokens.findIndex(
+		({ word }) => !ACKNOWLEDGMENT_PATTERN.test(word) || firstWords.includes(word)
+	);
+	return tokens.slice(Math.max(0, startIndex));
 }
