@@ -120,6 +120,31 @@ describe('Answer transcription', () => {
 		expect(screen.getByText(`${expectedCause}: valuta tu la risposta.`)).toBeOnTheScreen();
 	});
 
+	describe('that ends in the background', () => {
+		async function answerThenBackgroundApp() {
+			const services = await openRepairSession();
+			services.transport.setFault('transcribe', { delayMs: 2000 });
+			services.microphone.speakLine('It depends of the volume.', { durationMs: 1000 });
+			await pressText('Tocca e parla');
+			await waitUntil(() => screen.queryByText('Controlliamo la risposta…'));
+			await setAppState(services.appState, 'background');
+			await advanceTime(2000);
+			return services;
+		}
+
+		it('grades the answer', async () => {
+			await answerThenBackgroundApp();
+
+			expect(screen.getByText('Non ancora')).toBeOnTheScreen();
+		});
+
+		it('does not speak the correct phrase', async () => {
+			const { speech } = await answerThenBackgroundApp();
+
+			expect(speech.utterances.map(({ text }) => text)).not.toContain(NATIVE);
+		});
+	});
+
 	it('discards a transcript that arrives after "Non me lo ricordo"', async () => {
 		const services = await startSpeaking();
 		services.transport.setFault('transcribe', { delayMs: 2000 });

@@ -92,6 +92,15 @@ describe('Quick reply', () => {
 		expect(screen.getByText('Nessuna risposta')).toBeOnTheScreen();
 	});
 
+	it('cannot be skipped once the reply has started', async () => {
+		const services = await startDrill();
+		services.transport.setFault('transcribe', { delayMs: 2000 });
+
+		await speakReply(services);
+
+		expect(screen.getByRole('button', { name: 'Salta' })).toBeDisabled();
+	});
+
 	it('ignores a tap on the waveform before the reply starts', async () => {
 		const { microphone } = await startDrill();
 		await waitUntil(() => screen.queryByText('Ti ascoltiamo…'));
@@ -204,6 +213,17 @@ describe('The verdict on a quick reply', () => {
 
 		expect(screen.getByText('Risposta pertinente')).toBeOnTheScreen();
 		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: 0 }]);
+	});
+
+	it('is stored when it arrives after the drill is closed', async () => {
+		const services = await startDealItem();
+		services.transport.setFault('evaluateAnswer', { delayMs: 3000 });
+		await speakReply(services);
+
+		await pressText('Chiudi');
+		await advanceTime(3000);
+
+		expect(await readDrillSessions(services)).toMatchObject([{ items: 1, correct: 1 }]);
 	});
 
 	it('is shown for a retry without changing the stored result', async () => {

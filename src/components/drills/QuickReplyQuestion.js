@@ -143,7 +143,7 @@ export default function QuickReplyQuestion({ name, prompt, onReply, onNoReply, o
 			<View style={!hasReplyStarted && styles.nonInteractive}>
 				<AnswerControl answerCapture={answerCapture} onStart={captureReply} />
 			</View>
-			<AppButton label="Salta" variant="text" onPress={onNoReply} />
+			<AppButton label="Salta" variant="text" isDisabled={hasReplyStarted} onPress={onNoReply} />
 		</View>
 	);
 

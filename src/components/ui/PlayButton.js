@@ -1,20 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../context/ServicesContext.js';
 import { useUtterancePlayer } from '../../hooks/audio/useUtterancePlayer.js';
 import IconBadge from './IconBadge.js';
 import ScalePressable from './ScalePressable.js';
 
 /** Speaks the English `text` with the user's voice and speech rate, unless `voiceId` or `speed` is given. */
 export default function PlayButton({ text, voiceId, speed, shouldAutoPlay = false, isDisabled = false }) {
+	const { appState } = useServices();
 	const { currentUtterance, playUtterance, stopUtterance } = useUtterancePlayer();
 	const isPlaying = currentUtterance !== null;
 	const playText = () => playUtterance({ text, voiceId, speed });
 	const autoPlayText = useEffectEvent(playText);
 
 	useEffect(() => {
-		if (shouldAutoPlay) {
+		if (shouldAutoPlay && appState.currentState !== 'background') {
 			autoPlayText();
 		}
-	}, [shouldAutoPlay]);
+	}, [appState, shouldAutoPlay]);
 
 	return (
 		<ScalePressable
