@@ -1,4 +1,4 @@
-import { markItemPlayed, selectSessionItems } from '../domain/drills/itemPool.js';
+import { markItemPlayed, selectDrillItems } from '../domain/drills/itemPool.js';
 import { DRILL_POOLS, DRILL_SESSIONS } from '../domain/records/collections.js';
 import { getDrillPool, getProfile, listDrillSessions } from '../domain/records/selectors.js';
 
@@ -7,7 +7,7 @@ function readPoolOptions(recordStore, mode) {
 }
 
 export function drawDrillItems({ recordStore, random, mode }) {
-	return selectSessionItems({
+	return selectDrillItems({
 		...readPoolOptions(recordStore, mode),
 		drillSessions: listDrillSessions(recordStore),
 		random: random.createNumber,

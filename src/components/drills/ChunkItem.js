@@ -74,7 +74,7 @@ function ChunkSelfCheck({ chunk, phrase, answer: { samples, selfCheckReason }, o
 
 /** The current item of `drill`, the result of useDrillSession: build the chunk, say it, see the result. */
 export default function ChunkItem({ drill }) {
-	const { item: chunk, result, recordResult, advanceSession, recordSelfCheck } = drill;
+	const { item: chunk, result, recordResult, advanceDrill, recordSelfCheck } = drill;
 	const [builtAttempt, setBuiltAttempt] = useState(null);
 	const [answer, setAnswer] = useState(null);
 
@@ -117,6 +117,6 @@ export default function ChunkItem({ drill }) {
 		);
 	}
 	return (
-		<ChunkResult chunk={chunk} result={result} onRetry={() => setAnswer(null)} onContinue={advanceSession} />
+		<ChunkResult chunk={chunk} result={result} onRetry={() => setAnswer(null)} onContinue={advanceDrill} />
 	);
 }

@@ -1,6 +1,6 @@
 import { DRILL_MODES } from '../../../constants/drillModes.js';
 import { formatCount } from '../../utils/formatNumber.js';
-import SessionSummary from '../answer/SessionSummary.js';
+import ResultSummary from '../answer/ResultSummary.js';
 import StepFrame from '../answer/StepFrame.js';
 import AppButton from '../ui/AppButton.js';
 import PhraseSection from '../ui/PhraseSection.js';
@@ -18,7 +18,7 @@ function getSummaryTitle({ mode, correct }) {
 }
 
 function DrillSummary({ drill, describeDrill, describeItem }) {
-	const { drillSession, items, results, restartSession } = drill;
+	const { drillSession, items, results, restartDrill } = drill;
 	const missedItems = items.filter((_, index) => !results[index].isCorrect);
 	const selfCheckedCount = results.filter((result) => result.isSelfChecked).length;
 	const details = [
@@ -28,13 +28,13 @@ function DrillSummary({ drill, describeDrill, describeItem }) {
 	];
 
 	return (
-		<SessionSummary
+		<ResultSummary
 			correctCount={drillSession.correct}
 			itemCount={drillSession.items}
 			title={getSummaryTitle(drillSession)}
 			subtitle={details.filter(Boolean).join(' · ')}
 			secondaryAction={
-				<AppButton label={`Altre ${drillSession.items} frasi`} variant="text" onPress={restartSession} />
+				<AppButton label={`Altre ${drillSession.items} frasi`} variant="text" onPress={restartDrill} />
 			}
 		>
 			{missedItems.length === 0 ? (
@@ -45,7 +45,7 @@ function DrillSummary({ drill, describeDrill, describeItem }) {
 					<TipText text="Quello che sbagli torna nei prossimi allenamenti." />
 				</>
 			)}
-		</SessionSummary>
+		</ResultSummary>
 	);
 }
 

@@ -73,7 +73,7 @@ function ChoiceStep({ player, options, hasAccentNotice, onSubmit }) {
 
 /** The current item of `drill`, the result of useDrillSession. */
 export default function EarItem({ drill, voices }) {
-	const { item: question, itemIndex, result, recordResult, advanceSession } = drill;
+	const { item: question, itemIndex, result, recordResult, advanceDrill } = drill;
 	const player = useEarPlayer({ question, voices });
 
 	function submitAnswer(answerText) {
@@ -82,7 +82,7 @@ export default function EarItem({ drill, voices }) {
 	}
 
 	if (result) {
-		return <EarFeedback question={question} result={result} player={player} onContinue={advanceSession} />;
+		return <EarFeedback question={question} result={result} player={player} onContinue={advanceDrill} />;
 	}
 	if (question.isTyped) {
 		return <TypingStep player={player} onSubmit={submitAnswer} />;

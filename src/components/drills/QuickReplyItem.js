@@ -12,7 +12,7 @@ function ResultFooter({ drill, quickReply }) {
 	if (drill.result) {
 		return (
 			<>
-				<AppButton label="Avanti" onPress={drill.advanceSession} />
+				<AppButton label="Avanti" onPress={drill.advanceDrill} />
 				<AppButton label="Rispondi di nuovo" variant="text" onPress={quickReply.clearReply} />
 			</>
 		);

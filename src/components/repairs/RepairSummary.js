@@ -2,7 +2,7 @@ import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { useDueSummary } from '../../hooks/repairs/useRepairQueue.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { describeNextReview } from '../../utils/repairMessages.js';
-import SessionSummary from '../answer/SessionSummary.js';
+import ResultSummary from '../answer/ResultSummary.js';
 import AppButton from '../ui/AppButton.js';
 import PhraseSection from '../ui/PhraseSection.js';
 
@@ -29,7 +29,7 @@ export default function RepairSummary({ reviews, practiceTitle, onPractise }) {
 	);
 
 	return (
-		<SessionSummary
+		<ResultSummary
 			{...heading}
 			correctCount={correctReviews.length}
 			itemCount={reviews.length}
@@ -37,6 +37,6 @@ export default function RepairSummary({ reviews, practiceTitle, onPractise }) {
 		>
 			<PhraseSection title="Da rivedere" phrases={listPhrases(incorrectReviews)} />
 			<PhraseSection title="Dette bene" phrases={listPhrases(correctReviews)} />
-		</SessionSummary>
+		</ResultSummary>
 	);
 }

@@ -10,21 +10,21 @@ import { shuffleValues } from './sampling.js';
 
 const DEFAULT_PROFILE = { level: 'B1', focusTypes: CALL_TYPE_IDS };
 const EMPTY_POOL = { usedItemIds: [], missedItemIds: [] };
-const ASCENDING_LEVELS = Object.keys(ENGLISH_LEVELS);
+const ASCENDING_CEFR_LEVELS = Object.keys(ENGLISH_LEVELS);
 const ITEMS_BY_MODE = { quickReply: QUICK_REPLY_ITEMS, chunk: CHUNK_ITEMS, ear: EAR_ITEMS };
 
 const MAX_MISSED_ITEM_COUNT = 3;
 const MAX_WEAK_ITEM_COUNT = 3;
 const MAX_WEAK_CONTRAST_COUNT = 2;
-const RECENT_SESSION_COUNT = 10;
+const RECENT_EAR_SESSION_COUNT = 10;
 const MIN_CONTRAST_ITEM_COUNT = 3;
 const MIN_STRONG_ACCURACY = 0.75;
 
 export function getPoolItems(mode, profile) {
-	const { level, focusTypes } = profile ?? DEFAULT_PROFILE;
+	const { level: cefrLevel, focusTypes } = profile ?? DEFAULT_PROFILE;
 	return ITEMS_BY_MODE[mode].filter(
 		(item) =>
-			ASCENDING_LEVELS.indexOf(item.minLevel) <= ASCENDING_LEVELS.indexOf(level) &&
+			ASCENDING_CEFR_LEVELS.indexOf(item.minLevel) <= ASCENDING_CEFR_LEVELS.indexOf(cefrLevel) &&
 			item.callTypes.some((callType) => focusTypes.includes(callType))
 	);
 }
@@ -34,7 +34,7 @@ function listWeakContrastIds(drillSessions) {
 	const recentEarSessions = drillSessions
 		.filter(({ mode }) => mode === 'ear')
 		.sort((first, second) => compareStrings(first.startedAt, second.startedAt))
-		.slice(-RECENT_SESSION_COUNT);
+		.slice(-RECENT_EAR_SESSION_COUNT);
 	return Object.entries(sumContrastResults(recentEarSessions))
 		.filter(([, { itemCount }]) => itemCount >= MIN_CONTRAST_ITEM_COUNT)
 		.map(([contrastId, { itemCount, correctCount }]) => ({ contrastId, accuracy: correctCount / itemCount }))
@@ -48,7 +48,7 @@ function listWeakContrastIds(drillSessions) {
  * Returns the oldest missed items, then items of weak contrasts, then unused items, then used ones.
  * `profile` and `drillPool` may be null.
  */
-export function selectSessionItems({ mode, profile, drillPool, drillSessions, random }) {
+export function selectDrillItems({ mode, profile, drillPool, drillSessions, random }) {
 	const { usedItemIds, missedItemIds } = drillPool ?? EMPTY_POOL;
 	const poolItems = shuffleValues(getPoolItems(mode, profile), random);
 	const orderedItems = [

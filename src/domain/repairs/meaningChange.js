@@ -27,22 +27,22 @@ function filterTokens(tokens, pattern) {
 }
 
 // "We can't, we can't go lower". Repeated number words are excluded, because "twenty twenty" is 2020.
-function isRepetition({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
+function isRepetition({ extraTokens, missingTokens, expectedIndex }, targetTokens) {
 	if (missingTokens.length > 0 || extraTokens.every((token) => NUMBER_PATTERN.test(token.word))) {
 		return false;
 	}
-	const precedingTokens = nativeTokens.slice(0, expectedIndex).slice(-extraTokens.length);
-	const followingTokens = nativeTokens.slice(expectedIndex, expectedIndex + extraTokens.length);
+	const precedingTokens = targetTokens.slice(0, expectedIndex).slice(-extraTokens.length);
+	const followingTokens = targetTokens.slice(expectedIndex, expectedIndex + extraTokens.length);
 	return [joinTokens(precedingTokens), joinTokens(followingTokens)].includes(joinTokens(extraTokens));
 }
 
 // In "No, we can't go lower", "no" answers the context line and negates nothing in the phrase.
-function isLeadingNo({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
-	const isPrefix = expectedIndex === 0 && missingTokens.length === 0 && nativeTokens.length > 0;
+function isLeadingNo({ extraTokens, missingTokens, expectedIndex }, targetTokens) {
+	const isPrefix = expectedIndex === 0 && missingTokens.length === 0 && targetTokens.length > 0;
 	return (
 		isPrefix &&
 		extraTokens.every((token) => token.word === 'no') &&
-		SUBJECT_PATTERN.test(nativeTokens[0].word)
+		SUBJECT_PATTERN.test(targetTokens[0].word)
 	);
 }
 
@@ -53,8 +53,8 @@ function changesNumber({ extraTokens, missingTokens }) {
 }
 
 // "Point" is a decimal separator only after a number word; elsewhere it is a noun.
-function changesDecimalPoint({ extraTokens, missingTokens, expectedIndex }, nativeTokens) {
-	const followsNumber = expectedIndex > 0 && NUMBER_PATTERN.test(nativeTokens[expectedIndex - 1].word);
+function changesDecimalPoint({ extraTokens, missingTokens, expectedIndex }, targetTokens) {
+	const followsNumber = expectedIndex > 0 && NUMBER_PATTERN.test(targetTokens[expectedIndex - 1].word);
 	return followsNumber && [...extraTokens, ...missingTokens].some((token) => token.word === 'point');
 }
 
@@ -88,14 +88,14 @@ function swapsOpposites({ extraTokens, missingTokens }) {
 	);
 }
 
-/** Returns whether `difference` from `nativeTokens` alters an amount, a date or a negation, or says the opposite. */
-export function changesMeaning(difference, nativeTokens) {
-	if (isRepetition(difference, nativeTokens) || isLeadingNo(difference, nativeTokens)) {
+/** Returns whether `difference` from `targetTokens` alters an amount, a date or a negation, or says the opposite. */
+export function changesMeaning(difference, targetTokens) {
+	if (isRepetition(difference, targetTokens) || isLeadingNo(difference, targetTokens)) {
 		return false;
 	}
 	return (
 		changesNumber(difference) ||
-		changesDecimalPoint(difference, nativeTokens) ||
+		changesDecimalPoint(difference, targetTokens) ||
 		changesUnit(difference) ||
 		changesNegation(difference) ||
 		swapsOpposites(difference)

@@ -59,7 +59,7 @@ function mergeMistake({ mistake, mistakes, cards, now, createId }) {
 	};
 }
 
-// The restart by a newer mistake of the same card stands.
+// The schedule is kept when a newer mistake than `mistake` has restarted `card`.
 function undoScheduleChange(card, mistake) {
 	return card.mistakeId === mistake.id ? restoreSchedule(card, mistake.previousSchedule) : card;
 }
@@ -139,7 +139,7 @@ export function planCardDeletion({ card, mistakes }) {
 	];
 }
 
-/** Returns the text fields of a mistake record for a phrase that has only `native` and `intentIt` for certain. */
+/** Returns the text fields of a mistake record for a saved phrase. Only `native` and `intentIt` are required. */
 export function buildPhrase({
 	native,
 	intentIt,

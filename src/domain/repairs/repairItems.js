@@ -1,4 +1,5 @@
-import { createSearchIndex } from '../text/searchIndex.js';
+import { foldCharacters } from '../text/characterFolding.js';
+import { normalizeText } from '../text/normalizer.js';
 import { compareStrings } from '../text/stringOrder.js';
 import { countDueCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
@@ -36,10 +37,21 @@ export function buildRepairQueue({ cards, mistakes, repairSessions, today }) {
 	};
 }
 
+/** Folds the text of `items` once. `findItems` returns those that contain every term of `query`, as typed or as normalized. */
 export function indexRepairItems(items) {
-	return createSearchIndex(items, ({ card, mistake }) =>
-		[mistake.native, card.normalizedNative, mistake.intentIt, mistake.said].join(' ')
+	const foldedTexts = items.map(({ card, mistake }) =>
+		foldCharacters([mistake.native, card.normalizedNative, mistake.intentIt, mistake.said].join(' '))
 	);
+
+	return {
+		findItems(query) {
+			const typedQuery = foldCharacters(query);
+			const termLists = [typedQuery, normalizeText(query) || typedQuery].map((text) => text.split(/\s+/));
+			return items.filter((_, index) =>
+				termLists.some((terms) => terms.every((term) => foldedTexts[index].includes(term)))
+			);
+		},
+	};
 }
 
 export function sortRepairItems(items) {

@@ -57,7 +57,7 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		return { results: [...results.slice(0, itemIndex), result], lastResultTimeMs: clock.now() };
 	}
 
-	function restartSession() {
+	function restartDrill() {
 		// The time on the summary belongs to neither session.
 		timer.consumeElapsedMs();
 		setState(createState());
@@ -71,9 +71,9 @@ export function useDrillSession(mode, prepareItems = (items) => items) {
 		results,
 		drillSession: item === null ? createDrillSession(state, state.lastResultTimeMs) : null,
 		recordResult: (result) => updateState(buildResultFields(result)),
-		advanceSession: () => updateState({ itemIndex: itemIndex + 1 }),
+		advanceDrill: () => updateState({ itemIndex: itemIndex + 1 }),
 		recordSelfCheck: (result) =>
 			updateState({ ...buildResultFields({ ...result, isSelfChecked: true }), itemIndex: itemIndex + 1 }),
-		restartSession,
+		restartDrill,
 	};
 }

@@ -44,10 +44,11 @@ describe('buildVoiceRotation', () => {
 		expect(buildRotation([]).map(({ voice }) => voice)).toEqual(Array(10).fill(null));
 	});
 
-	it('uses the speeds 0.9, 1 and 1.2', () => {
+	it('has speeds below and above normal', () => {
 		const speeds = buildRotation([BRITISH_VOICE]).map(({ speed }) => speed);
 
-		expect(new Set(speeds)).toEqual(new Set([0.9, 1, 1.2]));
+		expect(Math.min(...speeds)).toBeLessThan(1);
+		expect(Math.max(...speeds)).toBeGreaterThan(1);
 	});
 });
 

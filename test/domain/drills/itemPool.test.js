@@ -1,5 +1,5 @@
 import { CALL_TYPE_IDS } from '../../../constants/callTypes.js';
-import { getPoolItems, markItemPlayed, selectSessionItems } from '../../../src/domain/drills/itemPool.js';
+import { getPoolItems, markItemPlayed, selectDrillItems } from '../../../src/domain/drills/itemPool.js';
 import { createSeededRandom } from '../../fakes/seededRandom.js';
 import { buildDrillSession, buildProfile } from '../../support/recordBuilders.js';
 
@@ -13,7 +13,7 @@ function buildDrillPool(usedItemIds, missedItemIds = []) {
 
 function selectItemIds(drillPool, seed = 1) {
 	const random = createSeededRandom(seed);
-	return selectSessionItems({ mode: MODE, profile: PROFILE, drillPool, drillSessions: [], random }).map(
+	return selectDrillItems({ mode: MODE, profile: PROFILE, drillPool, drillSessions: [], random }).map(
 		(item) => item.id
 	);
 }
@@ -65,7 +65,7 @@ describe('getPoolItems', () => {
 	});
 });
 
-describe('selectSessionItems', () => {
+describe('selectDrillItems', () => {
 	it.each([
 		['no stored pool', null],
 		['3 unused items', buildDrillPool(POOL_ITEM_IDS.slice(3))],
@@ -109,7 +109,7 @@ describe('selectSessionItems', () => {
 	});
 });
 
-describe('selectSessionItems for the ear gym', () => {
+describe('selectDrillItems for the ear gym', () => {
 	const thItemIds = getPoolItems('ear', PROFILE)
 		.filter((item) => item.contrastId === 'th')
 		.map((item) => item.id);
@@ -121,7 +121,7 @@ describe('selectSessionItems for the ear gym', () => {
 	// Every item of the contrast is used, so it is selected only when the contrast is weak.
 	function countThItems(drillSessions) {
 		const drillPool = { id: 'ear', usedItemIds: thItemIds, missedItemIds: [] };
-		const items = selectSessionItems({
+		const items = selectDrillItems({
 			mode: 'ear',
 			profile: PROFILE,
 			drillPool,

@@ -48,6 +48,31 @@ describe('indexRepairItems', () => {
 
 		expect(indexRepairItems([buildItem(), expectedItem]).findItems('budg')).toEqual([expectedItem]);
 	});
+
+	function isFound(query, native) {
+		const item = { card: { normalizedNative: '' }, mistake: { native, intentIt: '', said: null } };
+		return indexRepairItems([item]).findItems(query).length > 0;
+	}
+
+	it.each([
+		['DEPEND', 'It depends on the volume'],
+		['perche', 'Perché no?'],
+		['perché', 'perche no'],
+		['we’ll', "We'll sign"],
+		['  volume  depends ', 'It depends on the volume'],
+		['um', 'The volume'],
+		['', 'It depends'],
+	])('finds the query %j in %j', (query, native) => {
+		expect(isFound(query, native)).toBe(true);
+	});
+
+	it.each([
+		['with one absent term', 'depends price'],
+		['that normalizes to nothing', 'um'],
+		['of pattern characters', '.*'],
+	])('does not find a query %s', (_, query) => {
+		expect(isFound(query, 'It depends')).toBe(false);
+	});
 });
 
 describe('sortRepairItems', () => {

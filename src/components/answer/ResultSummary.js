@@ -16,7 +16,7 @@ import { DEFAULT_PORTRAIT_NAME } from './PortraitMessage.js';
 const FIGURE_SIZE = 112;
 
 /** The last screen of a repair session or a drill. `children` lists what to practise again. */
-export default function SessionSummary({
+export default function ResultSummary({
 	correctCount,
 	itemCount,
 	title,
