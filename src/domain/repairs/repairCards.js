@@ -10,25 +10,26 @@ function findMistakeCard(cards, mistake) {
 	return cards.find(({ mistakeIds }) => mistakeIds.includes(mistake.id));
 }
 
-function stripPunctuation(text) {
-	return text.toLowerCase().replace(/\W/g, '');
+/** Returns a pattern that matches the letters and digits of `text` in any case and with any punctuation. */
+function buildSpellingPattern(text) {
+	const characters = text.match(/\w/g) ?? [];
+	return new RegExp(['^', ...characters, '$'].join('\\W*'), 'i');
 }
 
 // A stored `normalizedNative` can predate a normalization rule, and normalizing every phrase again is slow. So it
-// only selects candidates, as does the written text, and the current normalization decides.
+// only selects candidates, as does the spelling, and the current normalization decides and replaces it.
 function findPhraseCard({ native, mistakes, cards }) {
 	const normalizedNative = normalizeText(native);
-	const strippedNative = stripPunctuation(native);
-	const nativesByMistakeId = new Map(mistakes.map((mistake) => [mistake.id, mistake.native]));
-	return cards.find((card) => {
-		const cardNative = nativesByMistakeId.get(card.mistakeId);
-		const hasSameKey = card.normalizedNative === normalizedNative;
-		if (cardNative === undefined) {
-			return hasSameKey;
-		}
-		const isCandidate = hasSameKey || stripPunctuation(cardNative) === strippedNative;
-		return isCandidate && normalizeText(cardNative) === normalizedNative;
-	});
+	const spellingPattern = buildSpellingPattern(native);
+	const sameSpellingIds = mistakes.filter((other) => spellingPattern.test(other.native)).map(({ id }) => id);
+	const phraseCard = cards
+		.filter((card) => card.normalizedNative === normalizedNative || sameSpellingIds.includes(card.mistakeId))
+		.find((card) => {
+			// `mistakes` lacks the mistake of a card that the same plan has just changed.
+			const mistake = mistakes.find(({ id }) => id === card.mistakeId);
+			return !mistake || normalizeText(mistake.native) === normalizedNative;
+		});
+	return phraseCard && { ...phraseCard, normalizedNative };
 }
 
 function createCard({ native, now, createId }) {

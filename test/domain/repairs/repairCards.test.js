@@ -103,6 +103,18 @@ describe('planMistakeSaves', () => {
 			expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['old', 'new'] }]);
 		});
 
+		it('merges two mistakes of one debrief', () => {
+			const mistakesToSave = ['new', 'newer'].map((id) => ({
+				...NEW_MISTAKE,
+				id,
+				native: 'You know it’s late.',
+			}));
+
+			const changes = planSaves(mistakesToSave, records);
+
+			expect(listRecords(changes, 'repairCards')).toMatchObject([{ mistakeIds: ['old', 'new', 'newer'] }]);
+		});
+
 		it('does not merge the phrase that now has that normalized form', () => {
 			const changes = planSaves([{ ...NEW_MISTAKE, native: 'It is late.' }], records);
 
