@@ -47,8 +47,8 @@ export async function captureCallHelp(app) {
 	});
 	// Further speech keeps the turn open, however long the screenshot takes.
 	await app.callService('microphone', 'speakLine', 'ehm', { leadingSilenceMs: 1400, durationMs: 20_000 });
-	await app.waitForText(/^Before we talk about price, we/);
-	await app.captureScreenshot('call-user-caption', { delayMs: 0 });
+	await app.waitForText('Ho finito');
+	await app.captureScreenshot('call-user-caption', { delayMs: 4000 });
 
 	await app.pressText('Come si dice?');
 	await app.captureScreenshot('call-lookup-empty');

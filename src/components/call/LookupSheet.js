@@ -6,11 +6,11 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
-import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import ItalianPhraseField from '../ui/ItalianPhraseField.js';
 import PlayButton from '../ui/PlayButton.js';
+import TipText from '../ui/TipText.js';
 import CallSheet from './CallSheet.js';
 
 const MAX_LARGE_TRANSLATION_LENGTH = 24;
@@ -68,17 +68,6 @@ function LookupResult({ translation, example }) {
 	);
 }
 
-function Footnote({ icon, text }) {
-	return (
-		<View style={layouts.tightRow}>
-			<AppIcon name={icon} size={16} color="success" />
-			<AppText variant="secondary" color="textMuted" style={layouts.fill}>
-				{text}
-			</AppText>
-		</View>
-	);
-}
-
 /** "Come si dice?". It stays mounted while it is closed, so that text that was not translated is kept. */
 export default function LookupSheet({ isOpen, scenario, callSession, snapshot, onClose }) {
 	const [italian, setItalian] = useState('');
@@ -128,9 +117,13 @@ export default function LookupSheet({ isOpen, scenario, callSession, snapshot, o
 			/>
 			{result && <LookupResult translation={result.translation} example={result.example} />}
 			{result ? (
-				<Footnote icon="bookmark" text={debriefNote} />
+				<TipText tone="success" icon="bookmark" text={debriefNote} />
 			) : (
-				<Footnote icon="pause" text={`${getCounterpartFirstName(scenario)} ti aspetta e non ti sente.`} />
+				<TipText
+					tone="success"
+					icon="pause"
+					text={`${getCounterpartFirstName(scenario)} ti aspetta e non ti sente.`}
+				/>
 			)}
 		</CallSheet>
 	);

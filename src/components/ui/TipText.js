@@ -3,10 +3,10 @@ import { layouts } from '../../styles/layouts.js';
 import AppIcon from './AppIcon.js';
 import AppText from './AppText.js';
 
-export default function TipText({ text }) {
+export default function TipText({ text, icon = 'bulb', tone = 'warning' }) {
 	return (
 		<View style={layouts.tightRow}>
-			<AppIcon name="bulb" size={18} color="warning" />
+			<AppIcon name={icon} size={18} color={tone} />
 			<AppText variant="secondary" color="textMuted" style={layouts.fill}>
 				{text}
 			</AppText>
