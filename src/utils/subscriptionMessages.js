@@ -39,7 +39,7 @@ export function describeSubscriptionStatus({ status }) {
 
 /** `verificationError` is null when no verification has run, as after a launch with no network. */
 export function describeVerificationError({ verificationError }) {
-	return verificationError ? describeRequestError(verificationError) : 'Basta un attimo di connessione.';
+	return verificationError ? describeRequestError(verificationError) : 'Serve la rete per un attimo.';
 }
 
 export function describeStoreOutage(isOnline) {

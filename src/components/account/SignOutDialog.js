@@ -39,7 +39,7 @@ export default function SignOutDialog({ onClose }) {
 	return (
 		<ConfirmDialog
 			title="Uscire da Sciolto?"
-			message="I tuoi dati restano su questo telefono: con «Continua» riprendi da dove eri."
+			message="I tuoi dati restano su questo telefono: con «Continua» li ritrovi tutti."
 			confirmLabel="Esci da Sciolto"
 			isConfirmDisabled={isUploading}
 			onConfirm={signOut.runAction}

@@ -105,7 +105,7 @@ export default function OnboardingScreen({ navigation }) {
 					<NoticeBanner
 						icon="cloud-offline"
 						tone="warning"
-						message="Account riaperto, ma non ha un backup: non c’erano dati da recuperare. Ripartiamo dal profilo."
+						message="Abbiamo riaperto l’account, ma non ha un backup da recuperare. Ripartiamo dal profilo."
 					/>
 				)}
 				<ScreenTitle title={formStep.title} subtitle={formStep.subtitle} />

@@ -98,7 +98,7 @@ function OnHoldView({ onOpenHome }) {
 			icon="card"
 			tone="warning"
 			title="Pagamento non riuscito"
-			description={`Il tuo abbonamento è sospeso. Aggiorna il metodo di pagamento su ${STORE_NAME} e riparte da solo, senza un nuovo acquisto.`}
+			description={`Il tuo abbonamento è sospeso. Aggiorna il metodo di pagamento su ${STORE_NAME}: riparte da solo, senza un nuovo acquisto.`}
 		>
 			<AppButton label="Aggiorna il pagamento" icon="open-outline" onPress={openManagementPage} />
 			<AppButton label="Più tardi" variant="text" onPress={onOpenHome} />
