@@ -38,7 +38,7 @@ function formatScore({ score, scoreParts }) {
 
 function formatMetrics({ wordCount, wpm, hesitations, avgLatencyMs }) {
 	if (wordCount === 0) {
-		return 'Nessuna risposta in questa call';
+		return 'Nessuna risposta trascritta in questa call';
 	}
 	return [
 		`${formatCount(Math.round(wpm), 'parola', 'parole')} al minuto`,

@@ -31,23 +31,21 @@ function formatTimeAgo({ firstCallsDate, lastCallsDate }, today) {
 	return monthCount === 1 ? 'un mese fa' : `${monthCount}\u00A0mesi fa`;
 }
 
-function describeMainChange({ metricName, difference }, timeAgo) {
+function describeMainChange({ metricName, difference }) {
 	const amount = Math.abs(difference);
-	const ending = `${difference > 0 ? 'in più' : 'in meno'} rispetto a ${timeAgo}.`;
+	const direction = difference > 0 ? 'in più' : 'in meno';
 
 	if (metricName === 'score') {
-		return `Fai ${amount} punti ${ending}`;
+		return `fai ${amount} punti ${direction}`;
 	}
 	if (metricName === 'wpm') {
-		return `Dici ${amount} parole al minuto ${ending}`;
+		return `dici ${amount} parole ${direction} al minuto`;
 	}
 	if (metricName === 'hesitationsPerMin') {
-		return `Hai ${formatCount(amount, 'esitazione', 'esitazioni')} al minuto ${ending}`;
+		return `hai ${formatCount(amount, 'esitazione', 'esitazioni')} ${direction} al minuto`;
 	}
 	const secondsText = formatCount(amount / SECOND_MS, 'secondo', 'secondi');
-	return difference < 0
-		? `Rispondi ${secondsText} prima di ${timeAgo}.`
-		: `Per rispondere ci metti ${secondsText} ${ending}`;
+	return `rispondi ${secondsText} ${difference > 0 ? 'più tardi' : 'prima'}`;
 }
 
 /** Returns `{ title, description }`: the largest change in either direction, and every metric that got worse. */
@@ -63,7 +61,9 @@ export function describeComparison(comparison, today) {
 	const difficultyNote = hasDifficultyRisen ? ' Le ultime call, però, erano più difficili.' : '';
 
 	return {
-		title: mainChange ? describeMainChange(mainChange, timeAgo) : `Risultati stabili rispetto a ${timeAgo}.`,
+		title: mainChange
+			? `Rispetto a ${timeAgo}, ${describeMainChange(mainChange)}.`
+			: `Risultati stabili rispetto a ${timeAgo}.`,
 		description:
 			worseNouns.length > 0 ? `In peggioramento: ${formatList(worseNouns)}.${difficultyNote}` : null,
 	};

@@ -1,7 +1,10 @@
-import { formatCount } from './formatNumber.js';
+import { MAX_AMOUNT_FRACTION_DIGITS } from '../domain/scenario/spokenAmount.js';
 
-const AMOUNT_FORMAT = new Intl.NumberFormat('it-IT', { maximumFractionDigits: 2 });
-const PRICE_FORMAT = new Intl.NumberFormat('it-IT', { minimumFractionDigits: 2 });
+const AMOUNT_FORMAT = new Intl.NumberFormat('it-IT', { maximumFractionDigits: MAX_AMOUNT_FRACTION_DIGITS });
+const PRICE_FORMAT = new Intl.NumberFormat('it-IT', {
+	minimumFractionDigits: 2,
+	maximumFractionDigits: MAX_AMOUNT_FRACTION_DIGITS,
+});
 const CURRENCY_SYMBOLS = { EUR: '€', USD: '$', GBP: '£' };
 const UNIT_NOUNS = {
 	days: ['giorno', 'giorni'],
@@ -22,7 +25,8 @@ export function formatAmount(value, unit) {
 		const numberFormat = Number.isInteger(value) ? AMOUNT_FORMAT : PRICE_FORMAT;
 		return `${numberFormat.format(value)}\u00A0${CURRENCY_SYMBOLS[unit]}`;
 	}
-	return formatCount(value, ...UNIT_NOUNS[unit]);
+	const [singular, plural] = UNIT_NOUNS[unit];
+	return `${AMOUNT_FORMAT.format(value)} ${value === 1 ? singular : plural}`;
 }
 
 /** Returns "sconto 5%" for the first of `judgedTerms` outside its limit, or else the first agreed one, or null. */

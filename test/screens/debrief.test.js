@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { waitForUserTurn } from '../support/callSteps.js';
 import { openDebrief } from '../support/debriefSteps.js';
 import { pressText } from '../support/interactions.js';
-import { buildCall, buildDifficulty, buildMetrics, buildScenario } from '../support/recordBuilders.js';
+import {
+	buildCall,
+	buildDifficulty,
+	buildMetrics,
+	buildScenario,
+	buildTurn,
+} from '../support/recordBuilders.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
 const NATIVE_PHRASE = 'It depends on the volume.';
@@ -96,6 +102,25 @@ describe('Debrief overview', () => {
 		expect(screen.getByLabelText('↑ 0,2 s, peggio della call precedente')).toBeOnTheScreen();
 	});
 
+	it('does not call more hesitations worse when their rate has fallen', async () => {
+		const previousMetrics = buildMetrics({ hesitations: 6, hesitationsPerMin: 6 });
+
+		await openDebrief({
+			call: { metrics: buildMetrics({ hesitations: 10, hesitationsPerMin: 2 }) },
+			records: { calls: [buildPreviousCall({ metrics: previousMetrics })] },
+		});
+
+		expect(screen.getByLabelText('↑ 4, con un tempo di parola diverso')).toBeOnTheScreen();
+	});
+
+	it('says that only a call at the current difficulty can change it', async () => {
+		await openDebrief({ call: { difficulty: 8 }, analysis: { goalProgress: 1 } });
+
+		await pressText('Punteggio: 97 su 100');
+
+		expect(screen.getByText(/Contano solo le call al tuo livello/)).toBeOnTheScreen();
+	});
+
 	it('announces a higher difficulty', async () => {
 		await openDebrief({ analysis: { goalProgress: 1 } });
 
@@ -130,6 +155,18 @@ describe('Debrief overview', () => {
 		await openDebrief({ call: { metrics: buildMetrics({ wordCount: 19 }) } });
 
 		expect(screen.getByText(/Hai detto meno di 20 parole/)).toBeOnTheScreen();
+	});
+
+	it('does not blame the user for words that could not be transcribed', async () => {
+		const pendingTurn = buildTurn({ text: 'Well,', pendingSegments: [{ audioPath: 'missing.wav' }] });
+
+		await openDebrief({
+			call: { metrics: buildMetrics({ wordCount: 0 }) },
+			detail: { turns: [pendingTurn] },
+		});
+
+		expect(screen.getByText(/^Abbiamo trascritto meno di 20 parole/)).toBeOnTheScreen();
+		expect(screen.queryByText(/parla di più/)).toBeNull();
 	});
 
 	it('starts the same scenario again, at the current difficulty', async () => {

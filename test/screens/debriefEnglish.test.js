@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { openDebrief } from '../support/debriefSteps.js';
 import { pressText, setSwitch } from '../support/interactions.js';
-import { buildMistake, buildScenario } from '../support/recordBuilders.js';
+import { buildCall, buildMistake, buildScenario } from '../support/recordBuilders.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
 const NATIVE_PHRASE = 'It depends on the volume.';
@@ -102,6 +102,21 @@ describe('Inglese tab', () => {
 
 		expect(screen.queryByText(NATIVE_PHRASE)).toBeNull();
 		expect(screen.getByLabelText('Punteggio: 72 su 100')).toBeOnTheScreen();
+	});
+
+	it('stops counting a removed mistake as a recurring pattern', async () => {
+		const calls = [
+			buildCall({ id: 'call-0', startedAt: '2027-01-07T08:00:00.000Z', patternIds: ['verbPreposition'] }),
+		];
+		await openDebrief({ records: { calls } });
+		await pressText(MENU_LABEL);
+		await pressText('Non l’ho detto');
+		await pressText('Togli l’errore');
+
+		await pressText('Chiudi');
+		await pressText('Progressi');
+
+		expect(screen.getByText('Per ora non ne vediamo')).toBeOnTheScreen();
 	});
 
 	it('keeps the mistake when its removal is cancelled', async () => {

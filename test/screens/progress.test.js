@@ -90,7 +90,7 @@ describe('Progress with 30 calls', () => {
 	it('opens with the largest change', async () => {
 		await openProgress({ calls: CALLS });
 
-		expect(screen.getByText('Rispondi 1,6 secondi prima di un mese fa.')).toBeOnTheScreen();
+		expect(screen.getByText('Rispetto a un mese fa, rispondi 1,6 secondi prima.')).toBeOnTheScreen();
 	});
 
 	it('totals the calls, the minutes and the learned phrases', async () => {
@@ -121,9 +121,7 @@ describe('Progress with results that got worse', () => {
 	it('says so, although the last call alone is faster than the first', async () => {
 		await openProgress({ calls: buildCallHistory(DECLINING_CALL_RESULTS) });
 
-		expect(
-			screen.getByText('Per rispondere ci metti 1,4 secondi in più rispetto a 2 settimane fa.')
-		).toBeOnTheScreen();
+		expect(screen.getByText('Rispetto a 2 settimane fa, rispondi 1,4 secondi più tardi.')).toBeOnTheScreen();
 		expect(screen.getByText('In peggioramento: il tempo di risposta e il punteggio.')).toBeOnTheScreen();
 	});
 
@@ -150,7 +148,7 @@ describe('Progress', () => {
 
 		await openProgress({ calls: buildCallHistory(results) });
 
-		expect(screen.getByText('Dici 30 parole al minuto in più rispetto a 5 giorni fa.')).toBeOnTheScreen();
+		expect(screen.getByText('Rispetto a 5 giorni fa, dici 30 parole in più al minuto.')).toBeOnTheScreen();
 	});
 
 	it('names no time span when the last calls are about as old as the first', async () => {
@@ -158,7 +156,7 @@ describe('Progress', () => {
 
 		await openProgress({ calls: buildCallHistory(results) });
 
-		expect(screen.getByText('Fai 20 punti in più rispetto a qualche call fa.')).toBeOnTheScreen();
+		expect(screen.getByText('Rispetto a qualche call fa, fai 20 punti in più.')).toBeOnTheScreen();
 	});
 
 	it('says which calls count when some of the period do not', async () => {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { findPreviousScoredCall } from '../../domain/debrief/callRecords.js';
-import { compareMetric } from '../../domain/debrief/metricComparison.js';
+import { compareCallMetric } from '../../domain/debrief/metricComparison.js';
 import { hasEnoughWords } from '../../domain/debrief/score.js';
 import { listCalls } from '../../domain/records/selectors.js';
 import { useRecords } from '../../hooks/useRecords.js';
@@ -25,6 +25,7 @@ const TRENDS = {
 	better: { color: 'success', description: 'meglio della call precedente' },
 	worse: { color: 'warning', description: 'peggio della call precedente' },
 	equal: { color: 'textMuted', description: 'in linea con la call precedente' },
+	mixed: { color: 'textMuted', description: 'con un tempo di parola diverso' },
 };
 
 function MetricChange({ comparison, formatValue }) {
@@ -66,7 +67,7 @@ export default function CallMetrics({ callRecord }) {
 				>
 					{previousCall && (
 						<MetricChange
-							comparison={compareMetric(name, metrics[name], previousCall.metrics[name])}
+							comparison={compareCallMetric(name, metrics, previousCall.metrics)}
 							formatValue={formatValue}
 						/>
 					)}

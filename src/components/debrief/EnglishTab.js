@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { hasPendingSegments } from '../../domain/call/turnRecords.js';
 import { checkPracticePhrases, listLookupPhrases, listUpgradePhrases } from '../../domain/debrief/phrases.js';
 import { hasEnoughWords } from '../../domain/debrief/score.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
@@ -16,13 +17,22 @@ const NO_MISTAKES_MESSAGE = {
 };
 const FEW_WORDS_MESSAGE = {
 	title: 'Poco da correggere',
-	description: 'Rifai la call e parla di più. Se ti blocchi, tocca Spunto.',
+	description: 'Rifai la call e parla di più. Se ti blocchi, tocca «Spunto».',
+};
+const MISSING_SPEECH_MESSAGE = {
+	title: 'Niente da correggere, fin qui',
+	description: 'Abbiamo controllato solo la parte che siamo riusciti a trascrivere.',
 };
 
+function getNoMistakesMessage({ turns, debrief }) {
+	if (turns.some(hasPendingSegments)) {
+		return MISSING_SPEECH_MESSAGE;
+	}
+	return hasEnoughWords(debrief) ? NO_MISTAKES_MESSAGE : FEW_WORDS_MESSAGE;
+}
+
 function NoMistakesCard({ detail }) {
-	const { tone, title, description } = hasEnoughWords(detail.debrief)
-		? NO_MISTAKES_MESSAGE
-		: FEW_WORDS_MESSAGE;
+	const { tone, title, description } = getNoMistakesMessage(detail);
 
 	return (
 		<PortraitCard name={detail.scenario.counterpartName} tone={tone}>

@@ -18,7 +18,7 @@ import ProgressBar from '../ui/ProgressBar.js';
 import ScalePressable from '../ui/ScalePressable.js';
 import ScoreBadge from '../ui/ScoreBadge.js';
 
-const DIFFICULTY_RULE = `Sali di livello con almeno ${PROMOTION_MIN_SCORE} punti e al massimo ${PROMOTION_MAX_MISTAKE_COUNT} errori. Scendi dopo due call di fila sotto i ${DEMOTION_SCORE_THRESHOLD}.`;
+const DIFFICULTY_RULE = `Sali di livello con almeno ${PROMOTION_MIN_SCORE} punti e al massimo ${PROMOTION_MAX_MISTAKE_COUNT} errori. Scendi dopo due call di fila sotto i ${DEMOTION_SCORE_THRESHOLD}. Contano solo le call al tuo livello, non le simulazioni più difficili.`;
 
 function ScoreSheet({ debrief, onClose }) {
 	return (

@@ -33,3 +33,14 @@ export function compareMetric(metricName, value, previousValue) {
 		trend: getTrend(getDistanceFromTarget(metricName, current), getDistanceFromTarget(metricName, previous)),
 	};
 }
+
+/**
+ * compareMetric for the `metrics` of two calls. The count of hesitations grows with the speaking time, so its `trend`
+ * is 'mixed' when their rate moved the other way.
+ */
+export function compareCallMetric(metricName, metrics, previousMetrics) {
+	const comparison = compareMetric(metricName, metrics[metricName], previousMetrics[metricName]);
+	const rateDifference = metrics.hesitationsPerMin - previousMetrics.hesitationsPerMin;
+	const isMixed = metricName === 'hesitations' && comparison.difference * rateDifference < 0;
+	return isMixed ? { ...comparison, trend: 'mixed' } : comparison;
+}

@@ -10,13 +10,19 @@ import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import ShareTextButton from '../../components/ui/ShareTextButton.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { hasPendingSegments } from '../../domain/call/turnRecords.js';
 import { listLookupPhrases, listUpgradePhrases } from '../../domain/debrief/phrases.js';
 import { hasEnoughWords, MIN_SCORED_WORD_COUNT } from '../../domain/debrief/score.js';
 import { listMistakes } from '../../domain/records/selectors.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { formatSharedDebrief } from '../../utils/debriefText.js';
 
-const FEW_WORDS_MESSAGE = `Hai detto meno di ${MIN_SCORED_WORD_COUNT} parole: troppo poche per valutare precisione e fluidità. Questa call non conta per livello e grafici.`;
+function FewWordsNotice({ turns }) {
+	const opening = turns.some(hasPendingSegments) ? 'Abbiamo trascritto' : 'Hai detto';
+	const message = `${opening} meno di ${MIN_SCORED_WORD_COUNT} parole: troppo poche per valutare precisione e fluidità. Questa call non conta per livello e grafici.`;
+
+	return <NoticeBanner icon="information-circle" message={message} />;
+}
 
 export default function FinishedDebriefView({ callRecord, detail }) {
 	const navigation = useNavigation();
@@ -64,9 +70,7 @@ export default function FinishedDebriefView({ callRecord, detail }) {
 			>
 				<PendingSpeechNotice turns={detail.turns} />
 				<OutcomeCard callRecord={callRecord} debrief={debrief} />
-				{!hasEnoughWords(callRecord.metrics) && (
-					<NoticeBanner icon="information-circle" message={FEW_WORDS_MESSAGE} />
-				)}
+				{!hasEnoughWords(callRecord.metrics) && <FewWordsNotice turns={detail.turns} />}
 				<CallMetrics callRecord={callRecord} />
 			</DebriefTabs>
 		</ScreenFrame>
