@@ -32,7 +32,7 @@ export const MISTAKE_PATTERNS = {
 		label: 'Passato',
 		title: 'Il passato con una data',
 		lesson:
-			'Se dici quando è successo, il passato prossimo italiano perde «have». «L’ho mandato ieri» diventa «I sent it yesterday».',
+			'Se dici quando è successo, in inglese il passato va senza «have». «L’ho mandato ieri» diventa «I sent it yesterday».',
 		category: 'grammar',
 	},
 	futureWill: {
@@ -58,7 +58,7 @@ export const MISTAKE_PATTERNS = {
 	},
 	beOrHave: {
 		label: 'Essere e avere',
-		title: 'Essere e avere di troppo',
+		title: 'Frasi con essere e avere',
 		lesson:
 			'Le espressioni con essere e avere non si traducono parola per parola. «Sono d’accordo» è «I agree», «hai ragione» è «you’re right».',
 		category: 'grammar',
@@ -95,7 +95,7 @@ export const MISTAKE_PATTERNS = {
 		label: 'Terza persona',
 		title: 'La «s» della terza persona',
 		lesson:
-			'Al presente, con «he», «she» e «it» il verbo prende la «s»: «it depends». Nelle domande e nelle negazioni passa a «does»: «it doesn’t work».',
+			'Al presente, con «he», «she» e «it» il verbo prende la «s»: «it depends». In domande e negazioni la «s» passa a «does»: «it doesn’t work».',
 		category: 'grammar',
 	},
 	plural: {
@@ -151,7 +151,7 @@ export const MISTAKE_PATTERNS = {
 		label: 'In italiano',
 		title: 'Parole rimaste in italiano',
 		lesson:
-			'Quando ti manca una parola, dirla in italiano ferma la conversazione. Girale intorno con parole semplici: «the money you pay first» basta per far capire «acconto».',
+			'Quando ti manca una parola, dirla in italiano ferma la conversazione. Spiegala con parole semplici: «the money you pay first» basta per far capire «acconto».',
 		category: 'vocabulary',
 	},
 	bluntRequest: {
@@ -165,7 +165,7 @@ export const MISTAKE_PATTERNS = {
 		label: 'Dire di no',
 		title: 'Un no troppo secco',
 		lesson:
-			'«You are wrong» e «it’s impossible» chiudono la trattativa. Di’ la stessa cosa con un altro tono: «I see it differently», «I’m afraid we can’t do that».',
+			'«You are wrong» e «it’s impossible» bloccano la trattativa. Di’ la stessa cosa con un altro tono: «I see it differently», «I’m afraid we can’t do that».',
 		category: 'register',
 	},
 	overFormal: {
@@ -221,7 +221,7 @@ export const MISTAKE_PATTERNS = {
 		label: 'Domande indirette',
 		title: 'Le domande indirette',
 		lesson:
-			'Dopo «can you tell me» la domanda torna una frase normale, con il soggetto prima del verbo. Si dice «Can you tell me what the price is?».',
+			'Dopo «can you tell me» l’ordine torna quello normale, con il soggetto prima del verbo. Si dice «Can you tell me what the price is?».',
 		category: 'structure',
 	},
 	doubleNegative: {

@@ -11,7 +11,7 @@ export function buildPrivacyNotice({ providerList, privacyUrl }) {
 				icon: 'person',
 				title: 'Il tuo account',
 				paragraphs: [
-					'I tuoi dati sono legati a un identificativo ricavato dal codice di recupero, che il telefono genera a caso. Restano dati personali: quello che dici o scrivi può far capire chi sei. Per allenarti non servono i nomi veri di persone o aziende.',
+					'I tuoi dati sono legati a un identificativo ricavato dal codice di recupero casuale creato dal telefono. Restano dati personali: quello che dici o scrivi può far capire chi sei. Per allenarti non servono i nomi veri di persone o aziende.',
 				],
 			},
 			{

@@ -9,7 +9,7 @@ export function buildTermsOfUse({ providerList, termsUrl }) {
 				icon: 'call',
 				title: 'Il servizio',
 				paragraphs: [
-					'Sciolto ti allena a parlare inglese nelle call di lavoro, con simulazioni, debrief, ripassi e allenamenti rapidi. Non rilascia certificazioni e non offre consulenza legale, commerciale o finanziaria.',
+					'Sciolto ti allena a parlare inglese al lavoro con call, simulazioni, debrief, ripassi e allenamenti rapidi. Non rilascia certificazioni e non offre consulenza legale, commerciale o finanziaria.',
 				],
 			},
 			{
@@ -25,7 +25,7 @@ export function buildTermsOfUse({ providerList, termsUrl }) {
 				title: 'Abbonamento e prova gratuita',
 				paragraphs: [
 					'Call, scenari, debrief e ripassi richiedono un abbonamento mensile o annuale, che acquisti su App Store o Google Play al prezzo mostrato prima della conferma.',
-					'Se lo store ti offre la prova gratuita di 7 giorni, al termine diventa un abbonamento a pagamento. L’abbonamento si rinnova da solo finché non lo disdici nello store: fallo almeno 24 ore prima della scadenza.',
+					'La prova gratuita di 7 giorni, se lo store te la offre, diventa poi un abbonamento a pagamento. L’abbonamento si rinnova da solo finché non lo disdici nello store: fallo almeno 24 ore prima della scadenza.',
 					'Disinstallare l’app, uscire o eliminare i dati non disdice l’abbonamento. Pagamenti e rimborsi sono gestiti dallo store.',
 				],
 			},

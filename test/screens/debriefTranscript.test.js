@@ -59,7 +59,7 @@ describe('Trascrizione tab', () => {
 
 		await pressText(PLAY_LABEL);
 
-		expect(screen.getByText('La registrazione non è partita. Riprova.')).toBeOnTheScreen();
+		expect(screen.getByText('L’audio non è partito. Riprova.')).toBeOnTheScreen();
 	});
 
 	it.each([

@@ -100,7 +100,7 @@ export const TRADING_CHUNKS = [
 		meaningIt: 'E se partissimo con una prova?',
 		tiles: ['What if', 'we started', 'with a trial?'],
 		calques: { 'we started': ['we would start', 'we departed'], 'with a trial?': ['with a proof'] },
-		noteIt: '«What if» e il passato lanciano un’idea; «proof» è una dimostrazione.',
+		noteIt: '«What if» con il passato lancia un’idea; «proof» è una dimostrazione.',
 	},
 	{
 		id: 'trading-instalments',

@@ -23,7 +23,7 @@ export const ED_ENDING_ITEMS = [
 		callTypes: CALL_TYPE_IDS,
 		templates: ['We ___ all your ideas.', 'They ___ all your ideas.'],
 		pair: ['like', 'liked'],
-		tipIt: 'In «liked» «-ed» è solo una «t», che si lega alla parola dopo.',
+		tipIt: 'In «liked» senti solo una «t», che si lega alla parola dopo.',
 	},
 	{
 		id: 'ed-ending-work',

@@ -103,6 +103,6 @@ export const VOWEL_ITEMS = [
 		callTypes: ['negotiation', 'objection'],
 		templates: ['We’ll take the ___ on this one.', 'We’ll take the ___ on that order.'],
 		pair: ['hit', 'heat'],
-		tipIt: '«Hit», breve, è la perdita da assorbire; «heat», lungo, sono le critiche.',
+		tipIt: '«Hit», breve, è la perdita da assorbire; «heat», lungo, le critiche.',
 	},
 ];

@@ -71,7 +71,7 @@ export const WEAK_FORM_ITEMS = [
 		callTypes: ['negotiation', 'objection'],
 		templates: ['___ accept a shorter contract.', '___ accept a longer contract.'],
 		pair: ['We’d', 'We’ll'],
-		tipIt: '«We’d» (would) è un’ipotesi; «we’ll» (will) è un impegno.',
+		tipIt: '«We’d» («would») è un’ipotesi; «we’ll» è un impegno.',
 	},
 	{
 		id: 'weak-form-has-had',
@@ -79,7 +79,7 @@ export const WEAK_FORM_ITEMS = [
 		callTypes: ['discovery', 'objection'],
 		templates: ['___ a problem with the order.', '___ a problem with the invoice.'],
 		pair: ['There’s', 'There was'],
-		tipIt: '«There’s» è una sillaba sola; «there was» ne ha una seconda, debolissima.',
+		tipIt: '«There’s» ha una sillaba; «there was» ne ha una seconda, debolissima.',
 	},
 	{
 		id: 'weak-form-to-by',

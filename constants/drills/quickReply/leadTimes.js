@@ -22,7 +22,7 @@ export const LEAD_TIME_PROMPTS = [
 		minLevel: 'A2',
 		callTypes: CALL_TYPE_IDS,
 		prompt: 'Can you deliver by the end of March?',
-		modelAnswer: 'I need to check with production. I’ll tell you today.',
+		modelAnswer: 'I need to check with production. I’ll confirm today.',
 		tipIt: '«Controllare» è «check»: «control» vuol dire comandare.',
 	},
 	{
@@ -63,7 +63,7 @@ export const LEAD_TIME_PROMPTS = [
 		callTypes: ['negotiation', 'objection'],
 		prompt: 'Is there any way to speed things up?',
 		modelAnswer: 'If you confirm today, I can save you a week.',
-		tipIt: 'Un’urgenza è una concessione: chiedi qualcosa in cambio.',
+		tipIt: 'Fare prima è una concessione: chiedi qualcosa in cambio.',
 	},
 	{
 		id: 'lead-time-supplier-late',

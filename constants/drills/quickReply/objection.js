@@ -117,6 +117,6 @@ export const OBJECTION_PROMPTS = [
 		callTypes: ['objection'],
 		prompt: 'We’ve been burned before, so I’m wary of getting locked in.',
 		modelAnswer: 'That’s understandable. What if you could walk away after three months?',
-		tipIt: '«Locked in» è il timore di un vincolo: offri una via d’uscita.',
+		tipIt: '«Locked in» è avere le mani legate: offri una via d’uscita.',
 	},
 ];

@@ -70,7 +70,7 @@ export const PAYMENT_TERM_PROMPTS = [
 		minLevel: 'B1',
 		callTypes: ['negotiation', 'objection'],
 		prompt: 'The payment is going to be a bit late this month.',
-		modelAnswer: 'Thanks for letting me know. What date can I expect it?',
+		modelAnswer: 'Thanks for letting me know. When can I expect it?',
 		tipIt: 'Resta cordiale, ma fatti dare una data.',
 	},
 	{
@@ -95,6 +95,6 @@ export const PAYMENT_TERM_PROMPTS = [
 		callTypes: ['negotiation', 'objection', 'pitch'],
 		prompt: 'Paying that much upfront would put a real strain on our cash flow.',
 		modelAnswer: 'What if we tied the payments to milestones instead?',
-		tipIt: '«Strain» è la pressione sulla cassa; «milestones» sono le tappe del lavoro.',
+		tipIt: '«Strain» è una forte pressione; le «milestones» sono le tappe del lavoro.',
 	},
 ];

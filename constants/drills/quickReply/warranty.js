@@ -95,6 +95,6 @@ export const WARRANTY_PROMPTS = [
 		callTypes: ['negotiation', 'objection'],
 		prompt: 'We’d expect you to foot the bill for any lost output.',
 		modelAnswer: 'We stand behind the machine, but we can’t cover indirect losses.',
-		tipIt: '«Foot the bill» è pagare il conto: di’ di che cosa rispondi e di che cosa no.',
+		tipIt: '«Foot the bill» è pagare il conto: chiarisci di quali danni rispondi.',
 	},
 ];

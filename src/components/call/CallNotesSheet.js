@@ -16,7 +16,7 @@ export default function CallNotesSheet({ scenario, snapshot, onClose }) {
 			</CaptionedText>
 			<ScenarioTerms terms={scenario.terms} />
 			<PhraseSection title="Frasi da avere pronte" phrases={scenario.keyPhrases} />
-			<PhraseSection title="Cercate in questa call" phrases={snapshot.lookups} />
+			<PhraseSection title="Parole cercate" phrases={snapshot.lookups} />
 			<PhraseSection
 				title="Dai tuoi ripassi"
 				phrases={scenario.practicePhrases.map((english) => ({ english }))}

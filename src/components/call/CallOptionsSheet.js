@@ -17,7 +17,7 @@ export default function CallOptionsSheet({ callSession, snapshot, onClose }) {
 				/>
 				<ToggleRow
 					title="Turni manuali"
-					description="Tocchi Parla per iniziare e Ho finito per chiudere. Utile in open space o con un lettore di schermo."
+					description="Tocca «Parla» per iniziare, poi «Ho finito». Utile in open space o con un lettore di schermo."
 					isOn={snapshot.turnMode === 'manual'}
 					onChange={(isManual) => callSession.setTurnMode(isManual ? 'manual' : 'automatic')}
 				/>

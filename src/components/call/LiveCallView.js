@@ -45,7 +45,7 @@ function TurnAction({ callSession, snapshot }) {
 		return <AppButton label="Parla" icon="mic" onPress={callSession.startTurn} />;
 	}
 	if (snapshot.isMuted) {
-		return <Instruction text="Tocca Muto per rispondere" />;
+		return <Instruction text="Tocca «Muto» per parlare" />;
 	}
 	if (snapshot.canInterrupt) {
 		return <Instruction text="Tocca il ritratto per interrompere" />;

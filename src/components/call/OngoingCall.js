@@ -12,7 +12,7 @@ import PausedCallView from './PausedCallView.js';
 
 const CONFIRMATION_WITH_DEBRIEF = {
 	title: 'Terminare la call?',
-	message: 'È durata abbastanza: se chiudi adesso, prepariamo il tuo debrief.',
+	message: 'Hai superato i 2 minuti: se chiudi, prepariamo il tuo debrief.',
 	confirmLabel: 'Vai al debrief',
 };
 const CONFIRMATION_WITHOUT_DEBRIEF = {

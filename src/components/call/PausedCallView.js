@@ -22,7 +22,7 @@ const PAUSE_REASONS = {
 	silence: {
 		icon: 'ear',
 		message:
-			'Non ti sentivamo più. Parla vicino al telefono: il microfono delle cuffie Bluetooth non viene usato. Se ti blocchi, tocca Spunto.',
+			'Non ti sentivamo più. Parla vicino al telefono: il microfono delle cuffie Bluetooth non viene usato. Se ti blocchi, tocca «Spunto».',
 	},
 	offline: { icon: 'cloud-done', message: 'La rete è tornata: puoi riprendere.' },
 };

@@ -22,7 +22,7 @@ function TransferDialog({ onTransfer, onClose }) {
 	return (
 		<ConfirmDialog
 			title="L’abbonamento è su un altro account"
-			message="Succede quando cambi telefono o reinstalli l’app. Se lo sposti qui, l’altro account lo perde e i suoi dati restano lì."
+			message="Succede quando cambi telefono o reinstalli l’app. Se lo sposti qui, l’altro account lo perde ma conserva i suoi dati."
 			confirmLabel="Sposta qui l’abbonamento"
 			onConfirm={onTransfer}
 			onCancel={onClose}

@@ -11,9 +11,7 @@ export default function ShareTextButton({ label, text }) {
 	const showErrorToast = useErrorToast();
 
 	function shareText() {
-		sharing
-			.shareText(text)
-			.catch((error) => showErrorToast('La condivisione non si è aperta. Riprova.', error));
+		sharing.shareText(text).catch((error) => showErrorToast('Condivisione non riuscita. Riprova.', error));
 	}
 
 	return <IconButton icon={SHARE_ICON} label={label} onPress={shareText} />;

@@ -29,7 +29,7 @@ export function useRecordingPlayer(startPlayback) {
 		try {
 			await startPlayback();
 		} catch (error) {
-			showErrorToast('La registrazione non è partita. Riprova.', error);
+			showErrorToast('L’audio non è partito. Riprova.', error);
 		} finally {
 			isPlayingRef.current = false;
 			setIsPlaying(false);

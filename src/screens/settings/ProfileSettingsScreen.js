@@ -56,7 +56,7 @@ export default function ProfileSettingsScreen({ navigation }) {
 			<LevelField {...fieldProps} />
 			<SectionTitle title="Call da allenare" />
 			<FocusTypesField {...fieldProps} />
-			<SectionTitle title="Tempo al giorno" />
+			<SectionTitle title="Minuti al giorno" />
 			<DailyGoalField {...fieldProps} />
 			<DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
 		</ScrollScreen>

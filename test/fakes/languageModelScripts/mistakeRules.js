@@ -321,12 +321,12 @@ export const MISTAKE_RULES = {
 		[
 			/^(what|when|where|why|how(?: much| many(?: \w{3,}s)?)?) you (think|need|want|mean|prefer|use|pay|buy)\b(?=[^,]*\?|$)/i,
 			'$1 do you $2',
-			'Che cosa… ? (fai una domanda diretta)',
+			'Che cosa…? (fai una domanda diretta)',
 		],
 		[
 			/^(what|when|where|why|how) (you|we) (can|could|will)\b(?=[^,]*\?)/i,
 			'$1 $3 $2',
-			'Quando potete… ? (fai una domanda diretta)',
+			'Quando potete…? (fai una domanda diretta)',
 		],
 		[/^how much (?:it costs|costs it)(?=\?|$)/i, 'how much does it cost', 'Quanto costa?'],
 	],

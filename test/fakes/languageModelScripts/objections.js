@@ -21,7 +21,7 @@ export const OBJECTIONS = {
 	betterOffer: {
 		...COMPETITOR_FIELDS,
 		line: ['A competitor has made us a better offer.', 'Un concorrente ci ha fatto un’offerta migliore.'],
-		objectionIt: 'Un concorrente offre di più',
+		objectionIt: 'Ha un’offerta migliore',
 		fearPattern: /concorren|altro fornitore|altra offerta/i,
 	},
 	cheaperQuote: {

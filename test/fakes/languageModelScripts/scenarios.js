@@ -111,7 +111,7 @@ export const SCENARIOS = {
 			situationIt:
 				'Veldhaven Import compra 20 container all’anno nel settore {industry} e ti ha chiesto il listino. Non sai perché stia cercando un altro fornitore.',
 			userGoal: 'Scopri che cosa non va con il fornitore attuale e ottieni un secondo incontro.',
-			goalSummary: 'capire il problema, risentirvi',
+			goalSummary: 'capire il problema, risentirsi',
 			positionLine: [
 				'We already have a supplier. I only asked for your prices to compare.',
 				'Un fornitore ce l’abbiamo già. Ho chiesto i vostri prezzi solo per fare un confronto.',
@@ -173,8 +173,8 @@ export const SCENARIOS = {
 			company: 'Calderwick',
 			situationIt:
 				'Calderwick ha fermato la tua proposta da 36.000 €. Un cliente simile nel settore {industry} ha recuperato la spesa in 8 mesi. Puoi offrire un progetto pilota da 6.000 €.',
-			userGoal: 'Scopri il vero motivo del no e ottieni un pilota di tre mesi.',
-			goalSummary: 'un pilota di tre mesi',
+			userGoal: 'Scopri il vero motivo del no e ottieni un test di tre mesi.',
+			goalSummary: 'un test di tre mesi',
 			positionLine: [
 				'I liked the proposal, but thirty-six thousand is a problem right now.',
 				'La proposta mi è piaciuta, ma in questo momento trentaseimila sono un problema.',
