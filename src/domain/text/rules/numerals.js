@@ -29,6 +29,7 @@ const MEASURE_NAMES = {
 	km: 'kilometers',
 	kg: 'kilos',
 	'm²': 'square meters',
+	m2: 'square meters',
 	sqm: 'square meters',
 };
 
@@ -120,7 +121,7 @@ const THOUSANDS_SEPARATOR_RULES = [
 	],
 ];
 
-// A dot separates the minutes before "pm", after a preposition of time, and in "3.30" without a unit.
+// A dot separates the minutes before "pm", after a preposition of time, and in a multiple of five without a unit.
 // In the last two it may still be a decimal point, as in "we sell at 4.50".
 const AMBIGUOUS_TIME_READING = { ...TIME_READING, isAmbiguous: true };
 const TIME_RULES = [
@@ -131,7 +132,11 @@ const TIME_RULES = [
 		spellTime,
 		AMBIGUOUS_TIME_READING,
 	],
-	[buildWordPattern`${HOUR}\.(30)(?! +${UNIT})`, spellTime, AMBIGUOUS_TIME_READING],
+	[
+		buildWordPattern`(?<!\d[.,])(?!0\.)${HOUR}\.([0-5][05])(?![.,]\d|(?: to ${NUMERAL})? +${UNIT})`,
+		spellTime,
+		AMBIGUOUS_TIME_READING,
+	],
 ];
 
 const DATE_RULES = [
