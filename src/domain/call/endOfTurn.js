@@ -35,8 +35,8 @@ const COMPLETE_ENDING_PATTERNS = [
 // A sentence that has only begun: "I see. Well,"
 const OPENER_PATTERN = /[.!?] (well|actually|basically|however)[.,]?$/;
 
-// One or two words are the start of a turn ("Our price"), unless they are a stock answer or a figure.
-const FRAGMENT_PATTERN = /^\S+( \S+)?$/;
+// One or two words with no full stop are the start of a turn ("Our price"), unless they are a stock answer or a figure.
+const FRAGMENT_PATTERN = /^(\S+ )?[^\s.!]+$/;
 const SHORT_ANSWER_PATTERNS = [
 	/^(yes|yeah|no|not|ok|okay|sure|right|exactly|absolutely|certainly|of course|agreed|deal|i see|(i|we) agree)\b/,
 	/^((sounds|that's|very) )?(good|fine|great|perfect)\b/,

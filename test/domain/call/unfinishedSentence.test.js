@@ -13,7 +13,7 @@ describe('isSentenceUnfinished', () => {
 		'I see. Well,',
 		'The price is.',
 		'I think we can',
-		'Unfortunately.',
+		'Unfortunately,',
 		'Our price',
 	])('returns true for "%s"', (transcript) => {
 		expect(isSentenceUnfinished(transcript)).toBe(true);
@@ -24,6 +24,8 @@ describe('isSentenceUnfinished', () => {
 		'Ehm, we can do it',
 		'Thank you.',
 		'No.',
+		'Monday.',
+		'Two years.',
 		'Okay, Sam.',
 		'Ten percent.',
 		'About 50.',
