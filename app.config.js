@@ -50,7 +50,7 @@ export function buildExpoConfig({ variables, rootPath }) {
 	return {
 		name: 'Sciolto',
 		slug: 'sciolto',
-		version: '1.0.0',
+		version: '1.1.0',
 		platforms: ['ios', 'android'],
 		orientation: 'portrait',
 		userInterfaceStyle: 'automatic',

@@ -12,6 +12,7 @@ const IMPORT_ZONES = [
 	{ target: 'functions', from: ['dev', 'test', 'benchmarks', ...PRODUCTION_PATHS] },
 	{ target: UI_PATHS, from: SCREEN_PATHS },
 	{ target: [...SCREEN_PATHS, ...UI_PATHS], from: 'src/domain/records/collections.js' },
+	{ target: 'src/context', from: ['src/hooks'] },
 	{ target: 'src/services', from: [...SCREEN_PATHS, ...UI_PATHS] },
 	{ target: 'src/domain', from: [...SCREEN_PATHS, ...UI_PATHS, 'src/services', 'src/config', 'src/styles'] },
 ];
