@@ -1,9 +1,9 @@
-import { diffPhrases } from '../../domain/text/wordDiff.js';
+import { diffCorrection } from '../../domain/text/wordDiff.js';
 import MarkedPhrase from './MarkedPhrase.js';
 
 /** `said` above `native`, with their differences marked. `variant` is the text variant of `native`. */
 export default function StackedCorrection({ said, native, variant }) {
-	const { saidParts, nativeParts } = diffPhrases(said, native);
+	const { saidParts, nativeParts } = diffCorrection(said, native);
 
 	return (
 		<>
