@@ -25,9 +25,10 @@ const firebase = initializeFirebase({
 	persistence: getReactNativePersistence(AsyncStorage),
 });
 const api = createApi({ callFunction: createCallableTransport(firebase.functions), clock });
+const errorReporter = createErrorReporter({ api, appVersion: config.version, platform: Platform.OS });
 
 const services = {
-	...createDeviceServices({ clock }),
+	...createDeviceServices({ clock, errorReporter }),
 	api,
 	appState: AppState,
 	auth: createAuth({ firebaseAuth: firebase.auth, clock }),
@@ -40,7 +41,7 @@ const services = {
 	}),
 	clock,
 	config,
-	errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
+	errorReporter,
 	network: createNetwork({ appState: AppState, clock }),
 	random: systemRandom,
 	storage: AsyncStorage,

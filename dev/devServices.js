@@ -19,14 +19,14 @@ import { initializeEmulatorFirebase } from './emulatorFirebase.js';
 import { createFakeBilling } from './fakeBilling.js';
 import { createScriptedMicrophone } from './scriptedMicrophone.js';
 
-function createPlatformServices({ clock, storage }) {
+function createPlatformServices({ clock, errorReporter, storage }) {
 	if (Platform.OS === 'web') {
 		applyPreviewStyles();
 		return createBrowserServices({ clock, storage });
 	}
 	// Loaded only on a phone, because expo-notifications warns when a browser imports it.
 	const { createDeviceServices } = require('../src/services/device/deviceServices.js');
-	return createDeviceServices({ clock });
+	return createDeviceServices({ clock, errorReporter });
 }
 
 // These two follow the real device, and the developer menu can override them.
@@ -60,7 +60,8 @@ export function createDevServices({ microphoneSource }) {
 		network,
 	});
 	const api = createApi({ callFunction: transport.callFunction, clock });
-	const deviceServices = createPlatformServices({ clock, storage });
+	const errorReporter = createErrorReporter({ api, appVersion: config.version, platform: Platform.OS });
+	const deviceServices = createPlatformServices({ clock, errorReporter, storage });
 
 	return {
 		...deviceServices,
@@ -75,7 +76,7 @@ export function createDevServices({ microphoneSource }) {
 		billing: createFakeBilling({ clock, storage, createId: systemRandom.createId }),
 		clock,
 		config,
-		errorReporter: createErrorReporter({ api, appVersion: config.version, platform: Platform.OS }),
+		errorReporter,
 		microphone: createScriptedMicrophone({
 			deviceMicrophone: deviceServices.microphone,
 			clock,

@@ -51,6 +51,15 @@ describe('listVoices', () => {
 		expect(await speech.listVoices()).toEqual([]);
 	});
 
+	it('reports the error of a rejected voice list', async () => {
+		const onError = jest.fn();
+		speechEngine.voiceListError = new Error('Unable to get voices');
+
+		await createSpeech({ clock, onError }).listVoices();
+
+		expect(onError).toHaveBeenCalledWith(speechEngine.voiceListError);
+	});
+
 	it('does not cache an empty list', async () => {
 		speechEngine.voices = [];
 		await speech.listVoices();

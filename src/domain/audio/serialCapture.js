@@ -7,7 +7,7 @@ import { MICROPHONE_OPEN_TIMEOUT_MS } from './speechTiming.js';
  * the function that closes the stream. The two run in order, because a stream ignores a stop while it is
  * still starting and would stay open.
  */
-export function createSerialCapture({ openStream, clock }) {
+export function createSerialCapture({ openStream, clock, onError }) {
 	const enqueueTask = createSerialQueue();
 	let closeStream = null;
 	let activeCaptureId = 0;
@@ -15,8 +15,9 @@ export function createSerialCapture({ openStream, clock }) {
 	async function closeOpenStream() {
 		try {
 			await closeStream?.();
-		} catch {
-			// iOS can refuse to restore the audio session during a phone call. Playback retries it and reports.
+		} catch (error) {
+			// iOS can refuse to restore the audio session during a phone call. The next playback retries it.
+			onError?.(error);
 		}
 		closeStream = null;
 	}

@@ -582,7 +582,10 @@ export function createCallEngine(options) {
 		fields.hint = loadingHint;
 		const { text, sentence = null } = await requests
 			.requestSuggestion(conversation.getHistory())
-			.catch(() => ({ text: FALLBACK_HINTS[fields.hintCount % FALLBACK_HINTS.length] }));
+			.catch((error) => {
+				onError(error);
+				return { text: FALLBACK_HINTS[fields.hintCount % FALLBACK_HINTS.length] };
+			});
 		if (fields.hint === loadingHint) {
 			fields.hint = { isLoading: false, text, sentence };
 			countHint();

@@ -21,7 +21,7 @@ function acquireWakeLock() {
 }
 
 /** The services that need a phone. */
-export function createDeviceServices({ clock }) {
+export function createDeviceServices({ clock, errorReporter }) {
 	return {
 		audioSession: createAudioSession({ clock }),
 		haptics: {
@@ -30,12 +30,12 @@ export function createDeviceServices({ clock }) {
 			},
 		},
 		linking: Linking,
-		microphone: createMicrophone({ clock }),
+		microphone: createMicrophone({ clock, onError: errorReporter.reportError }),
 		recordings: createRecordings(),
 		reminders: createReminders(),
 		secureStorage: SecureStore,
 		sharing: createSharing(),
-		speech: createSpeech({ clock }),
+		speech: createSpeech({ clock, onError: errorReporter.reportError }),
 		wakeLock: { acquireLock: acquireWakeLock },
 	};
 }

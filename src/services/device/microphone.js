@@ -38,10 +38,10 @@ async function openStream(onSamples) {
 	return closeStream;
 }
 
-export function createMicrophone({ clock }) {
+export function createMicrophone({ clock, onError }) {
 	return {
 		getPermission: async () => getPermissionStatus(await getRecordingPermissionsAsync()),
 		requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
-		...createSerialCapture({ openStream, clock }),
+		...createSerialCapture({ openStream, clock, onError }),
 	};
 }

@@ -27,7 +27,7 @@ function buildVoiceOptions(voices, { voiceId, speed }) {
 	};
 }
 
-export function createSpeech({ clock }) {
+export function createSpeech({ clock, onError }) {
 	const { startPlayback, stopPlayback } = createExclusivePlayback();
 	let cachedVoices = [];
 
@@ -38,7 +38,10 @@ export function createSpeech({ clock }) {
 
 	async function listVoices() {
 		// Android rejects when its speech engine has no voice data.
-		const deviceVoices = await Speech.getAvailableVoicesAsync().catch(() => []);
+		const deviceVoices = await Speech.getAvailableVoicesAsync().catch((error) => {
+			onError?.(error);
+			return [];
+		});
 		cachedVoices = rankEnglishVoices(deviceVoices);
 		return cachedVoices;
 	}
