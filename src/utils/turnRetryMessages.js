@@ -34,10 +34,10 @@ const IMPROVED_VERDICT = {
 };
 const PENDING_VERDICT = { isPending: true, title: 'Controlliamo…', subtitle: 'Intanto, ecco i tuoi tempi.' };
 const TIMING_TITLES = {
-	better: 'Ritmo migliore',
-	mixed: 'Ritmo migliore, in parte',
-	equal: 'Stesso ritmo',
-	worse: 'Ritmo più lento',
+	better: 'Tempi migliori',
+	mixed: 'Tempi migliori, in parte',
+	equal: 'Stessi tempi',
+	worse: 'Tempi più lunghi',
 };
 
 /** Returns the props of AnswerVerdict. Without a verdict on the words it describes only `overallTrend`. */

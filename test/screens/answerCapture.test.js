@@ -109,7 +109,7 @@ describe('Answer transcription', () => {
 
 	it.each([
 		[{ code: 'unavailable' }, 'La trascrizione non è arrivata'],
-		[{ code: 'resource-exhausted' }, 'Hai finito le trascrizioni di oggi'],
+		[{ code: 'resource-exhausted' }, 'Trascrizioni esaurite per oggi'],
 		[{ code: 'permission-denied' }, 'La trascrizione fa parte dell’abbonamento'],
 	])('falls back to a self-check after the fault %j', async (fault, expectedCause) => {
 		const services = await openRepairSession();

@@ -4,7 +4,7 @@ import { buildFirstItemOptions, openDrill, repeatStep, SELF_CHECK_CASES } from '
 import { advanceTime, pressText, setAppState, setSwitch, waitUntil } from '../support/interactions.js';
 import { readStoredRecords } from '../support/renderApp.js';
 
-const SELF_CHECK_QUESTION = 'Era una risposta sensata, in inglese?';
+const SELF_CHECK_QUESTION = 'Era pertinente e in inglese?';
 
 async function startDrill(options) {
 	const services = await openDrill('Risposta lampo', options);

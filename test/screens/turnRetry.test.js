@@ -140,7 +140,7 @@ describe('Turn retry verdict', () => {
 
 		await completeAnswer(services, 'Banana banana banana');
 
-		expect(screen.getByText('Ritmo migliore')).toBeOnTheScreen();
+		expect(screen.getByText('Tempi migliori')).toBeOnTheScreen();
 		expect(screen.getByText('Non abbiamo controllato le parole.')).toBeOnTheScreen();
 	});
 

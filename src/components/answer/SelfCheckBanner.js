@@ -4,7 +4,7 @@ const REASONS = {
 	offline: { icon: 'cloud-offline', cause: 'Sei offline' },
 	noEntitlement: { icon: 'lock-closed', cause: 'La trascrizione fa parte dell’abbonamento' },
 	noConsent: { icon: 'shield-checkmark', cause: 'Senza il tuo consenso non inviamo l’audio' },
-	quotaReached: { icon: 'hourglass', cause: 'Hai finito le trascrizioni di oggi' },
+	quotaReached: { icon: 'hourglass', cause: 'Trascrizioni esaurite per oggi' },
 	transcriptionFailed: { icon: 'alert-circle', cause: 'La trascrizione non è arrivata' },
 	evaluationFailed: { icon: 'alert-circle', cause: 'Il controllo non è riuscito' },
 };

@@ -25,9 +25,7 @@ function ResultFooter({ drill, quickReply }) {
 			</>
 		);
 	}
-	return (
-		<SelfCheckButtons question="Era una risposta sensata, in inglese?" onGrade={quickReply.submitSelfCheck} />
-	);
+	return <SelfCheckButtons question="Era pertinente e in inglese?" onGrade={quickReply.submitSelfCheck} />;
 }
 
 /** The current item of `drill`, the result of useDrillSession. */

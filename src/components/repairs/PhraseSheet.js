@@ -28,7 +28,7 @@ function PhraseCard({ mistake, isInitiallyHidden }) {
 				<ListRow
 					leading={<IconBadge icon="eye" />}
 					title="Mostra l’inglese"
-					description="È nascosto finché non la ripassi"
+					description="Resta nascosto fino al ripasso"
 					onPress={() => setIsHidden(false)}
 				/>
 			</ListGroup>

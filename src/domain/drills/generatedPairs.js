@@ -20,7 +20,7 @@ const CURRENCIES = [
 
 const DAY_CONTRASTS = [
 	{ days: ['13th', '30th'], tipIt: '«Thirteenth» ha due sillabe e la «n»; «thirtieth» ne ha tre.' },
-	{ days: ['12th', '20th'], tipIt: '«Twelfth» è una sillaba sola; «twentieth» ne ha tre.' },
+	{ days: ['12th', '20th'], tipIt: '«Twelfth» ha una sillaba; «twentieth» ne ha tre.' },
 	{ days: ['15th', '16th'], tipIt: '«Fifteenth» parte con una «f» lieve; in «sixteenth» senti due sibili.' },
 	{ days: ['21st', '23rd'], tipIt: 'La vocale è la stessa: «first» finisce in «st», «third» in «d».' },
 	{
