@@ -5,7 +5,7 @@ import { createFrameSplitter, FRAME_MS } from './detector/frames.js';
 import { createSpeechSegmenter } from './detector/speechSegmenter.js';
 
 /**
- * Finds speech in a stream of mono 16-bit PCM; docs/voice-detection.md explains how.
+ * Finds speech in a stream of mono 16-bit PCM; docs/calls.md explains how.
  * `pushSamples` and `endSpeech` return `[{ type: 'speechStart' | 'speechEnd', timeMs }]`. `timeMs` counts from
  * the first sample pushed and marks the boundary itself, which usually precedes the event by up to 200 ms.
  * A speechEnd with the `timeMs` of its speechStart retracts it: the sound was a hum.

@@ -46,8 +46,10 @@ const ALWAYS_ONLINE = { isOnline: () => true };
 const NO_JOURNAL = { saveSegmentAudio() {}, saveDraft() {}, deleteTurn() {} };
 
 /**
- * Runs one call; docs/call-engine.md describes `options` and the states. Every command, timer, audio buffer and
- * response changes data and then calls `advanceCall`, which makes the transitions that the data allows.
+ * Runs one call; docs/calls.md describes the states. Every command, timer, audio buffer and response changes data
+ * and then calls `advanceCall`, which makes the transitions that the data allows.
+ * `onTurn(turn, samples)` receives each finished turn in order, and the same id again after a false endpoint.
+ * `journal` receives a segment's audio before its upload, and a draft of the turn whenever that changes.
  */
 export function createCallEngine(options) {
 	const { callId, scenario, profile, microphone, speech, api, clock, createId, onTurn, onLevel } = options;
