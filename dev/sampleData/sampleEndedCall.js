@@ -34,7 +34,7 @@ export function planSampleEndedCall({
 	const { title, difficulty, counterpartName } = scenario;
 
 	return planCallEnd({
-		call: buildCall({
+		callRecord: buildCall({
 			id: callId,
 			callType,
 			title,

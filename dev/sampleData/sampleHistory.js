@@ -156,7 +156,7 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 	const { callRecord, detail } = readCallRecords(recordStore, callId);
 	recordStore.applyChanges(
 		planCallEnd({
-			call: callRecord,
+			callRecord: callRecord,
 			detail: { ...detail, turns },
 			durationMs,
 			hasFailed: false,

@@ -22,7 +22,7 @@ export function readCallRecords(recordStore, callId) {
 		detail: getCallDetail(recordStore, callId),
 		records: {
 			profile: getProfile(recordStore),
-			calls: listCalls(recordStore),
+			callRecords: listCalls(recordStore),
 			difficulties: listDifficulties(recordStore),
 			mistakes: listMistakes(recordStore),
 			cards: listRepairCards(recordStore),

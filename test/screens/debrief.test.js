@@ -93,7 +93,7 @@ describe('Debrief overview', () => {
 		const previousMetrics = buildMetrics({ wpm: 100, hesitations: 9, avgLatencyMs: 1700 });
 
 		await openDebrief({
-			call: { metrics: buildMetrics({ wpm: 118, hesitations: 5, avgLatencyMs: 1900 }) },
+			callRecord: { metrics: buildMetrics({ wpm: 118, hesitations: 5, avgLatencyMs: 1900 }) },
 			records: { calls: [buildPreviousCall({ metrics: previousMetrics })] },
 		});
 
@@ -106,7 +106,7 @@ describe('Debrief overview', () => {
 		const previousMetrics = buildMetrics({ hesitations: 6, hesitationsPerMin: 6 });
 
 		await openDebrief({
-			call: { metrics: buildMetrics({ hesitations: 10, hesitationsPerMin: 2 }) },
+			callRecord: { metrics: buildMetrics({ hesitations: 10, hesitationsPerMin: 2 }) },
 			records: { calls: [buildPreviousCall({ metrics: previousMetrics })] },
 		});
 
@@ -114,7 +114,7 @@ describe('Debrief overview', () => {
 	});
 
 	it('says that only a call at the current difficulty can change it', async () => {
-		await openDebrief({ call: { difficulty: 8 }, analysis: { goalProgress: 1 } });
+		await openDebrief({ callRecord: { difficulty: 8 }, analysis: { goalProgress: 1 } });
 
 		await pressText('Punteggio: 97 su 100');
 
@@ -129,7 +129,7 @@ describe('Debrief overview', () => {
 
 	it('announces a lower difficulty', async () => {
 		await openDebrief({
-			call: { metrics: buildMetrics({ wpm: 50, avgLatencyMs: 6000 }) },
+			callRecord: { metrics: buildMetrics({ wpm: 50, avgLatencyMs: 6000 }) },
 			analysis: { goalProgress: 0 },
 			records: { calls: [buildPreviousCall({ score: 30 })], difficulties: [buildDifficulty()] },
 		});
@@ -152,7 +152,7 @@ describe('Debrief overview', () => {
 	});
 
 	it('explains the score of a call with fewer than 20 words', async () => {
-		await openDebrief({ call: { metrics: buildMetrics({ wordCount: 19 }) } });
+		await openDebrief({ callRecord: { metrics: buildMetrics({ wordCount: 19 }) } });
 
 		expect(screen.getByText(/Hai detto meno di 20 parole/)).toBeOnTheScreen();
 	});
@@ -161,7 +161,7 @@ describe('Debrief overview', () => {
 		const pendingTurn = buildTurn({ text: 'Well,', pendingSegments: [{ audioPath: 'missing.wav' }] });
 
 		await openDebrief({
-			call: { metrics: buildMetrics({ wordCount: 0 }) },
+			callRecord: { metrics: buildMetrics({ wordCount: 0 }) },
 			detail: { turns: [pendingTurn] },
 		});
 

@@ -108,7 +108,7 @@ describe('Debrief request', () => {
 	});
 
 	it('analyses a call that failed after 120 s', async () => {
-		await openDebrief({ call: { status: 'failed', durationSec: 120 } });
+		await openDebrief({ callRecord: { status: 'failed', durationSec: 120 } });
 
 		expect(screen.getByText(SUMMARY)).toBeOnTheScreen();
 	});
@@ -174,7 +174,7 @@ describe('Call without a debrief', () => {
 		['abandoned', 'Call troppo breve'],
 		['failed', 'È caduta la linea'],
 	])('shows the reason and the transcript of a short %s call', async (status, expectedTitle) => {
-		await renderEndedCall({ call: { status, durationSec: 48 } });
+		await renderEndedCall({ callRecord: { status, durationSec: 48 } });
 
 		await pressText('Tutte le call');
 		await pressText('Rinnovo con Norvale');

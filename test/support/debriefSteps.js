@@ -41,9 +41,9 @@ const ANALYSIS = {
 	],
 };
 
-/** Opens Home with one call that awaits its debrief. `call`, `detail` and `analysis` override their fields. */
-export async function renderEndedCall({ call, detail, analysis, records, subscription } = {}) {
-	const endedCall = buildCall({ status: 'processing', score: null, mistakeCount: null, ...call });
+/** Opens Home with one call that awaits its debrief. `callRecord`, `detail` and `analysis` override their fields. */
+export async function renderEndedCall({ callRecord, detail, analysis, records, subscription } = {}) {
+	const endedCall = buildCall({ status: 'processing', score: null, mistakeCount: null, ...callRecord });
 	const services = await renderSignedInApp({
 		subscription,
 		records: {

@@ -11,14 +11,17 @@ function buildResponse(entitlement) {
 	return { active, plan, billingPlan, willRenew, hasPaymentIssue, expiresAt, verifiedAt };
 }
 
-async function acknowledgePurchase({ store, reference }, { receiptVerifiers, logger }) {
+async function acknowledgePurchase({ store: storeName, reference }, { receiptVerifiers, logger }) {
 	try {
-		await receiptVerifiers[store].acknowledgeSubscription(reference);
+		await receiptVerifiers[storeName].acknowledgeSubscription(reference);
 	} catch (error) {
 		if (error.code !== 'unavailable') {
 			throw error;
 		}
-		logger.warn('Acknowledgement failed; the next verification retries it', { store, cause: error.message });
+		logger.warn('Acknowledgement failed; the next verification retries it', {
+			store: storeName,
+			cause: error.message,
+		});
 	}
 }
 

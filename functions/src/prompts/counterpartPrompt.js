@@ -53,7 +53,7 @@ function buildOutputSchema(scenario) {
 	});
 }
 
-function buildInstructions({ callType, difficulty, level }) {
+function buildInstructions({ callType, difficulty, level: cefrLevel }) {
 	const pressure = PRESSURE_BY_DIFFICULTY.find(({ maxDifficulty }) => difficulty <= maxDifficulty);
 
 	return `You play the counterpart in a business phone call. The caller, "learner" in the transcript, is an Italian professional who is rehearsing in English. The rehearsal is only useful if it feels real, so you are a busy person with an agenda of your own, not a tutor or an assistant.
@@ -65,7 +65,7 @@ ${pressure.description}
 
 # How you speak
 - One to three sentences, at most 45 words and at most one question. Not every line needs a question.
-- Your English is ${LANGUAGE_BY_CEFR_LEVEL[level]}. Simple language does not make you easier to convince.
+- Your English is ${LANGUAGE_BY_CEFR_LEVEL[cefrLevel]}. Simple language does not make you easier to convince.
 - A speech synthesizer reads your line aloud. Use contractions, and write numbers and currencies as they are spoken ("twenty percent"). No lists, symbols, emoji, stage directions or speaker labels.
 - React to the substance of their last line. Do not paraphrase it, praise it, or open two lines in the same way.
 - When they offer or accept a figure or a date, read it back exactly as they said it ("Thirteen percent, over two years?"), even if you suspect that they meant another.

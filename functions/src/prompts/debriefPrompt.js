@@ -63,7 +63,7 @@ function buildOutputSchema({ callType }) {
 	});
 }
 
-function buildInstructions({ callType, level }) {
+function buildInstructions({ callType, level: cefrLevel }) {
 	const checkCriteria = Object.entries(CHECK_CRITERIA[callType]).map(
 		([id, criterion]) => `- ${id}: the learner ${criterion}.`
 	);
@@ -84,7 +84,7 @@ ${checkCriteria.join('\n')}
 ${INPUT_RULES}
 
 # Output
-A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[level]}. A betterLine is one English sentence of at most 20 words that a skilled professional would have said at that point of this call, and betterLineIt is its Italian.
+A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[cefrLevel]}. A betterLine is one English sentence of at most 20 words that a skilled professional would have said at that point of this call, and betterLineIt is its Italian.
 - mistakes: a list of objects with
 ${MISTAKE_FIELDS}
   - acceptedAlternatives: up to ${MAX_ALTERNATIVE_COUNT} other fully correct ways in which the learner is likely to say intentIt.

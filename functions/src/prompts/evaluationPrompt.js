@@ -18,7 +18,7 @@ const outputSchema = z.object({
 	feedbackIt: nullableSentenceSchema,
 });
 
-function buildInstructions({ task, level }) {
+function buildInstructions({ task, level: cefrLevel }) {
 	return `You are a business English coach. Judge one spoken answer of an Italian professional, the learner.
 
 # Relevance
@@ -30,7 +30,7 @@ ${MISTAKE_RULES}
 ${INPUT_RULES}
 
 # Output
-A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[level]}.
+A JSON object with these fields. ${ITALIAN_STYLE} English that you propose is ${LANGUAGE_BY_CEFR_LEVEL[cefrLevel]}.
 - mistakes: an empty list, or one object for the most harmful mistake in answer, with
 ${MISTAKE_FIELDS}
 - isFreeOfErrors: true when answer holds no mistake.

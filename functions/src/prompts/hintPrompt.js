@@ -4,14 +4,14 @@ import { formatTurn, INPUT_RULES, LANGUAGE_BY_CEFR_LEVEL } from './sharedInstruc
 
 const outputSchema = z.object({ sentence: sentenceSchema, text: buildTextSchema(160).catch(null) });
 
-function buildInstructions({ level }) {
+function buildInstructions({ level: cefrLevel }) {
 	return `You coach an Italian professional, "learner" in the transcript, who is stuck in the middle of a business call in English. They have two seconds to read your hint and start talking. Write their next sentence. They see its opening first, and the rest only if they ask.
 
 # The hint
 - One sentence of at most 20 words, in the learner's own voice.
 - It answers the counterpart's last line and moves towards scenario.userGoal (in Italian). If the learner has not spoken yet, it opens the call.
 - Choose the move that a skilled professional would make: ask what is behind an objection before answering it, trade instead of conceding, give evidence for a claim, or propose a next step once there is agreement.
-- Its English is ${LANGUAGE_BY_CEFR_LEVEL[level]}.
+- Its English is ${LANGUAGE_BY_CEFR_LEVEL[cefrLevel]}.
 - Use the start of one of scenario.practicePhrases when it fits naturally.
 - Concede nothing without asking for something in return, use no figure but those of scenario.situationIt and the targets of scenario.terms, never disclose a limit, and repeat no opening that they have just used.
 - No advice, translation, alternatives or quotation marks.

@@ -45,7 +45,7 @@ async function findOtherOwners(transaction, { path, replacedPath }, uid) {
 
 /** Binds `subscription` to the caller, revokes it from any other uid and resolves with the entitlement. */
 export function bindSubscription({ subscription, allowTransfer, verifiedAt }, { uid, database }) {
-	const { path, replacedPath, store, reference } = subscription;
+	const { path, replacedPath, store: storeName, reference } = subscription;
 
 	return database.runTransaction(async (transaction) => {
 		const previousEntitlement = await transaction.getDocument(getEntitlementPath(uid));
@@ -73,7 +73,7 @@ export function bindSubscription({ subscription, allowTransfer, verifiedAt }, { 
 			transaction.setDocument(replacedPath, REPLACED_BINDING);
 		}
 		const entitlement = buildEntitlement(subscription, verifiedAt);
-		transaction.setDocument(path, { uid, store, reference });
+		transaction.setDocument(path, { uid, store: storeName, reference });
 		transaction.setDocument(getEntitlementPath(uid), entitlement);
 		return entitlement;
 	});

@@ -11,37 +11,39 @@ const UNKNOWN_SUBSCRIPTION = {
 	isSandbox: false,
 };
 
-/** Adds `store` and the paths of its bindings to a verifier's result. */
-function addBindingPaths(store, subscription) {
+/** Adds `storeName` and the paths of its bindings to a verifier's result. */
+function addBindingPaths(storeName, subscription) {
 	const { subscriptionId, replacedSubscriptionId } = subscription;
 	return {
 		...subscription,
-		store,
+		store: storeName,
 		path: getSubscriptionPath(subscriptionId),
 		replacedPath: replacedSubscriptionId ? getSubscriptionPath(replacedSubscriptionId) : null,
 	};
 }
 
-async function verifyReceipt({ store, token }, { receiptVerifiers, database }) {
-	if (!Object.hasOwn(receiptVerifiers, store)) {
+async function verifyReceipt({ store: storeName, token }, { receiptVerifiers, database }) {
+	if (!Object.hasOwn(receiptVerifiers, storeName)) {
 		const stores = Object.keys(receiptVerifiers).join(', ');
 		throw new ServiceError('invalid-argument', `Invalid receipt.store: expected one of ${stores}`, {
 			field: 'receipt.store',
 		});
 	}
-	const result = await receiptVerifiers[store].verifyReceipt(token);
+	const result = await receiptVerifiers[storeName].verifyReceipt(token);
 	if (!result) {
 		return null;
 	}
-	const subscription = addBindingPaths(store, result);
+	const subscription = addBindingPaths(storeName, result);
 	const binding = await database.getDocument(subscription.path);
 	return binding?.isReplaced ? null : subscription;
 }
 
 async function refreshBinding(path, { receiptVerifiers, database }) {
-	const { store, reference } = await database.getDocument(path);
-	const result = await receiptVerifiers[store].refreshSubscription(reference);
-	return result ? addBindingPaths(store, result) : { ...UNKNOWN_SUBSCRIPTION, store, reference, path };
+	const { store: storeName, reference } = await database.getDocument(path);
+	const result = await receiptVerifiers[storeName].refreshSubscription(reference);
+	return result
+		? addBindingPaths(storeName, result)
+		: { ...UNKNOWN_SUBSCRIPTION, store: storeName, reference, path };
 }
 
 /**

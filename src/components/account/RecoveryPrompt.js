@@ -15,12 +15,12 @@ export default function RecoveryPrompt() {
 	const styles = useAccountStyles();
 	const navigation = useNavigation();
 	const { profile, saveProfile } = useProfile();
-	const calls = useRecords(listCalls);
+	const callRecords = useRecords(listCalls);
 
 	if (
 		!profile ||
 		profile.hasSeenRecoveryPrompt ||
-		!calls.some((callRecord) => callRecord.status === 'done')
+		!callRecords.some((callRecord) => callRecord.status === 'done')
 	) {
 		return null;
 	}

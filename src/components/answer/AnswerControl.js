@@ -33,7 +33,7 @@ function StatusIndicator({ status, audioLevel }) {
 	return status === 'transcribing' ? (
 		<ActivityIndicator size="large" color={colors.accent} />
 	) : (
-		<Waveform level={audioLevel} />
+		<Waveform audioLevel={audioLevel} />
 	);
 }
 

@@ -54,8 +54,8 @@ export default function PausedCallView({
 	onEnd,
 	onConfirmEnd,
 }) {
-	const { pause, canResume } = snapshot;
-	const ring = { deadlineMs: pause.deadlineMs, durationMs: MAX_PAUSE_DURATION_MS, tone: 'warning' };
+	const { pause: callPause, canResume } = snapshot;
+	const ring = { deadlineMs: callPause.deadlineMs, durationMs: MAX_PAUSE_DURATION_MS, tone: 'warning' };
 	const footer = (
 		<>
 			<AppButton label="Riprendi la call" isDisabled={!canResume} onPress={callSession.resumeCall} />
@@ -72,9 +72,9 @@ export default function PausedCallView({
 		<ScrollScreen header={header} footer={footer}>
 			<CallMessage scenario={scenario} ring={ring} icon="pause" title="Call in pausa">
 				{getCounterpartFirstName(scenario)} resta in linea ancora per{' '}
-				<RemainingTime deadlineMs={pause.deadlineMs} />.<StorageStatus snapshot={snapshot} />
+				<RemainingTime deadlineMs={callPause.deadlineMs} />.<StorageStatus snapshot={snapshot} />
 			</CallMessage>
-			<NoticeBanner tone="neutral" {...(canResume ? PAUSE_REASONS[pause.reason] : OFFLINE_NOTICE)} />
+			<NoticeBanner tone="neutral" {...(canResume ? PAUSE_REASONS[callPause.reason] : OFFLINE_NOTICE)} />
 		</ScrollScreen>
 	);
 }

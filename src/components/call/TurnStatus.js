@@ -107,7 +107,7 @@ export default function TurnStatus({ snapshot, audioLevel }) {
 		case 'userSpeaking':
 			return snapshot.isMicrophoneOpen ? (
 				<StatusLine
-					indicator={<Waveform {...WAVEFORM_PROPS} level={audioLevel} color="success" />}
+					indicator={<Waveform {...WAVEFORM_PROPS} audioLevel={audioLevel} color="success" />}
 					color="success"
 					text="Ti ascolta"
 				/>

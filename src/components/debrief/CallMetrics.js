@@ -52,10 +52,10 @@ function MetricChange({ comparison, formatValue }) {
 /** The three fluency metrics of `callRecord`, each against the previous scored call. */
 export default function CallMetrics({ callRecord }) {
 	const styles = useDebriefStyles();
-	const calls = useRecords(listCalls);
+	const callRecords = useRecords(listCalls);
 	const { metrics } = callRecord;
 	// A call with too few words is not compared, because silence would show as fewer hesitations.
-	const previousCall = hasEnoughWords(metrics) ? findPreviousScoredCall(calls, callRecord) : null;
+	const previousCall = hasEnoughWords(metrics) ? findPreviousScoredCall(callRecords, callRecord) : null;
 
 	return (
 		<View style={styles.metrics}>

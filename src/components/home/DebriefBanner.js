@@ -20,11 +20,11 @@ function getBannerProps(callRecord, request) {
 	return { icon: 'sparkles', tone: 'accent', message: 'Una call aspetta il suo debrief' };
 }
 
-export default function DebriefBanner({ calls, today }) {
+export default function DebriefBanner({ callRecords, today }) {
 	const navigation = useNavigation();
 	const { requestsByCallId, requestDebrief } = useDebriefRequests();
 	const earliestDate = addDays(today, -MAX_CALL_AGE_DAYS);
-	const latestCall = findLatestCall(calls, needsBanner);
+	const latestCall = findLatestCall(callRecords, needsBanner);
 
 	function needsBanner(callRecord) {
 		const isCurrent = callRecord.localDate >= earliestDate || callRecord.id in requestsByCallId;

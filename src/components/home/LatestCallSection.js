@@ -62,9 +62,10 @@ function LatestCallCard({ callRecord, today }) {
 	);
 }
 
-export default function LatestCallSection({ calls, today }) {
-	const latestCall = findLatestCall(calls, isScoredCall);
-	const hasLaterCall = latestCall !== null && calls.some(({ startedAt }) => startedAt > latestCall.startedAt);
+export default function LatestCallSection({ callRecords, today }) {
+	const latestCall = findLatestCall(callRecords, isScoredCall);
+	const hasLaterCall =
+		latestCall !== null && callRecords.some(({ startedAt }) => startedAt > latestCall.startedAt);
 
 	return (
 		<>

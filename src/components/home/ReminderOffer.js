@@ -12,13 +12,13 @@ import RowText from '../ui/RowText.js';
 const BLOCKED_TEXT = 'Le notifiche di Sciolto sono disattivate. Attivale nelle impostazioni, poi torna qui.';
 
 // The recovery prompt also follows the first debrief, so this offer waits for its answer.
-function isOfferDue(profile, calls) {
+function isOfferDue(profile, callRecords) {
 	const hasUsedReminder = profile.reminderTime !== null || profile.lastReminderTime !== null;
 	return (
 		!profile.hasSeenReminderOffer &&
 		!hasUsedReminder &&
 		profile.hasSeenRecoveryPrompt &&
-		calls.some((callRecord) => callRecord.status === 'done')
+		callRecords.some((callRecord) => callRecord.status === 'done')
 	);
 }
 
@@ -64,6 +64,6 @@ function OfferCard() {
 }
 
 /** Offers the daily reminder, from the first debrief until the user answers. */
-export default function ReminderOffer({ profile, calls }) {
-	return isOfferDue(profile, calls) ? <OfferCard /> : null;
+export default function ReminderOffer({ profile, callRecords }) {
+	return isOfferDue(profile, callRecords) ? <OfferCard /> : null;
 }

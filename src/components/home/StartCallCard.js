@@ -23,12 +23,12 @@ function buildCardContent({ callType, difficulty, skill, counterpartName }) {
 }
 
 /** `profile` is null after "delete all data". */
-export default function StartCallCard({ profile, calls, practiceMinutes }) {
+export default function StartCallCard({ profile, callRecords, practiceMinutes }) {
 	const isOnline = useIsOnline();
 	const difficulties = useRecords(listDifficulties);
 	const content =
-		profile && calls.length > 0
-			? buildCardContent(getSuggestedCall({ profile, calls, difficulties }))
+		profile && callRecords.length > 0
+			? buildCardContent(getSuggestedCall({ profile, callRecords, difficulties }))
 			: EMPTY_CARD_CONTENT;
 
 	return (

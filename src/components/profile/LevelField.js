@@ -3,14 +3,14 @@ import IconBadge from '../ui/IconBadge.js';
 import OptionRow from '../ui/OptionRow.js';
 
 export default function LevelField({ form, onChange }) {
-	return Object.entries(ENGLISH_LEVELS).map(([level, { label, description }]) => (
+	return Object.entries(ENGLISH_LEVELS).map(([cefrLevel, { label, description }]) => (
 		<OptionRow
-			key={level}
-			leading={<IconBadge text={level} isFilled={level === form.level} />}
+			key={cefrLevel}
+			leading={<IconBadge text={cefrLevel} isFilled={cefrLevel === form.level} />}
 			title={label}
 			description={description}
-			isSelected={level === form.level}
-			onPress={() => onChange({ level })}
+			isSelected={cefrLevel === form.level}
+			onPress={() => onChange({ level: cefrLevel })}
 		/>
 	));
 }

@@ -39,8 +39,8 @@ function PatternList({ histories, describeHistory }) {
 	);
 }
 
-export default function PatternSection({ calls, today }) {
-	const { recurring, stopped } = useMemo(() => getRepeatedPatterns(calls, today), [calls, today]);
+export default function PatternSection({ callRecords, today }) {
+	const { recurring, stopped } = useMemo(() => getRepeatedPatterns(callRecords, today), [callRecords, today]);
 
 	return (
 		<>

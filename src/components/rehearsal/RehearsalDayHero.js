@@ -43,7 +43,7 @@ function DayCardActions({ rehearsal }) {
 
 /** Leads Home with the real calls of `today`. On any other day it renders `children`, the usual first card. */
 export default function RehearsalDayHero({ today, children }) {
-	const calls = useRecords(listCalls);
+	const callRecords = useRecords(listCalls);
 	const rehearsals = useRecords(listRehearsals).filter(({ date }) => date === today);
 
 	if (rehearsals.length === 0) {
@@ -56,7 +56,7 @@ export default function RehearsalDayHero({ today, children }) {
 					key={rehearsal.id}
 					caption="La call vera è oggi"
 					title={getRehearsalTitle(rehearsal)}
-					description={describeAttempts(getAttempts(rehearsal, calls))}
+					description={describeAttempts(getAttempts(rehearsal, callRecords))}
 					gradient={GRADIENTS.violet}
 					portraitName={getRehearsalPortraitName(rehearsal)}
 				>

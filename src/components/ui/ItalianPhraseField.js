@@ -105,7 +105,7 @@ export default function ItalianPhraseField({
 		if (isDictating) {
 			return (
 				<FieldButton label="Termina la dettatura" onPress={finishCapture}>
-					<Waveform level={audioLevel} height={24} barWidth={3} barCount={5} color="onFill" />
+					<Waveform audioLevel={audioLevel} height={24} barWidth={3} barCount={5} color="onFill" />
 				</FieldButton>
 			);
 		}

@@ -8,7 +8,7 @@ const PULSE_AMPLITUDE = 0.7;
 /** A Waveform for synthesized speech, which reports no level. */
 export default function PulsingWaveform(waveformProps) {
 	const pulse = usePulse(PULSE_DURATION_MS);
-	const level = useDerivedValue(() => 1 - PULSE_AMPLITUDE * pulse.get());
+	const audioLevel = useDerivedValue(() => 1 - PULSE_AMPLITUDE * pulse.get());
 
-	return <Waveform level={level} {...waveformProps} />;
+	return <Waveform audioLevel={audioLevel} {...waveformProps} />;
 }

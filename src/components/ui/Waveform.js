@@ -8,17 +8,20 @@ const CENTER_BAR_INDEX = 6;
 // The scale at level 0, so that an open microphone in a silent room still shows a waveform.
 const MIN_SCALE = 0.35;
 
-function WaveformBar({ level, width, maxHeight, color }) {
+function WaveformBar({ audioLevel, width, maxHeight, color }) {
 	const heightStyle = useAnimatedStyle(() => ({
-		height: Math.max(width, maxHeight * (level ? interpolate(level.get(), [0, 1], [MIN_SCALE, 1]) : 1)),
+		height: Math.max(
+			width,
+			maxHeight * (audioLevel ? interpolate(audioLevel.get(), [0, 1], [MIN_SCALE, 1]) : 1)
+		),
 	}));
 
 	return <Animated.View style={[{ width, borderRadius: width / 2, backgroundColor: color }, heightStyle]} />;
 }
 
-/** Decorative bars. They follow `level`, a shared value from 0 to 1, and have their full height without it. */
+/** Decorative bars. They follow `audioLevel`, a shared value from 0 to 1, and have their full height without it. */
 export default function Waveform({
-	level,
+	audioLevel,
 	height = 48,
 	barWidth = 5,
 	barCount = BAR_HEIGHT_RATIOS.length,
@@ -33,7 +36,7 @@ export default function Waveform({
 			{BAR_HEIGHT_RATIOS.slice(startIndex, startIndex + barCount).map((heightRatio, index) => (
 				<WaveformBar
 					key={index}
-					level={level}
+					audioLevel={audioLevel}
 					width={barWidth}
 					maxHeight={height * heightRatio}
 					color={colors[color]}

@@ -1,6 +1,6 @@
 import { applyTimeout } from '../time/timeout.js';
 import { createAnswerRecorder } from './answerRecorder.js';
-import { convertSamplesToMs, measureLevel } from './pcm.js';
+import { convertSamplesToMs, measureAudioLevel } from './pcm.js';
 import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS } from './speechTiming.js';
 
 /**
@@ -37,7 +37,7 @@ export function startAnswerCapture({
 		}
 	}
 
-	function settleCapture(value) {
+	function resolveCapture(value) {
 		if (isSettled) {
 			return;
 		}
@@ -50,18 +50,18 @@ export function startAnswerCapture({
 	}
 
 	function failCapture() {
-		settleCapture({ outcome: 'microphoneFailed' });
+		resolveCapture({ outcome: 'microphoneFailed' });
 	}
 
 	function finishCapture() {
 		const answer = recorder.buildAnswer();
 		if (answer === null) {
-			settleCapture({ outcome: 'noSpeech' });
+			resolveCapture({ outcome: 'noSpeech' });
 			return;
 		}
 		const { samples, onsetMs, speakingMs, pauseCount } = answer;
 		const latencyMs = Math.round(openDelayMs + onsetMs);
-		settleCapture({ outcome: 'answered', samples, latencyMs, speakingMs, pauseCount });
+		resolveCapture({ outcome: 'answered', samples, latencyMs, speakingMs, pauseCount });
 	}
 
 	function handleSamples(samples) {
@@ -71,7 +71,7 @@ export function startAnswerCapture({
 		const elapsedMs = clock.now() - startedAtMs;
 		openDelayMs ??= Math.max(0, elapsedMs - convertSamplesToMs(samples.length));
 		recorder.pushSamples(samples);
-		onLevel?.(measureLevel(samples));
+		onLevel?.(measureAudioLevel(samples));
 
 		const hasEnded = recorder.hasSpeech() ? recorder.isComplete() : elapsedMs >= startTimeoutMs;
 		if (hasEnded) {
@@ -85,5 +85,5 @@ export function startAnswerCapture({
 	watchdogTimerId = clock.setTimeout(failCapture, MICROPHONE_OPEN_TIMEOUT_MS);
 	microphone.startCapture(handleSamples).catch(failCapture);
 
-	return { result, finishCapture, cancelCapture: () => settleCapture({ outcome: 'cancelled' }) };
+	return { result, finishCapture, cancelCapture: () => resolveCapture({ outcome: 'cancelled' }) };
 }

@@ -40,7 +40,7 @@ export function measureEnergyDbfs(samples) {
 }
 
 /** Returns the loudness of `samples` from 0 to 1, for the waveform. */
-export function measureLevel(samples) {
+export function measureAudioLevel(samples) {
 	return scaleLinearly(measureEnergyDbfs(samples), { zero: MIN_LEVEL_DBFS, full: MAX_LEVEL_DBFS });
 }
 

@@ -463,7 +463,7 @@ export function createCallEngine(options) {
 	}
 
 	/** A request that failed offline has not had its attempts. A sheet or a filler line can outlast the outage. */
-	function handleNetworkChange() {
+	function handleConnectivityChange() {
 		if (isReplyAwaited()) {
 			conversation.retryFailedRequests();
 		}
@@ -657,7 +657,7 @@ export function createCallEngine(options) {
 		),
 		resumeCall: createHandler(resumeCall, ({ canResume }) => canResume),
 		checkPauseExpiry: createHandler(() => endCall(), isPauseOverdue),
-		checkNetwork: createHandler(handleNetworkChange),
+		checkNetwork: createHandler(handleConnectivityChange),
 		startTurn: createHandler(startListening, ({ canStartTurn }) => canStartTurn),
 		finishTurn: createHandler(
 			() => finishUserTurn('command'),

@@ -1,4 +1,4 @@
-import { measureEnergyDbfs, measureLevel } from '../audio/pcm.js';
+import { measureEnergyDbfs, measureAudioLevel } from '../audio/pcm.js';
 import { createSampleBuffer } from '../audio/sampleBuffer.js';
 import { BUFFER_TIMEOUT_MS, MICROPHONE_OPEN_TIMEOUT_MS, SPEECH_PADDING_MS } from '../audio/speechTiming.js';
 import { createNamedTimers } from './timers.js';
@@ -123,7 +123,7 @@ export function createVoiceCapture(options) {
 		if (openSpeech && !isInEchoWindow(buffer.getEndMs() - DETECTION_DELAY_MS)) {
 			reportSpeechStart();
 		}
-		onLevel(measureLevel(samples));
+		onLevel(measureAudioLevel(samples));
 		onChange();
 	}
 

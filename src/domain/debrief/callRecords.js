@@ -1,4 +1,4 @@
-// A call is two records with the same id: a summary in `calls`, and its scenario, turns and debrief in `callDetails`.
+// A call is two records with the same id: a summary in `callRecords`, and its scenario, turns and debrief in `callDetails`.
 import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
 import { hasPendingSegments } from '../call/turnRecords.js';
 import { buildDeletion, buildSave } from '../records/changes.js';
@@ -20,9 +20,10 @@ function getEndStatus({ durationSec, hasFailed }) {
 	return hasMinDebriefDuration(durationSec) ? 'processing' : 'abandoned';
 }
 
-export function isAwaitingDebrief(call) {
+export function isAwaitingDebrief(callRecord) {
 	return (
-		call.status === 'processing' || (call.status === 'failed' && hasMinDebriefDuration(call.durationSec))
+		callRecord.status === 'processing' ||
+		(callRecord.status === 'failed' && hasMinDebriefDuration(callRecord.durationSec))
 	);
 }
 
@@ -36,30 +37,32 @@ export function isScoredCall({ status, metrics }) {
 	return status === 'done' && hasEnoughWords(metrics);
 }
 
-/** Returns a copy of `calls`, oldest first. */
-export function sortCalls(calls) {
-	return [...calls].sort((first, second) => compareStrings(first.startedAt, second.startedAt));
+/** Returns a copy of `callRecords`, oldest first. */
+export function sortCalls(callRecords) {
+	return [...callRecords].sort((first, second) => compareStrings(first.startedAt, second.startedAt));
 }
 
 /** Returns the call that started last among those for which `isMatch(callRecord)` is true, or null. */
-export function findLatestCall(calls, isMatch) {
-	return calls
+export function findLatestCall(callRecords, isMatch) {
+	return callRecords
 		.filter(isMatch)
 		.reduce((latest, callRecord) => (latest?.startedAt > callRecord.startedAt ? latest : callRecord), null);
 }
 
-export function findPreviousScoredCall(calls, { startedAt }) {
-	return findLatestCall(calls, (other) => other.startedAt < startedAt && isScoredCall(other));
+export function findPreviousScoredCall(callRecords, { startedAt }) {
+	return findLatestCall(callRecords, (other) => other.startedAt < startedAt && isScoredCall(other));
 }
 
 /** Returns the `adviceIt` of the latest earlier call that has one, or null. */
-export function findPreviousAdvice(calls, { startedAt }) {
-	return findLatestCall(calls, (other) => other.startedAt < startedAt && other.adviceIt)?.adviceIt ?? null;
+export function findPreviousAdvice(callRecords, { startedAt }) {
+	return (
+		findLatestCall(callRecords, (other) => other.startedAt < startedAt && other.adviceIt)?.adviceIt ?? null
+	);
 }
 
 /** Returns the scored calls, oldest first. */
-export function getScoredCalls(calls) {
-	return sortCalls(calls.filter(isScoredCall));
+export function getScoredCalls(callRecords) {
+	return sortCalls(callRecords.filter(isScoredCall));
 }
 
 export function planCallStart({ callId, scenario, now }) {
@@ -98,13 +101,13 @@ export function planCallStart({ callId, scenario, now }) {
 	];
 }
 
-export function planCallEnd({ call, detail, durationMs, hasFailed, now }) {
+export function planCallEnd({ callRecord, detail, durationMs, hasFailed, now }) {
 	const durationSec = Math.floor(durationMs / SECOND_MS);
 
 	return [
 		buildSave(CALL_DETAILS, detail),
 		buildSave(CALLS, {
-			...call,
+			...callRecord,
 			endedAt: now.toISOString(),
 			localDate: getLocalDate(now),
 			status: getEndStatus({ durationSec, hasFailed }),
@@ -115,26 +118,26 @@ export function planCallEnd({ call, detail, durationMs, hasFailed, now }) {
 }
 
 /** Ends a call that the user did not come back to. It counts for the day on which it was made. */
-export function planInterruptedCallEnd({ call, detail, durationMs }) {
-	const endTime = new Date(Date.parse(call.startedAt) + durationMs);
-	return planCallEnd({ call, detail, durationMs, hasFailed: false, now: endTime });
+export function planInterruptedCallEnd({ callRecord, detail, durationMs }) {
+	const endTime = new Date(Date.parse(callRecord.startedAt) + durationMs);
+	return planCallEnd({ callRecord, detail, durationMs, hasFailed: false, now: endTime });
 }
 
 /** Ends a call that a terminated app left live, at its last stored turn or pause. `detail` can be null. */
-export function planCallRecovery({ call, detail }) {
+export function planCallRecovery({ callRecord, detail }) {
 	const lastTurn = detail?.turns.at(-1);
 	if (!lastTurn) {
-		return [buildDeletion(CALL_DETAILS, call.id), buildDeletion(CALLS, call.id)];
+		return [buildDeletion(CALL_DETAILS, callRecord.id), buildDeletion(CALLS, callRecord.id)];
 	}
 	return planInterruptedCallEnd({
-		call,
+		callRecord,
 		detail,
-		durationMs: Math.max(lastTurn.endMs, call.durationSec * SECOND_MS),
+		durationMs: Math.max(lastTurn.endMs, callRecord.durationSec * SECOND_MS),
 	});
 }
 
 /** Stores a `turn` that was transcribed after its call ended. One that proved to have no words is removed. */
-export function planTurnUpdate({ call, detail, turn }) {
+export function planTurnUpdate({ callRecord, detail, turn }) {
 	const { id, text, pauses, pendingSegments } = turn;
 	const turns = detail.turns
 		.map((storedTurn) =>
@@ -144,6 +147,6 @@ export function planTurnUpdate({ call, detail, turn }) {
 
 	return [
 		buildSave(CALL_DETAILS, { ...detail, turns }),
-		buildSave(CALLS, { ...call, metrics: calculateMetrics({ ...detail, turns }) }),
+		buildSave(CALLS, { ...callRecord, metrics: calculateMetrics({ ...detail, turns }) }),
 	];
 }

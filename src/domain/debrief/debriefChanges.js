@@ -1,4 +1,4 @@
-// In both plans, `records` is the stored `{ profile, calls, difficulties, mistakes, cards }`.
+// In both plans, `records` is the stored `{ profile, callRecords, difficulties, mistakes, cards }`.
 import { describeDeal } from '../../utils/termMessages.js';
 import { buildSave } from '../records/changes.js';
 import { CALLS, CALL_DETAILS, DIFFICULTIES } from '../records/collections.js';
@@ -35,15 +35,15 @@ function planScoring({ callRecord, detail, debrief, mistakes, records, now }) {
 	const scoredCall = { ...callRecord, ...summary, status: 'done', score, mistakeCount };
 
 	const difficulty = getDifficulty({ ...records, callType: callRecord.callType });
-	const calls = records.calls.map((other) => (other.id === callRecord.id ? scoredCall : other));
-	const level = getNextDifficulty({ difficulty, callRecord: scoredCall, calls });
-	const hasDifficultyChanged = level !== difficulty.level;
-	const newDifficulty = hasDifficultyChanged ? level : (detail.debrief?.newDifficulty ?? null);
+	const callRecords = records.callRecords.map((other) => (other.id === callRecord.id ? scoredCall : other));
+	const nextDifficulty = getNextDifficulty({ difficulty, callRecord: scoredCall, callRecords });
+	const hasDifficultyChanged = nextDifficulty !== difficulty.level;
+	const newDifficulty = hasDifficultyChanged ? nextDifficulty : (detail.debrief?.newDifficulty ?? null);
 
 	return [
 		buildSave(CALL_DETAILS, { ...detail, debrief: { ...debrief, score, scoreParts, newDifficulty } }),
 		...(hasDifficultyChanged
-			? [buildSave(DIFFICULTIES, { ...difficulty, level, lastChangedAt: now.toISOString() })]
+			? [buildSave(DIFFICULTIES, { ...difficulty, level: nextDifficulty, lastChangedAt: now.toISOString() })]
 			: []),
 		buildSave(CALLS, scoredCall),
 	];

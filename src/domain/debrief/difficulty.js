@@ -21,20 +21,25 @@ export function getDifficulty({ difficulties, callType, profile }) {
 	);
 }
 
-/** Returns the `level` of `difficulty` after `callRecord`. `calls` must include `callRecord`, with its score. */
-export function getNextDifficulty({ difficulty, callRecord, calls }) {
-	const { callType, level, lastChangedAt } = difficulty;
-	const countedCalls = getScoredCalls(calls).filter(
-		(other) => other.callType === callType && other.difficulty === level && other.startedAt >= lastChangedAt
+/** Returns the `currentDifficulty` of `difficulty` after `callRecord`. `callRecords` must include `callRecord`, with its score. */
+export function getNextDifficulty({ difficulty, callRecord, callRecords }) {
+	const { callType, level: currentDifficulty, lastChangedAt } = difficulty;
+	const countedCalls = getScoredCalls(callRecords).filter(
+		(other) =>
+			other.callType === callType &&
+			other.difficulty === currentDifficulty &&
+			other.startedAt >= lastChangedAt
 	);
 	if (!countedCalls.includes(callRecord)) {
-		return level;
+		return currentDifficulty;
 	}
 	if (callRecord.score >= PROMOTION_MIN_SCORE && callRecord.mistakeCount <= PROMOTION_MAX_MISTAKE_COUNT) {
-		return Math.min(MAX_DIFFICULTY, level + 1);
+		return Math.min(MAX_DIFFICULTY, currentDifficulty + 1);
 	}
 	const lowScoringCalls = countedCalls
 		.slice(-DEMOTION_CALL_COUNT)
 		.filter((other) => other.score < DEMOTION_SCORE_THRESHOLD);
-	return lowScoringCalls.length === DEMOTION_CALL_COUNT ? Math.max(MIN_DIFFICULTY, level - 1) : level;
+	return lowScoringCalls.length === DEMOTION_CALL_COUNT
+		? Math.max(MIN_DIFFICULTY, currentDifficulty - 1)
+		: currentDifficulty;
 }

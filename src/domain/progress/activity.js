@@ -9,9 +9,9 @@ function isDrillFinished(drillSession) {
 }
 
 /** Counts consecutive days with a debriefed call, a review or a finished drill. The streak survives until today ends. */
-export function countStreakDays({ calls, repairSessions, drillSessions }, today) {
+export function countStreakDays({ callRecords, repairSessions, drillSessions }, today) {
 	const activities = [
-		...calls.filter((callRecord) => callRecord.status === 'done'),
+		...callRecords.filter((callRecord) => callRecord.status === 'done'),
 		...repairSessions,
 		...drillSessions.filter(isDrillFinished),
 	];
@@ -25,8 +25,8 @@ export function countStreakDays({ calls, repairSessions, drillSessions }, today)
 }
 
 /** Counts the minutes of the `dayCount` local days that end with `endDate`. */
-export function countPracticeMinutes({ calls, repairSessions, drillSessions }, endDate, dayCount = 1) {
-	const activities = [calls, repairSessions, drillSessions].flatMap((records) =>
+export function countPracticeMinutes({ callRecords, repairSessions, drillSessions }, endDate, dayCount = 1) {
+	const activities = [callRecords, repairSessions, drillSessions].flatMap((records) =>
 		filterByPeriod(records, { endDate, dayCount })
 	);
 	const durationSec = calculateSum(activities.map((activity) => activity.durationSec));

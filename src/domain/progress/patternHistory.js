@@ -18,8 +18,8 @@ function hasPatternEvidence({ status, patternIds, metrics }) {
 	return status === 'done' && patternIds !== null && (patternIds.length > 0 || hasEnoughWords(metrics));
 }
 
-function buildPatternHistory(patternId, calls) {
-	const occurrences = calls.map((callRecord) => callRecord.patternIds.includes(patternId));
+function buildPatternHistory(patternId, callRecords) {
+	const occurrences = callRecords.map((callRecord) => callRecord.patternIds.includes(patternId));
 	const recentOccurrences = occurrences.slice(-RECENT_CALL_COUNT);
 	const callsSinceLastCount = occurrences.length - 1 - occurrences.lastIndexOf(true);
 
@@ -37,9 +37,9 @@ function buildPatternHistory(patternId, calls) {
  * Returns the history of each pattern found in the calls of the last 90 days, most frequent lately first.
  * `recentOccurrences` has one boolean for each of the last eight calls, oldest first.
  */
-export function buildPatternHistories(calls, today) {
+export function buildPatternHistories(callRecords, today) {
 	const period = { endDate: today, dayCount: HISTORY_DAY_COUNT };
-	const evidenceCalls = sortCalls(filterByPeriod(calls, period).filter(hasPatternEvidence));
+	const evidenceCalls = sortCalls(filterByPeriod(callRecords, period).filter(hasPatternEvidence));
 
 	return Object.keys(MISTAKE_PATTERNS)
 		.map((patternId) => buildPatternHistory(patternId, evidenceCalls))
@@ -52,8 +52,8 @@ export function buildPatternHistories(calls, today) {
 }
 
 /** Returns the histories of the patterns found in at least two calls, as `{ recurring, stopped }`. */
-export function getRepeatedPatterns(calls, today) {
-	const histories = buildPatternHistories(calls, today).filter(
+export function getRepeatedPatterns(callRecords, today) {
+	const histories = buildPatternHistories(callRecords, today).filter(
 		({ callCount }) => callCount >= MIN_REPEATED_CALL_COUNT
 	);
 	return {

@@ -11,15 +11,15 @@ export function filterByPeriod(activities, period) {
 	return activities.filter(({ localDate }) => localDate >= startDate && localDate <= period.endDate);
 }
 
-/** Returns `[{ date, calls }]` by `localDate`. Groups and calls keep the order of `calls`. */
-export function groupCallsByDate(calls) {
+/** Returns `[{ date, callRecords }]` by `localDate`. Groups and calls keep the order of `callRecords`. */
+export function groupCallsByDate(callRecords) {
 	const groupsByDate = new Map();
-	for (const callRecord of calls) {
+	for (const callRecord of callRecords) {
 		const date = callRecord.localDate;
 		if (!groupsByDate.has(date)) {
-			groupsByDate.set(date, { date, calls: [] });
+			groupsByDate.set(date, { date, callRecords: [] });
 		}
-		groupsByDate.get(date).calls.push(callRecord);
+		groupsByDate.get(date).callRecords.push(callRecord);
 	}
 	return [...groupsByDate.values()];
 }

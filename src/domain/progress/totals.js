@@ -11,7 +11,7 @@ const MIN_LEARNED_REPETITIONS = 3;
 
 /** Returns the scored calls of `period`, their comparison (null when they are too few) and the period's totals. */
 export function summarizePeriod(activityRecords, period) {
-	const periodCalls = filterByPeriod(activityRecords.calls, period);
+	const periodCalls = filterByPeriod(activityRecords.callRecords, period);
 	const scoredCalls = getScoredCalls(periodCalls);
 	const repairSessions = filterByPeriod(activityRecords.repairSessions, period);
 

@@ -1,4 +1,4 @@
-// In this module `calls` holds scored calls, oldest first.
+// In this module `callRecords` holds scored calls, oldest first.
 import { compareMetric } from '../debrief/metricComparison.js';
 import { removeFloatingPointError } from '../math/rounding.js';
 import { calculateMean } from '../math/statistics.js';
@@ -12,19 +12,19 @@ export const MIN_COMPARISON_CALL_COUNT = 2 * COMPARED_CALL_COUNT;
 const MIN_DIFFERENCES = { avgLatencyMs: 200, hesitationsPerMin: 0.5, score: 4, wpm: 5 };
 const METRIC_NAMES = Object.keys(MIN_DIFFERENCES);
 
-function calculateMeans(calls) {
-	const results = calls.map(({ metrics, score }) => ({ ...metrics, score }));
+function calculateMeans(callRecords) {
+	const results = callRecords.map(({ metrics, score }) => ({ ...metrics, score }));
 	return Object.fromEntries(
 		METRIC_NAMES.map((metricName) => [metricName, calculateMean(results.map((result) => result[metricName]))])
 	);
 }
 
-function calculateMeanDifficulty(calls) {
-	return calculateMean(calls.map((callRecord) => callRecord.difficulty));
+function calculateMeanDifficulty(callRecords) {
+	return calculateMean(callRecords.map((callRecord) => callRecord.difficulty));
 }
 
-function getMedianDate(calls) {
-	return calls[Math.floor(calls.length / 2)].localDate;
+function getMedianDate(callRecords) {
+	return callRecords[Math.floor(callRecords.length / 2)].localDate;
 }
 
 function buildChange(metricName, lastMean, firstMean) {
@@ -36,21 +36,23 @@ function buildChange(metricName, lastMean, firstMean) {
 }
 
 /** Returns one point for each day with calls, with that day's means. `dayIndex` is 0 on the first of those days. */
-export function buildDailySeries(calls) {
+export function buildDailySeries(callRecords) {
 	// After travel, a later call can have an earlier `localDate`.
-	const groups = groupCallsByDate(calls).sort((first, second) => countDaysBetween(second.date, first.date));
+	const groups = groupCallsByDate(callRecords).sort((first, second) =>
+		countDaysBetween(second.date, first.date)
+	);
 
 	return groups.map((group) => ({
 		date: group.date,
 		dayIndex: countDaysBetween(groups[0].date, group.date),
-		callCount: group.calls.length,
-		...calculateMeans(group.calls),
+		callCount: group.callRecords.length,
+		...calculateMeans(group.callRecords),
 	}));
 }
 
 /** Returns the means of the last three calls, or of all when there are fewer, with their `callCount`. */
-export function calculateRecentMeans(calls) {
-	const lastCalls = calls.slice(-COMPARED_CALL_COUNT);
+export function calculateRecentMeans(callRecords) {
+	const lastCalls = callRecords.slice(-COMPARED_CALL_COUNT);
 	return { callCount: lastCalls.length, ...calculateMeans(lastCalls) };
 }
 
@@ -58,12 +60,12 @@ export function calculateRecentMeans(calls) {
  * Compares the means of the last and the first three calls, or returns null with fewer than six.
  * `changes` has one `{ metricName, difference, isStable, trend }` for each metric, largest first.
  */
-export function compareFirstAndLastCalls(calls) {
-	if (calls.length < MIN_COMPARISON_CALL_COUNT) {
+export function compareFirstAndLastCalls(callRecords) {
+	if (callRecords.length < MIN_COMPARISON_CALL_COUNT) {
 		return null;
 	}
-	const firstCalls = calls.slice(0, COMPARED_CALL_COUNT);
-	const lastCalls = calls.slice(-COMPARED_CALL_COUNT);
+	const firstCalls = callRecords.slice(0, COMPARED_CALL_COUNT);
+	const lastCalls = callRecords.slice(-COMPARED_CALL_COUNT);
 	const firstMeans = calculateMeans(firstCalls);
 	const lastMeans = calculateMeans(lastCalls);
 	const changes = METRIC_NAMES.map((name) => buildChange(name, lastMeans[name], firstMeans[name]));

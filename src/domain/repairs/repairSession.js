@@ -17,7 +17,7 @@ export function applyReview({ cardBeforeReview, storedCard, grade, now }) {
  * Adds `reviewCount`, `reviewedCardIds` and `durationMs` to `repairSession`, which is null before the first review.
  * A review on another local day starts a new record, so that the streak and the daily limit count it on that day.
  */
-export function addSessionActivity(
+export function addRepairActivity(
 	repairSession,
 	{ reviewCount, reviewedCardIds = [], durationMs, now, createId }
 ) {

@@ -37,9 +37,11 @@ export function getRehearsalsAwaitingFollowUp(rehearsals, today) {
 }
 
 /** Returns the full-length calls that were played for `rehearsal`, oldest first. */
-export function getAttempts({ scenarioIds }, calls) {
+export function getAttempts({ scenarioIds }, callRecords) {
 	return sortCalls(
-		calls.filter((callRecord) => scenarioIds.includes(callRecord.scenarioId) && isFullLengthCall(callRecord))
+		callRecords.filter(
+			(callRecord) => scenarioIds.includes(callRecord.scenarioId) && isFullLengthCall(callRecord)
+		)
 	);
 }
 

@@ -4,10 +4,10 @@ import { getDifficulty } from '../debrief/difficulty.js';
 import { compareStrings } from '../text/stringOrder.js';
 
 /** Returns the first focus type without a full-length call, or else the one whose latest is oldest. */
-export function getSuggestedCallType(focusTypes, calls) {
+export function getSuggestedCallType(focusTypes, callRecords) {
 	const candidates = focusTypes.map((callType) => {
 		const latestCall = findLatestCall(
-			calls,
+			callRecords,
 			(other) => other.callType === callType && isFullLengthCall(other)
 		);
 		return { callType, startedAt: latestCall?.startedAt ?? '' };
@@ -19,10 +19,10 @@ export function getSuggestedCallType(focusTypes, calls) {
  * Returns the call that Home suggests. `skill` belongs to the first check missed in the last debriefed call of
  * that type, and `counterpartName` to that call. Both can be null.
  */
-export function getSuggestedCall({ profile, calls, difficulties }) {
-	const callType = getSuggestedCallType(profile.focusTypes, calls);
+export function getSuggestedCall({ profile, callRecords, difficulties }) {
+	const callType = getSuggestedCallType(profile.focusTypes, callRecords);
 	const lastCall = findLatestCall(
-		calls,
+		callRecords,
 		(other) => other.callType === callType && other.missedCheckIds !== null
 	);
 	const missedCheck = CALL_CHECKS[callType].find(({ id }) => lastCall?.missedCheckIds.includes(id));

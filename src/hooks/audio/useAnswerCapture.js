@@ -42,7 +42,7 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 	const navigation = useNavigation();
 	const { paidApi } = useEntitlement();
 	const selfCheckReason = useSelfCheckReason();
-	const { level: audioLevel, setLevel } = useMicrophoneLevel();
+	const { audioLevel: audioLevel, setAudioLevel } = useMicrophoneLevel();
 	const [status, setStatus] = useState('idle');
 	const [lastOutcome, setLastOutcome] = useState(null);
 	const activeCaptureRef = useRef(null);
@@ -96,7 +96,7 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 			return { outcome: 'cancelled' };
 		}
 		cancelCapture();
-		setLevel(0);
+		setAudioLevel(0);
 		// There is no echo cancellation, so the detector would treat the phone's own speech as the answer.
 		speech.stopUtterance();
 		const capture = startAnswerCapture({
@@ -105,7 +105,7 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 			startTimeoutMs,
 			endOfAnswerTimeoutMs,
 			onStatusChange: setStatus,
-			onLevel: setLevel,
+			onLevel: setAudioLevel,
 		});
 		activeCaptureRef.current = capture;
 		const isCancelled = () => activeCaptureRef.current !== capture;

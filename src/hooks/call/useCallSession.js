@@ -12,14 +12,14 @@ export function useCallSession(scenario) {
 	const { paidApi: api } = useEntitlement();
 	const { requestDebrief } = useDebriefRequests();
 	const recordStore = useRecordStore();
-	const { level: audioLevel, setLevel } = useMicrophoneLevel();
+	const { audioLevel: audioLevel, setAudioLevel } = useMicrophoneLevel();
 	const [callSession] = useState(() =>
 		createCallSession({
 			services,
 			api,
 			recordStore,
 			scenario,
-			onLevel: setLevel,
+			onLevel: setAudioLevel,
 			onDebriefDue: requestDebrief,
 		})
 	);

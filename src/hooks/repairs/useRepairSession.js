@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { getMistake } from '../../domain/records/selectors.js';
 import { applyChosenGrade, applyEvaluation, createAttempt } from '../../domain/repairs/repairAttempt.js';
 import { buildPhrase } from '../../domain/repairs/repairCards.js';
-import { addSessionActivity } from '../../domain/repairs/repairSession.js';
+import { addRepairActivity } from '../../domain/repairs/repairSession.js';
 import { saveRepairSession, saveReview } from '../../services/repairs.js';
 import { useAnswerEvaluation } from '../audio/useAnswerEvaluation.js';
 import { useActivityTimer } from '../useActivityTimer.js';
@@ -57,7 +57,7 @@ export function useRepairSession(practice) {
 	}
 
 	function saveActivity(gradedReviews) {
-		repairSessionRef.current = addSessionActivity(repairSessionRef.current, {
+		repairSessionRef.current = addRepairActivity(repairSessionRef.current, {
 			reviewCount: gradedReviews.length,
 			reviewedCardIds: gradedReviews.filter(({ card }) => card !== null).map(({ card }) => card.id),
 			durationMs: timer.consumeElapsedMs(),

@@ -45,7 +45,7 @@ export default function HomeScreen() {
 	const today = useToday();
 	const { profile } = useProfile();
 	const activityRecords = useActivityRecords();
-	const { calls, drillSessions } = activityRecords;
+	const { callRecords, drillSessions } = activityRecords;
 
 	return (
 		<ScrollScreen>
@@ -61,21 +61,21 @@ export default function HomeScreen() {
 			<RehearsalDayHero today={today}>
 				<StartCallCard
 					profile={profile}
-					calls={calls}
+					callRecords={callRecords}
 					practiceMinutes={countPracticeMinutes(activityRecords, today)}
 				/>
 			</RehearsalDayHero>
 			<SubscriptionNotice />
-			<DebriefBanner calls={calls} today={today} />
+			<DebriefBanner callRecords={callRecords} today={today} />
 			<VoiceBanner />
 			<RecoveryPrompt />
-			{profile && <ReminderOffer profile={profile} calls={calls} />}
+			{profile && <ReminderOffer profile={profile} callRecords={callRecords} />}
 			{profile && <WeeklySummaryCard activityRecords={activityRecords} today={today} />}
 			<RehearsalSection today={today} />
 			<DueRepairsRow />
 			<SectionTitle title="Allenamenti rapidi" />
 			<DrillTiles drillSessions={drillSessions} today={today} />
-			{calls.length > 0 && <LatestCallSection calls={calls} today={today} />}
+			{callRecords.length > 0 && <LatestCallSection callRecords={callRecords} today={today} />}
 		</ScrollScreen>
 	);
 }

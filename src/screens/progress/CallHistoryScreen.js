@@ -19,10 +19,10 @@ const INITIAL_ITEM_COUNT = 24;
 // In screen heights. The default of 21 keeps about 200 rows mounted.
 const LIST_WINDOW_SIZE = 7;
 
-function buildSections(calls) {
-	return groupCallsByDate(sortCalls(calls).reverse()).map((group) => ({
+function buildSections(callRecords) {
+	return groupCallsByDate(sortCalls(callRecords).reverse()).map((group) => ({
 		key: group.date,
-		data: group.calls,
+		data: group.callRecords,
 	}));
 }
 
@@ -34,8 +34,8 @@ export default function CallHistoryScreen() {
 	const styles = useProgressStyles();
 	const today = useToday();
 	const bottomInset = useBottomInset();
-	const calls = useRecords(listCalls);
-	const sections = useMemo(() => buildSections(calls), [calls]);
+	const callRecords = useRecords(listCalls);
+	const sections = useMemo(() => buildSections(callRecords), [callRecords]);
 
 	return (
 		<ScreenFrame header={<TopBar title="Le tue call" />}>

@@ -46,9 +46,11 @@ export default function MistakePatternScreen({ navigation, route }) {
 	const { patternId } = route.params;
 	const { title, lesson } = MISTAKE_PATTERNS[patternId];
 	const today = useToday();
-	const calls = useRecords(listCalls);
+	const callRecords = useRecords(listCalls);
 	const mistakes = useRecords(listMistakes);
-	const history = buildPatternHistories(calls, today).find((candidate) => candidate.patternId === patternId);
+	const history = buildPatternHistories(callRecords, today).find(
+		(candidate) => candidate.patternId === patternId
+	);
 	const patternMistakes = useMemo(() => getPatternMistakes(mistakes, patternId), [mistakes, patternId]);
 	const phraseCount = patternMistakes.length;
 

@@ -106,10 +106,10 @@ export default function ProgressScreen() {
 	const { profile } = useProfile();
 	const activityRecords = useActivityRecords();
 	const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-	const { calls, drillSessions } = activityRecords;
+	const { callRecords, drillSessions } = activityRecords;
 	const period = { endDate: today, dayCount };
 	const summary = summarizePeriod(activityRecords, period);
-	const hasScoredCalls = calls.some(isScoredCall);
+	const hasScoredCalls = callRecords.some(isScoredCall);
 
 	return (
 		<ScrollScreen>
@@ -117,7 +117,7 @@ export default function ProgressScreen() {
 				<AppText role="heading" variant="title">
 					Progressi
 				</AppText>
-				{calls.length > 0 && <CallHistoryLink />}
+				{callRecords.length > 0 && <CallHistoryLink />}
 			</View>
 			{hasScoredCalls ? (
 				<>
@@ -125,7 +125,7 @@ export default function ProgressScreen() {
 					<PeriodCard summary={summary} period={period} />
 					{/* The key clears the selected points and replays the reveal animation. */}
 					{summary.scoredCalls.length > 0 && <MetricCharts key={dayCount} summary={summary} today={today} />}
-					<PatternSection calls={calls} today={today} />
+					<PatternSection callRecords={callRecords} today={today} />
 				</>
 			) : (
 				<ProgressIntroduction />

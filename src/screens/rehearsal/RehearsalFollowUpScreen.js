@@ -120,7 +120,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 		saveFollowUp({ recordStore, rehearsalId, changedFields });
 	}
 
-	async function completeFollowUp(navigationAction) {
+	async function submitFollowUp(navigationAction) {
 		if (!hasTypedText || (await addPhrase(typedText))) {
 			updateFollowUp({ isComplete: true });
 			setExitAction(navigationAction);
@@ -128,7 +128,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 	}
 
 	function prepareNextCall() {
-		completeFollowUp(StackActions.replace('RehearsalForm', { description: getDescription(rehearsal) }));
+		submitFollowUp(StackActions.replace('RehearsalForm', { description: getDescription(rehearsal) }));
 	}
 
 	const footer = (
@@ -138,7 +138,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 				label="Fatto"
 				variant="text"
 				isDisabled={isPending}
-				onPress={() => completeFollowUp(StackActions.pop())}
+				onPress={() => submitFollowUp(StackActions.pop())}
 			/>
 		</>
 	);

@@ -52,13 +52,15 @@ function CallTypeTile({ callType, difficulty, isSelected, onPress }) {
 
 export default function ScenarioPickerScreen({ navigation }) {
 	const { profile } = useProfile();
-	const calls = useRecords(listCalls);
+	const callRecords = useRecords(listCalls);
 	const difficulties = useRecords(listDifficulties);
 	const rehearsals = useRecords(listRehearsals);
 	const today = useToday();
 	const isOnline = useIsOnline();
 	const request = useScenarioRequest(fetchScenario);
-	const [selectedType, setSelectedType] = useState(() => getSuggestedCallType(profile.focusTypes, calls));
+	const [selectedType, setSelectedType] = useState(() =>
+		getSuggestedCallType(profile.focusTypes, callRecords)
+	);
 
 	async function generateScenario() {
 		const scenario = await request.startRequest({ callType: selectedType });

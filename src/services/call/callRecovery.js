@@ -21,7 +21,7 @@ export async function recoverInterruptedCalls({ recordStore, recordings, errorRe
 		const storedDetail = await loadCallDetail(recordStore, callRecord.id);
 		const detail =
 			storedDetail && (await restoreRecordings(storedDetail, { recordStore, recordings, errorReporter }));
-		await recordStore.applyChanges(planCallRecovery({ call: callRecord, detail }));
+		await recordStore.applyChanges(planCallRecovery({ callRecord: callRecord, detail }));
 		if (getCall(recordStore, callRecord.id)?.status === 'processing') {
 			onDebriefDue(callRecord.id);
 		}
@@ -67,7 +67,11 @@ export async function transcribePendingTurns({
 			}
 		}
 		await recordStore.applyChanges(
-			planTurnUpdate({ call: getCall(recordStore, callId), detail: getCallDetail(recordStore, callId), turn })
+			planTurnUpdate({
+				callRecord: getCall(recordStore, callId),
+				detail: getCallDetail(recordStore, callId),
+				turn,
+			})
 		);
 	}
 	await callRecordings.pruneSegmentAudio();

@@ -107,7 +107,7 @@ export function createCallSession({ services, api, recordStore, scenario, onLeve
 
 	async function saveResult(callRecord, { outcome, durationMs, hasPauseExpired }) {
 		const detail = getCallDetail(recordStore, callId);
-		const endedCall = { call: callRecord, detail, durationMs };
+		const endedCall = { callRecord: callRecord, detail, durationMs };
 		const write = recordStore.applyChanges(
 			hasPauseExpired
 				? planInterruptedCallEnd(endedCall)

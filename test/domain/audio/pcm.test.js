@@ -2,7 +2,7 @@ import {
 	concatenateSamples,
 	convertMsToSamples,
 	convertSamplesToMs,
-	measureLevel,
+	measureAudioLevel,
 	normalizeGain,
 } from '../../../src/domain/audio/pcm.js';
 
@@ -31,7 +31,7 @@ describe('measureLevel', () => {
 		['-40 dBFS', [328, -328], 0.5],
 		['full scale', [32_767, -32_768], 1],
 	])('measures %s', (_, samples, expectedLevel) => {
-		expect(measureLevel(Int16Array.from(samples))).toBeCloseTo(expectedLevel);
+		expect(measureAudioLevel(Int16Array.from(samples))).toBeCloseTo(expectedLevel);
 	});
 });
 

@@ -9,8 +9,9 @@ import { buildCall, buildCallDetail, buildMetrics, buildScenario } from '../../s
 const NOW = new Date('2027-01-08T09:00:00.000Z');
 
 function getEndedCall({ durationMs, hasFailed = false }) {
-	const call = buildCall({ status: 'live', metrics: null });
-	return planCallEnd({ call, detail: buildCallDetail(), durationMs, hasFailed, now: NOW }).at(-1).record;
+	const callRecord = buildCall({ status: 'live', metrics: null });
+	return planCallEnd({ callRecord, detail: buildCallDetail(), durationMs, hasFailed, now: NOW }).at(-1)
+		.record;
 }
 
 function buildCallOnDay(day, overrides) {
@@ -61,21 +62,21 @@ describe('isAwaitingDebrief', () => {
 
 describe('findPreviousScoredCall', () => {
 	it('returns the latest call that started earlier', () => {
-		const calls = [2, 4, 1, 3].map((day) => buildCallOnDay(day));
+		const callRecords = [2, 4, 1, 3].map((day) => buildCallOnDay(day));
 
-		expect(findPreviousScoredCall(calls, buildCallOnDay(3)).id).toBe('call-2');
+		expect(findPreviousScoredCall(callRecords, buildCallOnDay(3)).id).toBe('call-2');
 	});
 
 	it('skips a call without a debrief', () => {
-		const calls = [buildCallOnDay(1), buildCallOnDay(2, { status: 'abandoned' })];
+		const callRecords = [buildCallOnDay(1), buildCallOnDay(2, { status: 'abandoned' })];
 
-		expect(findPreviousScoredCall(calls, buildCallOnDay(3)).id).toBe('call-1');
+		expect(findPreviousScoredCall(callRecords, buildCallOnDay(3)).id).toBe('call-1');
 	});
 
 	it('skips a call with fewer than 20 words', () => {
-		const calls = [buildCallOnDay(1), buildCallOnDay(2, { metrics: buildMetrics({ wordCount: 19 }) })];
+		const callRecords = [buildCallOnDay(1), buildCallOnDay(2, { metrics: buildMetrics({ wordCount: 19 }) })];
 
-		expect(findPreviousScoredCall(calls, buildCallOnDay(3)).id).toBe('call-1');
+		expect(findPreviousScoredCall(callRecords, buildCallOnDay(3)).id).toBe('call-1');
 	});
 
 	it('returns null for the first call', () => {

@@ -3,7 +3,7 @@ import { buildCall, buildDifficulty, buildMetrics, buildProfile } from '../../su
 
 /** Returns the level after the last of `callFields`, which are played an hour apart from `level`. */
 function getLevelAfterCalls(callFields, level = 3) {
-	const calls = callFields.map((fields, index) =>
+	const callRecords = callFields.map((fields, index) =>
 		buildCall({
 			id: `call-${index}`,
 			difficulty: level,
@@ -11,7 +11,11 @@ function getLevelAfterCalls(callFields, level = 3) {
 			...fields,
 		})
 	);
-	return getNextDifficulty({ difficulty: buildDifficulty({ level }), callRecord: calls.at(-1), calls });
+	return getNextDifficulty({
+		difficulty: buildDifficulty({ level }),
+		callRecord: callRecords.at(-1),
+		callRecords,
+	});
 }
 
 describe('getDifficulty', () => {

@@ -7,7 +7,7 @@ import { addDays } from '../../../src/domain/time/localDate.js';
 import { buildCall, buildDrillSession, buildRepairSession } from '../../support/recordBuilders.js';
 
 const TODAY = '2027-01-08';
-const NO_RECORDS = { calls: [], repairSessions: [], drillSessions: [] };
+const NO_RECORDS = { callRecords: [], repairSessions: [], drillSessions: [] };
 
 function buildDrillRecords(...startTimes) {
 	return {
@@ -21,7 +21,7 @@ function buildDrillRecords(...startTimes) {
 describe('countStreakDays', () => {
 	it('counts debriefed calls, reviews and drills', () => {
 		const records = {
-			calls: [buildCall({ startedAt: '2027-01-08T08:00:00.000Z' })],
+			callRecords: [buildCall({ startedAt: '2027-01-08T08:00:00.000Z' })],
 			repairSessions: [buildRepairSession({ startedAt: '2027-01-07T08:00:00.000Z' })],
 			drillSessions: [buildDrillSession({ startedAt: '2027-01-06T08:00:00.000Z' })],
 		};
@@ -30,7 +30,9 @@ describe('countStreakDays', () => {
 	});
 
 	it('ignores a call without a debrief', () => {
-		expect(countStreakDays({ ...NO_RECORDS, calls: [buildCall({ status: 'abandoned' })] }, TODAY)).toBe(0);
+		expect(countStreakDays({ ...NO_RECORDS, callRecords: [buildCall({ status: 'abandoned' })] }, TODAY)).toBe(
+			0
+		);
 	});
 
 	it('ignores an unfinished drill', () => {
@@ -74,7 +76,7 @@ describe('countStreakDays', () => {
 describe('countPracticeMinutes', () => {
 	it('adds the whole minutes of calls, repairs and drills', () => {
 		const records = {
-			calls: [buildCall({ durationSec: 150 })],
+			callRecords: [buildCall({ durationSec: 150 })],
 			repairSessions: [buildRepairSession({ durationSec: 45 })],
 			drillSessions: [buildDrillSession({ durationSec: 100 })],
 		};
@@ -86,15 +88,15 @@ describe('countPracticeMinutes', () => {
 		[59, 0],
 		[60, 1],
 	])('counts %i s as %i minutes', (durationSec, expectedMinutes) => {
-		const records = { ...NO_RECORDS, calls: [buildCall({ durationSec })] };
+		const records = { ...NO_RECORDS, callRecords: [buildCall({ durationSec })] };
 
 		expect(countPracticeMinutes(records, TODAY)).toBe(expectedMinutes);
 	});
 
 	it('includes an activity that starts at local midnight', () => {
-		const calls = [buildCall({ startedAt: '2027-01-07T23:00:00.000Z', durationSec: 120 })];
+		const callRecords = [buildCall({ startedAt: '2027-01-07T23:00:00.000Z', durationSec: 120 })];
 
-		expect(countPracticeMinutes({ ...NO_RECORDS, calls }, TODAY)).toBe(2);
+		expect(countPracticeMinutes({ ...NO_RECORDS, callRecords }, TODAY)).toBe(2);
 	});
 
 	it('ignores other days', () => {

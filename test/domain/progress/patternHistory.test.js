@@ -7,10 +7,10 @@ const ABSENT = { patternIds: [] };
 
 /** `results` has the fields of one call a day, oldest first. */
 function getPatternsAfter(results) {
-	const calls = buildCallHistory(
+	const callRecords = buildCallHistory(
 		results.map((result, index) => ({ daysAgo: results.length - index, ...result }))
 	);
-	return getRepeatedPatterns(calls.reverse(), '2027-01-08');
+	return getRepeatedPatterns(callRecords.reverse(), '2027-01-08');
 }
 
 describe('getRepeatedPatterns', () => {

@@ -9,9 +9,9 @@ describe('filterByPeriod', () => {
 		{ dayCount: 30, lastExcludedDate: '2026-12-09', startDate: '2026-12-10' },
 		{ dayCount: 90, lastExcludedDate: '2026-10-10', startDate: '2026-10-11' },
 	])('starts $dayCount days on $startDate', ({ dayCount, lastExcludedDate, startDate }) => {
-		const calls = [buildCall({ localDate: lastExcludedDate }), buildCall({ localDate: startDate })];
+		const callRecords = [buildCall({ localDate: lastExcludedDate }), buildCall({ localDate: startDate })];
 
-		expect(filterByPeriod(calls, { ...WEEK, dayCount })).toMatchObject([{ localDate: startDate }]);
+		expect(filterByPeriod(callRecords, { ...WEEK, dayCount })).toMatchObject([{ localDate: startDate }]);
 	});
 
 	it('ignores a call dated after endDate', () => {

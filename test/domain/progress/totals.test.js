@@ -8,14 +8,14 @@ import {
 
 const WEEK = { endDate: '2027-01-08', dayCount: 7 };
 
-function listScoredCalls(calls) {
-	return summarizePeriod({ calls, repairSessions: [], drillSessions: [] }, WEEK).scoredCalls;
+function listScoredCalls(callRecords) {
+	return summarizePeriod({ callRecords, repairSessions: [], drillSessions: [] }, WEEK).scoredCalls;
 }
 
 describe('summarizePeriod', () => {
 	it('sums the minutes and the reviews of the period only', () => {
 		const activityRecords = {
-			calls: [buildCall({ durationSec: 250 }), buildCall({ localDate: '2027-01-01' })],
+			callRecords: [buildCall({ durationSec: 250 }), buildCall({ localDate: '2027-01-01' })],
 			repairSessions: [
 				buildRepairSession({ durationSec: 110, reviewCount: 5 }),
 				buildRepairSession({ localDate: '2027-01-01' }),

@@ -7,12 +7,12 @@ import { buildCallHistory, DECLINING_CALL_RESULTS, FIVE_CALL_RESULTS } from '../
 
 describe('buildDailySeries', () => {
 	it('averages the results of the calls of one day', () => {
-		const calls = buildCallHistory([
+		const callRecords = buildCallHistory([
 			{ daysAgo: 0, score: 60, wpm: 100, hesitationsPerMin: 2, avgLatencyMs: 1000 },
 			{ daysAgo: 0, score: 80, wpm: 120, hesitationsPerMin: 5, avgLatencyMs: 2000 },
 		]);
 
-		expect(buildDailySeries(calls)).toMatchObject([
+		expect(buildDailySeries(callRecords)).toMatchObject([
 			{ date: '2027-01-08', callCount: 2, score: 70, wpm: 110, hesitationsPerMin: 3.5, avgLatencyMs: 1500 },
 		]);
 	});
@@ -24,9 +24,9 @@ describe('buildDailySeries', () => {
 	});
 
 	it('orders points by localDate when a later call has an earlier one', () => {
-		const calls = buildCallHistory([{ daysAgo: 0 }, { daysAgo: 0, localDate: '2027-01-07' }]);
+		const callRecords = buildCallHistory([{ daysAgo: 0 }, { daysAgo: 0, localDate: '2027-01-07' }]);
 
-		expect(buildDailySeries(calls).map((point) => point.date)).toEqual(['2027-01-07', '2027-01-08']);
+		expect(buildDailySeries(callRecords).map((point) => point.date)).toEqual(['2027-01-07', '2027-01-08']);
 	});
 });
 
@@ -65,10 +65,10 @@ describe('compareFirstAndLastCalls', () => {
 		{ metricName: 'wpm', first: 115, last: 140, expected: 'equal' },
 		{ metricName: 'wpm', first: 140, last: 170, expected: 'worse' },
 	])('rates $metricName from $first to $last as $expected', ({ metricName, first, last, expected }) => {
-		const calls = buildCallHistory(
+		const callRecords = buildCallHistory(
 			[first, first, first, last, last, last].map((value) => ({ daysAgo: 0, [metricName]: value }))
 		);
 
-		expect(compareFirstAndLastCalls(calls).changes[0]).toMatchObject({ metricName, trend: expected });
+		expect(compareFirstAndLastCalls(callRecords).changes[0]).toMatchObject({ metricName, trend: expected });
 	});
 });

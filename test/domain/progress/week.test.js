@@ -1,6 +1,6 @@
 import { buildWeekDays, getSummaryEndDate } from '../../../src/domain/progress/week.js';
 
-const NO_ACTIVITY = { calls: [], repairSessions: [], drillSessions: [] };
+const NO_ACTIVITY = { callRecords: [], repairSessions: [], drillSessions: [] };
 // It ends on Friday 15 January.
 const TRIAL = { plan: 'trial', expiresAt: '2027-01-15T09:00:00.000Z' };
 

@@ -1,4 +1,4 @@
-import { addSessionActivity, applyReview } from '../../../src/domain/repairs/repairSession.js';
+import { addRepairActivity, applyReview } from '../../../src/domain/repairs/repairSession.js';
 import { buildRepairCard, buildRepairSession } from '../../support/recordBuilders.js';
 
 const BEFORE_MIDNIGHT = new Date('2027-01-08T22:59:00.000Z');
@@ -24,7 +24,7 @@ describe('addSessionActivity', () => {
 	const repairSession = buildRepairSession({ reviewCount: 5, reviewedCardIds: ['card-1'], durationSec: 120 });
 
 	it('adds to the record of the same local day', () => {
-		expect(addSessionActivity(repairSession, { ...ACTIVITY, now: BEFORE_MIDNIGHT })).toEqual({
+		expect(addRepairActivity(repairSession, { ...ACTIVITY, now: BEFORE_MIDNIGHT })).toEqual({
 			...repairSession,
 			reviewCount: 6,
 			reviewedCardIds: ['card-1', 'card-2'],
@@ -33,7 +33,7 @@ describe('addSessionActivity', () => {
 	});
 
 	it('starts a new record for a review on another local day', () => {
-		expect(addSessionActivity(repairSession, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
+		expect(addRepairActivity(repairSession, { ...ACTIVITY, now: AFTER_MIDNIGHT })).toEqual({
 			id: 'new-id',
 			startedAt: '2027-01-08T23:01:00.000Z',
 			localDate: '2027-01-09',
@@ -44,7 +44,7 @@ describe('addSessionActivity', () => {
 	});
 
 	it('starts no record on another local day without a review', () => {
-		expect(addSessionActivity(repairSession, { ...ACTIVITY, reviewCount: 0, now: AFTER_MIDNIGHT }).id).toBe(
+		expect(addRepairActivity(repairSession, { ...ACTIVITY, reviewCount: 0, now: AFTER_MIDNIGHT }).id).toBe(
 			repairSession.id
 		);
 	});

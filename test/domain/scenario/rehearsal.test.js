@@ -57,9 +57,9 @@ describe('getAttempts', () => {
 
 	it('omits abandoned calls and those of other scenarios', () => {
 		const attempt = buildCall();
-		const calls = [attempt, buildCall({ status: 'abandoned' }), buildCall({ scenarioId: 'other' })];
+		const callRecords = [attempt, buildCall({ status: 'abandoned' }), buildCall({ scenarioId: 'other' })];
 
-		expect(getAttempts(buildRehearsal(), calls)).toEqual([attempt]);
+		expect(getAttempts(buildRehearsal(), callRecords)).toEqual([attempt]);
 	});
 });
 

@@ -6,8 +6,8 @@ const FOCUS_TYPES = ['negotiation', 'pitch'];
 const EARLIER_RESULT = { daysAgo: 2, missedCheckIds: ['defendValue'] };
 
 function getSkillAfter(lastResult) {
-	const calls = buildCallHistory([{ daysAgo: 1, ...lastResult }, EARLIER_RESULT]);
-	return getSuggestedCall({ profile: buildProfile(), calls, difficulties: [] }).skill;
+	const callRecords = buildCallHistory([{ daysAgo: 1, ...lastResult }, EARLIER_RESULT]);
+	return getSuggestedCall({ profile: buildProfile(), callRecords, difficulties: [] }).skill;
 }
 
 describe('getSuggestedCallType', () => {
@@ -16,19 +16,19 @@ describe('getSuggestedCallType', () => {
 	});
 
 	it('returns the focus type whose latest call is oldest', () => {
-		const calls = [
+		const callRecords = [
 			buildCall({ callType: 'negotiation', startedAt: '2027-01-07T08:00:00.000Z' }),
 			buildCall({ callType: 'negotiation', startedAt: '2027-01-01T08:00:00.000Z' }),
 			buildCall({ callType: 'pitch', startedAt: '2027-01-05T08:00:00.000Z' }),
 		];
 
-		expect(getSuggestedCallType(FOCUS_TYPES, calls)).toBe('pitch');
+		expect(getSuggestedCallType(FOCUS_TYPES, callRecords)).toBe('pitch');
 	});
 
 	it.each(['abandoned', 'failed'])('ignores a call of 30 s with status %s', (status) => {
-		const calls = [buildCall({ callType: 'negotiation', status, durationSec: 30 })];
+		const callRecords = [buildCall({ callType: 'negotiation', status, durationSec: 30 })];
 
-		expect(getSuggestedCallType(FOCUS_TYPES, calls)).toBe('negotiation');
+		expect(getSuggestedCallType(FOCUS_TYPES, callRecords)).toBe('negotiation');
 	});
 });
 
