@@ -14,7 +14,7 @@ import { ServicesProvider } from './src/context/ServicesContext.js';
 import { ToastProvider } from './src/context/ToastContext.js';
 import RootNavigator from './src/navigation/RootNavigator.js';
 import SingleScreenNavigator from './src/navigation/SingleScreenNavigator.js';
-import FatalErrorScreen from './src/screens/system/FatalErrorScreen.js';
+import FatalErrorScreen from './src/screens/FatalErrorScreen.js';
 import { layouts } from './src/styles/layouts.js';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };

@@ -1,4 +1,4 @@
-import { createEmitter } from '../src/domain/events/emitter.js';
+import { createEmitter } from '../src/domain/emitter.js';
 import { simulateFontScale } from './browser/fontScale.js';
 import { eraseDevice, installTestLogin } from './testLogins.js';
 

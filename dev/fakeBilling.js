@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { createEmitter } from '../src/domain/events/emitter.js';
+import { createEmitter } from '../src/domain/emitter.js';
 import { waitForDelay } from '../src/domain/time/timeout.js';
 import { BillingError } from '../src/services/billing/billingError.js';
 import { MANAGEMENT_URLS } from '../src/services/billing/managementUrls.js';

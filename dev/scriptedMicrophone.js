@@ -1,4 +1,4 @@
-import { createEmitter } from '../src/domain/events/emitter.js';
+import { createEmitter } from '../src/domain/emitter.js';
 import { createFakeMicrophone } from '../test/fakes/fakeMicrophone.js';
 
 /** The dev entry's microphone: the source 'device' or 'fake'. `speakLine` switches to the fake one. */

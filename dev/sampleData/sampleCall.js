@@ -5,7 +5,7 @@ import { buildDebriefPrompt } from '../../functions/src/prompts/debriefPrompt.js
 import { buildScenarioPrompt } from '../../functions/src/prompts/scenarioPrompt.js';
 import { formatTurn } from '../../functions/src/prompts/sharedInstructions.js';
 import { upgradeAnalysis } from '../../src/domain/records/formatUpgrade.js';
-import { countWords } from '../../src/domain/text/wordCount.js';
+import { countWords } from '../../src/domain/text/normalizer.js';
 import { MINUTE_MS } from '../../src/domain/time/units.js';
 import { writeDebrief } from '../../test/fakes/languageModelScripts/debriefScript.js';
 import { writeCounterpartLine } from '../../test/fakes/languageModelScripts/dialogueScript.js';

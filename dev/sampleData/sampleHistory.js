@@ -147,7 +147,7 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 		profile: records.profile,
 		callType,
 		difficulty: getDifficulty({ ...records, callType }).level,
-		recentTitles: records.calls.slice(-CALL_TYPE_IDS.length).map(({ title }) => title),
+		recentTitles: records.callRecords.slice(-CALL_TYPE_IDS.length).map(({ title }) => title),
 	});
 	recordStore.applyChanges(planCallStart({ callId, scenario, now: new Date(now - durationMs) }));
 
@@ -167,7 +167,7 @@ function simulateCall({ recordStore, callType, daysAgo, random, durationMs, now,
 	const analysis = buildSampleAnalysis({
 		scenario,
 		turns,
-		previousAdviceIt: records.calls.at(-1)?.adviceIt,
+		previousAdviceIt: records.callRecords.at(-1)?.adviceIt,
 		createId,
 	});
 	recordStore.applyChanges(planDebrief({ ...readCallRecords(recordStore, callId), analysis, now, createId }));

@@ -1,6 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useAccountSession } from '../context/AccountSessionContext.js';
-import { areMistakesLoaded, loadMistakes } from '../domain/records/selectors.js';
+import {
+	areMistakesLoaded,
+	listCalls,
+	listDrillSessions,
+	listRepairSessions,
+	loadMistakes,
+} from '../domain/records/selectors.js';
 import { useAsyncValue } from './useAsyncValue.js';
 
 export function useRecordStore() {
@@ -24,4 +30,16 @@ export function useAreMistakesLoaded() {
 		throw error;
 	}
 	return isLoaded;
+}
+
+/** Returns `{ callRecords, repairSessions, drillSessions }`, which keeps its identity until one of them changes. */
+export function useActivityRecords() {
+	const callRecords = useRecords(listCalls);
+	const repairSessions = useRecords(listRepairSessions);
+	const drillSessions = useRecords(listDrillSessions);
+
+	return useMemo(
+		() => ({ callRecords, repairSessions, drillSessions }),
+		[callRecords, drillSessions, repairSessions]
+	);
 }

@@ -7,7 +7,7 @@ import { useProfile } from '../hooks/useProfile.js';
 import DataSettingsScreen from '../screens/account/DataSettingsScreen.js';
 import RecoveryCodeScreen from '../screens/account/RecoveryCodeScreen.js';
 import RecoverySignInScreen from '../screens/account/RecoverySignInScreen.js';
-import CallScreen from '../screens/call/CallScreen.js';
+import CallScreen from '../screens/CallScreen.js';
 import DebriefScreen from '../screens/debrief/DebriefScreen.js';
 import TurnRetryScreen from '../screens/debrief/TurnRetryScreen.js';
 import ChunkMachineScreen from '../screens/drills/ChunkMachineScreen.js';

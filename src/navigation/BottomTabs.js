@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIcon from '../components/ui/AppIcon.js';
 import { usePalette } from '../context/PaletteContext.js';
-import HomeScreen from '../screens/home/HomeScreen.js';
+import HomeScreen from '../screens/HomeScreen.js';
 import ProgressScreen from '../screens/progress/ProgressScreen.js';
 import RepairsScreen from '../screens/repairs/RepairsScreen.js';
 import SettingsMenuScreen from '../screens/settings/SettingsMenuScreen.js';

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import NavyBackdrop from '../components/ui/NavyBackdrop.js';
 import RecoverySignInScreen from '../screens/account/RecoverySignInScreen.js';
+import WelcomeScreen from '../screens/onboarding/WelcomeScreen.js';
 import LegalScreen from '../screens/settings/LegalScreen.js';
-import WelcomeScreen from '../screens/welcome/WelcomeScreen.js';
 import { useStackScreenOptions } from './useStackScreenOptions.js';
 
 const Stack = createNativeStackNavigator();

@@ -9,7 +9,7 @@ import SkeletonCard from '../components/ui/SkeletonCard.js';
 import StatusScreen from '../components/ui/StatusScreen.js';
 import { useEntitlement } from '../context/EntitlementContext.js';
 import { useServices } from '../context/ServicesContext.js';
-import { hasAiConsent } from '../domain/profile/profile.js';
+import { hasAiConsent } from '../domain/account/profile.js';
 import { getRehearsal } from '../domain/records/selectors.js';
 import { useForegroundListener } from '../hooks/useAppStateListener.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';

@@ -3,9 +3,9 @@ import {
 	isActivationExpected,
 	isPurchaseInProgress,
 } from '../domain/access/entitlement.js';
-import { CodedError } from '../domain/errors/codedError.js';
-import { createEmitter } from '../domain/events/emitter.js';
-import { hasAiConsent } from '../domain/profile/profile.js';
+import { hasAiConsent } from '../domain/account/profile.js';
+import { createEmitter } from '../domain/emitter.js';
+import { CodedError } from '../domain/errors.js';
 import { ENTITLEMENT_RECORD_ID, ENTITLEMENTS } from '../domain/records/collections.js';
 import { getEntitlement, getProfile } from '../domain/records/selectors.js';
 import { createSerialQueue } from '../domain/serialQueue.js';

@@ -1,4 +1,4 @@
-import { isNetworkFailure } from '../domain/errors/codedError.js';
+import { isNetworkFailure } from '../domain/errors.js';
 
 const MAX_REPORTS_PER_LAUNCH = 20;
 const MAX_FRAME_COUNT = 30;

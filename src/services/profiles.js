@@ -1,5 +1,5 @@
+import { createProfile } from '../domain/account/profile.js';
 import { getDifficulty } from '../domain/debrief/difficulty.js';
-import { createProfile } from '../domain/profile/profile.js';
 import { buildSave } from '../domain/records/changes.js';
 import { DIFFICULTIES, PROFILES } from '../domain/records/collections.js';
 import { getProfile, listCalls, listDifficulties } from '../domain/records/selectors.js';

@@ -1,4 +1,4 @@
-import { isNetworkFailure } from '../domain/errors/codedError.js';
+import { isNetworkFailure } from '../domain/errors.js';
 
 const NETWORK_FAILURE_MESSAGE = 'Controlla la connessione e riprova.';
 const SERVER_FAULT_MESSAGE = 'C’è un problema sui nostri server. Non dipende da te: riprova più tardi.';

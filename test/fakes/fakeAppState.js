@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/domain/events/emitter.js';
+import { createEmitter } from '../../src/domain/emitter.js';
 
 /** The part of React Native's AppState that the app uses. */
 export function createFakeAppState() {

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../src/domain/events/emitter.js';
+import { createEmitter } from '../../src/domain/emitter.js';
 
 export function createFakeNetwork() {
 	const emitter = createEmitter();

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { hasAiConsent } from '../../src/domain/profile/profile.js';
+import { hasAiConsent } from '../../src/domain/account/profile.js';
 import { listRehearsals } from '../../src/domain/records/selectors.js';
 import { saveProfile } from '../../src/services/profiles.js';
 import { deleteRehearsal, saveRehearsal } from '../../src/services/rehearsals.js';

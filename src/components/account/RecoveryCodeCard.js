@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useHasLargeText, useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useAccountStyles } from '../../styles/screens/account.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';

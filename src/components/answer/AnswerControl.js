@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { createStyleHook } from '../../styles/styleHook.js';
 import { RADIUS, SPACING } from '../../styles/tokens.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
-import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useVerdictFeedback } from '../../hooks/ui/useAnnouncement.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { SPACING } from '../../styles/tokens.js';
 import AppText from '../ui/AppText.js';

@@ -1,4 +1,4 @@
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import CaptionedText from '../ui/CaptionedText.js';
 import Card from '../ui/Card.js';
 import Divider from '../ui/Divider.js';

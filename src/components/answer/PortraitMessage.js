@@ -1,4 +1,4 @@
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import Portrait from '../ui/Portrait.js';
 import StatusMessage from '../ui/StatusMessage.js';
 

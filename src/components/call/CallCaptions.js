@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { CAPTION_GAP, useCallStyles, USER_CAPTION_PADDING } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES, TYPOGRAPHY } from '../../styles/tokens.js';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';

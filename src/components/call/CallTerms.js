@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useLayout.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import { capitalizeText } from '../../utils/formatText.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useCallSizes } from '../../hooks/call/useCallSizes.js';
-import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';

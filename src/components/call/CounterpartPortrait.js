@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/ui/usePulse.js';
+import { usePulse } from '../../hooks/ui/useAnimation.js';
 import CountdownRing from '../ui/CountdownRing.js';
 import Portrait from '../ui/Portrait.js';
 

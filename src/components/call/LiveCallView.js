@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext.js';
 import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
-import { usePulse } from '../../hooks/ui/usePulse.js';
+import { usePulse } from '../../hooks/ui/useAnimation.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';

@@ -1,6 +1,6 @@
 import { SectionList, View } from 'react-native';
 import { useCollapsingHeader } from '../../hooks/debrief/useCollapsingHeader.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatAnalysis } from '../../utils/debriefText.js';

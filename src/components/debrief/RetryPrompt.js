@@ -1,6 +1,6 @@
 import { annotateTurn } from '../../domain/debrief/transcript.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import { formatSeconds } from '../../utils/formatNumber.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { buildBetterLinePhrase } from '../../domain/debrief/phrases.js';
-import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDebriefStyles } from '../../styles/screens/debrief.js';
 import {

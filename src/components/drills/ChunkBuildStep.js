@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import { getTileLabel, joinTiles, shuffleTiles } from '../../domain/drills/chunks.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { gradeChunkAttempt, joinTiles } from '../../domain/drills/chunks.js';
-import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useVerdictFeedback } from '../../hooks/ui/useAnnouncement.js';
 import { layouts } from '../../styles/layouts.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import AnswerPlayButton from '../answer/AnswerPlayButton.js';

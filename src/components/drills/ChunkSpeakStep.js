@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
-import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useVerdictFeedback } from '../../hooks/ui/useAnnouncement.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { getTint } from '../../styles/palettes.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import { DEFAULT_PORTRAIT_NAME } from '../answer/PortraitMessage.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { markEarAnswer } from '../../domain/drills/earQuestions.js';
-import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useVerdictFeedback } from '../../hooks/ui/useAnnouncement.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import AppButton from '../ui/AppButton.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ANSWER_WINDOW_MS, getRemainingSeconds } from '../../domain/drills/quickReply.js';
 import { useQuickReplyAttempt } from '../../hooks/drills/useQuickReplyAttempt.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useClockValue } from '../../hooks/useClockValue.js';
 import { layouts } from '../../styles/layouts.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ANSWER_WINDOW_MS, markCorrectedWords } from '../../domain/drills/quickReply.js';
 import { SECOND_MS } from '../../domain/time/units.js';
-import { useVerdictFeedback } from '../../hooks/ui/useVerdictFeedback.js';
+import { useVerdictFeedback } from '../../hooks/ui/useAnnouncement.js';
 import { useDrillStyles } from '../../styles/screens/drills.js';
 import { formatSeconds } from '../../utils/formatNumber.js';
 import AnswerPlayButton from '../answer/AnswerPlayButton.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CALL_OUTCOMES } from '../../../constants/callOutcomes.js';
 import { findLatestCall, isScoredCall } from '../../domain/debrief/callRecords.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useHomeStyles } from '../../styles/screens/home.js';
 import { formatShortRelativeDate } from '../../utils/formatDate.js';

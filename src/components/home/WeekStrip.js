@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
 import { useHomeStyles, WEEK_DAY_SIZE } from '../../styles/screens/home.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import { formatWeekdayDate } from '../../utils/formatDate.js';

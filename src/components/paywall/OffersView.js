@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/access/pricing.js';
 import { getTrialDates } from '../../domain/access/trial.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { layouts } from '../../styles/layouts.js';
 import { usePaywallStyles } from '../../styles/screens/paywall.js';

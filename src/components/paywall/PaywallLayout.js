@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { usePaywallStyles } from '../../styles/screens/paywall.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';

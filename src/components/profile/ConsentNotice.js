@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { SPACING } from '../../styles/tokens.js';
 import { formatList } from '../../utils/formatText.js';
 import AppText from '../ui/AppText.js';

@@ -1,4 +1,4 @@
-import { DAILY_GOAL_RANGE } from '../../domain/profile/profile.js';
+import { DAILY_GOAL_RANGE } from '../../domain/account/profile.js';
 import { formatNumber } from '../../utils/formatNumber.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import SliderCard from '../ui/SliderCard.js';

@@ -1,4 +1,4 @@
-import { DAILY_GOAL_RANGE } from '../../domain/profile/profile.js';
+import { DAILY_GOAL_RANGE } from '../../domain/account/profile.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import GroupTitle from '../ui/GroupTitle.js';
 import IconBadge from '../ui/IconBadge.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsNarrowLayout } from '../../hooks/ui/useIsNarrowLayout.js';
+import { useIsNarrowLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useProgressStyles } from '../../styles/screens/progress.js';
 import AppText from '../ui/AppText.js';

@@ -6,7 +6,7 @@ import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } fr
 import { usePalette } from '../../context/PaletteContext.js';
 import { createChartScale, findNearestPoint } from '../../domain/progress/chartScale.js';
 import { addDays, countDaysBetween } from '../../domain/time/localDate.js';
-import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
 import { CHART_HEIGHT, CHART_INSETS, useProgressStyles } from '../../styles/screens/progress.js';
 import { FONTS, SPACING } from '../../styles/tokens.js';
 import { formatShortDate } from '../../utils/formatDate.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { PLACEHOLDER_PORTRAIT_NAME } from '../../../constants/rehearsals.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { formatDayOffset } from '../../utils/formatDate.js';
 import {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { diffCorrection } from '../../domain/text/wordDiff.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import AnswerPlayButton from '../answer/AnswerPlayButton.js';
 import AppText from '../ui/AppText.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { getNextIntervalDays } from '../../domain/repairs/spacedRepetition.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import { formatCount } from '../../utils/formatNumber.js';

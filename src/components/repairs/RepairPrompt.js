@@ -3,7 +3,7 @@ import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
 import { getCall } from '../../domain/records/selectors.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { layouts } from '../../styles/layouts.js';

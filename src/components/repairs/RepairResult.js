@@ -1,7 +1,7 @@
 import { isCorrectGrade } from '../../domain/repairs/repairSession.js';
 import { containsPhrase } from '../../domain/text/phraseSearch.js';
 import { diffCorrection } from '../../domain/text/wordDiff.js';
-import { useHasLargeText } from '../../hooks/ui/useHasLargeText.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import AnswerVerdict from '../answer/AnswerVerdict.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppButton from '../ui/AppButton.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { formatCount } from '../../utils/formatNumber.js';

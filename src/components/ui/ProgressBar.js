@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePalette } from '../../context/PaletteContext.js';
-import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
 import { createStyleHook } from '../../styles/styleHook.js';
 import { RADIUS } from '../../styles/tokens.js';
 

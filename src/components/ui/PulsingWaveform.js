@@ -1,5 +1,5 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/ui/usePulse.js';
+import { usePulse } from '../../hooks/ui/useAnimation.js';
 import Waveform from './Waveform.js';
 
 const PULSE_DURATION_MS = 260;

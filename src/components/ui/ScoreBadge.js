@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { MAX_SCORE } from '../../domain/debrief/score.js';
-import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
 import { getScoreTone } from '../../utils/scoreTone.js';
 import AppText from './AppText.js';
 import Ring from './Ring.js';

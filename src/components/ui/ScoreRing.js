@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnimatedProgress } from '../../hooks/ui/useAnimatedProgress.js';
+import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
 import { layouts } from '../../styles/layouts.js';
 import AppText from './AppText.js';
 import Ring from './Ring.js';

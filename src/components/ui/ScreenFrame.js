@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { createStyleHook } from '../../styles/styleHook.js';
 import { SPACING } from '../../styles/tokens.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useLayout.js';
 import { SPACING } from '../../styles/tokens.js';
 import FormScrollView from './FormScrollView.js';
 import ScreenFrame from './ScreenFrame.js';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { usePulse } from '../../hooks/ui/usePulse.js';
+import { usePulse } from '../../hooks/ui/useAnimation.js';
 import { createStyleHook } from '../../styles/styleHook.js';
 import { RADIUS } from '../../styles/tokens.js';
 import Card from './Card.js';

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
-import { clampValue } from '../../domain/math/scaling.js';
+import { clampValue } from '../../domain/math.js';
 import { layouts } from '../../styles/layouts.js';
 import { SIZES } from '../../styles/tokens.js';
 import AppText from './AppText.js';

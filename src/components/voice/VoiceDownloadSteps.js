@@ -2,7 +2,8 @@ import { Platform, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { layouts } from '../../styles/layouts.js';
-import { useVoiceStyles } from '../../styles/screens/voice.js';
+import { createStyleHook } from '../../styles/styleHook.js';
+import { RADIUS } from '../../styles/tokens.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
@@ -66,3 +67,13 @@ export default function VoiceDownloadSteps() {
 		</Card>
 	);
 }
+
+const useVoiceStyles = createStyleHook((colors) => ({
+	stepNumber: {
+		...layouts.centered,
+		width: 26,
+		height: 26,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.buttonFill,
+	},
+}));

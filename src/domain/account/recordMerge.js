@@ -1,8 +1,8 @@
 // Change lists for records that two phones created or changed independently.
-import { hasAiConsent } from '../profile/profile.js';
 import { buildDeletion, buildSave } from '../records/changes.js';
 import { PROFILES, REPAIR_CARDS } from '../records/collections.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
+import { hasAiConsent } from './profile.js';
 
 /** When `profiles` disagree on the AI consent, nothing shows which choice came last, so `keptProfile` gets none. */
 export function planConsentMerge(keptProfile, profiles) {

@@ -1,5 +1,4 @@
-import { scaleLinearly } from '../math/scaling.js';
-import { calculateSum } from '../math/statistics.js';
+import { calculateSum, scaleLinearly } from '../math.js';
 import { SECOND_MS } from '../time/units.js';
 
 /** All audio in the app is mono 16-bit PCM at this rate, in Hz. */

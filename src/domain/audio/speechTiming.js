@@ -1,5 +1,5 @@
 // Thresholds that calls, repairs and drills share.
-import { calculateSum } from '../math/statistics.js';
+import { calculateSum } from '../math.js';
 
 /** A silence of this length inside a turn or an answer counts as a hesitation. */
 export const HESITATION_PAUSE_MS = 1200;

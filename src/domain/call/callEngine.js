@@ -6,7 +6,7 @@ import {
 } from '../../../constants/counterpartLines.js';
 import { SAMPLE_RATE } from '../audio/pcm.js';
 import { createVoiceDetector } from '../audio/voiceDetector.js';
-import { createEmitter } from '../events/emitter.js';
+import { createEmitter } from '../emitter.js';
 import { createCallRequests } from './callRequests.js';
 import {
 	getCounterpartSpeed,

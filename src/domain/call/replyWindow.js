@@ -1,4 +1,4 @@
-import { clampValue } from '../math/scaling.js';
+import { clampValue } from '../math.js';
 import { createNamedTimers, createStopwatch } from './timers.js';
 
 /**

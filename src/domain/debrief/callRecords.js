@@ -3,7 +3,7 @@ import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
 import { hasPendingSegments } from '../call/turnRecords.js';
 import { buildDeletion, buildSave } from '../records/changes.js';
 import { CALLS, CALL_DETAILS } from '../records/collections.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 import { getLocalDate } from '../time/localDate.js';
 import { SECOND_MS } from '../time/units.js';
 import { calculateMetrics } from './metrics.js';

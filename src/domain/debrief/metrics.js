@@ -1,7 +1,7 @@
 import { hasPendingSegments } from '../call/turnRecords.js';
-import { calculateMean, calculateSum } from '../math/statistics.js';
+import { calculateMean, calculateSum } from '../math.js';
 import { countFillers } from '../text/fillers.js';
-import { countWords } from '../text/wordCount.js';
+import { countWords } from '../text/normalizer.js';
 import { MINUTE_MS } from '../time/units.js';
 
 function calculateRatePerMinute(count, durationMs) {

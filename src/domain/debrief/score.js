@@ -1,5 +1,4 @@
-import { removeFloatingPointError } from '../math/rounding.js';
-import { scaleLinearly } from '../math/scaling.js';
+import { removeFloatingPointError, scaleLinearly } from '../math.js';
 
 export const MAX_SCORE = 100;
 export const MAX_POINTS = { goal: 40, accuracy: 30, fluency: 30 };

@@ -1,5 +1,5 @@
-import { calculateSum } from '../math/statistics.js';
-import { countWords } from '../text/wordCount.js';
+import { calculateSum } from '../math.js';
+import { countWords } from '../text/normalizer.js';
 import { getUserTurns, sumSpeakingMs } from './metrics.js';
 
 // A question can end in an abbreviation or an ellipsis: "At 3 p.m.?"

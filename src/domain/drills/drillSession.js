@@ -1,4 +1,4 @@
-import { calculateMean } from '../math/statistics.js';
+import { calculateMean } from '../math.js';
 import { getLocalDate } from '../time/localDate.js';
 import { SECOND_MS } from '../time/units.js';
 

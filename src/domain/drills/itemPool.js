@@ -4,7 +4,7 @@ import { CHUNK_ITEMS } from '../../../constants/drills/chunkItems.js';
 import { EAR_ITEMS } from '../../../constants/drills/earItems.js';
 import { QUICK_REPLY_ITEMS } from '../../../constants/drills/quickReplyItems.js';
 import { ENGLISH_LEVELS } from '../../../constants/englishLevels.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 import { sumContrastResults } from './drillSession.js';
 import { shuffleValues } from './sampling.js';
 

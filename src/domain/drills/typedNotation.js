@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
-import { foldCharacters } from '../text/characterFolding.js';
 import { MONTH, MONTH_NAMES, parseSmallNumber, SMALL_NUMBER } from '../text/numberWords.js';
+import { foldCharacters } from '../text/strings.js';
 
 // Homophones and common misspellings of the words in the ear items' pairs.
 const WORDS_BY_SPELLING = new Map(

@@ -1,5 +1,5 @@
 import { DRILL_ITEM_COUNT } from '../../../constants/drillModes.js';
-import { calculateSum } from '../math/statistics.js';
+import { calculateSum } from '../math.js';
 import { addDays } from '../time/localDate.js';
 import { MINUTE_MS, SECOND_MS } from '../time/units.js';
 import { filterByPeriod } from './period.js';

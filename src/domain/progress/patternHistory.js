@@ -3,7 +3,7 @@ import { sortCalls } from '../debrief/callRecords.js';
 import { hasEnoughWords } from '../debrief/score.js';
 import { isSpokenMistake } from '../scenario/weakPoints.js';
 import { normalizeText } from '../text/normalizer.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 import { filterByPeriod } from './period.js';
 
 export const MAX_PATTERN_PHRASE_COUNT = 10;

@@ -1,6 +1,6 @@
 import { getScoredCalls, isFullLengthCall } from '../debrief/callRecords.js';
 import { sumContrastResults } from '../drills/drillSession.js';
-import { calculateSum } from '../math/statistics.js';
+import { calculateSum } from '../math.js';
 import { countPracticeMinutes } from './activity.js';
 import { filterByPeriod } from './period.js';
 import { compareFirstAndLastCalls } from './trends.js';

@@ -1,7 +1,6 @@
 // In this module `callRecords` holds scored calls, oldest first.
 import { compareMetric } from '../debrief/metricComparison.js';
-import { removeFloatingPointError } from '../math/rounding.js';
-import { calculateMean } from '../math/statistics.js';
+import { calculateMean, removeFloatingPointError } from '../math.js';
 import { countDaysBetween } from '../time/localDate.js';
 import { groupCallsByDate } from './period.js';
 

@@ -1,4 +1,4 @@
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 import { addDays } from '../time/localDate.js';
 
 const DAILY_REVIEW_LIMIT = 20;

@@ -1,6 +1,5 @@
-import { foldCharacters } from '../text/characterFolding.js';
 import { normalizeText } from '../text/normalizer.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings, foldCharacters } from '../text/strings.js';
 import { countDueCards, getDueCards, getNextReviewDate } from './dueQueue.js';
 
 // An item is `{ card, mistake, mistakes }`: a card, its stored mistakes and the newest of them, which is shown.

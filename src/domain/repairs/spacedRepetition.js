@@ -1,4 +1,4 @@
-import { removeFloatingPointError } from '../math/rounding.js';
+import { removeFloatingPointError } from '../math.js';
 import { addDays, getLocalDate } from '../time/localDate.js';
 
 const INITIAL_EASE = 2.5;

@@ -1,6 +1,6 @@
 // A rehearsal is the record of a real call: its description, its generated scenario and how it went.
 import { isFullLengthCall, sortCalls } from '../debrief/callRecords.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 import { addDays } from '../time/localDate.js';
 
 const FOLLOW_UP_DAY_COUNT = 14;

@@ -1,7 +1,7 @@
 import { CALL_CHECKS } from '../../../constants/callChecks.js';
 import { findLatestCall, isFullLengthCall } from '../debrief/callRecords.js';
 import { getDifficulty } from '../debrief/difficulty.js';
-import { compareStrings } from '../text/stringOrder.js';
+import { compareStrings } from '../text/strings.js';
 
 /** Returns the first focus type without a full-length call, or else the one whose latest is oldest. */
 export function getSuggestedCallType(focusTypes, callRecords) {

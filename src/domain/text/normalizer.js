@@ -1,4 +1,3 @@
-import { foldCharacters } from './characterFolding.js';
 import { FILLER_PATTERN } from './fillers.js';
 import { CONTRACTION_RULES } from './rules/contractions.js';
 import { NUMERAL_RULES } from './rules/numerals.js';
@@ -11,6 +10,7 @@ import {
 import { SPELLING_RULES } from './rules/spelling.js';
 import { SPOKEN_DATE_RULES, SPOKEN_TIME_RULES } from './rules/spokenDateTimes.js';
 import { SPOKEN_NUMBER_RULES } from './rules/spokenNumbers.js';
+import { foldCharacters } from './strings.js';
 import { joinTokens, tokenizeText } from './tokenizer.js';
 
 const FILLER_RULES = [...WHITESPACE_RULES, [FILLER_PATTERN, ' '], ...WHITESPACE_RULES];
@@ -54,4 +54,9 @@ export function getCanonicalTokens(text) {
 /** Returns the canonical words of `text`, separated by spaces. The result is for comparison, not display. */
 export function normalizeText(text) {
 	return joinTokens(tokenizeText(text, CANONICAL_FORM_RULES));
+}
+
+/** Counts spoken words: a contraction is one, a filler is none, and "15%" is two. */
+export function countWords(text) {
+	return getSpokenTokens(text).length;
 }

@@ -1,5 +1,5 @@
 import { toCardinal, toOrdinal } from 'n2words/en-US';
-import { calculateSum } from '../math/statistics.js';
+import { calculateSum } from '../math.js';
 
 const DIGIT_VALUES = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const TEEN_VALUES = [10, 11, 12, 13, 14, 15, 16, 17, 18, 19];

@@ -1,4 +1,4 @@
-import { foldCharacters } from './characterFolding.js';
+import { foldCharacters } from './strings.js';
 
 // A mapped text is `{ text, sourceRanges }`: `sourceRanges[i]` is the range of the source that produced `text[i]`.
 

@@ -1,4 +1,4 @@
-import { CodedError } from '../errors/codedError.js';
+import { CodedError } from '../errors.js';
 
 /** Settles as `promise` does, or rejects with code 'deadline-exceeded' after `timeoutMs`. */
 export function applyTimeout(promise, { clock, timeoutMs, operationName }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DEFAULT_PROFILE_FORM, validateProfileForm } from '../../domain/profile/profile.js';
+import { DEFAULT_PROFILE_FORM, validateProfileForm } from '../../domain/account/profile.js';
 import { useProfile } from '../useProfile.js';
 
 /** `fieldProps` goes to the components in components/profile/. A field shows its error once it has been validated. */

@@ -11,7 +11,7 @@ import ToggleRow from '../../components/ui/ToggleRow.js';
 import TopBar from '../../components/ui/TopBar.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
-import { AI_CONSENT_VERSION, hasAiConsent } from '../../domain/profile/profile.js';
+import { AI_CONSENT_VERSION, hasAiConsent } from '../../domain/account/profile.js';
 import { listRepairCards } from '../../domain/records/selectors.js';
 import { useBackupStatus } from '../../hooks/account/useBackupStatus.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';

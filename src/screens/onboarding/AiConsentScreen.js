@@ -3,7 +3,7 @@ import ConsentNotice from '../../components/profile/ConsentNotice.js';
 import AppButton from '../../components/ui/AppButton.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TopBar from '../../components/ui/TopBar.js';
-import { AI_CONSENT_VERSION } from '../../domain/profile/profile.js';
+import { AI_CONSENT_VERSION } from '../../domain/account/profile.js';
 import { useProfile } from '../../hooks/useProfile.js';
 
 export default function AiConsentScreen() {

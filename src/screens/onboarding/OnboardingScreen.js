@@ -12,7 +12,7 @@ import StepBar from '../../components/ui/StepBar.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
 import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/profile/profile.js';
+import { AI_CONSENT_VERSION, parseProfileForm } from '../../domain/account/profile.js';
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { useProfile } from '../../hooks/useProfile.js';

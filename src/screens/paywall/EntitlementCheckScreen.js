@@ -1,7 +1,7 @@
 import AppButton from '../../components/ui/AppButton.js';
 import StatusScreen from '../../components/ui/StatusScreen.js';
 import { useEntitlement } from '../../context/EntitlementContext.js';
-import { isNetworkFailure } from '../../domain/errors/codedError.js';
+import { isNetworkFailure } from '../../domain/errors.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
 import { describeVerificationError } from '../../utils/subscriptionMessages.js';
 

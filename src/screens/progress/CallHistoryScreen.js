@@ -7,7 +7,7 @@ import TopBar from '../../components/ui/TopBar.js';
 import { sortCalls } from '../../domain/debrief/callRecords.js';
 import { groupCallsByDate } from '../../domain/progress/period.js';
 import { listCalls } from '../../domain/records/selectors.js';
-import { useBottomInset } from '../../hooks/ui/useBottomInset.js';
+import { useBottomInset } from '../../hooks/ui/useLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useProgressStyles } from '../../styles/screens/progress.js';

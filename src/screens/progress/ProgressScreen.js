@@ -24,10 +24,9 @@ import { isScoredCall } from '../../domain/debrief/callRecords.js';
 import { countLearnedPhrases, summarizePeriod } from '../../domain/progress/totals.js';
 import { buildDailySeries, calculateRecentMeans } from '../../domain/progress/trends.js';
 import { listRepairCards } from '../../domain/records/selectors.js';
-import { useActivityRecords } from '../../hooks/useActivityRecords.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useProfile } from '../../hooks/useProfile.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useActivityRecords, useRecords } from '../../hooks/useRecords.js';
 import { useProgressStyles } from '../../styles/screens/progress.js';
 import { describePeriod } from '../../utils/progressMessages.js';
 

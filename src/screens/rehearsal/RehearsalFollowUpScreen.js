@@ -22,7 +22,7 @@ import { getRehearsal } from '../../domain/records/selectors.js';
 import { getFollowUp } from '../../domain/scenario/rehearsal.js';
 import { getDescription } from '../../domain/scenario/rehearsalForm.js';
 import { cleanFieldText } from '../../domain/text/lengthValidation.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useTranslation } from '../../hooks/useTranslation.js';

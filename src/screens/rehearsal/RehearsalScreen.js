@@ -19,7 +19,7 @@ import TopBar from '../../components/ui/TopBar.js';
 import { getRehearsal } from '../../domain/records/selectors.js';
 import { attachScenario, getFollowUp } from '../../domain/scenario/rehearsal.js';
 import { useScenarioRequest } from '../../hooks/scenario/useScenarioRequest.js';
-import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout.js';
+import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';

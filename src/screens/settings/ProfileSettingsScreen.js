@@ -8,7 +8,7 @@ import FieldError from '../../components/ui/FieldError.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import SectionTitle from '../../components/ui/SectionTitle.js';
 import TopBar from '../../components/ui/TopBar.js';
-import { parseProfileForm } from '../../domain/profile/profile.js';
+import { parseProfileForm } from '../../domain/account/profile.js';
 import { useProfileForm } from '../../hooks/settings/useProfileForm.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatList } from '../../utils/formatText.js';

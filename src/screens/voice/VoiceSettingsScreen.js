@@ -5,9 +5,9 @@ import SliderCard from '../../components/ui/SliderCard.js';
 import TopBar from '../../components/ui/TopBar.js';
 import VoiceDownloadSteps from '../../components/voice/VoiceDownloadSteps.js';
 import VoiceList from '../../components/voice/VoiceList.js';
-import { SPEECH_RATE_RANGE } from '../../domain/profile/profile.js';
+import { SPEECH_RATE_RANGE } from '../../domain/account/profile.js';
 import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
-import { useVoiceSample } from '../../hooks/audio/useVoiceSample.js';
+import { useVoiceSample } from '../../hooks/audio/useUtterancePlayer.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { formatDecimal } from '../../utils/formatNumber.js';
 

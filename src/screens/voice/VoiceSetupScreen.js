@@ -8,7 +8,7 @@ import TopBar from '../../components/ui/TopBar.js';
 import VoiceDownloadSteps from '../../components/voice/VoiceDownloadSteps.js';
 import VoiceList from '../../components/voice/VoiceList.js';
 import { useInstalledVoices } from '../../hooks/audio/useInstalledVoices.js';
-import { useVoiceSample } from '../../hooks/audio/useVoiceSample.js';
+import { useVoiceSample } from '../../hooks/audio/useUtterancePlayer.js';
 import { useProfile } from '../../hooks/useProfile.js';
 
 export default function VoiceSetupScreen({ navigation }) {

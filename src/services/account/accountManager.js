@@ -1,6 +1,6 @@
 import { EMPTY_ACCOUNT_SESSION, getPendingTaskName } from '../../domain/account/accountSession.js';
-import { CodedError } from '../../domain/errors/codedError.js';
-import { createEmitter } from '../../domain/events/emitter.js';
+import { createEmitter } from '../../domain/emitter.js';
+import { CodedError } from '../../domain/errors.js';
 import { startBackupSync } from '../backup/backupSync.js';
 import { DAILY_REMINDER } from '../dailyReminder.js';
 import { cancelRehearsalReminders } from '../rehearsalReminders.js';

@@ -1,4 +1,4 @@
-import { CodedError } from '../../domain/errors/codedError.js';
+import { CodedError } from '../../domain/errors.js';
 import { wrapApi } from '../api.js';
 
 export const ACCOUNT_KEY_NAME = 'accountKey';

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../domain/events/emitter.js';
+import { createEmitter } from '../../domain/emitter.js';
 import { createSerialQueue } from '../../domain/serialQueue.js';
 import { buildBackupDocument, getMaxJsonLength } from '../storage/storedFormat.js';
 import { downloadBackup } from './backupDownload.js';

@@ -1,4 +1,4 @@
-import { CodedError } from '../../domain/errors/codedError.js';
+import { CodedError } from '../../domain/errors.js';
 
 /** `code` is 'store-unavailable' or 'purchase-failed'. */
 export class BillingError extends CodedError {

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../domain/events/emitter.js';
+import { createEmitter } from '../../domain/emitter.js';
 import { BillingError } from './billingError.js';
 import { MANAGEMENT_URLS } from './managementUrls.js';
 

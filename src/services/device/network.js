@@ -1,5 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { createEmitter } from '../../domain/events/emitter.js';
+import { createEmitter } from '../../domain/emitter.js';
 
 const OFFLINE_POLL_INTERVAL_MS = 5000;
 

@@ -1,5 +1,5 @@
-import { CodedError } from '../../domain/errors/codedError.js';
-import { createEmitter } from '../../domain/events/emitter.js';
+import { createEmitter } from '../../domain/emitter.js';
+import { CodedError } from '../../domain/errors.js';
 import { buildDeletion, buildSave } from '../../domain/records/changes.js';
 import { BACKUP_COLLECTIONS, COLLECTIONS, LAUNCH_COLLECTIONS } from '../../domain/records/collections.js';
 import { createSerialQueue } from '../../domain/serialQueue.js';

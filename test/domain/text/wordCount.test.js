@@ -1,4 +1,4 @@
-import { countWords } from '../../../src/domain/text/wordCount.js';
+import { countWords } from '../../../src/domain/text/normalizer.js';
 
 describe('countWords', () => {
 	it('counts a contraction as one word', () => {

@@ -1,6 +1,6 @@
 // expo-audio as its Swift and Kotlin sources behave. `audioDevice` is the state that a phone would have.
 import { Platform } from 'react-native';
-import { createEmitter } from '../../../src/domain/events/emitter.js';
+import { createEmitter } from '../../../src/domain/emitter.js';
 
 export const audioDevice = {};
 

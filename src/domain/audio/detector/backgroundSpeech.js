@@ -1,4 +1,4 @@
-import { calculateSum } from '../../math/statistics.js';
+import { calculateSum } from '../../math.js';
 import { FRAME_MS } from './frames.js';
 
 const LEVEL_FRAME_COUNT = 15;

@@ -1,13 +1,13 @@
 import { useCallback, useEffect } from 'react';
-import CallMessage from '../../components/call/CallMessage.js';
-import EndedCallView from '../../components/call/EndedCallView.js';
-import OngoingCall from '../../components/call/OngoingCall.js';
-import ScrollScreen from '../../components/ui/ScrollScreen.js';
-import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
-import { getCall } from '../../domain/records/selectors.js';
-import { useCallSession } from '../../hooks/call/useCallSession.js';
-import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import CallMessage from '../components/call/CallMessage.js';
+import EndedCallView from '../components/call/EndedCallView.js';
+import OngoingCall from '../components/call/OngoingCall.js';
+import ScrollScreen from '../components/ui/ScrollScreen.js';
+import { useDebriefRequests } from '../context/DebriefRequestsContext.js';
+import { getCall } from '../domain/records/selectors.js';
+import { useCallSession } from '../hooks/call/useCallSession.js';
+import { useHardwareBack } from '../hooks/ui/useHardwareBack.js';
+import { useRecords } from '../hooks/useRecords.js';
 
 function ClosingCallView({ scenario, hasPendingSpeech }) {
 	// Going back would skip the call's result, which arrives within seconds.

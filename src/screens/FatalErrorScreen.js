@@ -1,6 +1,6 @@
-import AppButton from '../../components/ui/AppButton.js';
-import ScrollScreen from '../../components/ui/ScrollScreen.js';
-import StatusMessage from '../../components/ui/StatusMessage.js';
+import AppButton from '../components/ui/AppButton.js';
+import ScrollScreen from '../components/ui/ScrollScreen.js';
+import StatusMessage from '../components/ui/StatusMessage.js';
 
 export default function FatalErrorScreen({ onRetry }) {
 	return (

@@ -3,7 +3,7 @@ import {
 	hasAiConsent,
 	parseProfileForm,
 	validateProfileForm,
-} from '../../../src/domain/profile/profile.js';
+} from '../../../src/domain/account/profile.js';
 import { buildProfile } from '../../support/recordBuilders.js';
 
 describe.each(['industry', 'role'])('validateProfileForm: %s', (fieldName) => {
