@@ -17,6 +17,14 @@ const IMPORT_ZONES = [
 	{ target: 'src/domain', from: [...SCREEN_PATHS, ...UI_PATHS, 'src/services', 'src/config', 'src/styles'] },
 ];
 
+// Node and Chromium have these built-ins, so neither the tests nor the preview would fail without this rule.
+const BUILT_INS_MISSING_ON_HERMES = [
+	{ property: 'toSorted' },
+	{ object: 'Object', property: 'groupBy' },
+	{ object: 'Map', property: 'groupBy' },
+	{ object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 export default defineConfig([
 	globalIgnores(['dist', 'screenshots', '**/.expo', 'ios', 'android', 'dev/ios', 'dev/android']),
 	expoConfig,
@@ -48,7 +56,11 @@ export default defineConfig([
 	},
 	{
 		files: ['App.js', 'index.js', 'src/**'],
-		rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__', 'Buffer'] },
+		rules: {
+			'no-console': 'error',
+			'no-restricted-globals': ['error', '__DEV__', 'Buffer'],
+			'no-restricted-properties': ['error', ...BUILT_INS_MISSING_ON_HERMES],
+		},
 	},
 	{
 		files: ['src/domain/**'],
@@ -56,6 +68,7 @@ export default defineConfig([
 			'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo|firebase)' }] }],
 			'no-restricted-properties': [
 				'error',
+				...BUILT_INS_MISSING_ON_HERMES,
 				{ object: 'Date', property: 'now', message: 'Receive the time as an argument.' },
 				{ object: 'Math', property: 'random', message: 'Receive random numbers as an argument.' },
 			],
