@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openOnboarding } from '../support/firstRunSteps.js';
 import { pressText, triggerEvent } from '../support/interactions.js';
-import { renderSignedInApp } from '../support/renderApp.js';
+import { renderApp, renderSignedInApp } from '../support/renderApp.js';
+import { createTestServices } from '../support/testServices.js';
 
 const TAP_POSITION = { pageX: 190, pageY: 700 };
 
@@ -22,6 +23,16 @@ describe('A double tap', () => {
 		await pressText('Avanti', { intervalMs });
 
 		expect(screen.getByLabelText(expectedStep)).toBeOnTheScreen();
+	});
+
+	it('on a link does not press the screen that the link opens', async () => {
+		const services = createTestServices();
+		await renderApp(services);
+		await pressText('Termini');
+
+		await pressText('Leggi la versione completa', { intervalMs: 150 });
+
+		expect(services.linking.openURL).not.toHaveBeenCalled();
 	});
 
 	it('can select two choices', async () => {

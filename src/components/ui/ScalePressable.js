@@ -3,6 +3,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { DURATIONS_MS } from '../../styles/tokens.js';
 import { isAtLastTapPosition, isSecondTap, LONG_PRESS_DURATION_MS, recordTap } from './doubleTap.js';
 
+const CHOICE_ROLES = ['checkbox', 'radio', 'switch'];
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /**
@@ -12,7 +14,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
  */
 export default function ScalePressable({
 	role = 'button',
-	allowsRapidTaps = role !== 'button',
+	allowsRapidTaps = CHOICE_ROLES.includes(role),
 	onPress,
 	onRepeatedTap = onPress,
 	style,
