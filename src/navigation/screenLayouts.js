@@ -39,9 +39,9 @@ function Redirect({ routeName }) {
 }
 
 function NetworkGate({ children }) {
-	const isOpen = useLatch(useIsOnline());
+	const hasBeenOnline = useLatch(useIsOnline());
 
-	if (isOpen) {
+	if (hasBeenOnline) {
 		return children;
 	}
 	return (
@@ -87,11 +87,11 @@ function MicrophoneGate({ children }) {
 
 function EntitlementGate({ children }) {
 	const { accessStatus, subscription } = useEntitlement();
-	const isOpen = useLatch(accessStatus === 'granted');
+	const hasBeenGranted = useLatch(accessStatus === 'granted');
 	// A verification in progress can still find a purchase that completed while the app was closed.
 	const isAwaitingVerification = accessStatus === 'inactive' && subscription.isVerifying;
 
-	if (isOpen) {
+	if (hasBeenGranted) {
 		return children;
 	}
 	if (subscription.status === 'unverified' || isAwaitingVerification) {

@@ -83,8 +83,9 @@ export function describeCharge(offer) {
 
 /** "fino al 15 gennaio 2027" */
 export function describeExpiry({ expiresAt }) {
-	const dayText = prefixArticle('al', formatLongDate(getLocalDate(expiresAt)));
-	return `fino ${dayText} ${new Date(expiresAt).getFullYear()}`;
+	const expiryDate = getLocalDate(expiresAt);
+	const [year] = expiryDate.split('-');
+	return `fino ${prefixArticle('al', formatLongDate(expiryDate))} ${year}`;
 }
 
 function describeTrialRenewal({ willRenew, billingPlan }, billedOffer) {

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layouts } from '../../styles/layouts.js';
-import { createStyleHook } from '../../styles/styleHook.js';
 import { SPACING } from '../../styles/tokens.js';
 import SavePhraseToggle from '../repairs/SavePhraseToggle.js';
 import AppText from '../ui/AppText.js';
@@ -12,10 +11,8 @@ import PlayButton from '../ui/PlayButton.js';
  * `{ ...evaluation.correction, contextLine }`. `children` replaces the switch that saves it.
  */
 export default function CorrectionCard({ phrase, children }) {
-	const styles = useCorrectionStyles();
-
 	return (
-		<Card style={styles.card}>
+		<Card tone="success" style={styles.card}>
 			<View style={layouts.row}>
 				<View style={layouts.fill}>
 					<AppText variant="caption" color="success">
@@ -32,6 +29,6 @@ export default function CorrectionCard({ phrase, children }) {
 	);
 }
 
-const useCorrectionStyles = createStyleHook((colors) => ({
-	card: { gap: 0, paddingBottom: SPACING.xs, backgroundColor: colors.successTint },
-}));
+const styles = StyleSheet.create({
+	card: { gap: 0, paddingBottom: SPACING.xs },
+});

@@ -1,9 +1,17 @@
 import { View } from 'react-native';
+import { DEMOTION_SCORE_THRESHOLD, PROMOTION_MIN_SCORE } from '../../domain/debrief/difficulty.js';
 import { MAX_SCORE } from '../../domain/debrief/score.js';
 import { useAnimatedProgress } from '../../hooks/ui/useAnimation.js';
-import { getScoreTone } from '../../utils/scoreTone.js';
 import AppText from './AppText.js';
 import Ring from './Ring.js';
+
+/** Returns 'success' for a score that can raise the difficulty, 'warning' for one that can lower it, or 'accent'. */
+function getScoreTone(score) {
+	if (score >= PROMOTION_MIN_SCORE) {
+		return 'success';
+	}
+	return score < DEMOTION_SCORE_THRESHOLD ? 'warning' : 'accent';
+}
 
 /** A call's score in a ring. The figure scales with `size` and not with the system text size, so that it fits. */
 export default function ScoreBadge({ score, size = 46 }) {

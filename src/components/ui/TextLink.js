@@ -4,9 +4,9 @@ import { SIZES } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import ScalePressable from './ScalePressable.js';
 
-export default function TextLink({ label, variant = 'caption', onPress, style }) {
+export default function TextLink({ label, variant = 'caption', onPress }) {
 	return (
-		<ScalePressable role="link" onPress={onPress} style={[styles.link, style]}>
+		<ScalePressable role="link" onPress={onPress} style={styles.link}>
 			<AppText variant={variant} color="textMuted" style={styles.label}>
 				{label}
 			</AppText>
