@@ -108,14 +108,14 @@ describe('Profile editor', () => {
 		expect(screen.getByText('Logistica · 10 minuti al giorno')).toBeOnTheScreen();
 	});
 
-	it('names the invalid fields and stores nothing', async () => {
+	it('counts the invalid fields and stores nothing', async () => {
 		const services = await openProfileEditor();
 
 		fillField('Settore', 'S');
 		await pressText('Negoziazione');
 		await pressText('Salva');
 
-		expect(screen.getByText('Controlla il settore e le call da allenare.')).toBeOnTheScreen();
+		expect(screen.getByText('2 campi da sistemare')).toBeOnTheScreen();
 		expect(await readStoredRecords(services, 'profiles')).toEqual([buildProfile()]);
 	});
 

@@ -1,5 +1,6 @@
 import { useRecoveryCode } from '../../hooks/account/useRecoveryCode.js';
 import AppButton from '../ui/AppButton.js';
+import { SHARE_ICON } from '../ui/AppIcon.js';
 import ListGroup from '../ui/ListGroup.js';
 import BackupStatusRow from './BackupStatusRow.js';
 import RecoveryCodeCard from './RecoveryCodeCard.js';
@@ -21,7 +22,7 @@ export default function ErasureNotice({ backupStatus }) {
 			<RecoveryCodeCard recoveryCode={recoveryCode} />
 			<AppButton
 				label="Salva il codice"
-				icon="share-outline"
+				icon={SHARE_ICON}
 				variant="secondary"
 				isDisabled={recoveryCode.code === null}
 				onPress={recoveryCode.shareCode}

@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
+import { SHARE_ICON } from './AppIcon.js';
 import IconButton from './IconButton.js';
-
-const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
 
 /** Opens the system's share sheet with `text`. */
 export default function ShareTextButton({ label, text }) {

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { View } from 'react-native';
 import BackupStatusRow from '../../components/account/BackupStatusRow.js';
 import SettingsRow from '../../components/settings/SettingsRow.js';
 import AppText from '../../components/ui/AppText.js';
@@ -18,6 +19,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { exportData, exportPhrases } from '../../services/account/dataExport.js';
+import { useAccountStyles } from '../../styles/screens/account.js';
 import { formatCount } from '../../utils/formatNumber.js';
 import { formatList } from '../../utils/formatText.js';
 
@@ -37,28 +39,37 @@ function UnreadableRecordsBanner() {
 	);
 }
 
-const TITLE = 'Consenso all’uso dell’AI';
+const CONSENT_TITLE = 'Consenso all’uso dell’AI';
+
+function describeConsent(profile, aiProviderNames) {
+	const description = `Per risponderti e correggerti inviamo voce, trascrizioni, profilo e i testi che scrivi ai servizi AI: ${formatList(aiProviderNames)}.`;
+	if (!profile) {
+		return `Te lo chiediamo prima della prossima call. ${description}`;
+	}
+	return hasAiConsent(profile) ? description : `${description} Senza consenso, call e debrief sono in pausa.`;
+}
 
 function AiConsentRow() {
+	const styles = useAccountStyles();
 	const { config } = useServices();
 	const { profile, saveProfile } = useProfile();
-	const description = `Per risponderti e correggerti inviamo voce, trascrizioni, profilo e i testi che scrivi ai servizi AI: ${formatList(config.aiProviderNames)}.`;
 
-	// Saving the consent alone would create a profile that has no industry or role.
-	if (!profile) {
-		return (
-			<ListRow title={TITLE} description={`Te lo chiediamo prima della prossima call. ${description}`} />
-		);
+	function saveConsent(hasConsented) {
+		saveProfile({ aiConsentVersion: hasConsented ? AI_CONSENT_VERSION : null });
 	}
-	const isOn = hasAiConsent(profile);
 
+	// Without `profile` there is no switch: saving the consent alone would create one that has no industry or role.
 	return (
-		<ToggleRow
-			title={TITLE}
-			description={isOn ? description : `${description} Senza consenso, call e debrief sono in pausa.`}
-			isOn={isOn}
-			onChange={(hasConsented) => saveProfile({ aiConsentVersion: hasConsented ? AI_CONSENT_VERSION : null })}
-		/>
+		<View>
+			{profile ? (
+				<ToggleRow title={CONSENT_TITLE} isOn={hasAiConsent(profile)} onChange={saveConsent} />
+			) : (
+				<ListRow title={CONSENT_TITLE} />
+			)}
+			<AppText variant="secondary" color="textMuted" style={styles.consentDescription}>
+				{describeConsent(profile, config.aiProviderNames)}
+			</AppText>
+		</View>
 	);
 }
 

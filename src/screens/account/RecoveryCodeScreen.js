@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import BackupStatusRow from '../../components/account/BackupStatusRow.js';
 import RecoveryCodeCard from '../../components/account/RecoveryCodeCard.js';
 import AppButton from '../../components/ui/AppButton.js';
+import { SHARE_ICON } from '../../components/ui/AppIcon.js';
 import IconBadge from '../../components/ui/IconBadge.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
@@ -27,7 +27,7 @@ export default function RecoveryCodeScreen() {
 	const footer = (
 		<AppButton
 			label="Salva il codice"
-			icon="share-outline"
+			icon={SHARE_ICON}
 			isDisabled={recoveryCode.code === null}
 			onPress={saveCode}
 		/>
@@ -42,19 +42,17 @@ export default function RecoveryCodeScreen() {
 			<RecoveryCodeCard recoveryCode={recoveryCode} />
 			<ListGroup>
 				<BackupStatusRow backupStatus={backupStatus} />
-			</ListGroup>
-			<View>
 				<ListRow
-					leading={<IconBadge icon="phone-portrait" />}
+					leading={<IconBadge icon="phone-portrait" size={32} />}
 					title="Su un nuovo telefono"
 					description="Tocca «Ho già un account» e riprendi quello che è nel backup."
 				/>
 				<ListRow
-					leading={<IconBadge icon="lock-closed" tone="success" />}
+					leading={<IconBadge icon="lock-closed" tone="violet" size={32} />}
 					title="Tienilo per te"
 					description="Chi ha il codice può leggere ed eliminare i tuoi dati. Conservalo come una password."
 				/>
-			</View>
+			</ListGroup>
 		</ScrollScreen>
 	);
 }

@@ -19,6 +19,7 @@ export const useAccountStyles = createStyleHook(() => ({
 		fontFamily: FONTS.semibold,
 		letterSpacing: CODE_LETTER_SPACING,
 	},
+	consentDescription: { marginTop: -SPACING.xs, marginBottom: SPACING.md },
 	headerButton: { maxWidth: 200 },
 	promptButton: { flexGrow: 1 },
 }));
