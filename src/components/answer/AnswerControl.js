@@ -23,10 +23,18 @@ function StatusIndicator({ status, audioLevel }) {
 
 	if (status === 'idle') {
 		return (
-			<View style={styles.halo}>
+			<View style={styles.microphoneBorder}>
 				<View style={styles.microphone}>
 					<AppIcon name="mic" size={32} color="onFill" />
 				</View>
+			</View>
+		);
+	}
+	if (status === 'speaking') {
+		return (
+			<View style={styles.stopButton}>
+				<Waveform audioLevel={audioLevel} />
+				<AppIcon name="stop-circle" size={44} color="accent" />
 			</View>
 		);
 	}
@@ -61,7 +69,7 @@ export default function AnswerControl({ answerCapture, onStart }) {
 
 const useAnswerControlStyles = createStyleHook((colors) => ({
 	control: { alignItems: 'center', alignSelf: 'center', gap: SPACING.sm },
-	halo: {
+	microphoneBorder: {
 		height: '100%',
 		aspectRatio: 1,
 		padding: 10,
@@ -69,4 +77,11 @@ const useAnswerControlStyles = createStyleHook((colors) => ({
 		backgroundColor: colors.accentTint,
 	},
 	microphone: { ...layouts.centered, flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.buttonFill },
+	stopButton: {
+		...layouts.row,
+		padding: SPACING.sm,
+		paddingLeft: SPACING.page,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.accentTint,
+	},
 }));

@@ -52,7 +52,6 @@ export default function ChunkSpeakStep({ chunk, builtAttempt, isRetry, onAnswer 
 
 	const footer = (
 		<>
-			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
 			<AnswerControl answerCapture={answerCapture} onStart={captureAnswer} />
 			<AppButton
 				label="Continua senza microfono"
@@ -64,6 +63,7 @@ export default function ChunkSpeakStep({ chunk, builtAttempt, isRetry, onAnswer 
 
 	return (
 		<ScrollScreen footer={footer}>
+			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
 			{answerCapture.status === 'idle' ? (
 				<>
 					<DrillHero {...heading} subtitle="Leggila, poi dilla a memoria." />

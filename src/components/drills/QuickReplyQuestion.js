@@ -58,7 +58,9 @@ function RemainingSeconds({ deadlineMs }) {
 /** `deadlineMs` is null while the prompt plays. The countdown stops once `hasReplyStarted`. */
 function CountdownPortrait({ name, prompt, deadlineMs, hasReplyStarted }) {
 	const size = useIsCompactLayout() ? 140 : 220;
-	const isCounting = deadlineMs !== null && !hasReplyStarted;
+	const isPlayingPrompt = deadlineMs === null;
+	const isCounting = !isPlayingPrompt && !hasReplyStarted;
+	const replyTone = hasReplyStarted ? 'success' : 'accent';
 
 	return (
 		<CountdownRing
@@ -66,11 +68,11 @@ function CountdownPortrait({ name, prompt, deadlineMs, hasReplyStarted }) {
 			durationMs={ANSWER_WINDOW_MS}
 			size={size}
 			strokeWidth={RING_STROKE_WIDTH}
-			tone={hasReplyStarted ? 'success' : 'accent'}
+			tone={isPlayingPrompt ? 'violet' : replyTone}
 		>
 			{/* A screen reader can speak over the voice, so it always has access to `prompt`. */}
 			<View accessible aria-label={prompt} accessibilityLanguage="en">
-				<Portrait name={name} size={size - 4 * RING_STROKE_WIDTH} isSpeaking={deadlineMs === null} />
+				<Portrait name={name} size={size - 4 * RING_STROKE_WIDTH} isSpeaking={isPlayingPrompt} />
 			</View>
 			{isCounting && <RemainingSeconds deadlineMs={deadlineMs} />}
 		</CountdownRing>
@@ -161,7 +163,7 @@ export default function QuickReplyQuestion({ name, prompt, onReply, onNoReply, o
 				</AppText>
 			</View>
 			<View style={styles.prompt}>
-				{isPlayingPrompt && <PulsingWaveform height={36} />}
+				{isPlayingPrompt && <PulsingWaveform height={36} color="violet" />}
 				{!isPlayingPrompt && isPromptShown && (
 					<AppText variant="label" align="center" isEnglish>
 						{prompt}

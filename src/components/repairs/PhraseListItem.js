@@ -30,7 +30,7 @@ function PhraseListItem({ card, mistake, today, onOpen }) {
 	const description = (
 		<>
 			<ScheduleText card={card} today={today} color={card.suspended ? 'warning' : 'textMuted'} />
-			{` · ${mistake.intentIt}`}
+			{`\u00A0· ${mistake.intentIt}`}
 		</>
 	);
 	return (

@@ -32,7 +32,7 @@ export default function QueueCard({ queue, today }) {
 
 	if (dueCount === 0) {
 		return (
-			<Card style={styles.nothingDueCard}>
+			<Card tone="success" style={styles.nothingDueCard}>
 				<PortraitMessage {...describeEmptyQueue(queue, today)} />
 			</Card>
 		);

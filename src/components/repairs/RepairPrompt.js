@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { MISTAKE_CATEGORIES } from '../../../constants/mistakeCategories.js';
 import { getCall } from '../../domain/records/selectors.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
@@ -10,13 +9,12 @@ import { layouts } from '../../styles/layouts.js';
 import { useRepairStyles } from '../../styles/screens/repairs.js';
 import AnswerControl from '../answer/AnswerControl.js';
 import CaptureFailureBanner from '../answer/CaptureFailureBanner.js';
-import { DEFAULT_PORTRAIT_NAME } from '../answer/PortraitMessage.js';
+import PortraitColumn from '../answer/PortraitColumn.js';
 import SelfCheckBanner from '../answer/SelfCheckBanner.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 import PhraseRow from '../ui/PhraseRow.js';
-import Portrait from '../ui/Portrait.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 
 // The line cannot be played during capture, which would record it as the answer.
@@ -38,7 +36,7 @@ function IntentCard({ mistake, title }) {
 	const note = title ?? MISTAKE_CATEGORIES[mistake.category]?.label;
 
 	return (
-		<Card style={styles.intent}>
+		<Card tone="accent" style={styles.intent}>
 			<AppText variant="secondaryStrong" color="accent">
 				Dillo in inglese
 			</AppText>
@@ -85,12 +83,10 @@ export default function RepairPrompt({ mistake, title, counterpartName, onAnswer
 	return (
 		<ScrollScreen footer={footer}>
 			<CaptureFailureBanner outcome={answerCapture.lastOutcome} />
-			<View style={[styles.prompt, isCompactLayout && styles.compactPrompt]}>
-				{!isCompactLayout && (
-					<View style={layouts.centered}>
-						<Portrait name={speakerName ?? DEFAULT_PORTRAIT_NAME} size={120} />
-					</View>
-				)}
+			<PortraitColumn
+				portrait={{ name: speakerName }}
+				contentStyle={[layouts.stack, isCompactLayout && styles.compactPrompt]}
+			>
 				{Boolean(mistake.contextLine) && (
 					<ContextLine
 						text={mistake.contextLine}
@@ -99,7 +95,7 @@ export default function RepairPrompt({ mistake, title, counterpartName, onAnswer
 					/>
 				)}
 				<IntentCard mistake={mistake} title={title} />
-			</View>
+			</PortraitColumn>
 			{answerCapture.selfCheckReason && <SelfCheckBanner reason={answerCapture.selfCheckReason} />}
 		</ScrollScreen>
 	);

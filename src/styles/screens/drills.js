@@ -2,16 +2,14 @@ import { layouts } from '../layouts.js';
 import { createStyleHook } from '../styleHook.js';
 import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
-const TILE_HEIGHT = 48;
 const CIRCLE = { ...layouts.centered, width: 52, height: 52, borderRadius: RADIUS.pill };
 
 export const useDrillStyles = createStyleHook((colors) => ({
 	nonInteractive: { pointerEvents: 'none' },
 	invisible: { opacity: 0, pointerEvents: 'none' },
-	hero: { ...layouts.centered, flexGrow: 1, gap: SPACING.sm, borderRadius: RADIUS.hero },
-	compactHero: { gap: SPACING.xs, padding: SPACING.md },
-	portraitArea: { ...layouts.centered, flexGrow: 1, alignSelf: 'stretch' },
-	portraitBorder: { position: 'absolute', borderRadius: RADIUS.pill, backgroundColor: colors.background },
+	hero: { flexGrow: 1, borderRadius: RADIUS.hero },
+	compactHero: { padding: SPACING.md },
+	heroContent: { ...layouts.textStack, alignItems: 'center' },
 
 	question: { ...layouts.centered, flexGrow: 1, gap: SPACING.lg },
 	timer: { ...CIRCLE, position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.buttonFill },
@@ -28,7 +26,7 @@ export const useDrillStyles = createStyleHook((colors) => ({
 	selectedTiles: {
 		...layouts.wrappingRow,
 		alignContent: 'flex-start',
-		minHeight: 2 * TILE_HEIGHT + SPACING.sm + 2 * SPACING.md,
+		minHeight: 2 * SIZES.touchTarget + SPACING.sm + 2 * SPACING.md,
 		padding: SPACING.md,
 	},
 	emptySelection: { alignContent: 'center', justifyContent: 'center' },
@@ -36,7 +34,7 @@ export const useDrillStyles = createStyleHook((colors) => ({
 	tile: {
 		...layouts.centered,
 		minWidth: SIZES.touchTarget,
-		minHeight: TILE_HEIGHT,
+		minHeight: SIZES.touchTarget,
 		paddingHorizontal: 14,
 		paddingVertical: SPACING.xs,
 		borderWidth: 1,
@@ -49,7 +47,7 @@ export const useDrillStyles = createStyleHook((colors) => ({
 	hiddenPhrase: { ...layouts.wrappingRow, justifyContent: 'center', paddingVertical: SPACING.xl },
 	hiddenWord: { height: 22, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
 
-	playerControls: { ...layouts.row, marginTop: SPACING.xs },
+	playerControls: { ...layouts.row, marginTop: SPACING.sm },
 	playerButton: { ...CIRCLE, backgroundColor: colors.buttonFill },
 	slowPlayerButton: { backgroundColor: colors.background },
 	option: {
@@ -65,7 +63,7 @@ export const useDrillStyles = createStyleHook((colors) => ({
 		flexGrow: 1,
 		justifyContent: 'center',
 		minWidth: '45%',
-		minHeight: TILE_HEIGHT,
+		minHeight: SIZES.touchTarget,
 		padding: SPACING.sm,
 		borderRadius: RADIUS.control,
 		backgroundColor: colors.accentTint,

@@ -5,7 +5,7 @@ import { FONTS, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '../tokens.js';
 export const useRepairStyles = createStyleHook((colors) => ({
 	list: { paddingHorizontal: SPACING.page, paddingTop: SPACING.sm, paddingBottom: SPACING.page },
 	listHeader: { ...layouts.stack, marginBottom: SPACING.md },
-	nothingDueCard: { padding: SPACING.md, backgroundColor: colors.successTint },
+	nothingDueCard: { padding: SPACING.md },
 	searchField: {
 		...layouts.tightRow,
 		paddingLeft: SPACING.md,
@@ -21,16 +21,9 @@ export const useRepairStyles = createStyleHook((colors) => ({
 		fontSize: TYPOGRAPHY.body.fontSize,
 	},
 	phraseButton: { ...layouts.row, flex: 1, paddingVertical: SPACING.md },
-	prompt: { ...layouts.stack, flexGrow: 1 },
 	// A long context line would push the intent out of view.
 	compactPrompt: { flexDirection: 'column-reverse' },
-	intent: {
-		...layouts.centered,
-		flexGrow: 1,
-		gap: SPACING.sm,
-		borderRadius: RADIUS.hero,
-		backgroundColor: colors.accentTint,
-	},
+	intent: { alignItems: 'center', gap: SPACING.sm, borderRadius: RADIUS.hero },
 	gradeSummary: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACING.sm },
 	gradeLink: { paddingHorizontal: 0 },
 	grades: { ...layouts.wrappingRow, alignItems: 'stretch' },
