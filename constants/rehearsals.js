@@ -1,8 +1,14 @@
 /** How tough the counterpart of a real call is. `mood` is that of their portrait. */
 export const TOUGHNESS_OPTIONS = {
-	friendly: { label: 'Cordiale', mood: 'friendly', minDifficulty: 1 },
-	demanding: { label: 'Esigente', mood: 'neutral', minDifficulty: 5 },
-	inflexible: { label: 'Inflessibile', mood: 'sceptical', minDifficulty: 8 },
+	friendly: { label: 'Cordiale', icon: 'happy', tone: 'success', mood: 'friendly', minDifficulty: 1 },
+	demanding: { label: 'Esigente', icon: 'eye', tone: 'warning', mood: 'neutral', minDifficulty: 5 },
+	inflexible: {
+		label: 'Inflessibile',
+		icon: 'hand-left',
+		tone: 'danger',
+		mood: 'sceptical',
+		minDifficulty: 8,
+	},
 };
 
 /** How the user says that a real call went. */
@@ -11,6 +17,3 @@ export const REAL_CALL_OUTCOMES = {
 	pending: { label: 'In sospeso', icon: 'hourglass', tone: 'warning' },
 	bad: { label: 'Male', icon: 'rainy', tone: 'danger' },
 };
-
-/** Selects the portrait of a real call that has no scenario yet. The name is never shown. */
-export const PLACEHOLDER_PORTRAIT_NAME = 'Drew Hall';

@@ -7,8 +7,12 @@ export function formatList(items) {
 	return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} e ${items.at(-1)}`;
 }
 
-/** Returns `text` without line breaks, cut after `maxLength` code points with an ellipsis. */
+/** Returns `text` without line breaks. Past `maxLength` code points it ends in an ellipsis, at a space if it has one. */
 export function truncateToLine(text, maxLength) {
 	const characters = Array.from(text.replace(/\s+/g, ' '));
-	return characters.slice(0, maxLength).join('') + (characters.length > maxLength ? '…' : '');
+	if (characters.length <= maxLength) {
+		return characters.join('');
+	}
+	const spaceIndex = characters.lastIndexOf(' ', maxLength);
+	return `${characters.slice(0, spaceIndex > 0 ? spaceIndex : maxLength).join('')}…`;
 }

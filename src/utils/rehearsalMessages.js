@@ -1,4 +1,3 @@
-import { PLACEHOLDER_PORTRAIT_NAME } from '../../constants/rehearsals.js';
 import { countDaysBetween } from '../domain/time/localDate.js';
 import { formatDayOffset, formatRelativeDate, formatWeekdayDate } from './formatDate.js';
 import { formatCount } from './formatNumber.js';
@@ -20,10 +19,6 @@ export const NOTES_SECTION_TITLES = {
 
 export function getRehearsalTitle({ scenario, goal }) {
 	return scenario?.title ?? truncateToLine(goal, MAX_GOAL_TITLE_LENGTH);
-}
-
-export function getRehearsalPortraitName({ scenario }) {
-	return scenario?.counterpartName ?? PLACEHOLDER_PORTRAIT_NAME;
 }
 
 /** "Giovedì 14 · fra 2 giorni", or "Giovedì 14 gennaio" once `date` has passed */

@@ -39,7 +39,7 @@ function describeReviewDate(localDate, today) {
 export function describeNextReview(nextReviewDate, today) {
 	return nextReviewDate
 		? `Prossimo ripasso ${describeReviewDate(nextReviewDate, today)}`
-		: 'Qui tornano gli errori delle tue call';
+		: 'Qui tornano i tuoi errori';
 }
 
 export function describeInterval(intervalDays) {

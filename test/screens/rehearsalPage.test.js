@@ -56,10 +56,20 @@ describe('The page of a real call', () => {
 		expect(backend.languageModel.requests).toEqual([]);
 	});
 
-	it('takes its title from the first 60 characters of the goal until it has a scenario', async () => {
-		await openRehearsalPage({ scenario: null, scenarioIds: [], goal: `Sconto:\n${'😀'.repeat(90)}` });
+	it('takes its title from the first whole words of the goal until it has a scenario', async () => {
+		const goal = 'Ottenere un acconto del 30%\ne spostare la consegna a fine marzo senza penale.';
 
-		expect(screen.getByRole('heading', { name: `Sconto: ${'😀'.repeat(52)}…` })).toBeOnTheScreen();
+		await openRehearsalPage({ scenario: null, scenarioIds: [], goal });
+
+		expect(
+			screen.getByRole('heading', { name: 'Ottenere un acconto del 30% e spostare la consegna a fine…' })
+		).toBeOnTheScreen();
+	});
+
+	it('cuts a goal without spaces after 60 whole characters', async () => {
+		await openRehearsalPage({ scenario: null, scenarioIds: [], goal: '😀'.repeat(90) });
+
+		expect(screen.getByRole('heading', { name: `${'😀'.repeat(60)}…` })).toBeOnTheScreen();
 	});
 
 	it('generates a missing scenario on request', async () => {

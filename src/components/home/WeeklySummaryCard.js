@@ -48,7 +48,7 @@ export default function WeeklySummaryCard({ activityRecords, today }) {
 		return null;
 	}
 	return (
-		<Card style={styles.summaryCard}>
+		<Card tone="accent">
 			<View style={layouts.row}>
 				<RowText
 					title={endDate === today ? 'La tua settimana' : 'La settimana scorsa'}

@@ -30,7 +30,7 @@ export default function BenefitList({ iconSize }) {
 			</BenefitRow>
 			<BenefitRow icon="sparkles" tone="violet" size={iconSize}>
 				<AppText variant="secondary" aria-label="Ogni errore corretto: «depends on» invece di «depends of»">
-					Ogni errore corretto: «depends <MarkedText mark="removed">of</MarkedText>{' '}
+					Ogni errore corretto: «depends&nbsp;<MarkedText mark="removed">of</MarkedText>&nbsp;
 					<MarkedText mark="added">on</MarkedText>»
 				</AppText>
 			</BenefitRow>

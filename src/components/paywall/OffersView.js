@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { calculateSavingPercent } from '../../domain/access/pricing.js';
 import { getTrialDates } from '../../domain/access/trial.js';
-import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
+import { useIsTallLayout } from '../../hooks/ui/useLayout.js';
 import { useToday } from '../../hooks/useClockValue.js';
 import { layouts } from '../../styles/layouts.js';
 import { usePaywallStyles } from '../../styles/screens/paywall.js';
@@ -20,15 +20,15 @@ import PurchaseNotice from './PurchaseNotice.js';
 // The stores require the renewal, the way to cancel and the features that need a subscription.
 const RENEWAL_TERMS = `L’abbonamento serve per call, debrief e ripassi. Si rinnova in automatico finché non disdici su ${STORE_NAME}, almeno 24 ore prima del rinnovo.`;
 
-function TimelineStep({ dateText, description }) {
-	const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
+const CONSTRAINED_TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
 
+function TimelineStep({ dateText, description }) {
 	return (
 		<View accessible style={[layouts.grow, layouts.shrink]}>
-			<AppText variant="secondaryStrong" {...textProps}>
+			<AppText variant="secondaryStrong" {...CONSTRAINED_TEXT_PROPS}>
 				{dateText}
 			</AppText>
-			<AppText variant="caption" color="textMuted" {...textProps}>
+			<AppText variant="caption" color="textMuted" {...CONSTRAINED_TEXT_PROPS}>
 				{description}
 			</AppText>
 		</View>
@@ -51,10 +51,10 @@ function TrialTimeline({ trialDays }) {
 	);
 }
 
-/** In a compact layout the terms scroll with the content, so that the footer leaves room for the plans. */
+/** Only a tall layout pins the terms. Elsewhere they scroll, so that a notice in the footer leaves room for the plans. */
 export default function OffersView({ offers, purchaseFlow }) {
 	const styles = usePaywallStyles();
-	const isCompactLayout = useIsCompactLayout();
+	const isTallLayout = useIsTallLayout();
 	const [selectedOffer, setSelectedOffer] = useState(offers[0]);
 	const hasTrial = selectedOffer.trialDays > 0;
 
@@ -76,22 +76,22 @@ export default function OffersView({ offers, purchaseFlow }) {
 				onPress={() => purchaseFlow.startPurchase(selectedOffer.planId)}
 			/>
 			<View style={layouts.textStack}>
-				<AppText variant="secondaryStrong" align="center">
+				<AppText variant="secondaryStrong" {...CONSTRAINED_TEXT_PROPS}>
 					{describeCharge(selectedOffer)}
 				</AppText>
-				{isCompactLayout ? (
-					<AppText variant="caption" color="textMuted" align="center">
+				{isTallLayout ? (
+					terms
+				) : (
+					<AppText variant="caption" color="textMuted" {...CONSTRAINED_TEXT_PROPS}>
 						Si rinnova in automatico
 					</AppText>
-				) : (
-					terms
 				)}
 			</View>
 		</>
 	);
 
 	return (
-		<PaywallLayout footer={footer} trailingContent={isCompactLayout && terms}>
+		<PaywallLayout footer={footer} trailingContent={!isTallLayout && terms}>
 			<View role="radiogroup" aria-label="Piano" style={styles.plans}>
 				{offers.map((offer) => (
 					<PlanOption

@@ -55,6 +55,7 @@ export default function CallFields(fieldProps) {
 					))}
 				</EqualColumns>
 			</View>
+			<NoticeBanner icon="lock-closed" message="Scrivi le cifre, ma non i nomi veri di persone o aziende." />
 			<RehearsalTextField
 				fieldName="situation"
 				fieldProps={fieldProps}
@@ -70,7 +71,6 @@ export default function CallFields(fieldProps) {
 				multiline
 				style={styles.shortMultilineField}
 			/>
-			<NoticeBanner icon="lock-closed" message="Scrivi le cifre, ma non i nomi veri di persone o aziende." />
 		</View>
 	);
 }

@@ -1,10 +1,11 @@
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import AppText from '../ui/AppText.js';
 import EqualColumns from '../ui/EqualColumns.js';
+import IconBadge from '../ui/IconBadge.js';
 import SelectableCard from '../ui/SelectableCard.js';
 
-/** A row of illustrated radio buttons. `options` maps each value to an object with a `label`. */
-export default function ChoiceTiles({ label, options, value, renderIllustration, onChange }) {
+/** A row of radio buttons. `options` maps each value to its `{ label, icon, tone }`. */
+export default function ChoiceTiles({ label, options, value, onChange }) {
 	const styles = useScenarioStyles();
 
 	return (
@@ -16,7 +17,7 @@ export default function ChoiceTiles({ label, options, value, renderIllustration,
 					onPress={() => onChange(optionValue)}
 					style={styles.choiceTile}
 				>
-					{renderIllustration(option)}
+					<IconBadge icon={option.icon} tone={option.tone} />
 					<AppText variant="secondaryStrong" align="center">
 						{option.label}
 					</AppText>

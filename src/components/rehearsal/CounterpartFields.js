@@ -4,9 +4,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { getRehearsalDifficulty } from '../../services/scenarios.js';
 import { layouts } from '../../styles/layouts.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
-import { getRehearsalPortraitName } from '../../utils/rehearsalMessages.js';
 import AppText from '../ui/AppText.js';
-import Portrait from '../ui/Portrait.js';
 import ChoiceTiles from './ChoiceTiles.js';
 import RehearsalTextField from './RehearsalTextField.js';
 
@@ -35,9 +33,6 @@ export default function CounterpartFields(fieldProps) {
 					label="Che tipo è?"
 					options={TOUGHNESS_OPTIONS}
 					value={form.toughness}
-					renderIllustration={({ mood }) => (
-						<Portrait name={getRehearsalPortraitName(form)} size={64} mood={mood} />
-					)}
 					onChange={(toughness) => onChange({ toughness })}
 				/>
 			</View>

@@ -5,11 +5,7 @@ import { useRehearsalLinks } from '../../hooks/scenario/useRehearsalLinks.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { GRADIENTS } from '../../styles/palettes.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
-import {
-	describeAttempts,
-	getRehearsalPortraitName,
-	getRehearsalTitle,
-} from '../../utils/rehearsalMessages.js';
+import { describeAttempts, getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 import StartCallButton from '../scenario/StartCallButton.js';
 import AppButton from '../ui/AppButton.js';
 import AppIcon from '../ui/AppIcon.js';
@@ -58,7 +54,7 @@ export default function RehearsalDayHero({ today, children }) {
 					title={getRehearsalTitle(rehearsal)}
 					description={describeAttempts(getAttempts(rehearsal, callRecords))}
 					gradient={GRADIENTS.violet}
-					portraitName={getRehearsalPortraitName(rehearsal)}
+					portraitName={rehearsal.scenario?.counterpartName}
 				>
 					<DayCardActions rehearsal={rehearsal} />
 				</HeroCard>

@@ -1,24 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { PLACEHOLDER_PORTRAIT_NAME } from '../../../constants/rehearsals.js';
 import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { formatDayOffset } from '../../utils/formatDate.js';
-import {
-	getFollowUpQuestion,
-	getRehearsalPortraitName,
-	getRehearsalTitle,
-} from '../../utils/rehearsalMessages.js';
+import { getFollowUpQuestion, getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 import Card from '../ui/Card.js';
 import ListRow from '../ui/ListRow.js';
-import Portrait from '../ui/Portrait.js';
+import RehearsalAvatar from './RehearsalAvatar.js';
 
-function PortraitRow({ portraitName, ...rowProps }) {
+function AvatarRow({ scenario, ...rowProps }) {
 	const styles = useScenarioStyles();
 	const hasLargeText = useHasLargeText();
 
 	return (
-		<Card style={styles.rehearsalCard}>
-			<ListRow leading={!hasLargeText && <Portrait name={portraitName} size={48} />} {...rowProps} />
+		<Card tone="violet" style={styles.rehearsalCard}>
+			<ListRow leading={!hasLargeText && <RehearsalAvatar scenario={scenario} size={44} />} {...rowProps} />
 		</Card>
 	);
 }
@@ -29,8 +24,8 @@ function RehearsalRow({ rehearsal, today }) {
 	const isPast = date < today;
 
 	return (
-		<PortraitRow
-			portraitName={getRehearsalPortraitName(rehearsal)}
+		<AvatarRow
+			scenario={rehearsal.scenario}
 			title={isPast ? getFollowUpQuestion(date, today) : `La call vera è ${formatDayOffset(date, today)}`}
 			description={getRehearsalTitle(rehearsal)}
 			onPress={() => navigation.navigate(isPast ? 'RehearsalFollowUp' : 'Rehearsal', { rehearsalId })}
@@ -48,8 +43,8 @@ export default function RehearsalRows({ rehearsals, hasOffer, today }) {
 				<RehearsalRow key={rehearsal.id} rehearsal={rehearsal} today={today} />
 			))}
 			{hasOffer && (
-				<PortraitRow
-					portraitName={PLACEHOLDER_PORTRAIT_NAME}
+				<AvatarRow
+					scenario={null}
 					title={rehearsals.length > 0 ? 'Hai un’altra call vera?' : 'Hai una call vera in arrivo?'}
 					description="Descrivila e fai una simulazione"
 					onPress={() => navigation.navigate('RehearsalForm')}

@@ -9,7 +9,7 @@ import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
-import Portrait from '../ui/Portrait.js';
+import PortraitGroup from '../ui/PortraitGroup.js';
 import RetryButton from '../ui/RetryButton.js';
 import ScrollScreen from '../ui/ScrollScreen.js';
 import SkeletonCard from '../ui/SkeletonCard.js';
@@ -27,21 +27,6 @@ const REHEARSAL_TEXTS = {
 	pendingDescription: 'Con le tue cifre, le obiezioni più probabili e le risposte da dare.',
 	errorTitle: 'La simulazione non è arrivata',
 };
-
-// The names only select faces, and are never shown.
-function PortraitGroup({ mood }) {
-	const styles = useScenarioStyles();
-
-	return (
-		<View style={styles.portraitGroup}>
-			<Portrait name="Robin Ash" size={76} mood={mood} />
-			<View style={styles.centerPortrait}>
-				<Portrait name="Sam Whitfield" size={108} mood={mood} />
-			</View>
-			<Portrait name="Jordan Lee" size={76} mood={mood} />
-		</View>
-	);
-}
 
 /** Fills the screen while `request`, the result of useScenarioRequest, is not idle. Dismissing it clears the request. */
 export default function ScenarioRequestView({ request, callType, isRehearsal = false, onRetry }) {
@@ -65,7 +50,7 @@ export default function ScenarioRequestView({ request, callType, isRehearsal = f
 	return (
 		<ScrollScreen header={<TopBar exitType="close" onExit={clearRequest} />} footer={footer}>
 			<View style={[styles.centeredMessage, error && layouts.grow]}>
-				<PortraitGroup mood={error ? 'neutral' : 'friendly'} />
+				<PortraitGroup size={108} mood={error ? 'neutral' : 'friendly'} />
 				<AppText role="heading" variant="heading" align="center">
 					{title}
 				</AppText>

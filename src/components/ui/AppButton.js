@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePalette } from '../../context/PaletteContext.js';
+import { useHasLargeText } from '../../hooks/ui/useLayout.js';
 import { layouts } from '../../styles/layouts.js';
 import { RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
 import AppIcon from './AppIcon.js';
@@ -21,6 +22,7 @@ function getButtonColors(variant, isDisabled) {
 	return isDisabled ? { fill: fill && 'divider', labelColor: 'textMuted' } : { fill, labelColor };
 }
 
+/** With large text `icon` is omitted, so that `label` has the full width. */
 export default function AppButton({
 	label,
 	icon,
@@ -31,6 +33,7 @@ export default function AppButton({
 	...pressHandlers
 }) {
 	const colors = usePalette();
+	const hasLargeText = useHasLargeText();
 	const { fill, labelColor } = getButtonColors(variant, isDisabled);
 
 	return (
@@ -42,7 +45,7 @@ export default function AppButton({
 			style={[styles.button, fill && { minHeight: SIZES.button, backgroundColor: colors[fill] }, style]}
 		>
 			{isLoading && <ActivityIndicator color={colors[labelColor]} />}
-			{icon && !isLoading && <AppIcon name={icon} color={labelColor} />}
+			{icon && !isLoading && !hasLargeText && <AppIcon name={icon} color={labelColor} />}
 			<AppText
 				variant={fill ? 'label' : 'bodyStrong'}
 				color={labelColor}

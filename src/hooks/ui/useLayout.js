@@ -12,6 +12,15 @@ export function useIsCompactLayout() {
 	return height / fontScale < MIN_REGULAR_HEIGHT;
 }
 
+const MIN_TALL_HEIGHT = 800;
+
+/** Returns true on a phone with room for a large illustration, a large title and a footer of several rows. */
+export function useIsTallLayout() {
+	const { height, fontScale } = useWindowDimensions();
+
+	return height / fontScale >= MIN_TALL_HEIGHT;
+}
+
 const MIN_REGULAR_WIDTH = 360;
 
 /** Returns true on a narrow phone or with large text, where a row puts its graphic below its text. */

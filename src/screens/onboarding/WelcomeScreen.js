@@ -12,7 +12,7 @@ import Waveform from '../../components/ui/Waveform.js';
 import { useAccountSession } from '../../context/AccountSessionContext.js';
 import { useErrorToast } from '../../context/ToastContext.js';
 import { useSpeechPlayback } from '../../hooks/audio/useUtterancePlayer.js';
-import { useIsCompactLayout } from '../../hooks/ui/useLayout.js';
+import { useIsCompactLayout, useIsTallLayout } from '../../hooks/ui/useLayout.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { layouts } from '../../styles/layouts.js';
 import { SAMPLE_AVATAR_SIZE, useWelcomeStyles } from '../../styles/screens/welcome.js';
@@ -80,6 +80,7 @@ function SampleConversation() {
 export default function WelcomeScreen({ navigation }) {
 	const styles = useWelcomeStyles();
 	const isCompactLayout = useIsCompactLayout();
+	const isTallLayout = useIsTallLayout();
 	const signIn = useAsyncAction(useAccountSession().signIn);
 
 	const footer = (
@@ -114,7 +115,7 @@ export default function WelcomeScreen({ navigation }) {
 			</View>
 			{isCompactLayout ? <Waveform style={layouts.grow} /> : <SampleConversation />}
 			<View style={layouts.stack}>
-				<AppText role="heading" variant="display">
+				<AppText role="heading" variant={isTallLayout ? 'display' : 'title'}>
 					Le tue call in inglese, senza bloccarti.
 				</AppText>
 				<AppText color="textMuted">

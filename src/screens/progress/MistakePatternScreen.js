@@ -4,6 +4,7 @@ import { MISTAKE_PATTERNS } from '../../../constants/mistakePatterns.js';
 import PatternRow from '../../components/progress/PatternRow.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
+import ListGroup from '../../components/ui/ListGroup.js';
 import ListSection from '../../components/ui/ListSection.js';
 import PlayButton from '../../components/ui/PlayButton.js';
 import ScreenTitle from '../../components/ui/ScreenTitle.js';
@@ -73,13 +74,13 @@ export default function MistakePatternScreen({ navigation, route }) {
 		>
 			<ScreenTitle title={title} subtitle={lesson} />
 			{history && (
-				<ListSection>
+				<ListGroup>
 					<PatternRow
 						history={history}
 						title={describePatternFrequency(history)}
 						description={describePatternRecency(history)}
 					/>
-				</ListSection>
+				</ListGroup>
 			)}
 			<ListSection title={phraseCount === MAX_PATTERN_PHRASE_COUNT ? 'Le tue ultime frasi' : 'Le tue frasi'}>
 				{patternMistakes.map((mistake) => (

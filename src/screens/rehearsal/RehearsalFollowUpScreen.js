@@ -3,16 +3,15 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { REAL_CALL_OUTCOMES } from '../../../constants/rehearsals.js';
 import ChoiceTiles from '../../components/rehearsal/ChoiceTiles.js';
+import RehearsalAvatar from '../../components/rehearsal/RehearsalAvatar.js';
 import SavePhraseButton from '../../components/repairs/SavePhraseButton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
-import IconBadge from '../../components/ui/IconBadge.js';
 import ItalianPhraseField from '../../components/ui/ItalianPhraseField.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
 import PlayButton from '../../components/ui/PlayButton.js';
-import Portrait from '../../components/ui/Portrait.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import TextLink from '../../components/ui/TextLink.js';
 import TipText from '../../components/ui/TipText.js';
@@ -28,11 +27,7 @@ import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { saveFollowUp, saveFollowUpPhrase } from '../../services/rehearsals.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
-import {
-	getFollowUpQuestion,
-	getRehearsalPortraitName,
-	getRehearsalTitle,
-} from '../../utils/rehearsalMessages.js';
+import { getFollowUpQuestion, getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 
 function FollowUpHeading({ rehearsal }) {
 	const styles = useScenarioStyles();
@@ -41,7 +36,7 @@ function FollowUpHeading({ rehearsal }) {
 
 	return (
 		<View style={styles.centeredMessage}>
-			{!isCompactLayout && <Portrait name={getRehearsalPortraitName(rehearsal)} size={96} />}
+			{!isCompactLayout && <RehearsalAvatar scenario={rehearsal.scenario} size={96} />}
 			<AppText role="heading" variant={isCompactLayout ? 'metric' : 'title'} align="center">
 				{getFollowUpQuestion(rehearsal.date, today)}
 			</AppText>
@@ -151,7 +146,6 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 					label="Esito della call"
 					options={REAL_CALL_OUTCOMES}
 					value={outcome}
-					renderIllustration={({ icon, tone }) => <IconBadge icon={icon} tone={tone} />}
 					onChange={(selectedOutcome) => updateFollowUp({ outcome: selectedOutcome })}
 				/>
 				<ItalianPhraseField

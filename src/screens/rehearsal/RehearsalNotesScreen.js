@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import InlineCorrection from '../../components/rehearsal/InlineCorrection.js';
 import ReportButton from '../../components/report/ReportButton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
-import InlineCorrection from '../../components/ui/InlineCorrection.js';
 import ListSection from '../../components/ui/ListSection.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import PhraseSection from '../../components/ui/PhraseSection.js';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { REAL_CALL_OUTCOMES, TOUGHNESS_OPTIONS } from '../../../constants/rehearsals.js';
 import AttemptList from '../../components/rehearsal/AttemptList.js';
 import PreparationList from '../../components/rehearsal/PreparationList.js';
+import RehearsalAvatar from '../../components/rehearsal/RehearsalAvatar.js';
 import ScenarioRequestView from '../../components/scenario/ScenarioRequestView.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
@@ -12,7 +13,6 @@ import IconButton from '../../components/ui/IconButton.js';
 import NoticeBanner from '../../components/ui/NoticeBanner.js';
 import OfflineBanner from '../../components/ui/OfflineBanner.js';
 import PhraseSection from '../../components/ui/PhraseSection.js';
-import Portrait from '../../components/ui/Portrait.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import Tag from '../../components/ui/Tag.js';
 import TopBar from '../../components/ui/TopBar.js';
@@ -28,11 +28,7 @@ import { fetchRehearsalScenario, getAttemptScenario } from '../../services/scena
 import { layouts } from '../../styles/layouts.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
-import {
-	describeRehearsalDate,
-	getRehearsalPortraitName,
-	getRehearsalTitle,
-} from '../../utils/rehearsalMessages.js';
+import { describeRehearsalDate, getRehearsalTitle } from '../../utils/rehearsalMessages.js';
 
 function RehearsalSummary({ rehearsal, today }) {
 	const styles = useScenarioStyles();
@@ -42,8 +38,8 @@ function RehearsalSummary({ rehearsal, today }) {
 	return (
 		<>
 			<View style={styles.portraitHeader}>
-				<Portrait
-					name={getRehearsalPortraitName(rehearsal)}
+				<RehearsalAvatar
+					scenario={rehearsal.scenario}
 					size={portraitSize}
 					mood={TOUGHNESS_OPTIONS[rehearsal.toughness].mood}
 				/>

@@ -74,7 +74,6 @@ export default function ScenarioBriefScreen({ navigation, route }) {
 	return (
 		<ScrollScreen header={header} footer={callButton}>
 			<OfflineBanner />
-			{!profile.hasSeenHeadsetNotice && <NoticeBanner icon="headset" message={HEADSET_NOTICE} />}
 			<CounterpartSummary scenario={scenario} mood={TOUGHNESS_OPTIONS[rehearsal?.toughness]?.mood} />
 			<View style={layouts.textStack}>
 				<AppText variant="heading" aria-label={`Il tuo obiettivo: ${scenario.userGoal}`}>
@@ -84,6 +83,7 @@ export default function ScenarioBriefScreen({ navigation, route }) {
 					{scenario.situationIt}
 				</AppText>
 			</View>
+			{!profile.hasSeenHeadsetNotice && <NoticeBanner icon="headset" message={HEADSET_NOTICE} />}
 			<ScenarioTerms terms={scenario.terms} />
 			<PhraseSection title="Frasi da avere pronte" phrases={scenario.keyPhrases} />
 			<PhraseSection

@@ -24,7 +24,6 @@ export const useHomeStyles = createStyleHook((colors) => ({
 		backgroundColor: colors.buttonFill,
 	},
 	todayMark: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
-	summaryCard: { backgroundColor: colors.accentTint },
 	summaryCloseButton: { alignSelf: 'flex-start', margin: -SPACING.sm },
 	summaryHighlight: {
 		paddingHorizontal: SPACING.md,

@@ -3,15 +3,6 @@ import { createStyleHook } from '../styleHook.js';
 import { RADIUS, SIZES, SPACING } from '../tokens.js';
 
 export const usePaywallStyles = createStyleHook((colors) => ({
-	portraits: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-	frontPortrait: {
-		zIndex: 1,
-		marginHorizontal: -SPACING.sm,
-		marginVertical: -SIZES.selectionBorder,
-		padding: SIZES.selectionBorder,
-		borderRadius: RADIUS.pill,
-		backgroundColor: colors.background,
-	},
 	plans: { gap: 10 },
 	planPrice: { alignItems: 'flex-end' },
 	stackedPlanPrice: { ...layouts.wrappingRow, alignItems: 'baseline', rowGap: 0 },

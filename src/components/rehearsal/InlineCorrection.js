@@ -1,8 +1,8 @@
 import { diffArrays } from 'diff';
 import { Fragment } from 'react';
 import { normalizeText } from '../../domain/text/normalizer.js';
-import AppText from './AppText.js';
-import MarkedText from './MarkedText.js';
+import AppText from '../ui/AppText.js';
+import MarkedText from '../ui/MarkedText.js';
 
 function splitIntoWords(phrase) {
 	return phrase
