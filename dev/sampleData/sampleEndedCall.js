@@ -14,6 +14,7 @@ export function planSampleEndedCall({
 	lookups = [],
 	scenarioFields,
 	durationMs = 4 * MINUTE_MS,
+	hasFailed = false,
 	createId,
 }) {
 	const now = new Date();
@@ -46,7 +47,7 @@ export function planSampleEndedCall({
 		}),
 		detail: buildCallDetail({ id: callId, scenario, turns, hintCount: 1, lookups }),
 		durationMs,
-		hasFailed: false,
+		hasFailed,
 		now,
 	});
 }

@@ -129,4 +129,7 @@ export async function captureNetworkFaults(app) {
 	await app.pressText('Continua senza la parte mancante');
 	await app.waitForText('Rifai la call');
 	await app.captureScreenshot('debrief-missing-speech');
+
+	await app.pressText('Trascrizione');
+	await app.captureScreenshot('debrief-missing-speech-transcript');
 }

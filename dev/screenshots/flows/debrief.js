@@ -166,7 +166,13 @@ export async function captureFormat1Debrief(app) {
 
 export async function captureDebriefRequest(app) {
 	await app.callService('transport', 'setFault', 'buildDebrief', { code: 'unavailable' });
-	await openDebrief(app);
+	await logInAfterCall(app, { lines: [...FLAWED_LINES, ...CLOSING_LINES] });
+	await app.pressText('Tutte le call');
+	await app.pressText('Da analizzare');
+	await app.waitForText('Manca solo il debrief');
+	await app.captureScreenshot('debrief-not-requested');
+
+	await app.pressText('Prepara il debrief');
 	await app.waitForText('Riprova');
 	await app.captureScreenshot('debrief-error');
 
@@ -207,4 +213,10 @@ export async function captureCallsWithoutDebrief(app) {
 	await app.pressText('Tutte le call');
 	await app.pressText('Troppo breve');
 	await app.captureScreenshot('debrief-short-call');
+
+	await logInAfterCall(app, { lines: FLAWED_LINES.slice(0, 2), durationMs: 48_000, hasFailed: true });
+	await app.pressText('Tutte le call');
+	await app.pressText('Interrotta');
+	await app.waitForText('È caduta la linea');
+	await app.captureScreenshot('debrief-failed-call');
 }
