@@ -20,6 +20,13 @@ export function useRecords(selectRecords, argument) {
 	return useSyncExternalStore(recordStore.subscribe, () => selectRecords(recordStore, argument));
 }
 
+/** Returns true while a change is only in memory. A screen checks it before it says that something is saved. */
+export function useHasFailedWrite() {
+	const recordStore = useRecordStore();
+
+	return useSyncExternalStore(recordStore.subscribe, recordStore.hasFailedWrite);
+}
+
 /** Starts loading the mistakes. A failed read goes to the error boundary, as it does at launch. */
 export function useAreMistakesLoaded() {
 	const recordStore = useRecordStore();

@@ -1,7 +1,9 @@
 import { CALL_CHECKS } from '../../constants/callChecks.js';
+import { MIN_DEBRIEF_DURATION_MS } from '../domain/call/callRules.js';
 import { TARGET_WPM_RANGE } from '../domain/debrief/score.js';
 import { getCounterpartFirstName } from '../domain/scenario/counterpart.js';
-import { formatSeconds } from './formatNumber.js';
+import { MINUTE_MS } from '../domain/time/units.js';
+import { formatCount, formatSeconds } from './formatNumber.js';
 import { formatAmount } from './termMessages.js';
 
 export const ADVICE_PREFIX = 'La prossima volta:';
@@ -66,6 +68,11 @@ export function listTitledChecks({ scenario, debrief }) {
 		const titles = CALL_CHECKS[scenario.callType].find(({ id }) => id === check.id);
 		return titles ? [{ ...check, title: check.isPassed ? titles.passedTitle : titles.missedTitle }] : [];
 	});
+}
+
+export function describeShortCall({ durationSec }) {
+	const durationText = formatCount(durationSec, 'secondo', 'secondi');
+	return `La call è durata ${durationText}. Per il debrief servono almeno ${MIN_DEBRIEF_DURATION_MS / MINUTE_MS} minuti.`;
 }
 
 export function describeFreeze({ kind, durationMs }) {

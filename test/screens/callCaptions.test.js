@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import CounterpartPortrait from '../../src/components/call/CounterpartPortrait.js';
-import { dialCall, renderCall, speakLine } from '../support/callSteps.js';
-import { advanceTime, pressText } from '../support/interactions.js';
+import { dialCall, renderCall, speakLine, waitForUserTurn } from '../support/callSteps.js';
+import { advanceTime, pressText, setAppState } from '../support/interactions.js';
 import { buildProfile, buildScenario } from '../support/recordBuilders.js';
 import { renderSignedInApp } from '../support/renderApp.js';
 
@@ -35,6 +35,26 @@ describe('Terms', () => {
 	});
 });
 
+describe('The opening instructions', () => {
+	const INSTRUCTIONS = /^Dopo il saluto/;
+
+	it('stay below the greeting', async () => {
+		await renderCall();
+
+		expect(screen.getByText(INSTRUCTIONS)).toBeOnTheScreen();
+	});
+
+	it('do not return while a later answer awaits its transcript', async () => {
+		const services = await renderCall();
+		await speakLine(services, USER_LINE);
+
+		services.microphone.speakLine('It expires in March.', { durationMs: 5000 });
+		await advanceTime(1000);
+
+		expect(screen.queryByText(INSTRUCTIONS)).toBeNull();
+	});
+});
+
 describe('The portrait', () => {
 	it('speaks with the mood of the line', async () => {
 		const { api } = await renderSignedInApp();
@@ -50,6 +70,29 @@ describe('The portrait', () => {
 });
 
 describe("The user's line", () => {
+	it('is above the filler line that follows it', async () => {
+		const { microphone, transport } = await renderCall();
+		transport.setFault('nextTurn', { delayMs: 10_000 });
+
+		await advanceTime(microphone.speakLine(USER_LINE) + 7000);
+
+		const lines = screen.getAllByText(/^(I am calling|Let me think)/).map(({ props }) => props.children);
+		expect(lines).toEqual([USER_LINE, 'Let me think about that for a moment.']);
+	});
+
+	it('keeps the words that were said before a pause', async () => {
+		const services = await renderCall();
+		await advanceTime(services.microphone.speakLine(USER_LINE));
+		await setAppState(services.appState, 'background');
+		await setAppState(services.appState, 'active');
+		await pressText('Riprendi la call');
+		await waitForUserTurn(services);
+
+		await speakLine(services, 'It expires in March.');
+
+		expect(screen.getByText(`${USER_LINE} It expires in March.`)).toBeOnTheScreen();
+	});
+
 	it("gives way to a counterpart's line that needs the whole height", async () => {
 		const services = await renderCall();
 		await speakLine(services, USER_LINE);
@@ -110,6 +153,16 @@ describe('"Traduci"', () => {
 		await speakLine(services, USER_LINE);
 
 		expect(screen.getByText(services.speech.utterances.at(-1).text)).toBeOnTheScreen();
+	});
+
+	it('does not hold the reply window of the next line', async () => {
+		const services = await renderCall();
+		services.transport.setFault('translateText', { delayMs: 60_000 });
+		await pressText('Traduci');
+
+		await speakLine(services, USER_LINE);
+
+		expect(screen.getByText(/^Tocca a te · \d s$/)).toBeOnTheScreen();
 	});
 
 	it('keeps the English and can be tried again after a failure', async () => {

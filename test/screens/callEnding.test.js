@@ -28,6 +28,32 @@ describe('Ending a call', () => {
 		expect(screen.getByText(DEBRIEF_BUTTON)).toBeOnTheScreen();
 	});
 
+	describe('whose greeting has not been spoken after 2 minutes', () => {
+		async function pauseBeforeGreeting() {
+			const { appState, transport } = await renderSignedInApp();
+			transport.setFault('nextTurn', { delayMs: 2000 });
+			await dialCall();
+			await advanceCallTime(130_000);
+			await setAppState(appState, 'background');
+			await setAppState(appState, 'active');
+		}
+
+		it('promises no debrief', async () => {
+			await pauseBeforeGreeting();
+
+			expect(screen.getByLabelText('Termina')).toBeOnTheScreen();
+		});
+
+		it('says that the call did not start', async () => {
+			await pauseBeforeGreeting();
+			jest.setSystemTime(Date.now() + 300_001);
+
+			await pressText('Riprendi la call');
+
+			expect(screen.getByText(/^La call è finita prima del saluto/)).toBeOnTheScreen();
+		});
+	});
+
 	it('returns to Home when its debrief is closed', async () => {
 		await renderSignedInApp();
 		await dialCall();

@@ -29,6 +29,21 @@ describe('A failed call', () => {
 		expect(screen.getByText(USER_LINE)).toBeOnTheScreen();
 	});
 
+	it.each([
+		{ isStorageFull: false, expectedCount: 1 },
+		{ isStorageFull: true, expectedCount: 0 },
+	])(
+		'has $expectedCount notices of a saved transcript when isStorageFull is $isStorageFull',
+		async ({ isStorageFull, expectedCount }) => {
+			const services = await renderCall();
+			services.storage.setFull(isStorageFull);
+
+			await failCall(services, 'unavailable');
+
+			expect(screen.queryAllByText('La trascrizione è salvata.')).toHaveLength(expectedCount);
+		}
+	);
+
 	it('offers the debrief after 2 minutes', async () => {
 		const services = await renderCall();
 		await speakLine(services, USER_LINE);

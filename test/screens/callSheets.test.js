@@ -1,6 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceCallTime, dialCall, endCall, renderCall, speakLine } from '../support/callSteps.js';
-import { advanceTime, fillField, pressText, setAppState, waitUntil } from '../support/interactions.js';
+import {
+	advanceTime,
+	fillField,
+	pressText,
+	setAppState,
+	triggerEvent,
+	waitUntil,
+} from '../support/interactions.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
 const LOOKUP_BUTTON = 'Come si dice?';
@@ -101,6 +108,18 @@ describe('"Come si dice?"', () => {
 		expect(services.speech.isSpeaking()).toBe(true);
 	});
 
+	it('does not report the reply that it delays as late', async () => {
+		const services = await renderCall();
+		services.transport.setFault('nextTurn', { delayMs: 2000 });
+		await startSentence(services);
+		await pressText('Ho finito');
+
+		await pressText(LOOKUP_BUTTON);
+		await advanceTime(13_000);
+
+		expect(screen.queryByText(/^La risposta tarda/)).toBeNull();
+	});
+
 	it('keeps "Non avevo finito" for a user who was cut off while searching for the word', async () => {
 		const services = await renderCall();
 		await startSentence(services);
@@ -180,6 +199,41 @@ describe('"Come si dice?"', () => {
 		expect(translateText).not.toHaveBeenCalled();
 	});
 
+	it('sends no request for blank text', async () => {
+		const { api } = await renderCall();
+		const translateText = jest.spyOn(api, 'translateText');
+		await pressText(LOOKUP_BUTTON);
+		fillField(FIELD_LABEL, '   ');
+
+		await triggerEvent(() => fireEvent(screen.getByLabelText(FIELD_LABEL), 'submitEditing'));
+
+		expect(translateText).not.toHaveBeenCalled();
+	});
+
+	it('refuses a dictation offline before the user speaks', async () => {
+		const { microphone, network } = await renderCall();
+		await triggerEvent(() => network.setOnline(false));
+
+		await startDictation();
+
+		expect(screen.getByText('Sei offline. Per tradurre serve la rete.')).toBeOnTheScreen();
+		expect(microphone.isCapturing()).toBe(false);
+	});
+
+	it('leaves the microphone to the call when it closes during the permission check', async () => {
+		const services = await renderCall();
+		jest
+			.spyOn(services.microphone, 'getPermission')
+			.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, 'granted')));
+		await startDictation();
+		await pressText('Torna alla call');
+		await advanceTime(1000);
+
+		await advanceTime(services.microphone.speakLine('Good morning to you.') + 3000);
+
+		expect(await readUserTurns(services)).toMatchObject([{ text: 'Good morning to you.' }]);
+	});
+
 	it('keeps the typed text through a pause', async () => {
 		const { appState } = await renderCall();
 		await pressText(LOOKUP_BUTTON);
@@ -212,6 +266,35 @@ describe('"Come si dice?"', () => {
 
 		expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
 		expect(microphone.isCapturing()).toBe(false);
+	});
+});
+
+describe.each([LOOKUP_BUTTON, 'Appunti', 'Opzioni'])('The sheet "%s", opened in mid-turn', (buttonLabel) => {
+	it('keeps the sentence when a pause expires behind it', async () => {
+		const services = await renderCall();
+		await startSentence(services);
+		await pressText(buttonLabel);
+
+		await setAppState(services.appState, 'background');
+		jest.setSystemTime(Date.now() + 300_001);
+		await setAppState(services.appState, 'active');
+		await pressText('Leggi la trascrizione');
+
+		expect(screen.getByText('We ask for a')).toBeOnTheScreen();
+	});
+
+	it('keeps the sentence through a network cut', async () => {
+		const services = await renderCall();
+		await triggerEvent(() => services.network.setOnline(false));
+		await startSentence(services);
+		await pressText(buttonLabel);
+		await advanceTime(5000);
+
+		await triggerEvent(() => services.network.setOnline(true));
+		await pressText('Continua a parlare');
+		await speakLine(services, 'down payment today.');
+
+		expect(await readUserTurns(services)).toMatchObject([{ text: 'We ask for a down payment today.' }]);
 	});
 });
 

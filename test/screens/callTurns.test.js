@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { dialCall, endCall, renderCall, waitForUserTurn } from '../support/callSteps.js';
-import { advanceTime, pressText, setSwitch, waitUntil } from '../support/interactions.js';
+import {
+	advanceTime,
+	pressElement,
+	pressText,
+	setAppState,
+	setSwitch,
+	waitUntil,
+} from '../support/interactions.js';
 import { buildProfile } from '../support/recordBuilders.js';
 import { readStoredRecords, renderSignedInApp } from '../support/renderApp.js';
 
@@ -34,6 +41,17 @@ describe('"Non avevo finito"', () => {
 
 		expect(screen.getByText(`${USER_LINE} It expires in March.`)).toBeOnTheScreen();
 		expect(screen.queryByText(speech.utterances.at(-1).text)).toBeNull();
+	});
+
+	it('does not receive a press that began on "Ho finito"', async () => {
+		const { microphone, speech } = await renderCall();
+		await advanceTime(microphone.speakLine(USER_LINE));
+		const finishButton = screen.getByLabelText('Ho finito');
+		await waitUntil(speech.isSpeaking);
+
+		await pressElement(finishButton);
+
+		expect(screen.getByText('Sta parlando')).toBeOnTheScreen();
 	});
 });
 
@@ -84,10 +102,29 @@ describe('Manual turns', () => {
 		expect(await readStoredRecords(services, 'profiles')).toMatchObject([{ turnMode: 'manual' }]);
 	});
 
+	it('are still offered after a pause', async () => {
+		const services = await renderCall();
+		await speakOverSecondVoice(services);
+		await setAppState(services.appState, 'background');
+		await setAppState(services.appState, 'active');
+
+		await pressText('Riprendi la call');
+
+		expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
+	});
+
+	it('are no longer offered after "No, grazie"', async () => {
+		await speakOverSecondVoice(await renderCall());
+
+		await pressText('No, grazie');
+		await pressText('Muto');
+
+		expect(screen.queryByText(OFFER_TEXT)).toBeNull();
+	});
+
 	it('are not offered in a second call', async () => {
 		const services = await renderCall();
 		await speakOverSecondVoice(services);
-		await pressText('No, grazie');
 		await endCall();
 
 		await pressText(/^Richiama /);

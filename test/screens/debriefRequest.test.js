@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { completeCall } from '../support/callSteps.js';
 import {
 	COUNTERPART_LINE,
 	openDebrief,
@@ -7,7 +8,7 @@ import {
 } from '../support/debriefSteps.js';
 import { advanceTime, pressText, triggerEvent } from '../support/interactions.js';
 import { buildCall, buildMetrics, buildProfile } from '../support/recordBuilders.js';
-import { readStoredRecords, relaunchApp } from '../support/renderApp.js';
+import { readStoredRecords, relaunchApp, renderSignedInApp } from '../support/renderApp.js';
 
 const SUMMARY = 'Hai difeso il prezzo.';
 
@@ -122,6 +123,17 @@ describe('Failed debrief request', () => {
 		expect(screen.getByText('parole al minuto')).toBeOnTheScreen();
 		expect(screen.getByText(COUNTERPART_LINE)).toBeOnTheScreen();
 		expect(await readStoredRecords(services, 'calls')).toMatchObject([{ status: 'processing' }]);
+	});
+
+	it('does not say that the call is saved when its write has failed', async () => {
+		const services = await renderSignedInApp();
+		services.transport.setFault('buildDebrief', { code: 'unavailable' });
+		services.storage.setFull(true);
+
+		await completeCall(services, []);
+
+		expect(screen.getByText('Il debrief non è arrivato')).toBeOnTheScreen();
+		expect(screen.queryByText(/La call è salvata/)).toBeNull();
 	});
 
 	it('shows the debrief after "Riprova"', async () => {

@@ -57,14 +57,14 @@ function GoalCard({ scenario }) {
  */
 export default function CallCaptions({ scenario, callSession, snapshot, isCaptioned }) {
 	const styles = useCallStyles();
-	const { caption, userText, isUserTextAnswered, hint } = snapshot;
+	const { caption, userText, hasUserSpoken, isCaptionAfterUserText, hint } = snapshot;
 	const scrollViewRef = useRef(null);
 	const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
 	const [lineCardHeight, setLineCardHeight] = useState(0);
 	const isCompactLayout = useIsCompactLayout();
 	// Where there is room, the goal stays below the greeting until the user's first words.
 	const isGoalShown =
-		caption === null || (isCaptioned && userText === '' && hint === null && !isCompactLayout);
+		caption === null || (isCaptioned && !hasUserSpoken && hint === null && !isCompactLayout);
 	const userCaption = isCaptioned && userText !== '' && (
 		<UserCaption text={userText} availableHeight={viewportHeight - lineCardHeight - CAPTION_GAP} />
 	);
@@ -80,7 +80,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 			style={layouts.fill}
 			contentContainerStyle={styles.captions}
 		>
-			{isUserTextAnswered && userCaption}
+			{isCaptionAfterUserText && userCaption}
 			{caption !== null && (
 				<CounterpartLine
 					scenario={scenario}
@@ -91,7 +91,7 @@ export default function CallCaptions({ scenario, callSession, snapshot, isCaptio
 					onLayout={(event) => setLineCardHeight(event.nativeEvent.layout.height)}
 				/>
 			)}
-			{!isUserTextAnswered && userCaption}
+			{!isCaptionAfterUserText && userCaption}
 			{isGoalShown && <GoalCard scenario={scenario} />}
 		</ScrollView>
 	);

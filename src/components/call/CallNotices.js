@@ -62,13 +62,16 @@ function ManualTurnsOffer({ onAccept, onDecline }) {
 export default function CallNotices({ callSession, snapshot }) {
 	const styles = useCallStyles();
 	const { hint, isReplyLate, hasBackgroundSpeech, turnMode } = snapshot;
-	// The call session sets `hasSeenManualTurnsOffer` as soon as it detects background speech.
-	const [isOfferDismissed, setIsOfferDismissed] = useState(useProfile().profile.hasSeenManualTurnsOffer);
-	const isOfferDue = hasBackgroundSpeech && turnMode === 'automatic' && !isOfferDismissed;
+	const { profile, saveProfile } = useProfile();
+	const isOfferDue = hasBackgroundSpeech && turnMode === 'automatic' && !profile.hasSeenManualTurnsOffer;
+
+	function dismissOffer() {
+		saveProfile({ hasSeenManualTurnsOffer: true });
+	}
 
 	function acceptOffer() {
 		callSession.setTurnMode('manual');
-		setIsOfferDismissed(true);
+		dismissOffer();
 	}
 
 	if (!isOfferDue && !isReplyLate && hint === null) {
@@ -77,7 +80,7 @@ export default function CallNotices({ callSession, snapshot }) {
 	return (
 		<ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.captions}>
 			{isReplyLate && <NoticeBanner icon="hourglass" tone="warning" message={LATE_REPLY_MESSAGE} />}
-			{isOfferDue && <ManualTurnsOffer onAccept={acceptOffer} onDecline={() => setIsOfferDismissed(true)} />}
+			{isOfferDue && <ManualTurnsOffer onAccept={acceptOffer} onDecline={dismissOffer} />}
 			{hint && <HintCard hint={hint} />}
 		</ScrollView>
 	);

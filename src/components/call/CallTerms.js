@@ -11,7 +11,7 @@ const CAPTIONS_BY_TERM_KIND = { findOut: 'Scopri', getAcross: 'Fai capire' };
 const UNIT_ABBREVIATIONS = { giorni: 'gg', settimane: 'sett.' };
 
 function abbreviateUnits(text) {
-	return text.replace(/giorni|settimane/, (noun) => UNIT_ABBREVIATIONS[noun]);
+	return text.replace(/ (giorni|settimane)/, (_, noun) => `\u00A0${UNIT_ABBREVIATIONS[noun]}`);
 }
 
 function describeTerm({ labelIt, kind, limit, unit }) {

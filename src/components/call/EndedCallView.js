@@ -4,8 +4,9 @@ import { isAwaitingDebrief } from '../../domain/debrief/callRecords.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useHasFailedWrite } from '../../hooks/useRecords.js';
+import { describeShortCall } from '../../utils/debriefMessages.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
-import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import OfflineBanner from '../ui/OfflineBanner.js';
@@ -20,7 +21,7 @@ const FAILURE_HEADINGS_BY_CODE = {
 };
 const DEFAULT_FAILURE_HEADING = { icon: 'cloud-offline', title: 'È caduta la linea' };
 
-function ShortCallMessage({ scenario, result }) {
+function ShortCallMessage({ scenario, callRecord, result }) {
 	return (
 		<CallMessage
 			scenario={scenario}
@@ -29,13 +30,18 @@ function ShortCallMessage({ scenario, result }) {
 			icon="time"
 			title={result.hasPauseExpired ? 'La pausa è scaduta' : 'Call troppo breve'}
 		>
-			La call è durata {formatTimer(result.durationMs)}. Per il debrief servono almeno 2 minuti. Il tuo
-			livello resta com’era.
+			{callRecord ? describeShortCall(callRecord) : 'La call è finita prima del saluto.'} Il tuo livello resta
+			com’era.
 		</CallMessage>
 	);
 }
 
 function TranscriptNotice({ callRecord, hasPendingSpeech }) {
+	const hasFailedWrite = useHasFailedWrite();
+
+	if (hasFailedWrite) {
+		return null;
+	}
 	if (!hasPendingSpeech) {
 		return <NoticeBanner icon="checkmark-circle" tone="success" message="La trascrizione è salvata." />;
 	}
@@ -109,7 +115,7 @@ export default function EndedCallView({ scenario, callRecord, snapshot, onOpenCa
 					hasPendingSpeech={hasPendingSpeech}
 				/>
 			) : (
-				<ShortCallMessage scenario={scenario} result={result} />
+				<ShortCallMessage scenario={scenario} callRecord={callRecord} result={result} />
 			)}
 			<OfflineBanner />
 		</ScrollScreen>

@@ -27,10 +27,12 @@ function Instruction({ text }) {
 	);
 }
 
+/** Each button has a `key`, so that a press which began on one does not end on the one that replaces it. */
 function TurnAction({ callSession, snapshot }) {
 	if (snapshot.canContinueTurn) {
 		return (
 			<AppButton
+				key="continue"
 				label="Non avevo finito"
 				icon="hand-left"
 				variant="neutral"
@@ -39,10 +41,10 @@ function TurnAction({ callSession, snapshot }) {
 		);
 	}
 	if (snapshot.canFinishTurn) {
-		return <AppButton label="Ho finito" icon="checkmark" onPress={callSession.finishTurn} />;
+		return <AppButton key="finish" label="Ho finito" icon="checkmark" onPress={callSession.finishTurn} />;
 	}
 	if (snapshot.canStartTurn) {
-		return <AppButton label="Parla" icon="mic" onPress={callSession.startTurn} />;
+		return <AppButton key="start" label="Parla" icon="mic" onPress={callSession.startTurn} />;
 	}
 	if (snapshot.isMuted) {
 		return <Instruction text="Tocca «Muto» per parlare" />;

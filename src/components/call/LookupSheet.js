@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
@@ -97,10 +96,9 @@ export default function LookupSheet({ isOpen, scenario, callSession, snapshot, o
 	if (!isOpen) {
 		return null;
 	}
-	const debriefNote =
-		callSession.getElapsedMs() >= MIN_DEBRIEF_DURATION_MS
-			? 'La ritrovi nel debrief.'
-			: 'La ritrovi negli appunti e, dopo 2 minuti di call, nel debrief.';
+	const debriefNote = callSession.isDebriefAvailable()
+		? 'La ritrovi nel debrief.'
+		: 'La ritrovi negli appunti e, dopo 2 minuti di call, nel debrief.';
 
 	return (
 		<CallSheet title="Come si dice?" snapshot={snapshot} onClose={closeSheet}>

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
 import { useHardwareBack } from '../../hooks/ui/useHardwareBack.js';
 import { NAVY_SHEET_PALETTE } from '../../styles/palettes.js';
 import ConfirmDialog from '../ui/ConfirmDialog.js';
@@ -36,10 +35,6 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 		callSession.setHeld(sheetName !== null);
 	}, [callSession, sheetName]);
 
-	function isDebriefAvailable() {
-		return callSession.getElapsedMs() >= MIN_DEBRIEF_DURATION_MS;
-	}
-
 	function openConfirmation() {
 		// The pause keeps the reply window from expiring behind the dialog.
 		callSession.pauseCall();
@@ -52,7 +47,7 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 	}
 
 	function requestEnd() {
-		if (isDebriefAvailable()) {
+		if (callSession.isDebriefAvailable()) {
 			callSession.endCall();
 		} else {
 			openConfirmation();
@@ -75,7 +70,7 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 	return (
 		<>
 			{snapshot.state === 'paused' ? (
-				<PausedCallView {...viewProps} isDebriefAvailable={isDebriefAvailable()} />
+				<PausedCallView {...viewProps} />
 			) : (
 				<LiveCallView {...viewProps} audioLevel={audioLevel} onOpenSheet={setSheetName} />
 			)}
@@ -84,7 +79,7 @@ export default function OngoingCall({ scenario, callSession, snapshot, audioLeve
 			<LookupSheet {...sheetProps} isOpen={sheetName === 'lookup'} />
 			{isConfirmingEnd && (
 				<ConfirmDialog
-					{...(isDebriefAvailable() ? CONFIRMATION_WITH_DEBRIEF : CONFIRMATION_WITHOUT_DEBRIEF)}
+					{...(callSession.isDebriefAvailable() ? CONFIRMATION_WITH_DEBRIEF : CONFIRMATION_WITHOUT_DEBRIEF)}
 					palette={NAVY_SHEET_PALETTE}
 					cancelLabel="Continua la call"
 					onConfirm={callSession.endCall}

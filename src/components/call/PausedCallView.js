@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
 import { MAX_PAUSE_DURATION_MS } from '../../domain/call/callRules.js';
 import { getCounterpartFirstName } from '../../domain/scenario/counterpart.js';
 import { SECOND_MS } from '../../domain/time/units.js';
 import { useRemainingSeconds } from '../../hooks/call/useTimerSeconds.js';
-import { useRecordStore } from '../../hooks/useRecords.js';
+import { useHasFailedWrite } from '../../hooks/useRecords.js';
 import { formatTimer } from '../../utils/formatNumber.js';
 import AppButton from '../ui/AppButton.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
@@ -32,35 +31,26 @@ const OFFLINE_NOTICE = {
 };
 
 function StorageStatus({ snapshot }) {
-	const recordStore = useRecordStore();
-	const hasFailedWrite = useSyncExternalStore(recordStore.subscribe, recordStore.hasFailedWrite);
+	const hasFailedWrite = useHasFailedWrite();
 
 	if (snapshot.hasPendingSpeech) {
 		return '\nLa tua ultima risposta è registrata, ma non ancora trascritta.';
 	}
-	return snapshot.userText === '' || hasFailedWrite ? null : '\nQuello che hai detto è già salvato.';
+	return snapshot.hasUserSpoken && !hasFailedWrite ? '\nQuello che hai detto è già salvato.' : null;
 }
 
 function RemainingTime({ deadlineMs }) {
 	return formatTimer(useRemainingSeconds(deadlineMs) * SECOND_MS);
 }
 
-export default function PausedCallView({
-	header,
-	scenario,
-	callSession,
-	snapshot,
-	isDebriefAvailable,
-	onEnd,
-	onConfirmEnd,
-}) {
+export default function PausedCallView({ header, scenario, callSession, snapshot, onEnd, onConfirmEnd }) {
 	const { pause: callPause, canResume } = snapshot;
 	const ring = { deadlineMs: callPause.deadlineMs, durationMs: MAX_PAUSE_DURATION_MS, tone: 'warning' };
 	const footer = (
 		<>
 			<AppButton label="Riprendi la call" isDisabled={!canResume} onPress={callSession.resumeCall} />
 			<AppButton
-				label={isDebriefAvailable ? 'Termina e vai al debrief' : 'Termina'}
+				label={callSession.isDebriefAvailable() ? 'Termina e vai al debrief' : 'Termina'}
 				variant="text"
 				onPress={onEnd}
 				onRepeatedTap={onConfirmEnd}

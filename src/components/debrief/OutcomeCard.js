@@ -22,7 +22,7 @@ function DifficultyTag({ callRecord, newDifficulty }) {
 		<View style={styles.difficultyTag}>
 			<AppIcon name={hasRisen ? 'trending-up' : 'trending-down'} size={14} color={color} />
 			<AppText variant="captionStrong" color={color} style={layouts.shrink}>
-				{isCurrent ? 'Ora sei' : 'Ti ha portato'} al livello {newDifficulty}
+				{isCurrent ? 'Ora sei' : 'Ti ha portato'} al livello&nbsp;{newDifficulty}
 			</AppText>
 		</View>
 	);

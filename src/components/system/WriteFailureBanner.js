@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from 'react';
-import { useRecordStore } from '../../hooks/useRecords.js';
+import { useHasFailedWrite, useRecordStore } from '../../hooks/useRecords.js';
 import ErrorBanner from '../ui/ErrorBanner.js';
 import ToastOverlay from '../ui/ToastOverlay.js';
 
 export default function WriteFailureBanner() {
 	const recordStore = useRecordStore();
-	const hasFailedWrite = useSyncExternalStore(recordStore.subscribe, recordStore.hasFailedWrite);
+	const hasFailedWrite = useHasFailedWrite();
 
 	if (!hasFailedWrite) {
 		return null;

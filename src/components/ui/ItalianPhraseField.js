@@ -57,7 +57,9 @@ export default function ItalianPhraseField({
 }) {
 	const colors = usePalette();
 	const { microphone } = useServices();
-	const { status, audioLevel, captureAnswer, finishCapture } = useAnswerCapture({ language: 'it' });
+	const { status, audioLevel, selfCheckReason, captureAnswer, finishCapture } = useAnswerCapture({
+		language: 'it',
+	});
 	const [dictationFailure, setDictationFailure] = useState(null);
 	const [isSubmitted, setIsSubmitted] = useState(false);
 	const isDictating = status !== 'idle';
@@ -77,6 +79,10 @@ export default function ItalianPhraseField({
 	}
 
 	async function dictateText() {
+		if (selfCheckReason) {
+			setDictationFailure(selfCheckReason);
+			return;
+		}
 		onDictationStart?.();
 		setDictationFailure(null);
 		Keyboard.dismiss();
@@ -85,12 +91,12 @@ export default function ItalianPhraseField({
 			setDictationFailure('microphoneDenied');
 			return;
 		}
-		const { outcome, transcript, selfCheckReason } = await captureAnswer();
-		if (transcript) {
-			onChangeText(transcript);
-			submitText(transcript);
+		const answer = await captureAnswer();
+		if (answer.transcript) {
+			onChangeText(answer.transcript);
+			submitText(answer.transcript);
 		} else {
-			setDictationFailure(selfCheckReason ?? outcome);
+			setDictationFailure(answer.selfCheckReason ?? answer.outcome);
 		}
 	}
 

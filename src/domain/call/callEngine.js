@@ -16,20 +16,14 @@ import {
 	increaseEndOfTurnExtension,
 	MAX_CALL_DURATION_MS,
 	MAX_PAUSE_DURATION_MS,
+	MIN_DEBRIEF_DURATION_MS,
 } from './callRules.js';
 import { createConversation } from './conversation.js';
 import { createCounterpartVoice } from './counterpartVoice.js';
 import { getNextTurnAction } from './endOfTurn.js';
 import { createReplyWindow } from './replyWindow.js';
 import { createNamedTimers, createStopwatch } from './timers.js';
-import {
-	addSpeechInterval,
-	excludeSilence,
-	isTranscribed,
-	joinSegmentTexts,
-	MIN_SILENCE_MS,
-	reopenTurn,
-} from './userTurn.js';
+import { addSpeechInterval, excludeSilence, isTranscribed, MIN_SILENCE_MS, reopenTurn } from './userTurn.js';
 import { createVoiceCapture } from './voiceCapture.js';
 
 const FILLER_DELAY_MS = 6000;
@@ -138,6 +132,11 @@ export function createCallEngine(options) {
 		return Math.min(MAX_CALL_DURATION_MS, callTime.getElapsedMs());
 	}
 
+	/** A call without a greeting has no turns, whatever its duration. */
+	function isDebriefAvailable() {
+		return conversation.getLastLine() !== null && getElapsedMs() >= MIN_DEBRIEF_DURATION_MS;
+	}
+
 	function isInState(...states) {
 		return states.includes(fields.state);
 	}
@@ -167,14 +166,18 @@ export function createCallEngine(options) {
 
 	function buildSnapshot() {
 		const unansweredSegments = conversation.listUnansweredSegments();
+		const lastLine = conversation.getLastLine();
 		return {
 			...fields,
 			...getCommandAvailability(),
 			state: isInState('idle') ? 'connecting' : fields.state,
-			mood: conversation.getLastLine()?.mood ?? 'neutral',
-			// What has been transcribed of the user's latest turn.
-			userText: joinSegmentTexts(conversation.getUserTurn()?.segments ?? []),
-			isUserTextAnswered: unansweredSegments.length === 0,
+			// During a hold it is the counterpart who waits.
+			isReplyLate: fields.isReplyLate && !fields.isHeld,
+			mood: lastLine?.mood ?? 'neutral',
+			userText: conversation.getLatestUserText(),
+			hasUserSpoken: conversation.hasUserSpoken(),
+			// A `caption` other than `lastLine` is a filler line or a silence prompt.
+			isCaptionAfterUserText: unansweredSegments.length === 0 || fields.caption !== lastLine.text,
 			hasPendingSpeech: !unansweredSegments.every(isTranscribed),
 			hasSpeechFailed: voice.hasFailed(),
 			isMicrophoneOpen: capture.getStatus() === 'open',
@@ -643,6 +646,7 @@ export function createCallEngine(options) {
 		getSnapshot: () => snapshot,
 		subscribe: emitter.subscribe,
 		getElapsedMs,
+		isDebriefAvailable,
 		startCall: createHandler(
 			() => awaitCounterpart(),
 			() => isInState('idle')

@@ -43,6 +43,13 @@ export function createConversation(options) {
 		return listUnansweredTurns().flatMap((userTurn) => userTurn.segments);
 	}
 
+	/** Returns the text of the latest consecutive user turns, answered or not. */
+	function getLatestUserText() {
+		const endIndex = turns.findLastIndex((turn) => turn.speaker === 'user') + 1;
+		const startIndex = turns.findLastIndex((turn, index) => index < endIndex && turn.speaker === 'ai') + 1;
+		return joinSegmentTexts(turns.slice(startIndex, endIndex).flatMap((userTurn) => userTurn.segments));
+	}
+
 	function getHistory() {
 		return turns
 			.map((turn) => ({ speaker: turn.speaker, text: getTurnText(turn) }))
@@ -223,6 +230,8 @@ export function createConversation(options) {
 		saveRemainingTurns: () => listUnsavedTurns().forEach(saveUserTurn),
 		listUnansweredSegments,
 		getHistory,
+		getLatestUserText,
+		hasUserSpoken: () => turns.some((turn) => turn.speaker === 'user' && getTurnText(turn) !== ''),
 		getReply: () => reply,
 		getLastLine: () => turns.findLast((turn) => turn.speaker === 'ai') ?? null,
 		getUserTurn: () => turns.findLast((turn) => turn.speaker === 'user') ?? null,

@@ -1,4 +1,4 @@
-// A call is two records with the same id: a summary in `callRecords`, and its scenario, turns and debrief in `callDetails`.
+// A call is two records with the same id: a summary in `calls`, and its scenario, turns and debrief in `callDetails`.
 import { MIN_DEBRIEF_DURATION_MS } from '../call/callRules.js';
 import { hasPendingSegments } from '../call/turnRecords.js';
 import { buildDeletion, buildSave } from '../records/changes.js';

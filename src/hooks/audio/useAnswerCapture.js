@@ -42,11 +42,13 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 	const navigation = useNavigation();
 	const { paidApi } = useEntitlement();
 	const selfCheckReason = useSelfCheckReason();
-	const { audioLevel: audioLevel, setAudioLevel } = useMicrophoneLevel();
+	const { audioLevel, setAudioLevel } = useMicrophoneLevel();
 	const [status, setStatus] = useState('idle');
 	const [lastOutcome, setLastOutcome] = useState(null);
 	const activeCaptureRef = useRef(null);
 	const isBackgroundedRef = useRef(false);
+	// Unlike `navigation.isFocused()`, it is also false after a sheet on the focused screen has unmounted.
+	const isFocusedRef = useRef(navigation.isFocused());
 
 	/** Await the result before playing speech: on iOS, output is inaudible until the microphone has closed. */
 	const cancelCapture = useCallback(() => {
@@ -58,7 +60,15 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 		return capture?.result;
 	}, []);
 
-	useFocusEffect(useCallback(() => cancelCapture, [cancelCapture]));
+	useFocusEffect(
+		useCallback(() => {
+			isFocusedRef.current = true;
+			return () => {
+				isFocusedRef.current = false;
+				cancelCapture();
+			};
+		}, [cancelCapture])
+	);
 	useAppStateListener((state) => {
 		isBackgroundedRef.current = state === 'background';
 		if (isBackgroundedRef.current && status !== 'transcribing') {
@@ -91,8 +101,8 @@ export function useAnswerCapture({ language = 'en' } = {}) {
 		startTimeoutMs = DEFAULT_START_TIMEOUT_MS,
 		endOfAnswerTimeoutMs = END_OF_ANSWER_TIMEOUT_MS,
 	} = {}) {
-		// A caller that starts capture after a spoken prompt can get here after the user has left.
-		if (isBackgroundedRef.current || !navigation.isFocused()) {
+		// A caller that first awaits a spoken prompt or the permission can get here after the user has left.
+		if (isBackgroundedRef.current || !isFocusedRef.current) {
 			return { outcome: 'cancelled' };
 		}
 		cancelCapture();

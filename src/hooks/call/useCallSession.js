@@ -12,7 +12,7 @@ export function useCallSession(scenario) {
 	const { paidApi: api } = useEntitlement();
 	const { requestDebrief } = useDebriefRequests();
 	const recordStore = useRecordStore();
-	const { audioLevel: audioLevel, setAudioLevel } = useMicrophoneLevel();
+	const { audioLevel, setAudioLevel } = useMicrophoneLevel();
 	const [callSession] = useState(() =>
 		createCallSession({
 			services,

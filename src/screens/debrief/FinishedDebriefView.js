@@ -68,8 +68,8 @@ export default function FinishedDebriefView({ callRecord, detail }) {
 				onTabChange={setTabName}
 				secondaryAction={isPracticeOffered && repeatButton}
 			>
-				<PendingSpeechNotice turns={detail.turns} />
 				<OutcomeCard callRecord={callRecord} debrief={debrief} />
+				<PendingSpeechNotice turns={detail.turns} />
 				{!hasEnoughWords(callRecord.metrics) && <FewWordsNotice turns={detail.turns} />}
 				<CallMetrics callRecord={callRecord} />
 			</DebriefTabs>

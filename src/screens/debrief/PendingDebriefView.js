@@ -13,12 +13,15 @@ import { useDebriefRequests } from '../../context/DebriefRequestsContext.js';
 import { isRetryable } from '../../domain/call/callRequests.js';
 import { hasPendingSegments } from '../../domain/call/turnRecords.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useHasFailedWrite } from '../../hooks/useRecords.js';
 import { describeRequestError } from '../../utils/errorMessages.js';
 import AiConsentScreen from '../onboarding/AiConsentScreen.js';
 
 const LOADING_PORTRAIT_SIZE = 58;
 
-function StoredCallView({ callRecord, detail, footer, mood, ...heroProps }) {
+function StoredCallView({ callRecord, detail, footer, mood, description, ...heroProps }) {
+	const hasFailedWrite = useHasFailedWrite();
+
 	return (
 		<ScreenFrame header={<TopBar exitType="close" title={callRecord.title} />} footer={footer}>
 			<TranscriptList detail={detail}>
@@ -26,6 +29,7 @@ function StoredCallView({ callRecord, detail, footer, mood, ...heroProps }) {
 					illustration={
 						<Portrait name={detail.scenario.counterpartName} size={HERO_ILLUSTRATION_SIZE} mood={mood} />
 					}
+					description={hasFailedWrite ? description : `La call è salvata. ${description}`}
 					{...heroProps}
 				/>
 				<CallMetrics callRecord={callRecord} />
@@ -66,7 +70,7 @@ function FailedRequestView({ callRecord, detail, error, onRetry, onSkipSpeech })
 			mood="neutral"
 			tone="warning"
 			title="Il debrief non è arrivato"
-			description={`La call è salvata. ${cause}`}
+			description={cause}
 		/>
 	);
 }
@@ -85,7 +89,7 @@ export default function PendingDebriefView({ callRecord, detail }) {
 				mood="friendly"
 				tone="accent"
 				title="Manca solo il debrief"
-				description="La call è salvata. Analizzala per avere punteggio e correzioni."
+				description="Con l’analisi avrai punteggio e correzioni."
 			/>
 		);
 	}

@@ -4,11 +4,7 @@ import TranscriptList from '../../components/debrief/TranscriptList.js';
 import Portrait from '../../components/ui/Portrait.js';
 import ScreenFrame from '../../components/ui/ScreenFrame.js';
 import TopBar from '../../components/ui/TopBar.js';
-import { MIN_DEBRIEF_DURATION_MS } from '../../domain/call/callRules.js';
-import { MINUTE_MS } from '../../domain/time/units.js';
-import { formatCount } from '../../utils/formatNumber.js';
-
-const MIN_DURATION_MESSAGE = `Per il debrief servono almeno ${MIN_DEBRIEF_DURATION_MS / MINUTE_MS} minuti.`;
+import { describeShortCall } from '../../utils/debriefMessages.js';
 
 const ABANDONED_REASON = { mood: 'friendly', tone: 'accent', title: 'Call troppo breve' };
 const FAILED_REASON = { mood: 'neutral', tone: 'warning', title: 'È caduta la linea' };
@@ -34,7 +30,7 @@ export default function ShortCallView({ callRecord, detail }) {
 						/>
 					}
 					title={title}
-					description={`La call è durata ${formatCount(callRecord.durationSec, 'secondo', 'secondi')}. ${MIN_DURATION_MESSAGE}`}
+					description={describeShortCall(callRecord)}
 				/>
 			</TranscriptList>
 		</ScreenFrame>

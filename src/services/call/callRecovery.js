@@ -21,7 +21,7 @@ export async function recoverInterruptedCalls({ recordStore, recordings, errorRe
 		const storedDetail = await loadCallDetail(recordStore, callRecord.id);
 		const detail =
 			storedDetail && (await restoreRecordings(storedDetail, { recordStore, recordings, errorReporter }));
-		await recordStore.applyChanges(planCallRecovery({ callRecord: callRecord, detail }));
+		await recordStore.applyChanges(planCallRecovery({ callRecord, detail }));
 		if (getCall(recordStore, callRecord.id)?.status === 'processing') {
 			onDebriefDue(callRecord.id);
 		}

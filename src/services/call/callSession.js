@@ -21,12 +21,11 @@ export function createCallSession({ services, api, recordStore, scenario, onLeve
 	const { clock, errorReporter, microphone, network, random, speech } = services;
 	const callId = random.createId();
 	const startTime = new Date(clock.now());
-	const profile = getProfile(recordStore);
 	const callRecordings = createCallRecordings({ ...services, recordStore, callId });
 	const engine = createCallEngine({
 		callId,
 		scenario,
-		profile,
+		profile: getProfile(recordStore),
 		microphone,
 		speech,
 		api,
@@ -92,22 +91,25 @@ export function createCallSession({ services, api, recordStore, scenario, onLeve
 		hasBackgroundSpeech,
 		result,
 	}) {
+		const currentProfile = getProfile(recordStore);
 		const shouldDecreaseExtension = result !== null && falseEndpointCount === 0;
 		const changedFields = {
 			turnMode,
 			endOfTurnExtensionMs: shouldDecreaseExtension
 				? decreaseEndOfTurnExtension(endOfTurnExtensionMs)
 				: endOfTurnExtensionMs,
-			hasSeenManualTurnsOffer: profile.hasSeenManualTurnsOffer || hasBackgroundSpeech,
+			// An offer that got no answer expires with its call.
+			hasSeenManualTurnsOffer:
+				currentProfile.hasSeenManualTurnsOffer || (hasBackgroundSpeech && result !== null),
 		};
-		if (hasChangedFields(getProfile(recordStore), changedFields)) {
+		if (hasChangedFields(currentProfile, changedFields)) {
 			saveProfile({ recordStore, clock, random, changedFields });
 		}
 	}
 
 	async function saveResult(callRecord, { outcome, durationMs, hasPauseExpired }) {
 		const detail = getCallDetail(recordStore, callId);
-		const endedCall = { callRecord: callRecord, detail, durationMs };
+		const endedCall = { callRecord, detail, durationMs };
 		const write = recordStore.applyChanges(
 			hasPauseExpired
 				? planInterruptedCallEnd(endedCall)
