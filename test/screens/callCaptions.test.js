@@ -70,6 +70,16 @@ describe('The portrait', () => {
 });
 
 describe("The user's line", () => {
+	it('starts with an ellipsis when its first lines do not fit', async () => {
+		await speakLine(await renderCall(), USER_LINE);
+		expect(screen.queryByText('…')).toBeNull();
+
+		const { width, height } = Dimensions.get('window');
+		fireEvent(screen.getByText(USER_LINE), 'contentSizeChange', width, height);
+
+		expect(screen.getByText('…')).toBeOnTheScreen();
+	});
+
 	it('is above the filler line that follows it', async () => {
 		const { microphone, transport } = await renderCall();
 		transport.setFault('nextTurn', { delayMs: 10_000 });

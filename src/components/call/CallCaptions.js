@@ -14,21 +14,29 @@ function UserCaption({ text, availableHeight }) {
 	const styles = useCallStyles();
 	const { fontScale } = useWindowDimensions();
 	const scrollViewRef = useRef(null);
+	const [textHeight, setTextHeight] = useState(0);
 	const lineHeight = TYPOGRAPHY.secondary.lineHeight * Math.min(fontScale, MAX_FONT_SCALES.regular);
 	const maxLineCount = Math.floor((availableHeight - 2 * USER_CAPTION_PADDING) / lineHeight);
+	const isTruncated = Math.round(textHeight / lineHeight) > maxLineCount;
+
+	function handleContentSizeChange(_width, height) {
+		setTextHeight(height);
+		scrollViewRef.current?.scrollToEnd();
+	}
 
 	if (maxLineCount < 1) {
 		return null;
 	}
 	return (
 		<View style={styles.userCaption}>
+			{isTruncated && <AppText variant="secondary">…</AppText>}
 			<ScrollView
 				ref={scrollViewRef}
 				nestedScrollEnabled
 				showsVerticalScrollIndicator={false}
 				onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-				onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
-				style={{ maxHeight: maxLineCount * lineHeight }}
+				onContentSizeChange={handleContentSizeChange}
+				style={[styles.userCaptionText, { maxHeight: maxLineCount * lineHeight }]}
 			>
 				<AppText variant="secondary" isEnglish>
 					{text}

@@ -3,12 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.js';
 import { useCallStyles } from '../../styles/screens/call.js';
 import { MAX_FONT_SCALES } from '../../styles/tokens.js';
-import AppButton from '../ui/AppButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
-import EqualColumns from '../ui/EqualColumns.js';
 import NoticeBanner from '../ui/NoticeBanner.js';
 import ScalePressable from '../ui/ScalePressable.js';
+import CardAction from './CardAction.js';
 
 const LATE_REPLY_MESSAGE = 'La risposta tarda ad arrivare. Resta in linea, ci riproviamo.';
 const HINT_HEADING_PROPS = { color: 'warning', maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
@@ -46,14 +45,14 @@ function ManualTurnsOffer({ onAccept, onDecline }) {
 	const styles = useCallStyles();
 
 	return (
-		<Card style={styles.offerCard}>
+		<Card style={styles.cardWithActions}>
 			<AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}>
 				Sentiamo altre voci. Con i turni manuali decidi tu quando parli.
 			</AppText>
-			<EqualColumns minWidth={70}>
-				<AppButton label="No, grazie" variant="text" onPress={onDecline} />
-				<AppButton label="Attivali" variant="text" onPress={onAccept} />
-			</EqualColumns>
+			<View style={styles.cardActions}>
+				<CardAction icon="checkmark" label="Attivali" onPress={onAccept} />
+				<CardAction icon="close" label="No, grazie" onPress={onDecline} />
+			</View>
 		</Card>
 	);
 }

@@ -4,11 +4,10 @@ import { useCallSizes } from '../../hooks/call/useCallSizes.js';
 import { useTranslation } from '../../hooks/useTranslation.js';
 import { layouts } from '../../styles/layouts.js';
 import { useCallStyles } from '../../styles/screens/call.js';
-import { MAX_FONT_SCALES } from '../../styles/tokens.js';
 import AppIcon from '../ui/AppIcon.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
-import ScalePressable from '../ui/ScalePressable.js';
+import CardAction from './CardAction.js';
 
 /** The Italian of `line`. It is requested once, by `toggleTranslation`, and holds the reply window while it loads. */
 function useLineTranslation({ line, scenario, callSession }) {
@@ -52,20 +51,6 @@ function LineWarning({ icon, message }) {
 	);
 }
 
-function LineAction({ icon, label, isDisabled, onPress }) {
-	const styles = useCallStyles();
-	const color = isDisabled ? 'textMuted' : 'accent';
-
-	return (
-		<ScalePressable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.lineAction}>
-			<AppIcon name={icon} size={18} color={color} />
-			<AppText variant="secondaryStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}>
-				{label}
-			</AppText>
-		</ScalePressable>
-	);
-}
-
 function getTranslationLabel({ italian, isLoading }, isCaptioned) {
 	if (italian === null) {
 		return isLoading ? 'Traduciamo…' : 'Traduci';
@@ -97,7 +82,10 @@ export default function CounterpartLine({
 	}, [onTextChange, text]);
 
 	return (
-		<Card onLayout={onLayout} style={[styles.lineCard, !text && !errorMessage && styles.actionsOnlyCard]}>
+		<Card
+			onLayout={onLayout}
+			style={[styles.cardWithActions, !text && !errorMessage && styles.actionsOnlyCard]}
+		>
 			<View style={styles.lineContent}>
 				{hasSpeechFailed && <LineWarning icon="volume-mute" message="La voce non è partita: leggi qui" />}
 				{text && (
@@ -112,14 +100,14 @@ export default function CounterpartLine({
 					<LineWarning icon="alert-circle" message={`Traduzione non riuscita. ${errorMessage}`} />
 				)}
 			</View>
-			<View style={styles.lineActions}>
-				<LineAction
+			<View style={styles.cardActions}>
+				<CardAction
 					icon="refresh"
 					label="Ripeti"
 					isDisabled={!canRepeatLine}
 					onPress={callSession.repeatLastLine}
 				/>
-				<LineAction
+				<CardAction
 					icon="language"
 					label={getTranslationLabel(translation, isCaptioned)}
 					isDisabled={translation.isLoading}

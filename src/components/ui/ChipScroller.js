@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { SPACING } from '../../styles/tokens.js';
+import { MAX_FONT_SCALES, SPACING } from '../../styles/tokens.js';
 import ChoiceChip from './ChoiceChip.js';
 
 /** One line of choices that scrolls horizontally across the whole window. `options` is `[{ value, label }]`. */
@@ -30,6 +30,7 @@ export default function ChipScroller({ options, value, onChange }) {
 					key={option.value}
 					label={option.label}
 					isSelected={option.value === value}
+					maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
 					onPress={() => onChange(option.value)}
 					onLayout={option.value === value ? scrollToChip : undefined}
 				/>

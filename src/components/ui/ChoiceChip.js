@@ -4,7 +4,7 @@ import { FONTS, RADIUS, SIZES, SPACING } from '../../styles/tokens.js';
 import AppText from './AppText.js';
 import ScalePressable from './ScalePressable.js';
 
-export default function ChoiceChip({ label, isSelected, onPress, onLayout }) {
+export default function ChoiceChip({ label, isSelected, onPress, onLayout, ...textProps }) {
 	const styles = useChipStyles();
 
 	return (
@@ -15,7 +15,7 @@ export default function ChoiceChip({ label, isSelected, onPress, onLayout }) {
 			onLayout={onLayout}
 			style={[styles.chip, isSelected && styles.selectedChip]}
 		>
-			<AppText color={isSelected ? 'onFill' : 'text'} style={styles.label}>
+			<AppText color={isSelected ? 'onFill' : 'text'} style={styles.label} {...textProps}>
 				{label}
 			</AppText>
 		</ScalePressable>

@@ -6,7 +6,7 @@ import { cleanFieldText } from '../../domain/text/lengthValidation.js';
 import { useAnswerCapture } from '../../hooks/audio/useAnswerCapture.js';
 import { layouts } from '../../styles/layouts.js';
 import { createStyleHook } from '../../styles/styleHook.js';
-import { RADIUS, SIZES } from '../../styles/tokens.js';
+import { MAX_FONT_SCALES, RADIUS, SIZES } from '../../styles/tokens.js';
 import AppIcon from './AppIcon.js';
 import ScalePressable from './ScalePressable.js';
 import TextField from './TextField.js';
@@ -131,6 +131,7 @@ export default function ItalianPhraseField({
 			value={isDictating ? '' : value}
 			placeholder={PLACEHOLDERS_BY_CAPTURE_STATUS[status]}
 			readOnly={isDictating || isPending}
+			maxFontSizeMultiplier={MAX_FONT_SCALES.constrained}
 			autoCapitalize="none"
 			enterKeyHint="go"
 			errorMessage={DICTATION_FAILURE_MESSAGES[dictationFailure] ?? errorMessage}

@@ -47,25 +47,27 @@ export const useCallStyles = createStyleHook((colors) => ({
 
 	captions: { gap: CAPTION_GAP },
 	// The actions are as high as a touch target, which also pads the bottom of the card.
-	lineCard: { gap: 0, paddingTop: SPACING.md, paddingBottom: 0 },
+	cardWithActions: { gap: 0, paddingTop: SPACING.md, paddingBottom: 0 },
 	actionsOnlyCard: { alignItems: 'center', paddingTop: 0 },
 	lineContent: { gap: SPACING.sm },
 	regularLine: { fontFamily: FONTS.medium },
 	largeLine: { fontFamily: FONTS.medium, fontSize: 19, lineHeight: 26, letterSpacing: -0.2 },
-	lineActions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.page },
-	lineAction: { ...layouts.tightRow, gap: 6, minHeight: SIZES.touchTarget },
+	cardActions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.page },
+	cardAction: { ...layouts.tightRow, gap: 6, minHeight: SIZES.touchTarget },
 	userCaption: {
 		...layouts.outgoingBubble,
+		flexDirection: 'row',
+		gap: SPACING.xs,
 		alignSelf: 'flex-end',
 		maxWidth: '85%',
 		paddingVertical: USER_CAPTION_PADDING,
 		backgroundColor: `${colors.buttonFill}66`,
 	},
+	userCaptionText: { flexGrow: 0 },
 
 	notices: { flexGrow: 0, flexShrink: 1, maxHeight: '40%' },
 	hintCard: { gap: 2, paddingVertical: 10, backgroundColor: colors.warningTint },
 	hintHeading: { ...layouts.spreadRow, flexWrap: 'wrap', rowGap: 0 },
-	offerCard: { gap: 0, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 
 	// The height is constant, so that a hint does not move when the user starts to read it aloud.
 	turnAction: { justifyContent: 'center', minHeight: SIZES.button },
