@@ -104,7 +104,7 @@ export async function captureQuickReply(app) {
 export async function captureQuickReplyVerdicts(app) {
 	const item = QUICK_REPLY_ITEMS.find(({ id }) => id === 'lead-time-end-of-march');
 	await openDrill(app, 'Risposta lampo', { changes: planNextItem('quickReply', item) });
-	await app.callService('microphone', 'speakLine', 'I must control with the production.');
+	await app.callService('microphone', 'speakLine', 'I must control with production.');
 	await app.pressText('Inizia');
 	await app.waitForText('Una cosa da correggere');
 	await app.captureScreenshot('quick-reply-correction');
