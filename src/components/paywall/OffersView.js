@@ -60,7 +60,7 @@ export default function OffersView({ offers, purchaseFlow }) {
 
 	const terms = (
 		<View>
-			<AppText variant="caption" color="textMuted" align="center">
+			<AppText variant="caption" color="textMuted" align="center" style={styles.renewalTerms}>
 				{RENEWAL_TERMS}
 			</AppText>
 			<PaywallLinks purchaseFlow={purchaseFlow} />
