@@ -42,6 +42,7 @@ export async function captureReminder(app) {
 	await openSettings(app);
 	await app.callService('reminders', 'setPermission', 'denied');
 	await app.pressText('Promemoria');
+	await app.captureScreenshot('settings-reminder-off');
 	await app.pressText('Avvisami ogni giorno');
 	await app.captureScreenshot('settings-reminder-denied');
 

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import TimeWheel from '../../components/settings/TimeWheel.js';
 import AppButton from '../../components/ui/AppButton.js';
@@ -11,27 +12,33 @@ import ListGroup from '../../components/ui/ListGroup.js';
 import ScrollScreen from '../../components/ui/ScrollScreen.js';
 import ToggleRow from '../../components/ui/ToggleRow.js';
 import TopBar from '../../components/ui/TopBar.js';
+import { PaletteProvider } from '../../context/PaletteContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useReminderSettings } from '../../hooks/settings/useReminderSettings.js';
 import { DAILY_REMINDER } from '../../services/dailyReminder.js';
 import { layouts } from '../../styles/layouts.js';
+import { GRADIENTS, NAVY_PALETTE } from '../../styles/palettes.js';
+import { useSettingsStyles } from '../../styles/screens/settingsScreens.js';
 
+/** The notification on a lock screen whose clock shows `time`. It fills the free height. */
 function ReminderPreview({ time }) {
+	const styles = useSettingsStyles();
+
 	return (
-		<Card accessible style={layouts.row}>
-			<BrandMark />
-			<View style={layouts.fill}>
-				<View style={layouts.spreadRow}>
-					<AppText variant="secondaryStrong" style={layouts.shrink}>
-						{DAILY_REMINDER.title}
-					</AppText>
-					<AppText variant="caption" color="textMuted">
-						{time}
-					</AppText>
-				</View>
-				<AppText variant="secondary">{DAILY_REMINDER.body}</AppText>
-			</View>
-		</Card>
+		<PaletteProvider palette={NAVY_PALETTE}>
+			<LinearGradient accessible colors={GRADIENTS.navy.colors} style={styles.lockScreen}>
+				<AppText variant="display" align="center" style={styles.lockScreenTime}>
+					{time}
+				</AppText>
+				<Card style={layouts.row}>
+					<BrandMark />
+					<View style={layouts.fill}>
+						<AppText variant="secondaryStrong">{DAILY_REMINDER.title}</AppText>
+						<AppText variant="secondary">{DAILY_REMINDER.body}</AppText>
+					</View>
+				</Card>
+			</LinearGradient>
+		</PaletteProvider>
 	);
 }
 

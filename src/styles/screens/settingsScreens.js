@@ -24,6 +24,14 @@ export const useSettingsStyles = createStyleHook((colors) => ({
 		fontFamily: FONTS.semibold,
 		fontSize: 22,
 	},
+	lockScreen: {
+		flexGrow: 1,
+		justifyContent: 'center',
+		gap: SPACING.lg,
+		padding: SPACING.lg,
+		borderRadius: RADIUS.hero,
+	},
+	lockScreenTime: { fontSize: 64, lineHeight: 72 },
 	appIdentity: { ...layouts.centered, gap: SPACING.sm, paddingVertical: SPACING.page },
 }));
 
