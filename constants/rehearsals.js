@@ -1,14 +1,8 @@
-/** How tough the counterpart of a real call is. `mood` is that of their portrait. */
+/** How tough the counterpart of a real call is. `portraitName` selects the example face in the form, and is never shown. */
 export const TOUGHNESS_OPTIONS = {
-	friendly: { label: 'Cordiale', icon: 'happy', tone: 'success', mood: 'friendly', minDifficulty: 1 },
-	demanding: { label: 'Esigente', icon: 'eye', tone: 'warning', mood: 'neutral', minDifficulty: 5 },
-	inflexible: {
-		label: 'Inflessibile',
-		icon: 'hand-left',
-		tone: 'danger',
-		mood: 'sceptical',
-		minDifficulty: 8,
-	},
+	friendly: { label: 'Cordiale', mood: 'friendly', portraitName: 'Robin Shaw', minDifficulty: 1 },
+	demanding: { label: 'Esigente', mood: 'neutral', portraitName: 'Sam Whitfield', minDifficulty: 5 },
+	inflexible: { label: 'Inflessibile', mood: 'sceptical', portraitName: 'Drew Hall', minDifficulty: 8 },
 };
 
 /** How the user says that a real call went. */

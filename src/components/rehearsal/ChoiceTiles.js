@@ -1,11 +1,10 @@
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import AppText from '../ui/AppText.js';
 import EqualColumns from '../ui/EqualColumns.js';
-import IconBadge from '../ui/IconBadge.js';
 import SelectableCard from '../ui/SelectableCard.js';
 
-/** A row of radio buttons. `options` maps each value to its `{ label, icon, tone }`. */
-export default function ChoiceTiles({ label, options, value, onChange }) {
+/** A row of illustrated radio buttons. `options` maps each value to an object with a `label`. */
+export default function ChoiceTiles({ label, options, value, renderIllustration, onChange }) {
 	const styles = useScenarioStyles();
 
 	return (
@@ -17,7 +16,7 @@ export default function ChoiceTiles({ label, options, value, onChange }) {
 					onPress={() => onChange(optionValue)}
 					style={styles.choiceTile}
 				>
-					<IconBadge icon={option.icon} tone={option.tone} />
+					{renderIllustration(option)}
 					<AppText variant="secondaryStrong" align="center">
 						{option.label}
 					</AppText>

@@ -5,6 +5,7 @@ import { getRehearsalDifficulty } from '../../services/scenarios.js';
 import { layouts } from '../../styles/layouts.js';
 import { useScenarioStyles } from '../../styles/screens/scenario.js';
 import AppText from '../ui/AppText.js';
+import Portrait from '../ui/Portrait.js';
 import ChoiceTiles from './ChoiceTiles.js';
 import RehearsalTextField from './RehearsalTextField.js';
 
@@ -33,6 +34,9 @@ export default function CounterpartFields(fieldProps) {
 					label="Che tipo è?"
 					options={TOUGHNESS_OPTIONS}
 					value={form.toughness}
+					renderIllustration={({ portraitName, mood }) => (
+						<Portrait name={portraitName} size={64} mood={mood} />
+					)}
 					onChange={(toughness) => onChange({ toughness })}
 				/>
 			</View>

@@ -8,6 +8,7 @@ import SavePhraseButton from '../../components/repairs/SavePhraseButton.js';
 import AppButton from '../../components/ui/AppButton.js';
 import AppText from '../../components/ui/AppText.js';
 import DiscardGuard from '../../components/ui/DiscardGuard.js';
+import IconBadge from '../../components/ui/IconBadge.js';
 import ItalianPhraseField from '../../components/ui/ItalianPhraseField.js';
 import ListGroup from '../../components/ui/ListGroup.js';
 import ListRow from '../../components/ui/ListRow.js';
@@ -145,6 +146,7 @@ export default function RehearsalFollowUpScreen({ navigation, route }) {
 				<ChoiceTiles
 					label="Esito della call"
 					options={REAL_CALL_OUTCOMES}
+					renderIllustration={({ icon, tone }) => <IconBadge icon={icon} tone={tone} />}
 					value={outcome}
 					onChange={(selectedOutcome) => updateFollowUp({ outcome: selectedOutcome })}
 				/>
