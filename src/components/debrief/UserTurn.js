@@ -88,7 +88,7 @@ export default function UserTurn({ turn, detail, mistakes }) {
 				{turn.text !== '' && <AnnotatedText parts={annotateTurn(turn, mistakes)} />}
 				{turn.pendingSegments.length > 0 && (
 					<AppText variant="secondary" color="textMuted">
-						Audio ancora da trascrivere
+						Audio non trascritto
 					</AppText>
 				)}
 			</View>
