@@ -9,7 +9,7 @@ import ScalePressable from '../ui/ScalePressable.js';
 import CounterpartPortrait from './CounterpartPortrait.js';
 import TurnStatus from './TurnStatus.js';
 
-const SPEAKING_RING = { heldProgress: 1, tone: 'violet' };
+const SPEAKING_RING = { staticProgress: 1, tone: 'violet' };
 const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALES.constrained };
 
 function getReplyRing({ replyWindow, isMuted }) {
@@ -20,7 +20,7 @@ function getReplyRing({ replyWindow, isMuted }) {
 	return {
 		deadlineMs,
 		durationMs,
-		heldProgress: remainingMs / durationMs,
+		staticProgress: remainingMs / durationMs,
 		tone: isMuted ? 'warning' : 'success',
 	};
 }

@@ -8,7 +8,7 @@ const STROKE_RATIO = 0.045;
 const PORTRAIT_RATIO = 0.83;
 const SYLLABLE_DURATION_MS = 190;
 const OPEN_LIPS_FRACTION = 0.7;
-const EMPTY_RING = { deadlineMs: null, heldProgress: 0, tone: 'divider' };
+const EMPTY_RING = { deadlineMs: null, staticProgress: 0, tone: 'divider' };
 
 /** Covers the portrait intermittently, so that the lips move without a render. */
 function SpeakingOverlay(portraitProps) {

@@ -26,7 +26,7 @@ function ShortCallMessage({ scenario, callRecord, result }) {
 		<CallMessage
 			scenario={scenario}
 			mood="friendly"
-			ring={{ heldProgress: result.durationMs / MIN_DEBRIEF_DURATION_MS, tone: 'accent' }}
+			ring={{ staticProgress: result.durationMs / MIN_DEBRIEF_DURATION_MS, tone: 'accent' }}
 			icon="time"
 			title={result.hasPauseExpired ? 'La pausa è scaduta' : 'Call troppo breve'}
 		>

@@ -5,15 +5,15 @@ import Ring from './Ring.js';
 
 /**
  * A ring that is empty at `deadlineMs` (epoch) and full `durationMs` before.
- * While `deadlineMs` is null it stays at `heldProgress`, from 0 to 1.
+ * While `deadlineMs` is null it stays at `staticProgress`, from 0 to 1.
  */
-export default function CountdownRing({ deadlineMs, durationMs, heldProgress = 1, ...ringProps }) {
+export default function CountdownRing({ deadlineMs, durationMs, staticProgress = 1, ...ringProps }) {
 	const { clock } = useServices();
 	const animatedProgress = useSharedValue(1);
 
 	useEffect(() => {
 		if (deadlineMs === null) {
-			animatedProgress.set(heldProgress);
+			animatedProgress.set(staticProgress);
 			return;
 		}
 		const remainingMs = Math.max(0, deadlineMs - clock.now());
@@ -22,7 +22,7 @@ export default function CountdownRing({ deadlineMs, durationMs, heldProgress = 1
 		animatedProgress.set(
 			withTiming(0, { duration: remainingMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never })
 		);
-	}, [animatedProgress, clock, deadlineMs, durationMs, heldProgress]);
+	}, [animatedProgress, clock, deadlineMs, durationMs, staticProgress]);
 
 	return <Ring animatedProgress={animatedProgress} {...ringProps} />;
 }
