@@ -78,17 +78,28 @@ for (const port of [...Object.values(EMULATOR_PORTS), EXPO_PORT]) {
 }
 
 const emulators = startEmulators();
-const expo = startExpo({ isLan, stdio: 'inherit' });
-const childProcesses = [emulators, expo];
+const childProcesses = [emulators];
 const stopRequest = Promise.race([
 	...['SIGINT', 'SIGTERM', 'SIGHUP'].map((signal) => new Promise((resolve) => process.on(signal, resolve))),
-	...childProcesses.map((childProcess) => once(childProcess, 'exit')),
+	once(emulators, 'exit'),
 ]);
 
+/** Resolves when Expo exits. */
+async function runExpo() {
+	const expo = startExpo({ isLan, stdio: 'inherit' });
+	childProcesses.push(expo);
+	await Promise.all([waitForPort(EXPO_PORT, expo).then(printSummary), once(expo, 'exit')]);
+}
+
 try {
-	const startup = forwardOutput(emulators).then(() => waitForPort(EXPO_PORT, expo));
-	await Promise.race([startup.then(printSummary), stopRequest]);
-	await stopRequest;
+	// Expo starts second, because a sign-in fails until the emulators have loaded the functions.
+	const areEmulatorsReady = await Promise.race([
+		forwardOutput(emulators).then(() => true),
+		stopRequest.then(() => false),
+	]);
+	if (areEmulatorsReady) {
+		await Promise.race([runExpo(), stopRequest]);
+	}
 } finally {
 	await Promise.all(childProcesses.map(stopProcess));
 }
